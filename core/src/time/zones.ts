@@ -1,0 +1,61 @@
+import { tzOffset } from '@date-fns/tz';
+import { DAY_MS, MINUTE_MS, dateOfDayNumber, dayNumber, type LocalDate } from './days';
+
+/** Milliseconds since the Unix epoch. */
+export type Instant = number;
+
+/** A time of day, `HH:mm`. */
+export type ClockTime = string;
+
+/** Minutes east of UTC in an IANA zone at that instant. */
+export function offsetInZone(instant: Instant, timeZone: string): number {
+  return Math.round(tzOffset(timeZone, new Date(instant))) || 0;
+}
+
+export function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function localDateAt(instant: Instant, offsetMin: number): LocalDate {
+  return dateOfDayNumber(Math.floor((instant + offsetMin * MINUTE_MS) / DAY_MS));
+}
+
+export function dateInZone(instant: Instant, timeZone: string): LocalDate {
+  return localDateAt(instant, offsetInZone(instant, timeZone));
+}
+
+export function minuteOfDayAt(instant: Instant, offsetMin: number): number {
+  return Math.floor(((instant + offsetMin * MINUTE_MS) % DAY_MS) / MINUTE_MS);
+}
+
+export function minuteOfClockTime(time: ClockTime): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+export function clockTimeOfMinute(minuteOfDay: number): ClockTime {
+  return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
+}
+
+/** When a zone's clocks show this time: the first of a repeated hour, or just past a skipped one. */
+export function instantInZone(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
+  const wallClock = dayNumber(date) * DAY_MS + minuteOfDay * MINUTE_MS;
+  const offsetBefore = offsetInZone(wallClock - DAY_MS, timeZone);
+  const offsetAfter = offsetInZone(wallClock + DAY_MS, timeZone);
+  const holds = (offset: number): boolean =>
+    offsetInZone(wallClock - offset * MINUTE_MS, timeZone) === offset;
+  return wallClock - ([offsetBefore, offsetAfter].find(holds) ?? offsetBefore) * MINUTE_MS;
+}
+
+/** The date that a meal or habit logged at this instant belongs to. */
+export function loggingDateAt(
+  instant: Instant,
+  offsetMin: number,
+  dayStartsAt: ClockTime,
+): LocalDate {
+  return localDateAt(instant, offsetMin - minuteOfClockTime(dayStartsAt));
+}
