@@ -1,0 +1,27 @@
+import { z } from 'zod';
+import type { Route } from './route';
+
+const exportPlanSchema = z.object({
+  counts: z.object({
+    sleepSessions: z.int(),
+    vitalSamples: z.int(),
+    workouts: z.int(),
+    meals: z.int(),
+    habitEntries: z.int(),
+    photos: z.int(),
+  }),
+  /** One zip file, or more when the photos outgrow it. The first holds the records. */
+  parts: z.array(z.object({ part: z.int(), fileName: z.string(), estimatedBytes: z.int() })),
+});
+export type ExportPlan = z.infer<typeof exportPlanSchema>;
+export type ExportPart = ExportPlan['parts'][number];
+
+export const exportRoutes = {
+  planExport: {
+    method: 'GET',
+    path: '/v1/export',
+    summary: 'Describe what an export would hold',
+    access: 'premium',
+    response: exportPlanSchema,
+  },
+} as const satisfies Record<string, Route>;
