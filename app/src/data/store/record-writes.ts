@@ -1,0 +1,108 @@
+import type { Collection, RecordOf } from '@dawnline/core/records/collections';
+import type { VitalSample } from '@dawnline/core/records/vital';
+import {
+  SUMMARY_COLLECTIONS,
+  SUMMARY_SETTINGS,
+  outdatedRanges,
+} from '@dawnline/core/summaries/reach';
+import type { LocalDate } from '@dawnline/core/time/days';
+import type { Instant } from '@dawnline/core/time/zones';
+import type { Sql } from '../database/database';
+import type { RecordedMetric } from './history-queries';
+import { dropAllSummaries, dropSummaries } from './summary-cache';
+
+export type AnyRecord = RecordOf<Collection>;
+
+/** SQL inside a transaction, which names what it changed so that readers hear of it on commit. */
+export interface Writer extends Sql {
+  /** A topic is a collection, or the name that another table's readers listen for. */
+  touch: (topic: string) => void;
+}
+
+const VITAL_METRICS: Record<VitalSample['type'], RecordedMetric> = {
+  hrv_rmssd_ms: 'hrv',
+  hrv_sdnn_ms: 'hrv',
+  resting_hr_bpm: 'rhr',
+  active_energy_kcal: 'energy',
+};
+
+function metricOf(record: AnyRecord): RecordedMetric | null {
+  if (record.deleted) return null;
+  if ('asleepMin' in record) return 'sleep';
+  if ('durationMin' in record) return 'workouts';
+  return 'recordedAt' in record && record.value > 0 ? VITAL_METRICS[record.type] : null;
+}
+
+function instantOf(record: AnyRecord): Instant | null {
+  if ('asleepMin' in record) return record.end;
+  if ('durationMin' in record) return record.start;
+  if ('recordedAt' in record) return record.recordedAt;
+  if ('eatenAt' in record) return record.eatenAt;
+  return 'createdAt' in record ? record.createdAt : null;
+}
+
+function dateOf(record: AnyRecord): LocalDate | null {
+  return 'date' in record ? record.date : null;
+}
+
+/** Call before the rows change, since a record that moves outdates its old date too. */
+async function outdateSummaries(
+  sql: Sql,
+  collection: Collection,
+  records: readonly AnyRecord[],
+): Promise<void> {
+  const ids = records.map(({ id }) => id);
+  if (collection === 'settings' && SUMMARY_SETTINGS.some((key) => ids.includes(key))) {
+    await dropAllSummaries(sql);
+  }
+  if (!SUMMARY_COLLECTIONS.some((name) => name === collection)) return;
+  const before = await sql.all<{ date: LocalDate }>(
+    `select distinct date from json_each(?) cross join records
+     on collection = ? and records.id = value`,
+    JSON.stringify(ids),
+    collection,
+  );
+  const dates = [...before.map(({ date }) => date), ...records.flatMap((r) => dateOf(r) ?? [])];
+  const touched =
+    collection === 'meals' ? { health: [], meals: dates } : { health: dates, meals: [] };
+  await dropSummaries(sql, outdatedRanges(touched));
+}
+
+/** Stores stamped records as they are, in one statement. */
+export async function putRecords(
+  writer: Writer,
+  collection: Collection,
+  records: readonly AnyRecord[],
+): Promise<void> {
+  if (records.length === 0) return;
+  await outdateSummaries(writer, collection, records);
+  const rows = records.map((record) => [
+    record.id,
+    dateOf(record),
+    instantOf(record),
+    'source' in record ? record.source : null,
+    metricOf(record),
+    record.deleted,
+    record,
+  ]);
+  await writer.run(
+    `insert or replace into records
+     select ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
+       value -> 6
+     from json_each(?)`,
+    collection,
+    JSON.stringify(rows),
+  );
+  writer.touch(collection);
+}
+
+/** Removes this device's copy and leaves no tombstone. */
+export async function forgetRecord(
+  writer: Writer,
+  collection: Collection,
+  record: AnyRecord,
+): Promise<void> {
+  await outdateSummaries(writer, collection, [record]);
+  await writer.run('delete from records where collection = ? and id = ?', collection, record.id);
+  writer.touch(collection);
+}

@@ -1,0 +1,46 @@
+import { COLLECTIONS, type Changes, type Collection } from '@dawnline/core/records/collections';
+import type { Envelope } from '@dawnline/core/records/fields';
+import { supersedes } from '@dawnline/core/sync/last-write';
+import { z } from 'zod';
+import { localValue } from './local-values';
+import { OUTBOX_TOPIC } from './outbox';
+import { putRecords, type AnyRecord, type Writer } from './record-writes';
+
+export const pullCursor = localValue('cursor', z.int());
+
+async function applyCollection(
+  writer: Writer,
+  collection: Collection,
+  incoming: readonly AnyRecord[],
+): Promise<void> {
+  const rows = await writer.all<Omit<Envelope, 'deleted'>>(
+    `select id, body ->> 'updatedAt' as updatedAt, body ->> 'updatedBy' as updatedBy
+     from outbox cross join records using (collection, id)
+     where collection = ? and id in (select value from json_each(?))`,
+    collection,
+    JSON.stringify(incoming.map(({ id }) => id)),
+  );
+  const unsent = new Map(rows.map((row) => [row.id, row]));
+  const taken = incoming.filter((record) => {
+    const edit = unsent.get(record.id);
+    return !edit || !supersedes(edit, record);
+  });
+  await putRecords(writer, collection, taken);
+
+  const overtaken = taken.filter(({ id }) => unsent.has(id));
+  if (overtaken.length === 0) return;
+  await writer.run(
+    'delete from outbox where collection = ? and id in (select value from json_each(?))',
+    collection,
+    JSON.stringify(overtaken.map(({ id }) => id)),
+  );
+  writer.touch(OUTBOX_TOPIC);
+}
+
+/** The server's copy replaces ours, unless ours is a later edit that has yet to be sent. */
+export async function applyServerChanges(writer: Writer, changes: Changes): Promise<void> {
+  for (const collection of COLLECTIONS) {
+    const incoming = changes[collection];
+    if (incoming?.length) await applyCollection(writer, collection, incoming);
+  }
+}

@@ -1,0 +1,81 @@
+import { SYNC_LIMITS, syncRoutes } from '@dawnline/core/api/sync';
+import type { User } from '@dawnline/core/records/user';
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
+import type { Api } from '../api/api-client';
+import { failureCode } from '../api/api-error';
+import type { DataServices } from '../data-services';
+import { onServerClock } from '../store/clock';
+import { checkEditTimes } from '../store/local-edits';
+import { hasEditsToSend, nextBatch, settleBatch } from '../store/outbox';
+import { applyServerChanges, pullCursor } from '../store/server-changes';
+import type { Store } from '../store/store';
+
+const LARGEST_BATCH_BYTES = SYNC_LIMITS.pushBytes / 2;
+const SMALLEST_BATCH_BYTES = 30_000;
+
+interface ExchangeParts extends Pick<DataServices, 'now' | 'timeZone'> {
+  store: Store;
+  api: Api;
+  /** Called as a pull is sent. Returns what takes the user in its reply. */
+  expectUser: () => (user: User) => Promise<void>;
+}
+
+/** Brings the device and the server level. `refresh` also has the server read its sources. */
+export type Exchange = (options: { refresh: boolean }) => Promise<void>;
+
+export function createExchange({ store, api, now, timeZone, expectUser }: ExchangeParts): Exchange {
+  let batchBytes = LARGEST_BATCH_BYTES;
+  const readCursor = async (): Promise<number> => (await store.read(pullCursor.read)) ?? 0;
+
+  async function pull(refresh: boolean): Promise<void> {
+    const body = { cursor: await readCursor(), timeZone: timeZone(), refresh };
+    const takeUser = expectUser();
+    const page = await api.call(syncRoutes.pull, { body });
+    const onArrival = { server: page.serverTime, device: now() };
+    await takeUser(page.user);
+    await store.transaction(async (transaction) => {
+      const device = now();
+      await checkEditTimes(transaction, { device, server: onServerClock(device, onArrival) });
+      await applyServerChanges(transaction, page.changes);
+      await pullCursor.write(transaction, page.cursor);
+    });
+    if (page.hasMore) return pull(false);
+  }
+
+  async function push(): Promise<void> {
+    const limits = { records: SYNC_LIMITS.pushRecords, bytes: batchBytes };
+    const batch = await store.read((sql) => nextBatch(sql, limits));
+    if (batch.length === 0) return;
+    const changes = mapValues(groupBy(batch, 'collection'), (entries) =>
+      entries.map(({ record }) => record),
+    );
+    const reply = await api.call(syncRoutes.push, {
+      body: { cursor: await readCursor(), changes },
+    });
+    await store.transaction(async (transaction) => {
+      await settleBatch(transaction, batch, reply.refused);
+      await applyServerChanges(transaction, reply.corrections);
+      await pullCursor.write(transaction, reply.cursor);
+    });
+    return push();
+  }
+
+  return async ({ refresh }) => {
+    // The pull goes first because it sets the clock by which the edits are stamped. A refresh goes
+    // last, so that the briefing is made from the night that was just sent.
+    const refreshLast = refresh && (await store.read(hasEditsToSend));
+    await pull(refresh && !refreshLast);
+    try {
+      await push();
+      batchBytes = LARGEST_BATCH_BYTES;
+    } catch (error) {
+      // On a slow link the same batch would time out forever.
+      if (failureCode(error) === 'timeout') {
+        batchBytes = Math.max(SMALLEST_BATCH_BYTES, batchBytes / 4);
+      }
+      throw error;
+    }
+    if (refreshLast) await pull(true);
+  };
+}
