@@ -9,8 +9,16 @@ export interface Route {
   access: 'public' | 'user' | 'premium';
   params?: z.ZodObject;
   body?: z.ZodType;
+  /** The media type of a `bytesSchema` body. Any other body is JSON. */
+  bodyType?: string;
+  /** Replaces `REQUEST_LIMITS.bodyBytes`. */
+  maxBodyBytes?: number;
   response: z.ZodType;
+  /** The media type of a `bytesSchema` response, which the server may stream. */
+  responseType?: string;
 }
+
+export const REQUEST_LIMITS = { bodyBytes: 64_000, nesting: 20 } as const;
 
 export type RouteInput<R extends Route> = (R extends { params: z.ZodType }
   ? { params: z.input<R['params']> }
@@ -20,6 +28,11 @@ export type RouteInput<R extends Route> = (R extends { params: z.ZodType }
 export type RouteResponse<R extends Route> = z.output<R['response']>;
 
 export const emptySchema = z.object({});
+
+export const bytesSchema = z.custom<Uint8Array>(
+  (value) => value instanceof Uint8Array,
+  'Expected bytes',
+);
 
 /** The body of every refusal. The app words `code`; `message` is for whoever reads the wire. */
 export const apiErrorSchema = z.object({ code: z.string(), message: z.string() });

@@ -1,10 +1,16 @@
 import mapValues from 'lodash/mapValues.js';
+import sumBy from 'lodash/sumBy.js';
 import { z } from 'zod';
 import { COLLECTIONS, recordSchemas, type Changes } from '../records/collections';
 import { userSchema } from '../records/user';
 import type { Route } from './route';
 
-export const SYNC_LIMITS = { pushRecords: 5000, pushBytes: 4_000_000, pullRecords: 5000 } as const;
+export const SYNC_LIMITS = {
+  pushRecords: 5000,
+  pushBytes: 4_000_000,
+  pullRecords: 5000,
+  pullBytes: 2_000_000,
+} as const;
 
 const collectionSchema = z.enum(COLLECTIONS);
 
@@ -26,11 +32,17 @@ export const syncRoutes = {
     path: '/v1/sync/push',
     summary: 'Store changed records, last write winning',
     access: 'user',
+    maxBodyBytes: SYNC_LIMITS.pushBytes,
     body: z.object({
       /** The device's pull cursor. */
       cursor: z.int().nonnegative(),
       /** Checked one by one, so that a bad record never blocks the rest. */
-      changes: z.partialRecord(collectionSchema, z.array(z.unknown())),
+      changes: z
+        .partialRecord(collectionSchema, z.array(z.unknown()))
+        .refine(
+          (changes) => sumBy(Object.values(changes), 'length') <= SYNC_LIMITS.pushRecords,
+          `A push holds at most ${SYNC_LIMITS.pushRecords} records`,
+        ),
     }),
     response: z.object({
       serverTime: z.int(),

@@ -1,0 +1,4 @@
+import { startApi } from './http/start-api';
+import { runProcess } from './run-process';
+
+await runProcess(startApi);

@@ -1,0 +1,6 @@
+import { bigint, type PgBigInt53BuilderInitial } from 'drizzle-orm/pg-core';
+
+/** Epoch milliseconds. */
+export function instant(): PgBigInt53BuilderInitial<''> {
+  return bigint({ mode: 'number' });
+}

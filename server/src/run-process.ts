@@ -1,0 +1,23 @@
+import { once } from 'node:events';
+import { closeServices, openServices, type ServerServices } from './services';
+import { readSettings } from './settings';
+import { StartError } from './start-error';
+
+export type Role = (services: ServerServices) => Promise<{ stop: () => Promise<void> }>;
+
+/** Runs the roles on the real services until a signal comes, then lets their work finish. */
+export async function runProcess(...roles: Role[]): Promise<void> {
+  try {
+    const services = await openServices(readSettings(process.env));
+    const signalled = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    const running = await Promise.all(roles.map((start) => start(services)));
+    await signalled;
+    services.log.info('Shutting down');
+    await Promise.all(running.map((role) => role.stop()));
+    await closeServices(services);
+  } catch (error) {
+    if (!(error instanceof StartError)) throw error;
+    console.error(error.message);
+    process.exit(1);
+  }
+}

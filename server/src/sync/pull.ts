@@ -1,0 +1,43 @@
+import { syncRoutes } from '@dawnline/core/api/sync';
+import type { User } from '@dawnline/core/records/user';
+import { isTimeZone } from '@dawnline/core/time/zones';
+import { eq } from 'drizzle-orm';
+import { users } from '../accounts/tables';
+import { ofLivingUser, updateUser } from '../accounts/users';
+import { implement } from '../http/endpoint';
+import type { ServerServices } from '../services';
+import { readPage } from './read-page';
+
+async function inZone(services: ServerServices, user: User, timeZone: string): Promise<User> {
+  if (timeZone === user.timeZone || !isTimeZone(timeZone)) return user;
+  return services.inUserTurn(user.id, () => updateUser(services.database, user.id, { timeZone }));
+}
+
+/** One feature's failure holds back neither the others nor the user's records. */
+async function refresh(services: ServerServices, user: User): Promise<void> {
+  for (const feature of services.features) {
+    await feature
+      .onRefresh?.(services, user)
+      .catch((err: unknown) => services.log.error({ err }, 'A refresh failed'));
+  }
+}
+
+export const pull = implement(syncRoutes.pull, async ({ services, user: caller, body }) => {
+  const { database, now } = services;
+  const located = await inZone(services, caller, body.timeZone);
+  if (body.refresh) await refresh(services, located);
+
+  const { version, ...user } = ofLivingUser(
+    await database.select().from(users).where(eq(users.id, caller.id)),
+  );
+  // A cursor from the future was given out before the database was restored from a backup.
+  const cursor = body.cursor > version ? 0 : body.cursor;
+  const page =
+    cursor < version ? await readPage(database, user.id, cursor) : { changes: {}, cursor };
+  return {
+    ...page,
+    hasMore: cursor < page.cursor && page.cursor < version,
+    user,
+    serverTime: now(),
+  };
+});

@@ -1,0 +1,121 @@
+import {
+  COLLECTIONS,
+  recordSchemas,
+  type Changes,
+  type Collection,
+  type Drafts,
+} from '@dawnline/core/records/collections';
+import type { Envelope } from '@dawnline/core/records/fields';
+import type { User } from '@dawnline/core/records/user';
+import { addChange, indexById, listChanges, type SyncedRecord } from '@dawnline/core/sync/changes';
+import { SERVER_WRITER } from '@dawnline/core/sync/ownership';
+import type { Instant } from '@dawnline/core/time/zones';
+import { eq } from 'drizzle-orm';
+import isEqual from 'lodash/isEqual.js';
+import { users } from '../accounts/tables';
+import { ofLivingUser } from '../accounts/users';
+import { inTransaction, type Executor } from '../db/database';
+import type { ServerServices } from '../services';
+import { rangesOutdatedBy } from './outdated-dates';
+import { readRecordsById } from './read-records';
+import { upsertRecords } from './record-sql';
+import { renewSummaries } from './summaries';
+
+/** Writes one user's records inside a transaction that holds their lock. */
+class RecordWriter {
+  private readonly touched: Changes[] = [];
+
+  constructor(
+    readonly tx: Executor,
+    readonly user: User,
+    /** The highest version given out so far. */
+    public version: number,
+    readonly now: Instant,
+  ) {}
+
+  /** Stamps and stores the drafts that differ from what is stored. An invalid one throws. */
+  async save(drafts: Drafts): Promise<void> {
+    const stored = await this.storedFor(drafts);
+    const changes: Changes = {};
+    const replaced: Changes = {};
+    for (const collection of COLLECTIONS) {
+      const storedById = indexById<SyncedRecord>(stored[collection]);
+      for (const [id, draft] of indexById<{ id: string }>(drafts[collection])) {
+        const held = storedById.get(id);
+        const stamp = this.stampAfter(held);
+        const record = recordSchemas[collection].parse({ ...draft, ...stamp, deleted: false });
+        if (isEqual(record, { ...held, ...stamp })) continue;
+        addChange(changes, collection, record);
+        if (held) addChange(replaced, collection, held);
+      }
+    }
+    await this.put(changes, replaced);
+  }
+
+  /** Leaves tombstones. Ids that name no live record are passed over. */
+  async remove(collection: Collection, ids: readonly string[]): Promise<void> {
+    const stored = await readRecordsById(this.tx, this.user.id, collection, ids);
+    const live = stored.filter(({ deleted }) => !deleted);
+    const tombstones = live.map((held) => ({ ...held, ...this.stampAfter(held), deleted: true }));
+    await this.put({ [collection]: tombstones }, { [collection]: live });
+  }
+
+  /** The stored rows, tombstones too, that have the ids of these records. */
+  async storedFor(records: Drafts): Promise<Changes> {
+    const stored: Changes = {};
+    for (const collection of COLLECTIONS) {
+      const ids = records[collection]?.map(({ id }) => id);
+      if (!ids?.length) continue;
+      for (const held of await readRecordsById(this.tx, this.user.id, collection, ids)) {
+        addChange(stored, collection, held);
+      }
+    }
+    return stored;
+  }
+
+  /** Stores stamped records as they are. The dates of the rows they replace are outdated too. */
+  async put(changes: Changes, replaced: Changes): Promise<void> {
+    for (const [collection, records] of listChanges(changes)) {
+      const lastVersion = this.version;
+      this.version += records.length;
+      await this.tx.execute(upsertRecords(this.user.id, collection, records, lastVersion));
+      this.touched.push({ [collection]: records }, { [collection]: replaced[collection] });
+    }
+  }
+
+  async finish(): Promise<void> {
+    const { tx, user, version, touched, now } = this;
+    if (touched.length === 0) return;
+    await renewSummaries(tx, user.id, await rangesOutdatedBy(tx, user.id, touched), now);
+    await tx.update(users).set({ version }).where(eq(users.id, user.id));
+  }
+
+  private stampAfter(held: Envelope | undefined): Pick<Envelope, 'updatedAt' | 'updatedBy'> {
+    return { updatedAt: Math.max(this.now, (held?.updatedAt ?? 0) + 1), updatedBy: SERVER_WRITER };
+  }
+}
+
+export type { RecordWriter };
+
+/**
+ * The only way to write a user's records. The lock on their row makes versions commit in order and
+ * keeps summaries true, and the wait for it holds no pooled connection. Call no provider or model
+ * in `work`, and query only through `writer.tx`. For a deleted user it throws, and writes nothing.
+ */
+export function writeRecords<T>(
+  { database, inUserTurn, now }: ServerServices,
+  userId: string,
+  work: (writer: RecordWriter) => Promise<T>,
+): Promise<T> {
+  return inUserTurn(userId, () =>
+    inTransaction(database, async (tx) => {
+      const { version, ...user } = ofLivingUser(
+        await tx.select().from(users).where(eq(users.id, userId)).for('no key update'),
+      );
+      const writer = new RecordWriter(tx, user, version, now());
+      const result = await work(writer);
+      await writer.finish();
+      return result;
+    }),
+  );
+}

@@ -1,0 +1,4 @@
+import { jsonb } from 'drizzle-orm/pg-core';
+import { recordTable } from '../record-table';
+
+export const userSettings = recordTable('user_settings', { value: jsonb() });
