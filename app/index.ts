@@ -1,5 +1,6 @@
 import { buildSettings } from '@/platform/build-settings';
 import { deviceServices } from '@/platform/device-services';
+import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
 import { start } from '@/start';
 
@@ -7,5 +8,6 @@ start({
   ...deviceServices(),
   apiUrl: buildSettings.apiUrl,
   secrets,
+  photoFiles,
   billing: null,
 });

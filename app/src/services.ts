@@ -1,9 +1,11 @@
 import type { ComponentType } from 'react';
 import type { DataServices } from './data/data-services';
 import type { Billing } from './features/premium/billing';
+import type { PhotoFiles } from './photos/photo-files';
 
 /** Everything outside the app's own code. An entry point hands these to `start`. */
 export interface Services extends DataServices {
+  photoFiles: PhotoFiles;
   /** Null in a build that cannot take purchases. */
   billing: Billing | null;
   /** Drawn above every screen, inside the providers. */

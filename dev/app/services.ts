@@ -1,8 +1,10 @@
 import { Platform } from 'react-native';
 import { deviceServices } from '@/platform/device-services';
+import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
 import type { Services } from '@/services';
 import { apiUrl } from './addresses';
+import { browserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSecrets } from './stand-ins/browser-secrets';
 
 const inBrowser = Platform.OS === 'web';
@@ -13,6 +15,7 @@ export function devServices(): Services {
     ...deviceServices(),
     apiUrl,
     secrets: inBrowser ? browserSecrets : secrets,
+    photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
     billing: null,
   };
 }

@@ -3,6 +3,7 @@ import { addEmailRoutes } from './add-email';
 import { assistantRoutes } from './assistant';
 import { exportRoutes } from './export';
 import { passkeyRoutes } from './passkeys';
+import { photoRoutes } from './photos';
 import { purchaseRoutes } from './purchases';
 import type { Route } from './route';
 import { syncRoutes } from './sync';
@@ -15,6 +16,7 @@ export const contract = {
   ...assistantRoutes,
   ...exportRoutes,
   ...passkeyRoutes,
+  ...photoRoutes,
   ...purchaseRoutes,
   ...syncRoutes,
   ...wearableRoutes,

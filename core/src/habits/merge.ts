@@ -1,6 +1,7 @@
 import type { Envelope } from '../records/fields';
 import { habitEntryId, type Habit, type HabitEntry } from '../records/habit';
 import { supersedes } from '../sync/last-write';
+import { SERVER_WRITER } from '../sync/ownership';
 import { settleNames } from './settle-names';
 
 export interface HabitRecords {
@@ -19,7 +20,7 @@ function latestById<T extends Envelope>(records: readonly T[]): Map<string, T> {
 
 /** Stamped just past the record, not with the time, so that an edit still on its way can win. */
 function amended<T extends Envelope>(record: T, change: Partial<T>): T {
-  return { ...record, ...change, updatedAt: record.updatedAt + 1, updatedBy: 'server' };
+  return { ...record, ...change, updatedAt: record.updatedAt + 1, updatedBy: SERVER_WRITER };
 }
 
 function survivorId(id: string, habits: ReadonlyMap<string, Habit>): string {

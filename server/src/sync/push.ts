@@ -1,15 +1,24 @@
 import { syncRoutes } from '@dawnline/core/api/sync';
+import { withHabitsMerged } from '@dawnline/core/habits/merge-push';
 import { screenPush } from '@dawnline/core/sync/screen-push';
 import { settlePush } from '@dawnline/core/sync/settle-push';
+import { inArray, sql } from 'drizzle-orm';
 import { implement } from '../http/endpoint';
+import { readRecordsWhere } from './read-records';
 import { writeRecords } from './record-writer';
+import { habitEntries } from './tables/log-tables';
 
 export const push = implement(syncRoutes.push, async ({ services, user, body }) => {
   const screened = screenPush(body.changes);
   const outcome = await writeRecords(services, user.id, async (writer) => {
     const hadMissedNothing = body.cursor === writer.version;
     const stored = await writer.storedFor(screened.candidates);
-    const { writes, corrections, refused } = settlePush(screened, stored, writer.now);
+    const settled = settlePush(screened, stored, writer.now);
+    const { writes, corrections, refused } = await withHabitsMerged(settled, {
+      habits: () => readRecordsWhere(writer.tx, user.id, 'habits', sql`true`),
+      entriesOf: (ids) =>
+        readRecordsWhere(writer.tx, user.id, 'habitEntries', inArray(habitEntries.habitId, ids)),
+    });
     await writer.put(writes, stored);
     return { corrections, refused, cursor: hadMissedNothing ? writer.version : body.cursor };
   });
