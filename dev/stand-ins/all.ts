@@ -1,0 +1,7 @@
+import type { Ports } from '../ports';
+import { mailInbox } from './mail-inbox';
+import type { StandIn } from './stand-in';
+
+export function allStandIns(ports: Ports): StandIn[] {
+  return [mailInbox(ports.smtp)];
+}
