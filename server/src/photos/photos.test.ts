@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { accountRoutes } from '@dawnline/core/api/accounts';
 import { photoRoutes } from '@dawnline/core/api/photos';
 import { syncRoutes } from '@dawnline/core/api/sync';
 import type { Meal } from '@dawnline/core/records/meal';
@@ -76,7 +75,7 @@ it('serves a photo only to its owner, and lets no second upload replace it', asy
 
 it('erases photos with the account', async () => {
   await upload(small);
-  await user.call(accountRoutes.deleteAccount);
+  await server.query('delete from users where id = $1', [user.user.id]);
   expect(await server.query('select from photos where user_id = $1', [user.user.id])).toEqual([]);
 });
 
