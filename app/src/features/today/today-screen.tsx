@@ -1,0 +1,14 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TabHeader } from '@/navigation/tab-header';
+import { Screen } from '@/ui/screen';
+
+export function TodayScreen(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <Screen
+      width="wide"
+      header={<TabHeader title={t('tabs.Today')} eyebrow={t('common.appName')} />}
+    />
+  );
+}

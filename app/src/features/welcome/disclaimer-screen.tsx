@@ -1,0 +1,7 @@
+import type { ReactNode } from 'react';
+import { BackHeader } from '@/navigation/back-header';
+import { Screen } from '@/ui/screen';
+
+export function DisclaimerScreen(): ReactNode {
+  return <Screen header={<BackHeader />} />;
+}

@@ -1,0 +1,18 @@
+/** Keyed by the code of an API refusal, or of a failure on the device. */
+export const errors = {
+  unreachable: 'Dawnline could not be reached. Check your connection and try again.',
+  timeout: 'That took too long. Check your connection and try again.',
+  storageFull: 'This device is out of storage. Free some space and try again.',
+  unexpected: 'Something went wrong. Please try again.',
+  unauthorized: 'You were signed out. Sign in again to carry on; nothing was lost.',
+  accountDeleted: 'This account was deleted, so you were signed out.',
+  invalidRequest: 'That was not accepted. Check it and try again.',
+  wrongCode: 'That code is wrong or has expired. Check it, or send a new one.',
+  premiumRequired: 'This needs Premium.',
+  notFound: 'That is no longer there.',
+  tooLarge: 'That is too large to send.',
+  rateLimited: 'Too many tries. Wait a while, then try again.',
+  internal: 'Something went wrong on our side. Please try again.',
+  unavailable: 'Dawnline is unavailable just now. Try again in a moment.',
+  mailUnavailable: 'The email could not be sent. Try again in a moment.',
+} as const;

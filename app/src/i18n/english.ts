@@ -1,0 +1,43 @@
+import { assistant } from './en/assistant';
+import { briefing } from './en/briefing';
+import { bands, common, metrics, pickers, stages, tabs, units } from './en/common';
+import { errors } from './en/errors';
+import { glance } from './en/glance';
+import { habits } from './en/habits';
+import { legal } from './en/legal';
+import { log } from './en/log';
+import { premium } from './en/premium';
+import { settings } from './en/settings';
+import { sleep } from './en/sleep';
+import { sources } from './en/sources';
+import { today } from './en/today';
+import { trends } from './en/trends';
+import { wearables } from './en/wearables';
+import { welcome } from './en/welcome';
+import { workouts } from './en/workouts';
+
+export const english = {
+  assistant,
+  bands,
+  briefing,
+  common,
+  errors,
+  glance,
+  habits,
+  legal,
+  log,
+  metrics,
+  pickers,
+  premium,
+  settings,
+  sleep,
+  sources,
+  stages,
+  tabs,
+  today,
+  trends,
+  units,
+  wearables,
+  welcome,
+  workouts,
+};

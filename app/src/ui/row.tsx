@@ -1,0 +1,112 @@
+import { Children, isValidElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card } from './card';
+import { Icon, IconTile, type IconName } from './icon';
+import { Inline, Stack } from './stack';
+import { Text } from './text';
+import { useColors } from './theme';
+import { GAP } from './tokens';
+import { Touchable } from './touchable';
+import { useLayout } from './use-layout';
+
+export interface RowProps {
+  title: string;
+  subtitle?: string;
+  icon?: IconName;
+  leading?: ReactNode;
+  /** Something to read: a value, a pill. */
+  trailing?: ReactNode;
+  /** A control of its own, kept outside the pressable part. */
+  action?: ReactNode;
+  onPress?: () => void;
+  chevron?: boolean;
+  destructive?: boolean;
+  /** What a screen reader says for a pressable row, where its text would not do. */
+  label?: string;
+}
+
+/** With less room than this for the words, `trailing` moves beneath them. */
+const MIN_WORDS_WIDTH = 80;
+const PADDING = 15;
+
+export function Row(props: RowProps): ReactNode {
+  const { title, subtitle, icon, leading, trailing, action, onPress, chevron, destructive } = props;
+  const { fontScale } = useLayout();
+  const content = (
+    <>
+      {icon ? <IconTile name={icon} tone={destructive ? 'worse' : 'neutral'} /> : leading}
+      <Inline wrap style={styles.middle}>
+        <Stack gap={1} style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
+          <Text variant="strong" color={destructive ? 'worse' : 'ink'}>
+            {title}
+          </Text>
+          {subtitle ? (
+            <Text variant="caption" color="muted">
+              {subtitle}
+            </Text>
+          ) : null}
+        </Stack>
+        {trailing}
+      </Inline>
+      {chevron && <Icon name="chevron-right" color="muted" />}
+    </>
+  );
+  return (
+    <Inline style={styles.row}>
+      {onPress ? (
+        <Touchable aria-label={props.label} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </Inline>
+  );
+}
+
+interface RowCardProps extends RowProps {
+  /** Its detail is open beside the list. */
+  selected?: boolean;
+  children?: ReactNode;
+}
+
+export function RowCard({ selected, children, ...row }: RowCardProps): ReactNode {
+  const { ink } = useColors();
+  return (
+    <Card label={row.title} style={[styles.card, selected && { borderColor: ink }]}>
+      <Row {...row} />
+      {Children.toArray(children).length > 0 && <Stack style={styles.below}>{children}</Stack>}
+    </Card>
+  );
+}
+
+export function RowGroup({ children }: { children: ReactNode }): ReactNode {
+  const { hairline } = useColors();
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <Card style={styles.card}>
+      {rows.map((row, index) => (
+        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: hairline }}>
+          {row}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { paddingHorizontal: PADDING },
+  content: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP,
+    minHeight: 56,
+    paddingVertical: 12,
+  },
+  middle: { flex: 1, rowGap: 2, columnGap: 8 },
+  words: { flexGrow: 1, flexShrink: 1 },
+  card: { padding: 0, gap: 0 },
+  below: { paddingHorizontal: PADDING, paddingBottom: PADDING },
+});

@@ -1,0 +1,69 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from './icon-button';
+import { Overlay } from './overlay';
+import { Inline, Stack } from './stack';
+import { Text } from './text';
+import { useColors } from './theme';
+import { GAP, GUTTER, RADIUS } from './tokens';
+import { useLayout } from './use-layout';
+
+export interface SheetProps {
+  visible: boolean;
+  title: string;
+  onClose: () => void;
+}
+
+interface Props extends SheetProps {
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+function Handle(): ReactNode {
+  return <View style={[styles.handle, { backgroundColor: useColors().hairline }]} />;
+}
+
+export function Sheet({ visible, title, onClose, footer, children }: Props): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  return (
+    <Overlay
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      centredWidth={isWide ? 460 : undefined}
+    >
+      {!isWide && <Handle />}
+      <Inline style={styles.top}>
+        <Text variant="headline" heading={2} style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="x" variant="plain" label={t('common.close')} onPress={onClose} />
+      </Inline>
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.padded}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <Stack style={styles.padded}>{footer}</Stack> : null}
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  handle: {
+    position: 'absolute',
+    top: 8,
+    alignSelf: 'center',
+    width: 38,
+    height: 4,
+    borderRadius: RADIUS.pill,
+  },
+  top: { paddingTop: 16, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 8 },
+  title: { flex: 1 },
+  padded: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+});

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Stack } from './stack';
+import { useLayout } from './use-layout';
+
+/** Side by side on a tablet, one after the other on a phone. */
+export function Columns({ start, end }: { start: ReactNode; end: ReactNode }): ReactNode {
+  const { isWide } = useLayout();
+  return (
+    <Stack style={isWide && styles.sideBySide}>
+      <Stack style={isWide && styles.fill}>{start}</Stack>
+      <Stack style={isWide && styles.fill}>{end}</Stack>
+    </Stack>
+  );
+}
+
+/** Two panes that scroll apart on a tablet. A phone shows only the list. */
+export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode }): ReactNode {
+  const { isWide } = useLayout();
+  return (
+    <View style={[styles.fill, styles.sideBySide]}>
+      <View style={styles.fill}>{list}</View>
+      {isWide && <View style={styles.fill}>{detail}</View>}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  sideBySide: { flexDirection: 'row', gap: 18 },
+  fill: { flex: 1 },
+});
