@@ -4,6 +4,7 @@ import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
 import type { Services } from '@/services';
 import { apiUrl } from './addresses';
+import { DevPanel } from './panel/dev-panel';
 import { browserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSecrets } from './stand-ins/browser-secrets';
 
@@ -14,6 +15,7 @@ export function devServices(): Services {
   return {
     ...deviceServices(),
     apiUrl,
+    Overlay: DevPanel,
     secrets: inBrowser ? browserSecrets : secrets,
     photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
     billing: null,

@@ -1,0 +1,8 @@
+import type { Section } from './section';
+import { LoginsSection } from './sections/logins';
+import { MailSection } from './sections/mail';
+
+export const SECTIONS: Section[] = [
+  { title: 'Logins', Body: LoginsSection },
+  { title: 'Mail', Body: MailSection },
+];

@@ -1,0 +1,48 @@
+import { randomUUID } from 'node:crypto';
+import { AxeBuilder } from '@axe-core/playwright';
+import { expect, type Page } from '@playwright/test';
+import { portsFrom, type Ports } from '../../../dev/ports';
+
+export function newEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+/** The address of the API or the stand-ins that belong to this page. */
+export function addressOf(page: Page, service: keyof Ports) {
+  const { hostname, port } = new URL(page.url());
+  return `http://${hostname}:${portsFrom(Number(port))[service]}`;
+}
+
+/** Opens a screen as a generated user, and gives the email with which a second device can join. */
+export async function openSignedIn(
+  page: Page,
+  { persona = 'free', days = 0, email = newEmail(), path = '/' } = {},
+) {
+  await page.goto(`${path}#${new URLSearchParams({ login: persona, email, days: String(days) })}`);
+  await page.getByRole('heading').first().waitFor();
+  return email;
+}
+
+export async function mailedCode(page: Page, email: string) {
+  const latest = async () => {
+    const mails = await (await page.request.get(`${addressOf(page, 'standIns')}/mail`)).json();
+    return mails.find(({ to }) => to === email)?.code;
+  };
+  await expect.poll(latest).toBeTruthy();
+  return latest();
+}
+
+export async function openDevPanel(page: Page, section: string) {
+  await page.getByRole('button', { name: 'Dev panel' }).click();
+  await page.getByRole('dialog').getByRole('button', { name: section, exact: true }).click();
+}
+
+export async function expectAccessible(page: Page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
+  expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
+}
+
+export function screenshot(page: Page, path: string) {
+  return page.screenshot({ path, style: '[aria-label="Dev panel"] { visibility: hidden }' });
+}

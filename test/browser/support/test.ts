@@ -1,0 +1,42 @@
+import { test as base, expect, type Page } from '@playwright/test';
+
+export { expect };
+
+/** Chromium logs these itself whenever a request is refused or cut, as many tests intend. */
+const NETWORK_NOISE = /Failed to load resource|ERR_INTERNET_DISCONNECTED|Disconnected from Metro/;
+
+function watchConsole(page: Page, complaints: string[]) {
+  page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
+  page.on('console', (message) => {
+    const isComplaint = ['error', 'warning'].includes(message.type());
+    if (isComplaint && !NETWORK_NOISE.test(message.text())) complaints.push(message.text());
+  });
+}
+
+/** Every test also fails on an uncaught error or a console warning. */
+export const test = base.extend<{
+  complaints: string[];
+  newDevice: (options?: object) => Promise<Page>;
+}>({
+  complaints: [
+    async ({ page }, provide) => {
+      const complaints: string[] = [];
+      watchConsole(page, complaints);
+      await provide(complaints);
+      expect(complaints).toEqual([]);
+    },
+    { auto: true },
+  ],
+
+  /** Opens another browser profile, which shares nothing with the first. */
+  newDevice: async ({ browser, complaints }, provide) => {
+    const pages: Page[] = [];
+    await provide(async (options) => {
+      const page = await (await browser.newContext(options)).newPage();
+      watchConsole(page, complaints);
+      pages.push(page);
+      return page;
+    });
+    await Promise.all(pages.map((page) => page.context().close()));
+  },
+});
