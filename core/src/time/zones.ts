@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import memoize from 'lodash/memoize.js';
 import { DAY_MS, MINUTE_MS, dateOfDayNumber, dayNumber, type LocalDate } from './days';
 
 /** Milliseconds since the Unix epoch. */
@@ -7,14 +7,32 @@ export type Instant = number;
 /** A time of day, `HH:mm`. */
 export type ClockTime = string;
 
-/** Minutes east of UTC in an IANA zone at that instant. */
+// Keyed without case, as Intl reads zones, so that the cache is bounded by the zones there are.
+const wallClockIn = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      hour12: false,
+      year: 'numeric',
+      month: 'numeric',
+      day: 'numeric',
+      hour: 'numeric',
+      minute: 'numeric',
+    }),
+  (timeZone) => timeZone.toLowerCase(),
+);
+
+/** Minutes east of UTC in an IANA zone. Read off its clocks, since Hermes cannot name an offset. */
 export function offsetInZone(instant: Instant, timeZone: string): number {
-  return Math.round(tzOffset(timeZone, new Date(instant))) || 0;
+  const shown = wallClockIn(timeZone).format(instant).match(/\d+/g) ?? [];
+  const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = shown.map(Number);
+  const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
+  return wallClock / MINUTE_MS - Math.floor(instant / MINUTE_MS);
 }
 
 export function isTimeZone(name: string): boolean {
   try {
-    new Intl.DateTimeFormat('en-US', { timeZone: name });
+    wallClockIn(name);
     return true;
   } catch {
     return false;
