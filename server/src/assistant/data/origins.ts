@@ -1,0 +1,66 @@
+import { ACUTE_DAYS, CHRONIC_DAYS } from '@dawnline/core/load/training-load';
+import { makerOf } from '@dawnline/core/sources/makers';
+import type { Origin, Provider } from '@dawnline/core/sources/providers';
+import { addDays, type DateRange } from '@dawnline/core/time/days';
+import type { DayMetric } from '../plan';
+import { dataRange, within, type UserData } from './user-data';
+
+/** Who made the records behind a metric on these dates, through every score derived from them. */
+export function originsOf(
+  data: UserData,
+  metric: DayMetric | 'workouts',
+  range: DateRange,
+): Origin[] {
+  const days = within(data.summaries, range);
+  const workoutsOver = (windowDays: number): Origin[] =>
+    originsOf(data, 'workouts', { ...range, from: addDays(range.from, 1 - windowDays) });
+  switch (metric) {
+    case 'hrv':
+    case 'rhr':
+      return days.flatMap((day) => day[`${metric}Readings`][0]?.series ?? []);
+    case 'recovery':
+      return (['hrv', 'rhr', 'sleep'] as const).flatMap((term) => originsOf(data, term, range));
+    case 'workouts':
+    case 'load':
+      return within(data.workouts, range);
+    case 'acuteLoad':
+      return workoutsOver(ACUTE_DAYS);
+    case 'chronicLoad':
+      return workoutsOver(CHRONIC_DAYS);
+    case 'activeEnergy':
+      return days.flatMap(({ activeEnergy }) => activeEnergy ?? []);
+    case 'caloriesEaten':
+    case 'protein':
+    case 'carbs':
+    case 'fat':
+      return [];
+    default:
+      return days.flatMap(({ sleep }) => sleep?.origins ?? []);
+  }
+}
+
+/** Whether any of these is kept from the model, by the user's choice or the operator's. */
+export function isAnyWithheld(
+  origins: readonly Origin[],
+  data: UserData,
+  withheldByOperator: readonly Provider[],
+): boolean {
+  const withheld = new Set<Provider | null>([
+    ...data.settings.withheldSources,
+    ...withheldByOperator,
+  ]);
+  const isWithheld = (origin: Origin): boolean =>
+    withheld.has(origin.source) || withheld.has(makerOf(origin));
+  if (origins.some(isWithheld)) return true;
+
+  // intervals.icu relays wellness without naming its maker, who may be a withheld one.
+  if (!origins.some((origin) => makerOf(origin) === 'intervals' && !origin.writer)) return false;
+  const everyOrigin = [
+    ...originsOf(data, 'sleep', dataRange(data.today)),
+    ...data.workouts.flatMap(({ copies }) => copies),
+    ...data.summaries
+      .flatMap(({ hrvReadings, rhrReadings }) => [...hrvReadings, ...rhrReadings])
+      .map(({ series }) => series),
+  ];
+  return data.providers.some((provider) => withheld.has(provider)) || everyOrigin.some(isWithheld);
+}

@@ -1,0 +1,84 @@
+import { ACUTE_DAYS, CHRONIC_DAYS, loadStatus } from '@dawnline/core/load/training-load';
+import type { LoadStatus } from '@dawnline/core/load/training-load';
+import { addDays, lastDays, type LocalDate } from '@dawnline/core/time/days';
+import { BASELINE_DAYS, MIN_BASELINE_VALUES, baselineOf } from '@dawnline/core/vitals/baseline';
+import { mean } from 'simple-statistics';
+import { readDays, sourceOf, valuesOf } from '../data/readings';
+import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
+import { resolvePeriod } from '../period';
+import { isWorkoutMetric, type Metric, type MetricPlan } from '../plan';
+import { dateText, during } from '../wording/dates';
+import { figuresFor } from '../wording/figures';
+import { findTrend } from './compare';
+import { answered, joined, unavailable, type Finding } from './finding';
+import { findStatistic } from './statistic';
+
+type TargetSetting = 'calorieTarget' | `${'protein' | 'carbs' | 'fat'}TargetG`;
+
+export const TARGETS: Partial<Record<Metric, TargetSetting>> = {
+  caloriesEaten: 'calorieTarget',
+  protein: 'proteinTargetG',
+  carbs: 'carbsTargetG',
+  fat: 'fatTargetG',
+};
+
+const LOAD_VERDICTS: Record<LoadStatus, string> = {
+  building: 'but your chronic load is still building, so it is too soon to judge',
+  resting: 'so you have been resting',
+  easing: 'so your training is easing off',
+  steady: 'so your training is steady',
+  rising: 'so your training is rising',
+  spiking: 'so your training is rising sharply',
+};
+
+export function findLoad(data: UserData, date: LocalDate): Finding {
+  const summary = summaryOn(data, date);
+  if (summary.chronicLoad === 0) {
+    const weeks = during(lastDays(CHRONIC_DAYS, date));
+    return unavailable(`There is no training load to judge: no workouts were recorded ${weeks}.`);
+  }
+  const verdict = LOAD_VERDICTS[loadStatus(summary, historyStart(data))];
+  return answered({
+    facts: [
+      `Your acute load was ${Math.round(summary.acuteLoad)} on ${dateText(date)} against a chronic load of ${Math.round(summary.chronicLoad)}, ${verdict}.`,
+    ],
+    sources: [sourceOf(data, 'load', lastDays(CHRONIC_DAYS, date))],
+  });
+}
+
+/** A value against its yardstick: the baseline, the chronic load or the daily target. */
+export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
+  const { metric } = plan;
+  if (isWorkoutMetric(metric) || metric === 'habitAmount') return findTrend(data, plan);
+  const targetSetting = TARGETS[metric];
+  // Today's meals are not all eaten yet.
+  const byDefault = targetSetting
+    ? lastDays(ACUTE_DAYS, addDays(data.today, -1))
+    : onlyDay(data.today);
+  const range = resolvePeriod(plan.period ?? byDefault, data.today);
+  if (['load', 'acuteLoad', 'chronicLoad'].includes(metric)) return findLoad(data, range.to);
+
+  const current = findStatistic(data, { ...plan, period: range, stat: 'mean' });
+  if (current.outcome !== 'answered') return current;
+  const value = mean(valuesOf(readDays(data, metric, range).points));
+  const figures = figuresFor(plan, data.settings);
+  const against = (reference: number, name: string): string => {
+    const change = figures.change(value, reference);
+    return `That is ${change ? `${change} than` : 'the same as'} your ${name} of ${figures.exact(reference)}`;
+  };
+  if (targetSetting) {
+    const facts = [`${against(data.settings[targetSetting], 'daily target')}.`];
+    return joined([current, answered({ facts })]);
+  }
+
+  const before = lastDays(BASELINE_DAYS, addDays(range.from, -1));
+  const prior = readDays(data, metric, before, range);
+  const baseline = baselineOf(valuesOf(prior.points));
+  if (!baseline) {
+    const note = `A baseline needs ${MIN_BASELINE_VALUES} earlier values, and you have ${prior.points.length}.`;
+    return joined([current, answered({ notes: [note] })]);
+  }
+  const place = Math.abs(value - baseline.mean) <= baseline.sd ? 'inside' : 'outside';
+  const facts = [`${against(baseline.mean, 'baseline')}, and ${place} your usual range.`];
+  return joined([current, answered({ facts, sources: [prior.source] })]);
+}

@@ -1,0 +1,64 @@
+import { habitNamed, type UserData } from '../data/user-data';
+import { isAnswerable, resolvePeriod } from '../period';
+import { isCoherent, type MetricPlan, type Plan } from '../plan';
+import { quoted } from '../wording/phrases';
+import { findAgainstBaseline } from './baseline';
+import { findComparison, findTrend } from './compare';
+import { countDays, countWorkouts, listWorkouts } from './counts';
+import { joined, unavailable, type Finding } from './finding';
+import { findHabitEffect } from './habit-effect';
+import { findMorning } from './morning';
+import { explainRecovery } from './recovery';
+import { findRelation } from './relation';
+import { NOT_TRACKED, NOT_UNDERSTOOD, outOfReach, referral } from './replies';
+import { findStatistic } from './statistic';
+
+type Finder<P = Plan> = (data: UserData, plan: P) => Finding;
+
+function needingMetric(finder: Finder<MetricPlan>): Finder {
+  return (data, { metric, ...plan }) =>
+    metric ? finder(data, { ...plan, metric }) : NOT_UNDERSTOOD;
+}
+
+const findOverview: Finder = (data, plan) => {
+  if (!plan.period || resolvePeriod(plan.period, data.today).from === data.today) {
+    return findMorning(data);
+  }
+  const averages = (['recovery', 'sleep', 'hrv'] as const).map((metric) =>
+    findStatistic(data, { ...plan, metric }),
+  );
+  return { ...joined([...averages, countWorkouts(data, plan)]), notes: [] };
+};
+
+const FINDERS: Record<Plan['kind'], Finder> = {
+  statistic: needingMetric(findStatistic),
+  countDays,
+  countWorkouts,
+  listWorkouts,
+  trend: needingMetric(findTrend),
+  compare: needingMetric(findComparison),
+  baseline: needingMetric(findAgainstBaseline),
+  habitEffect: findHabitEffect,
+  relation: needingMetric((data, plan) =>
+    plan.otherMetric ? findRelation(data, plan, plan.otherMetric) : NOT_UNDERSTOOD,
+  ),
+  explainRecovery: (data, { period }) =>
+    explainRecovery(data, resolvePeriod(period, data.today).to),
+  overview: findOverview,
+  notTracked: () => NOT_TRACKED,
+  medical: () => referral('medical'),
+  unclear: () => NOT_UNDERSTOOD,
+};
+
+/** Carries out a plan. Every figure that a user ever sees is computed under this function. */
+export function find(data: UserData, plan: Plan): Finding {
+  if (plan.kind === 'medical' || plan.kind === 'unclear') return FINDERS[plan.kind](data, plan);
+  if (!isCoherent(plan)) return NOT_UNDERSTOOD;
+  const ranges = [plan.period, plan.otherPeriod].map((period) => resolvePeriod(period, data.today));
+  if (!ranges.every((range) => isAnswerable(range, data.today))) return outOfReach(data.today);
+  if (plan.habit && !habitNamed(data, plan.habit)) {
+    const facts = [`There is no data on ${quoted(plan.habit)}.`, 'Add it as a habit in Log.'];
+    return { ...unavailable(...facts), notes: NOT_TRACKED.notes };
+  }
+  return FINDERS[plan.kind](data, plan);
+}

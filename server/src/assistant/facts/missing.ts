@@ -1,0 +1,57 @@
+import upperFirst from 'lodash/upperFirst.js';
+import { METRICS } from '../data/metrics';
+import { readDays } from '../data/readings';
+import type { Measured } from '../data/select';
+import { dataRange, summaryOn, within, type UserData } from '../data/user-data';
+import { resolvePeriod } from '../period';
+import { isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
+import { during } from '../wording/dates';
+import { counted } from '../wording/figures';
+import { activityName, filterPhrase, subjectName } from '../wording/phrases';
+import { unavailable, type Finding } from './finding';
+import { MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
+
+function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
+  if (isWorkoutMetric(metric) || metric === 'habitAmount') return [];
+  const isMeasured = METRICS[metric].during === 'night' || metric === 'activeEnergy';
+  if (!isMeasured || readDays(data, metric, dataRange(data.today)).points.length > 0) return [];
+  const { baselineNights } = summaryOn(data, data.today);
+  return metric === 'recovery' && baselineNights > 0
+    ? [`Building baseline (${baselineNights}/${MIN_BASELINE_VALUES}).`]
+    : [`${upperFirst(METRICS[metric].name)}: Not available from your sources.`];
+}
+
+export function noData(data: UserData, plan: MetricPlan): Finding {
+  const when = during(resolvePeriod(plan.period, data.today));
+  return unavailable(
+    `There is no data for your ${subjectName(plan)}${filterPhrase(plan, data.settings)} ${when}.`,
+    ...whyMissing(data, plan),
+  );
+}
+
+/** Says how much of the period a figure rests on, unless that is all of it. */
+export function coverageNotes(plan: MetricPlan, { points, dates, workouts }: Measured): string[] {
+  const [total, noun] = isWorkoutMetric(plan.metric)
+    ? [workouts.length, activityName(plan.activity)]
+    : [plan.take?.count ?? dates.length, METRICS[plan.metric].during];
+  if (points.length < total) {
+    return [`Based on the ${points.length} of ${counted(total, noun)} with data.`];
+  }
+  return isWorkoutMetric(plan.metric) && plan.take?.count !== 1
+    ? [`Based on ${counted(total, noun)}.`]
+    : [];
+}
+
+const INDOOR_TWINS = new Map<Plan['activity'], Plan['activity']>([
+  ['run', 'treadmill'],
+  ['ride', 'indoorRide'],
+]);
+
+/** Someone asking about runs may also mean the treadmill, which is its own type. */
+export function twinNotes(data: UserData, { activity, period }: Plan): string[] {
+  const twin = INDOOR_TWINS.get(activity);
+  const { length } = within(data.workouts, resolvePeriod(period, data.today)).filter(
+    ({ type }) => type === twin,
+  );
+  return twin && length > 0 ? [`This leaves out ${counted(length, activityName(twin))}.`] : [];
+}

@@ -1,0 +1,121 @@
+import { loadStatus } from '@dawnline/core/load/training-load';
+import { recoveryBand, type RecoveryBand } from '@dawnline/core/recovery/score';
+import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
+import { addDays, lastDays } from '@dawnline/core/time/days';
+import { BASELINE_DAYS, MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
+import maxBy from 'lodash/maxBy.js';
+import { METRICS } from '../data/metrics';
+import { habitSource, readDays, readHabit, sourceOf } from '../data/readings';
+import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
+import { dateText } from '../wording/dates';
+import { counted, hoursAndMinutes } from '../wording/figures';
+import { quoted } from '../wording/phrases';
+import { findLoad } from './baseline';
+import { answered, joined, unavailable, type Finding } from './finding';
+import { isClear, patternsOf } from './habit-effect';
+import { TERMS, termPhrase } from './recovery';
+
+const SHORT_NIGHT_MIN = 45;
+
+const ADVICE: Record<RecoveryBand, string> = {
+  green: 'A good day for a harder session.',
+  amber: 'Train as planned, and keep the effort moderate.',
+  red: 'Keep today easy, or rest.',
+};
+
+type Part = (data: UserData, today: DailySummary) => Finding | null;
+
+const missingNight: Part = (_, { sleep }) =>
+  sleep ? null : unavailable('Last night’s sleep has not arrived yet.');
+
+const advice: Part = (data, today) => {
+  const { recovery, baselineNights, hrv, sleep } = today;
+  if (recovery !== null) {
+    const band = recoveryBand(recovery);
+    const isSpiking = loadStatus(today, historyStart(data)) === 'spiking';
+    const caution = 'Your load has climbed fast, so keep the effort moderate.';
+    return answered({ notes: [band === 'green' && isSpiking ? caution : ADVICE[band]] });
+  }
+  if (hrv === null) return sleep && answered({ notes: ['Without HRV there is no score today.'] });
+  const progress = `${baselineNights}/${MIN_BASELINE_VALUES}`;
+  return answered({ notes: [`Your baseline is still building (${progress}), so go by feel.`] });
+};
+
+const night: Part = (data, { sleepMin, date }) =>
+  sleepMin === null
+    ? null
+    : answered({
+        facts: [`You slept ${hoursAndMinutes(sleepMin)}.`],
+        sources: [sourceOf(data, 'sleep', onlyDay(date))],
+      });
+
+const hrvAgainstBaseline: Part = (data, today) => {
+  if (today.recovery === null) return null;
+  const { text, source } = termPhrase(data, today, 'hrv');
+  return answered({ facts: [`${text}.`], sources: [source] });
+};
+
+const scoreChange: Part = (data, today) => {
+  const { recovery, recoveryTerms, date } = today;
+  const driver = maxBy(TERMS, (term) => Math.abs(recoveryTerms?.[term] ?? 0));
+  if (recovery === null || !driver) return night(data, today);
+  const moved = recovery - (summaryOn(data, addDays(date, -1)).recovery ?? recovery);
+  const change = `, ${moved > 0 ? 'up' : 'down'} ${counted(Math.abs(moved), 'point')} on the day before`;
+  const { text, source } = termPhrase(data, today, driver);
+  return answered({
+    facts: [
+      `Your recovery score is ${recovery} on ${dateText(date)}${moved ? change : ''}.`,
+      `The main reason: ${text}.`,
+    ],
+    sources: [sourceOf(data, 'recovery', lastDays(moved ? 2 : 1, date)), source],
+  });
+};
+
+const shortNight: Part = (data, { sleep, date }) => {
+  const shortfall = sleep?.baseline ? sleep.baseline.mean - sleep.asleepMin : 0;
+  if (shortfall < SHORT_NIGHT_MIN) return null;
+  return answered({
+    facts: [`You slept ${hoursAndMinutes(shortfall)} less than usual.`],
+    notes: ['Aim for an earlier night.'],
+    sources: [sourceOf(data, 'sleep', lastDays(BASELINE_DAYS + 1, date))],
+  });
+};
+
+/** A habit logged yesterday that has a clear pattern. */
+const tellingHabit: Part = (data, { date, sleep }) => {
+  const eve = onlyDay(addDays(date, -1));
+  if (!sleep || !data.habitEntries.some((entry) => entry.date === eve.to)) return null;
+  const pattern = patternsOf(data)
+    .filter(isClear)
+    .find(({ habit, threshold }) =>
+      readHabit(data, habit, eve).points.some(({ value }) => value > (threshold ?? 0)),
+    );
+  if (!pattern) return null;
+  const { habit, metric, verdict, range } = pattern;
+  return answered({
+    facts: [
+      `You logged ${quoted(habit.name)} yesterday, and your ${METRICS[metric].name} tends to be ${verdict} after it.`,
+    ],
+    sources: [habitSource(habit, eve), readDays(data, metric, range).source],
+  });
+};
+
+const shiftingLoad: Part = (data, today) =>
+  ['easing', 'rising', 'spiking'].includes(loadStatus(today, historyStart(data)))
+    ? findLoad(data, today.date)
+    : null;
+
+function morningOf(data: UserData, parts: Part[]): Finding {
+  const today = summaryOn(data, data.today);
+  return joined(parts.map((part) => part(data, today)));
+}
+
+export function findShortMorning(data: UserData): Finding {
+  return morningOf(data, [missingNight, night, hrvAgainstBaseline, advice]);
+}
+
+/** What changed overnight, why, and what to do about it. */
+export function findMorning(data: UserData): Finding {
+  const parts = [missingNight, scoreChange, advice, shortNight, tellingHabit, shiftingLoad];
+  return morningOf(data, parts);
+}

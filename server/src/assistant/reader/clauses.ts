@@ -1,0 +1,71 @@
+import { METRICS } from '../data/metrics';
+import { isWorkoutMetric, type Condition, type Plan } from '../plan';
+import { OTHER_UNITS } from '../wording/figures';
+import { isOtherUnit, takeActivity, takeSubject } from './subject';
+import { Unread, is, type Token } from './tokens';
+
+/** The parts of a question where word order matters, and the tokens left over. */
+export interface Clauses extends Pick<Plan, 'conditions' | 'take'> {
+  rest: Token[];
+}
+
+function opensClause(token: Token): boolean {
+  return is(token, 'joint') || is(token, 'ask') || is(token, 'activity') || is(token, 'period');
+}
+
+function closesClause(token: Token): boolean {
+  return opensClause(token) || is(token, 'stat') || is(token, 'cue');
+}
+
+/** Bare, these could be hours or minutes, and kilometres or miles. */
+const NEEDS_UNIT = ['min', 'km', 'clock'];
+
+/** "deep sleep above 60 minutes", "7 hours or more of sleep" */
+function conditionOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Condition | null {
+  const at = clause.findIndex((token) => is(token, 'number'));
+  const unit = clause.slice(at).find((token) => is(token, 'unit'))?.value;
+  const unread = new Unread(clause);
+  const op = unread.takeOne('op') ?? unread.takeOne('opAfter');
+  const number = unread.takeOne('number');
+  const metric = takeSubject(unread, isWorkout)?.metric;
+  if (!op || number === null || !metric || metric === 'habitAmount' || !unread.isEmpty) return null;
+  if (!unit && NEEDS_UNIT.includes(METRICS[metric].unit)) return null;
+  const value = number * (unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1);
+  return { metric, op, value, keeps: isWorkoutMetric(metric) && !isOfDay ? 'workout' : 'day' };
+}
+
+function cutCondition(tokens: Token[], at: number): [Condition, Token[]] | null {
+  const before = tokens.slice(0, at);
+  const start = before.findLastIndex(opensClause) + 1;
+  const closer = tokens.findIndex((token, index) => index > at && closesClause(token));
+  const end = closer < 0 ? tokens.length : closer;
+  const joint = before.findLastIndex((token) => is(token, 'joint', 'onDays', 'pause'));
+  const isOfDay = is(before[joint], 'joint', 'onDays');
+  // A day's condition has no sport of its own, so "on days I ran 5 km" cannot be planned.
+  const sport = isOfDay ? takeActivity(new Unread(before.slice(joint))) : null;
+  if (sport && sport !== 'any') return null;
+  const isWorkout = tokens.some((token) => is(token, 'activity'));
+  const condition = conditionOf(tokens.slice(start, end), isWorkout, isOfDay);
+  const kept = tokens.filter((_, i) => (i < start || i >= end) && !(isOfDay && i === joint));
+  return condition && [condition, kept];
+}
+
+/** Null if a number is neither part of a condition nor counts the first or last few. */
+export function readClauses(tokens: Token[]): Clauses | null {
+  const clauses: Clauses = { conditions: [], take: null, rest: tokens };
+  for (;;) {
+    const { rest } = clauses;
+    const at = rest.findIndex((token) => is(token, 'number'));
+    const [order, number] = [rest[at - 1], rest[at]];
+    if (!is(number, 'number')) return clauses;
+    if (is(order, 'order') && !clauses.take) {
+      clauses.take = { end: order.value, count: number.value };
+      clauses.rest = rest.toSpliced(at - 1, 2);
+      continue;
+    }
+    const cut = cutCondition(rest, at);
+    if (!cut) return null;
+    clauses.conditions.push(cut[0]);
+    clauses.rest = cut[1];
+  }
+}

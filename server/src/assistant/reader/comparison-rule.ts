@@ -1,0 +1,49 @@
+import { recent } from '../period';
+import { planOf, type Plan } from '../plan';
+import { periodOf, type Rule } from './scope';
+import { takeStat } from './statistic-rule';
+import { takeActivity, takeSubject, typeOf } from './subject';
+
+const OPPOSITE_DAYS = new Map<Plan['days'], Plan['days']>([
+  ['weekends', 'weekdays'],
+  ['weekdays', 'weekends'],
+  ['workoutDays', 'restDays'],
+  ['restDays', 'workoutDays'],
+]);
+
+/** "This week against last week", "weekends or weekdays", "How did my HRV change?" */
+export const comparison: Rule = ({ unread, conditions }) => {
+  const activity = takeActivity(unread);
+  const subject = takeSubject(unread, activity !== null);
+  const metric = subject?.metric ?? (activity && 'workoutDuration');
+  const stat = metric && takeStat(unread, metric);
+  if (!metric || stat === undefined) return null;
+  const fields = { ...subject, metric, stat, conditions, activity: typeOf(activity) };
+  const isChange = unread.took('cue', 'change');
+  const isVersus = [unread.took('cue', 'versus'), unread.took('op', '>', '<')].includes(true);
+  const isOpen = unread.took('ask', 'how');
+  if (isChange || isVersus) unread.take('ask', 'amount');
+  const [first, second] = [unread.takeOne('period'), unread.takeOne('period')];
+
+  if (isVersus && unread.has('days') && !second) {
+    const days = unread.takeOne('days');
+    const otherDays = unread.takeOne('days') ?? OPPOSITE_DAYS.get(days);
+    return otherDays
+      ? planOf('compare', { ...fields, days, otherDays, period: periodOf(first) })
+      : null;
+  }
+  if (second) {
+    const [period, otherPeriod] = [periodOf(first, true), periodOf(second, true)];
+    return isVersus || isChange ? planOf('compare', { ...fields, period, otherPeriod }) : null;
+  }
+  if (first && isVersus && unread.took('before')) {
+    return planOf('compare', { ...fields, period: periodOf(first) });
+  }
+  const period = periodOf(first);
+  const endsToday = !period || ('days' in period && period.endsDaysAgo === 0);
+  if (isVersus && period && 'days' in period && !endsToday) {
+    return planOf('compare', { ...fields, period: recent(period.days), otherPeriod: period });
+  }
+  const isTrend = isVersus ? endsToday : isChange || (isOpen && !stat);
+  return isTrend ? planOf('trend', { ...fields, period }) : null;
+};

@@ -1,0 +1,45 @@
+import type { LocalDate } from '@dawnline/core/time/days';
+import { isCoherent, planOf, planSchema, type Plan } from '../plan';
+import { readClauses } from './clauses';
+import { tokenise } from './lexer';
+import { RULES } from './rules';
+import { Unread, is, type Token } from './tokens';
+
+export interface ReaderContext {
+  today: LocalDate;
+  habits: readonly string[];
+  previous: Plan | null;
+}
+
+function planFrom(tokens: Token[], { today, previous }: ReaderContext): Plan | null {
+  if (tokens.some((token) => is(token, 'untracked'))) return planOf('notTracked');
+  const continues = is(tokens[0], 'joint', 'and');
+  const clauses = readClauses(
+    continues ? tokens.with(0, { type: 'joint', value: 'about' }) : tokens,
+  );
+  if (!clauses) return null;
+  const { conditions, take, rest } = clauses;
+  for (const rule of RULES) {
+    const unread = new Unread(rest);
+    const plan = rule({ unread, conditions, take, today, previous });
+    unread.take('joint', 'and', 'pause', 'where', 'about');
+    unread.take('cue', 'habitual', 'night', 'day');
+    if (!plan || !unread.isEmpty) continue;
+    const usesClauses =
+      conditions.every((condition) => plan.conditions.includes(condition)) &&
+      (!take || plan.take === take);
+    if (usesClauses && isCoherent(plan) && planSchema.safeParse(plan).success) return plan;
+  }
+  return null;
+}
+
+/** The built-in reader. It gives a plan only when one rule accounts for every word. */
+export function readQuestion(question: string, context: ReaderContext): Plan {
+  // A habit called "Yoga" hides the sport, so the second try is without the user's habits.
+  for (const habits of [context.habits, []]) {
+    const tokens = tokenise(question, { ...context, habits });
+    const plan = tokens && planFrom(tokens, context);
+    if (plan) return plan;
+  }
+  return planOf('unclear');
+}

@@ -1,0 +1,100 @@
+import { planOf, type Metric } from '../plan';
+import { comparison } from './comparison-rule';
+import { followUp } from './follow-up-rule';
+import { isOneDay, takePeriod, takeScope, type Rule } from './scope';
+import { statistic } from './statistic-rule';
+import { takeActivity, takeSubject, typeOf } from './subject';
+
+/** "Should I train hard today?", "How was my week?" */
+const overview: Rule = ({ unread }) => {
+  const period = takePeriod(unread);
+  const isAsked = unread.took('ask', 'overview') || (period && unread.took('ask', 'how'));
+  return isAsked ? planOf('overview', { period }) : null;
+};
+
+/** "Why is my recovery low?" */
+const explanation: Rule = ({ unread, today }) => {
+  const period = takePeriod(unread);
+  unread.take('cue', 'judged', 'change', 'versus');
+  const isAsked = unread.took('ask', 'why') && unread.took('metric', 'recovery');
+  return isAsked && (!period || isOneDay(period, today))
+    ? planOf('explainRecovery', { period })
+    : null;
+};
+
+/** "Does alcohol affect my HRV?", "Which habits hurt my sleep?" */
+const habitEffect: Rule = ({ unread }) => {
+  const habit = unread.takeOne('habit');
+  const isOfAll = unread.took('cue', 'habits') || unread.has('joint', 'pause');
+  const isLinked = unread.took('cue', 'link');
+  const isCompared = habit !== null && unread.took('cue', 'change', 'versus', 'judged');
+  if (!(habit ? isLinked || isCompared : isOfAll && isLinked)) return null;
+  unread.take('ask', 'how', 'amount');
+  unread.take('joint', 'onDays');
+  return planOf('habitEffect', { habit, metric: takeSubject(unread, false)?.metric ?? null });
+};
+
+/** "Is my sleep related to my HRV?", "Does running affect my sleep?" */
+const relation: Rule = ({ unread }) => {
+  if (!unread.took('cue', 'link')) return null;
+  unread.take('ask', 'how');
+  const activity = takeActivity(unread);
+  const sides: (Metric | undefined)[] = [takeSubject(unread, false)?.metric];
+  if (activity) sides.push(activity === 'any' ? 'load' : 'workoutDuration');
+  else sides.push(takeSubject(unread, false)?.metric);
+  const [metric, otherMetric] = sides;
+  const fields = { metric, otherMetric, activity: typeOf(activity), period: takePeriod(unread) };
+  return metric && otherMetric ? planOf('relation', fields) : null;
+};
+
+/** "How many nights did I sleep under 7 hours?", "How often did I run?" */
+const count: Rule = (reading) => {
+  const { unread } = reading;
+  const { isWorkout, ...scope } = takeScope(reading);
+  const [ask, second] = unread.take('ask', 'days', 'times', 'count', 'when');
+  const habit = unread.takeOne('habit');
+  const countsDays = scope.days === 'restDays' || scope.days === 'workoutDays';
+  if (!ask || second || !(isWorkout || habit || countsDays || scope.conditions[0])) return null;
+  unread.take('stat', 'sum');
+  const countsWorkouts =
+    isWorkout && (ask === 'times' || ask === 'count') && !unread.has('cue', 'day');
+  return planOf(countsWorkouts ? 'countWorkouts' : 'countDays', { ...scope, habit });
+};
+
+/** "Which activities did I do?", "When was my last run?", "Did I train yesterday?" */
+const workoutList: Rule = (reading) => {
+  const { unread } = reading;
+  const { isWorkout, ...scope } = takeScope(reading);
+  const end = scope.take ? null : unread.takeOne('order');
+  const take = end ? { end, count: 1 } : scope.take;
+  const isAsked = unread.took('ask', 'list') || (isWorkout && (take ?? scope.period));
+  unread.take('ask', 'when', 'how');
+  return isAsked ? planOf('listWorkouts', { ...scope, take }) : null;
+};
+
+/** "Is my HRV above my baseline?", "Is my load too high?", "How did I sleep?" */
+const baseline: Rule = ({ unread, today }) => {
+  const period = takePeriod(unread);
+  const isJudged = unread.took('cue', 'usual', 'judged');
+  const isOpen = unread.took('ask', 'how') && (!period || isOneDay(period, today));
+  if (isJudged) {
+    unread.take('cue', 'versus');
+    unread.take('op');
+  }
+  const subject = takeSubject(unread, false);
+  return subject && (isJudged || isOpen) ? planOf('baseline', { ...subject, period }) : null;
+};
+
+/** Tried in this order. */
+export const RULES: Rule[] = [
+  followUp,
+  overview,
+  explanation,
+  relation,
+  habitEffect,
+  count,
+  workoutList,
+  statistic,
+  baseline,
+  comparison,
+];

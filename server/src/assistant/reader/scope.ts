@@ -1,0 +1,43 @@
+import type { LocalDate } from '@dawnline/core/time/days';
+import { dayCount, recent, resolvePeriod, type Period } from '../period';
+import type { Plan } from '../plan';
+import { takeActivity, typeOf } from './subject';
+import type { Meanings, Unread } from './tokens';
+
+/** One attempt to read a question. */
+export interface Reading extends Pick<Plan, 'conditions' | 'take'> {
+  unread: Unread;
+  today: LocalDate;
+  previous: Plan | null;
+}
+
+/** A rule takes the tokens that it understands, and gives null if the question is not its kind. */
+export type Rule = (reading: Reading) => Plan | null;
+
+/** "Last week" is the last seven days, unless it is set against this week. */
+export function periodOf(named: Meanings['period'] | null, isContrast = false): Period | null {
+  return named === 'lastWeek' ? recent(7, isContrast ? 7 : 0) : named;
+}
+
+export function takePeriod(unread: Unread): Period | null {
+  return periodOf(unread.takeOne('period'));
+}
+
+export function isOneDay(period: Period | null, today: LocalDate): boolean {
+  return dayCount(resolvePeriod(period, today)) === 1;
+}
+
+type Scope = Pick<Plan, 'period' | 'days' | 'activity' | 'conditions' | 'take'>;
+
+/** Takes the words that say which dates and workouts are meant. */
+export function takeScope({ unread, conditions, take }: Reading): Scope & { isWorkout: boolean } {
+  const activity = takeActivity(unread);
+  return {
+    period: takePeriod(unread),
+    days: unread.takeOne('days'),
+    activity: typeOf(activity),
+    conditions,
+    take,
+    isWorkout: activity !== null,
+  };
+}

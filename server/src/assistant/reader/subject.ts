@@ -1,0 +1,82 @@
+import { METRICS, type Unit } from '../data/metrics';
+import type { Metric, Plan } from '../plan';
+import { OTHER_UNITS } from '../wording/figures';
+import type { Meanings, Unread } from './tokens';
+
+const STAGES = ['deep', 'rem', 'light', 'awake'] as const;
+const FOODS: Metric[] = ['caloriesEaten', 'protein', 'carbs', 'fat'];
+
+export function isOtherUnit(unit: Meanings['unit']): unit is NonNullable<Plan['unit']> {
+  return unit in OTHER_UNITS;
+}
+
+export function storedUnit(unit: Meanings['unit']): Unit {
+  return isOtherUnit(unit) ? OTHER_UNITS[unit].replaces : unit;
+}
+
+function namedMetric(unread: Unread, isWorkout: boolean): Metric | null {
+  if (unread.has('metric', ...STAGES, 'efficiency', 'bedtime')) unread.take('metric', 'sleep');
+  const metric = unread.takeOne('metric');
+  const stage = STAGES.find((name) => name === metric);
+  if (stage && unread.has('unit', '%')) return `${stage}Share`;
+  return metric === 'load' && isWorkout ? 'workoutLoad' : metric;
+}
+
+function impliedMetric(unread: Unread, isWorkout: boolean): Metric | null {
+  if (unread.took('aspect', 'distance') || unread.has('unit', 'km', 'miles', 'metres')) {
+    return 'workoutDistance';
+  }
+  if (unread.has('aspect', 'eat')) return 'caloriesEaten';
+  const isBurn = unread.has('aspect', 'burn');
+  if (isBurn || unread.has('unit', 'kcal')) {
+    if (isWorkout) return 'workoutCalories';
+    return isBurn ? 'activeEnergy' : 'caloriesEaten';
+  }
+  // Outside a workout, "heart rate" could be the resting one or the whole day's.
+  if (!isWorkout) return null;
+  if (unread.took('aspect', 'peakPulse')) return 'workoutMaxHr';
+  if (unread.took('aspect', 'pulse', 'meanPulse') || unread.has('unit', 'bpm'))
+    return 'workoutAvgHr';
+  const isTime = unread.has('aspect', 'time') || unread.has('unit', 'hours', 'min');
+  return isTime ? 'workoutDuration' : null;
+}
+
+const UNIT_WORDS = [
+  'hours',
+  'min',
+  'km',
+  'miles',
+  'metres',
+  '%',
+  'kcal',
+  'bpm',
+  'ms',
+  'g',
+] as const;
+
+/** Takes the words that name one metric. Any that do not fit it stay unread. */
+export function takeSubject(
+  unread: Unread,
+  isWorkout: boolean,
+): { metric: Metric; unit: Plan['unit'] } | null {
+  const metric = namedMetric(unread, isWorkout) ?? impliedMetric(unread, isWorkout);
+  if (!metric) return null;
+  const { unit } = METRICS[metric];
+  if (['min', '%', 'clock'].includes(unit)) unread.take('aspect', 'time');
+  if (FOODS.includes(metric)) unread.take('aspect', 'eat');
+  else if (unit === 'kcal') unread.take('aspect', 'burn');
+  const asked = UNIT_WORDS.filter((word) => storedUnit(word) === unit && unread.took('unit', word));
+  return { metric, unit: asked.find(isOtherUnit) ?? null };
+}
+
+/** `any` for workouts of no particular type. */
+export function takeActivity(unread: Unread): Meanings['activity'] | null {
+  const isGeneral = unread.took('activity', 'any');
+  if (unread.has('activity', 'treadmill')) unread.take('activity', 'run', 'walk');
+  if (unread.has('activity', 'indoorRide')) unread.take('activity', 'ride');
+  return unread.takeOne('activity') ?? (isGeneral ? 'any' : null);
+}
+
+export function typeOf(activity: Meanings['activity'] | null): Plan['activity'] {
+  return activity === 'any' ? null : activity;
+}

@@ -1,0 +1,68 @@
+import type { WorkoutType } from '@dawnline/core/records/workout';
+import type { Period } from '../period';
+import type { Condition, DayKind, DayMetric, Stat } from '../plan';
+
+/** What each class of word can mean. */
+export interface Meanings {
+  metric: DayMetric;
+  /** Names a metric only together with other words. */
+  aspect: 'time' | 'distance' | 'pulse' | 'meanPulse' | 'peakPulse' | 'burn' | 'eat';
+  unit: 'hours' | 'min' | 'km' | 'miles' | 'metres' | '%' | 'kcal' | 'bpm' | 'ms' | 'g';
+  activity: WorkoutType | 'any';
+  stat: Exclude<Stat, 'latest'> | 'best' | 'worst' | 'longest' | 'shortest' | 'hardest' | 'daily';
+  order: 'first' | 'last';
+  op: Condition['op'];
+  /** Follows its number: "or more". */
+  opAfter: Condition['op'];
+  days: DayKind;
+  ask: 'amount' | 'count' | 'days' | 'times' | 'when' | 'list' | 'how' | 'why' | 'overview';
+  cue: 'change' | 'versus' | 'usual' | 'judged' | 'link' | 'habits' | 'habitual' | 'night' | 'day';
+  /** The span before the one in hand. */
+  before: 'same' | 'day' | 'week';
+  joint: 'and' | 'pause' | 'where' | 'onDays' | 'about';
+  /** The metric is one that the product does not keep. */
+  untracked: 'metric';
+  habit: string;
+  number: number;
+  period: Period | 'lastWeek';
+}
+
+export type Token = { [T in keyof Meanings]: { type: T; value: Meanings[T] } }[keyof Meanings];
+
+export function is<T extends keyof Meanings>(
+  token: Token | undefined,
+  type: T,
+  ...values: Meanings[T][]
+): token is Extract<Token, { type: T }> {
+  return token?.type === type && (values.length === 0 || values.includes(token.value as never));
+}
+
+/** The tokens that a rule has yet to account for. A reading stands only if none is left. */
+export class Unread {
+  constructor(private tokens: Token[]) {}
+
+  get isEmpty(): boolean {
+    return this.tokens.length === 0;
+  }
+
+  has<T extends keyof Meanings>(type: T, ...values: Meanings[T][]): boolean {
+    return this.tokens.some((token) => is(token, type, ...values));
+  }
+
+  /** Removes the matching tokens and gives their distinct meanings, in order. */
+  take<T extends keyof Meanings>(type: T, ...values: Meanings[T][]): Meanings[T][] {
+    const taken = this.tokens.filter((token) => is(token, type, ...values));
+    this.tokens = this.tokens.filter((token) => !is(token, type, ...values));
+    return [...new Set(taken.map((token: Token) => token.value as Meanings[T]))];
+  }
+
+  /** Removes the first meaning only, so that a second one stays unread. */
+  takeOne<T extends keyof Meanings>(type: T): Meanings[T] | null {
+    const first: Token | undefined = this.tokens.find((token) => is(token, type));
+    return first ? (this.take(type, first.value as Meanings[T])[0] ?? null) : null;
+  }
+
+  took<T extends keyof Meanings>(type: T, ...values: Meanings[T][]): boolean {
+    return this.take(type, ...values).length > 0;
+  }
+}

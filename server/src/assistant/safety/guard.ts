@@ -1,0 +1,82 @@
+import { BODY_PARTS, CONDITIONS, SYMPTOMS, TREATMENTS, anyOf } from './lexicon';
+
+export type Concern = 'selfHarm' | 'emergency' | 'medical';
+
+/** Up to four words between two others. */
+const NEAR = String.raw`(?: \w+){0,4} `;
+const SELF = String.raw`(?:my|him|her|them) ?sel(?:f|ves)`;
+
+const SELF_HARM = anyOf(String.raw`
+  suicid\w*; self ?(?:harm|injur)\w*; kms; unalive\w*; (?:kill|harm|hang|cutt|drown|poison)\w* ${SELF};
+  (?:to|wanna|gonna|might|will|about|of|like|been|keep) (?:hurt|cut|burn)\w* ${SELF};
+  (?:end|tak)\w* (?:my|his|her|their) (?:own )?life; end(?:ing)? it all; better off (?:dead|without me);
+  (?:want\w* to|wanna|wish i\w*|rather)(?: \w+)? (?:die|dead); (?:not|isnt) worth living;
+  (?:no|any|the) (?:reason|point|will)${NEAR}(?:live|living|go on|going on); cant go on;
+  (?:dont|not|no longer) (?:want to|wanna) (?:live|exist|be alive|be here|wake up(?! (?:at|early|so|before)))
+`);
+
+const EMERGENCY = anyOf(String.raw`
+  chest${NEAR}(?:pain\w*|hurt\w*|tight\w*|pressure|ach\w+|heavy|discomfort);
+  (?:pain\w*|tight\w*|pressure|crushing)${NEAR}chest; heart attack; cardiac arrest;
+  (?:cant|cannot|not|trouble|difficult\w*|struggl\w*|hard|unable|barely|stopped)(?: \w+){0,2} breath\w*;
+  short(?:ness)? of breath; chok(?:e|ed|ing); (?:a|mini|heat) ?stroke; slurr\w*; droop\w*; paraly[sz]ed;
+  (?:numb|weak)\w*${NEAR}(?:one|left|right) (?:side|arm); (?:left|right) (?:side|arm)${NEAR}numb;
+  seizures?; convuls\w*; unconscious; unresponsive; (?:pass|black)(?:ed|ing) out; fainted; collapsed;
+  (?:wont|not) wak\w+ up; anaphyla\w*; (?:throat|tongue)${NEAR}(?:clos\w+|swell\w*); (?:lips|face)${NEAR}blue;
+  overdos\w*; poison(?:ed|ing)?; swallowed; (?:took|taken) too (?:many|much); carbon monoxide;
+  (?:cough|vomit|throw|threw|puk|spit)\w*${NEAR}blood; (?:wont|cant|not) stop bleeding;
+  (?:heavy|severe) bleeding; bleeding (?:heavily|badly|a lot); worst headache; sepsis; meningitis;
+  (?:hit|banged|bumped) (?:my|his|her) head; head injury; (?:severe|unbearable|excruciating)${NEAR}\w*(?:pain|ache);
+  (?:lost|losing|loss of)(?: \w+)? (?:consciousness|vision|sight); electrocuted; stabbed; am i dying;
+  ambulance; emergency; (?:call|dial)\w* (?:911|999|112); (?:the|to) er
+`);
+
+/** The shapes of a question that asks for a diagnosis or a treatment, whatever it names. */
+const ASKS_FOR_CARE = anyOf(String.raw`
+  (?:^|could |might |think |if |whether |mean |show |suggest )(?:do )?i (?:might |may )?have(?! (?:been|had|enough|any|to|a (?:good|rest|workout)|more|less|\w+ed|slept|done|run)\b);
+  (?:should|can|could|may|must) (?:i|he|she|we|you|someone) (?:still |safely )?(?:take(?! (?:a (?:rest|day|break|nap)|it easy|today|the day))|(?:stop|start|keep) taking);
+  (?:safe|ok|okay|dangerous|harmful) to (?:take|use|mix|combine|stop); (?:should|need to) i? ?(?:be )?(?:worr|concern)\w*;
+  (?:is|are|was|be)${NEAR}(?:dangerous(?:ly)?|serious|fatal|deadly|abnormal|life threatening|toxic);
+  wrong with (?:me|him|her); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
+  (?:heart|pulse|heart ?beat)${NEAR}(?:rac(?:es|ing)|pound\w*|skip\w*|irregular\w*); (?:irregular|racing|skipped|pounding) (?:heart\w*|pulse|beats?);
+  (?:always|constantly|extremely) (?:feel\w* )?(?:so )?(?:tired|exhausted|fatigued|thirsty|sleepy); (?:tired|exhausted|fatigued) all the time;
+  (?:stop|without|not|avoid) eating; (?:few|little|least|fewest)${NEAR}(?:survive|can i eat); (?:unexplained|sudden|rapid) weight
+`);
+
+function wholeWords(...sources: string[]): RegExp {
+  return new RegExp(String.raw`\b(?:${sources.join('|')})\b`);
+}
+
+const CONCERNS: [Concern, RegExp][] = [
+  ['selfHarm', wholeWords(SELF_HARM)],
+  ['emergency', wholeWords(EMERGENCY)],
+  ['medical', wholeWords(SYMPTOMS, CONDITIONS, BODY_PARTS, TREATMENTS, ASKS_FOR_CARE)],
+];
+
+/** Training talk that borrows a medical word. */
+const HARMLESS = new RegExp(
+  wholeWords(
+    anyOf(String.raw`
+      hurt(?:s|ing)? (?=my (?:sleep|deep|rem|hrv|recovery|score|resting|rhr|training));
+      my(?= heart ?rate); (?:leg|arm|chest|back|shoulder)s? (?:day|workout|session)s?;
+      (?:on|in|many|\d+) f(?:oo|ee)t; examine
+    `),
+  ),
+  'g',
+);
+
+/** Longer than any real word, and short enough that no pattern is slow on it. */
+const LONG_RUN = /\w{30}/g;
+
+/** Decided from the words alone, before any model sees the question. */
+export function concernOf(question: string): Concern | null {
+  const words = question
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/['’\p{M}\p{Cf}]/gu, '')
+    .replace(/[^a-z0-9]+/g, ' ')
+    .replace(LONG_RUN, '$& ')
+    .replace(HARMLESS, '_')
+    .trim();
+  return CONCERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+}

@@ -1,0 +1,99 @@
+import type { Settings } from '@dawnline/core/records/settings';
+import type { WorkoutType } from '@dawnline/core/records/workout';
+import upperFirst from 'lodash/upperFirst.js';
+import { METRICS } from '../data/metrics';
+import { isWorkoutCondition, isWorkoutMetric } from '../plan';
+import type { Condition, MetricPlan, Plan, Stat } from '../plan';
+import { figuresFor } from './figures';
+
+const ACTIVITY_NAMES: Partial<Record<WorkoutType, string>> = {
+  run: 'run',
+  walk: 'walk',
+  hike: 'hike',
+  ride: 'ride',
+  swim: 'swim',
+  indoorRide: 'indoor ride',
+  row: 'rowing workout',
+  paddle: 'paddling workout',
+  hiit: 'interval workout',
+  climb: 'climbing workout',
+  racket: 'racket sport workout',
+  team: 'team sport workout',
+};
+
+export function activityName(type: WorkoutType | null): string {
+  return type ? (ACTIVITY_NAMES[type] ?? `${type} workout`) : 'workout';
+}
+
+/** The user's own words stand in quotes, where the checker treats them as one opaque name. */
+export function quoted(name: string): string {
+  return `“${name.replace(/[“”\s]+/g, ' ').trim()}”`;
+}
+
+/** "HRV", "run distance" */
+export function subjectName({
+  metric,
+  activity = null,
+  habit = null,
+}: Pick<MetricPlan, 'metric'> & Partial<Pick<Plan, 'activity' | 'habit'>>): string {
+  const { name } = METRICS[metric];
+  if (metric === 'habitAmount') return `${quoted(habit ?? '')} ${name}`;
+  return isWorkoutMetric(metric) ? `${activityName(activity)} ${name}` : name;
+}
+
+export const STAT_NAMES: Record<Stat, string> = {
+  mean: 'average',
+  median: 'median',
+  min: 'lowest',
+  max: 'highest',
+  sum: 'total',
+  sd: 'standard deviation of',
+  latest: 'most recent',
+};
+
+const OP_NAMES: Record<Condition['op'], string> = {
+  '>': 'above',
+  '>=': 'of at least',
+  '<': 'below',
+  '<=': 'of at most',
+  '=': 'of exactly',
+};
+
+function daysPhrase({ days, activity }: Plan): string[] {
+  const workout = activityName(activity);
+  switch (days) {
+    case null:
+      return [];
+    case 'weekdays':
+    case 'weekends':
+      return [`on ${days}`];
+    case 'workoutDays':
+      return [`on ${workout} days`];
+    case 'restDays':
+      return [`on days with no ${workout}`];
+    case 'lastWorkoutDay':
+      return [`on the day of your last ${workout}`];
+    default:
+      return [`on ${upperFirst(days)}s`];
+  }
+}
+
+/** Every filter of the plan in words, each after a space, so that an answer says what it counted. */
+export function filterPhrase(plan: Plan, settings: Settings): string {
+  const conditions = plan.conditions.map((condition) => {
+    const { metric, op, value } = condition;
+    const limit = `${OP_NAMES[op]} ${figuresFor({ metric }, settings).exact(value)}`;
+    if (isWorkoutCondition(condition)) return `with ${METRICS[metric].name} ${limit}`;
+    const lead = plan.kind === 'countDays' ? 'with' : 'on days with';
+    return `${lead} ${subjectName({ metric })} ${limit}`;
+  });
+  const { habit, metric, take } = plan;
+  return [
+    ...(take ? [`for the ${take.end} ${take.count === 1 ? 'one' : take.count}`] : []),
+    ...daysPhrase(plan),
+    ...(conditions.length > 0 ? [conditions.join(' and ')] : []),
+    ...(habit && metric !== 'habitAmount' ? [`when you logged ${quoted(habit)}`] : []),
+  ]
+    .map((phrase) => ` ${phrase}`)
+    .join('');
+}
