@@ -1,4 +1,3 @@
-import { once } from 'node:events';
 import { closeServices, openServices, type ServerServices } from './services';
 import { readSettings } from './settings';
 import { StartError } from './start-error';
@@ -9,7 +8,10 @@ export type Role = (services: ServerServices) => Promise<{ stop: () => Promise<v
 export async function runProcess(...roles: Role[]): Promise<void> {
   try {
     const services = await openServices(readSettings(process.env));
-    const signalled = Promise.race([once(process, 'SIGINT'), once(process, 'SIGTERM')]);
+    // The listeners stay, since one Ctrl-C arrives twice: from the terminal and through npm.
+    const signalled = new Promise((resolve) =>
+      process.on('SIGINT', resolve).on('SIGTERM', resolve),
+    );
     const running = await Promise.all(roles.map((start) => start(services)));
     await signalled;
     services.log.info('Shutting down');

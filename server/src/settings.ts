@@ -5,6 +5,7 @@ import { httpSettings } from './http/settings';
 import { mailSettings } from './mail/settings';
 import { countSetting } from './setting-types';
 import { StartError } from './start-error';
+import { syncSettings } from './sync/settings';
 
 export const serverSettingsSchema = z.object({
   SECRET_KEY: z.string().min(32, 'Expected at least 32 characters'),
@@ -14,6 +15,7 @@ export const serverSettingsSchema = z.object({
   ...httpSettings,
   ...mailSettings,
   ...signInSettings,
+  ...syncSettings,
 });
 
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;

@@ -42,6 +42,7 @@ export async function startTestServer(options: Options = {}) {
     DATABASE_POOL_SIZE: '4',
     WORKER_CONCURRENCY: '3',
     SIGN_INS_PER_IP_PER_HOUR: '100000',
+    SYNCS_PER_USER_PER_MINUTE: '100000',
     ...options.env,
   });
   const services: ServerServices = {

@@ -6,6 +6,7 @@ import { ApiError } from '../http/api-error';
 import type { Mail } from '../mail/mailer';
 import { keyedHash } from '../secrets';
 import type { ServerServices } from '../services';
+import { refundCodesTo } from './sign-in-limits';
 import { emailCodes } from './tables';
 
 const CODE_LIFE_MIN = 10;
@@ -22,10 +23,17 @@ function codeMail(to: string, code: string): Mail {
   };
 }
 
-/** Replaces any earlier code. It never looks for an account, so it cannot give one away. */
+/** Once sent, it replaces any earlier code. No account is looked up, so none is given away. */
 export async function mailCode(services: ServerServices, email: string): Promise<void> {
   const { settings, database, mailer, now, log } = services;
   const code = String(randomInt(10 ** EMAIL_CODE_LENGTH)).padStart(EMAIL_CODE_LENGTH, '0');
+  try {
+    await mailer.send(codeMail(email, code));
+  } catch (err) {
+    log.error({ err }, 'The server at SMTP_URL did not take a sign-in code');
+    await refundCodesTo(services, email);
+    throw new ApiError(503, 'mailUnavailable', 'The code could not be mailed. Try again shortly.');
+  }
   const fresh = {
     codeHash: keyedHash(settings.SECRET_KEY, email, code),
     triesLeft: TRIES_PER_CODE,
@@ -35,12 +43,6 @@ export async function mailCode(services: ServerServices, email: string): Promise
     .insert(emailCodes)
     .values({ emailHash: keyedHash(settings.SECRET_KEY, email), ...fresh })
     .onConflictDoUpdate({ target: emailCodes.emailHash, set: fresh });
-  try {
-    await mailer.send(codeMail(email, code));
-  } catch (err) {
-    log.error({ err }, 'The server at SMTP_URL did not take a sign-in code');
-    throw new ApiError(503, 'mailUnavailable', 'The code could not be mailed. Try again shortly.');
-  }
 }
 
 /** One statement checks the code and uses up a try, so parallel guesses gain nothing. */

@@ -9,6 +9,8 @@ export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Executor = PgDatabase<NodePgQueryResultHKT>;
 
 const CONNECT_TIMEOUT_MS = 10_000;
+/** After this long, PostgreSQL frees the locks of a process that hung or lost its network. */
+const STALLED_TRANSACTION_MS = 60_000;
 const DRIZZLE_OPTIONS = { casing: 'snake_case' } as const;
 
 export function openDatabase(url: string, poolSize: number, log: Logger): Database {
@@ -17,6 +19,7 @@ export function openDatabase(url: string, poolSize: number, log: Logger): Databa
     max: poolSize,
     connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
     keepAlive: true,
+    idle_in_transaction_session_timeout: STALLED_TRANSACTION_MS,
   });
   // A cut connection ends the process unless both its client and the pool have a listener.
   pool.on('connect', (client) =>

@@ -1,4 +1,4 @@
-import { lte, sql } from 'drizzle-orm';
+import { eq, lte, sql } from 'drizzle-orm';
 import type { Feature } from '../feature';
 import { ApiError } from '../http/api-error';
 import { keyedHash } from '../secrets';
@@ -37,6 +37,18 @@ export async function spendLimit(
     const message = `Too many requests. Try again in ${seconds} seconds.`;
     throw new ApiError(429, 'rateLimited', message, { 'retry-after': seconds });
   }
+}
+
+/** Takes back a use that came to nothing through no fault of the subject's. */
+export async function refundLimit(
+  { database, settings }: ServerServices,
+  { name }: RateLimit,
+  subject: string,
+): Promise<void> {
+  await database
+    .update(rateLimits)
+    .set({ used: sql`${rateLimits.used} - 1` })
+    .where(eq(rateLimits.key, keyedHash(settings.SECRET_KEY, name, subject)));
 }
 
 export const rateLimitFeature: Feature = {

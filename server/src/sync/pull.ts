@@ -6,6 +6,7 @@ import { users } from '../accounts/tables';
 import { ofLivingUser, updateUser } from '../accounts/users';
 import { implement } from '../http/endpoint';
 import type { ServerServices } from '../services';
+import { limitSync } from './limit';
 import { readPage } from './read-page';
 
 async function inZone(services: ServerServices, user: User, timeZone: string): Promise<User> {
@@ -32,12 +33,10 @@ export const pull = implement(syncRoutes.pull, async ({ services, user: caller, 
   );
   // A cursor from the future was given out before the database was restored from a backup.
   const cursor = body.cursor > version ? 0 : body.cursor;
-  const page =
-    cursor < version ? await readPage(database, user.id, cursor) : { changes: {}, cursor };
-  return {
-    ...page,
-    hasMore: cursor < page.cursor && page.cursor < version,
-    user,
-    serverTime: now(),
-  };
+  if (cursor === version) return { changes: {}, cursor, hasMore: false, user, serverTime: now() };
+
+  await limitSync(services, user.id);
+  const page = await readPage(database, user.id, cursor);
+  const hasMore = cursor < page.cursor && page.cursor < version;
+  return { ...page, hasMore, user, serverTime: now() };
 });

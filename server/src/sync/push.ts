@@ -5,10 +5,12 @@ import { settlePush } from '@dawnline/core/sync/settle-push';
 import { inArray, sql } from 'drizzle-orm';
 import { implement } from '../http/endpoint';
 import { readRecordsWhere } from './read-records';
+import { limitSync } from './limit';
 import { writeRecords } from './record-writer';
 import { habitEntries } from './tables/log-tables';
 
 export const push = implement(syncRoutes.push, async ({ services, user, body }) => {
+  await limitSync(services, user.id);
   const screened = screenPush(body.changes);
   const outcome = await writeRecords(services, user.id, async (writer) => {
     const hadMissedNothing = body.cursor === writer.version;
