@@ -1,0 +1,96 @@
+import { localDateSchema } from '@dawnline/core/records/fields';
+import { habitSchema } from '@dawnline/core/records/habit';
+import { mealSchema } from '@dawnline/core/records/meal';
+import { sleepStageSchema } from '@dawnline/core/records/sleep';
+import { vitalSampleSchema } from '@dawnline/core/records/vital';
+import { providerSchema, wearableProviderSchema } from '@dawnline/core/sources/providers';
+import { isTimeZone } from '@dawnline/core/time/zones';
+import { z } from 'zod';
+
+const time = z.union(
+  [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
+  'Expected a time with its offset, such as 2027-01-07T07:00:00+01:00',
+);
+const amount = z.number().min(0).nullable().default(null);
+const origin = { source: providerSchema, writer: z.string().default('') };
+
+function anyCase<T extends z.ZodType<string, string>>(words: T): z.ZodPipe<z.ZodString, T> {
+  return z.string().trim().toLowerCase().pipe(words);
+}
+
+const sleep = z.object({
+  ...origin,
+  start: time,
+  end: time,
+  stages: z
+    .array(
+      z.object({
+        stage: anyCase(z.enum([...sleepStageSchema.options, 'asleep', 'inbed'])),
+        start: time,
+        end: time,
+      }),
+    )
+    .nullish(),
+  awakeMin: amount,
+  remMin: amount,
+  lightMin: amount,
+  deepMin: amount,
+});
+
+const vital = z.object({
+  ...origin,
+  type: vitalSampleSchema.shape.type,
+  value: vitalSampleSchema.shape.value,
+  recordedAt: time,
+});
+
+const workout = z.object({
+  ...origin,
+  externalId: z.string().nullish(),
+  type: z.string().default('other'),
+  start: time,
+  durationMin: z.number().positive(),
+  distanceKm: amount,
+  avgHr: amount,
+  maxHr: amount,
+  kcal: amount,
+});
+
+const meal = z.object({
+  eatenAt: time,
+  mealType: anyCase(mealSchema.shape.mealType).default('snack'),
+  name: mealSchema.shape.name.default('Meal'),
+  kcal: mealSchema.shape.kcal,
+  proteinG: mealSchema.shape.proteinG.default(0),
+  carbsG: mealSchema.shape.carbsG.default(0),
+  fatG: mealSchema.shape.fatG.default(0),
+  notes: mealSchema.shape.notes.default(null),
+});
+
+const habit = z.object({
+  name: habitSchema.shape.name,
+  kind: habitSchema.shape.kind,
+  unit: habitSchema.shape.unit.default(null),
+  entries: z
+    .array(z.object({ date: localDateSchema, done: z.boolean().nullable().default(null), amount }))
+    .default([]),
+});
+
+/** One user's data and questions, as a report gives them. */
+export const replayCaseSchema = z.object({
+  timeZone: z.string().refine(isTimeZone, 'Expected an IANA zone, such as Europe/Helsinki'),
+  today: localDateSchema,
+  sleep: z.array(sleep).default([]),
+  vitals: z.array(vital).default([]),
+  workouts: z.array(workout).default([]),
+  meals: z.array(meal).default([]),
+  habits: z.array(habit).default([]),
+  healthKit: z.unknown().optional(),
+  healthConnect: z.unknown().optional(),
+  providers: z
+    .array(z.object({ provider: wearableProviderSchema, resource: z.string(), body: z.unknown() }))
+    .default([]),
+  questions: z.array(z.string()).default([]),
+});
+
+export type ReplayCase = z.infer<typeof replayCaseSchema>;

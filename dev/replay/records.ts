@@ -1,0 +1,21 @@
+import type { HealthDrafts } from '@dawnline/core/records/collections';
+import type { ReplayCase } from './case';
+import { latestById, plainHealthRecords, plainLogRecords, type LogDrafts } from './plain-records';
+
+export type CaseRecords = HealthDrafts & LogDrafts;
+
+const HEALTH_INPUTS: ((given: ReplayCase) => HealthDrafts | Promise<HealthDrafts>)[] = [
+  plainHealthRecords,
+];
+
+/** What the stores would hold once all of a case's inputs had been read. */
+export async function recordsOf(given: ReplayCase): Promise<CaseRecords> {
+  const read: HealthDrafts[] = [];
+  for (const input of HEALTH_INPUTS) read.push(await input(given));
+  return {
+    sleep: latestById(read.flatMap(({ sleep }) => sleep)),
+    vitals: latestById(read.flatMap(({ vitals }) => vitals)),
+    workouts: latestById(read.flatMap(({ workouts }) => workouts)),
+    ...plainLogRecords(given),
+  };
+}
