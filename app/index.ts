@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { buildSettings } from '@/platform/build-settings';
 import { deviceServices } from '@/platform/device-services';
 import { photoFiles } from '@/platform/photo-files';
@@ -9,5 +10,6 @@ start({
   apiUrl: buildSettings.apiUrl,
   secrets,
   photoFiles,
+  openSettings,
   billing: null,
 });

@@ -6,6 +6,8 @@ import type { PhotoFiles } from './photos/photo-files';
 /** Everything outside the app's own code. An entry point hands these to `start`. */
 export interface Services extends DataServices {
   photoFiles: PhotoFiles;
+  /** Opens Dawnline's page in the system's settings. */
+  openSettings: () => Promise<void>;
   /** Null in a build that cannot take purchases. */
   billing: Billing | null;
   /** Drawn above every screen, inside the providers. */

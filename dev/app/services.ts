@@ -1,3 +1,4 @@
+import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { deviceServices } from '@/platform/device-services';
 import { photoFiles } from '@/platform/photo-files';
@@ -10,6 +11,10 @@ import { browserSecrets } from './stand-ins/browser-secrets';
 
 const inBrowser = Platform.OS === 'web';
 
+function explainSettings(): Promise<void> {
+  return Promise.resolve(alert('A phone would now open Dawnline’s page in its settings.'));
+}
+
 /** The real services wherever they can run, and stand-ins for the rest. */
 export function devServices(): Services {
   return {
@@ -18,6 +23,7 @@ export function devServices(): Services {
     Overlay: DevPanel,
     secrets: inBrowser ? browserSecrets : secrets,
     photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
+    openSettings: inBrowser ? explainSettings : openSettings,
     billing: null,
   };
 }

@@ -11,11 +11,15 @@ export function todayOn({ now, timeZone }: Omit<Calendar, 'foreground'>): LocalD
   return dateInZone(now(), timeZone());
 }
 
-/** Calls the listener whenever the device's date changes. */
-export function watchToday(calendar: Calendar, listener: (today: LocalDate) => void): () => void {
-  let known = todayOn(calendar);
+/** Calls the listener whenever the device's date changes, or the date that `read` gives. */
+export function watchToday(
+  calendar: Calendar,
+  listener: (today: LocalDate) => void,
+  read = todayOn,
+): () => void {
+  let known = read(calendar);
   function check(): void {
-    const today = todayOn(calendar);
+    const today = read(calendar);
     if (today !== known) listener((known = today));
   }
   const timer = setInterval(check, CHECK_EVERY_MS);

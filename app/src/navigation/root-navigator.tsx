@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useSessionState } from '@/data/hooks/use-session';
 import { AiPrivacyScreen } from '@/features/assistant/ai-privacy-screen';
 import { LegalScreen } from '@/features/legal/legal-screen';
-import { MealEditorScreen } from '@/features/log/meal-editor-screen';
+import { MealEditorScreen } from '@/features/meals/meal-editor-screen';
 import { PaywallScreen } from '@/features/premium/paywall-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SleepScreen } from '@/features/sleep/sleep-screen';

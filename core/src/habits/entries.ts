@@ -1,3 +1,5 @@
+import clamp from 'lodash/clamp.js';
+import round from 'lodash/round.js';
 import type { NumberRule } from '../numbers/typed-number';
 import type { Draft } from '../records/fields';
 import { HABIT_LIMITS, habitEntryId, type Habit, type HabitEntry } from '../records/habit';
@@ -9,6 +11,11 @@ export function tickEntry(habitId: string, date: LocalDate): Draft<HabitEntry> {
 
 export function amountEntry(habitId: string, date: LocalDate, amount: number): Draft<HabitEntry> {
   return { ...tickEntry(habitId, date), done: null, amount };
+}
+
+/** Rounded, or 1.1 less 1 would be stored as 0.10000000000000009. */
+export function steppedAmount(amount: number, by: number): number {
+  return clamp(round(amount + by, 4), 0, HABIT_LIMITS.amount);
 }
 
 export function amountRule({ unit }: Pick<Habit, 'unit'>): NumberRule {

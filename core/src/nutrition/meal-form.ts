@@ -17,7 +17,7 @@ export const NUTRIENT_RULES: Record<keyof Nutrients, NumberRule> = {
   fatG: grams,
 };
 
-const { name, mealType, date, notes } = mealSchema.shape;
+const { name, mealType, date, notes, photoKey } = mealSchema.shape;
 
 /** A refinement's message is a key for the app to word. A blank macro is 0 g. */
 export const mealFormSchema = z.object({
@@ -30,13 +30,23 @@ export const mealFormSchema = z.object({
   date,
   time: clockTimeSchema,
   notes: notes.unwrap().transform((typed) => typed || null),
+  photoKey,
 });
 
 export type MealForm = z.input<typeof mealFormSchema>;
+export type MealFields = z.output<typeof mealFormSchema>;
 
 export function blankMealForm(date: LocalDate, time: ClockTime): MealForm {
   const nutrients = { kcal: '', proteinG: '', carbsG: '', fatG: '' };
-  return { name: '', mealType: guessMealType(time), ...nutrients, date, time, notes: '' };
+  return {
+    name: '',
+    mealType: guessMealType(time),
+    ...nutrients,
+    date,
+    time,
+    notes: '',
+    photoKey: null,
+  };
 }
 
 export function mealFormOf(meal: Meal): MealForm {
@@ -50,5 +60,6 @@ export function mealFormOf(meal: Meal): MealForm {
     date: meal.date,
     time: clockTimeOf(meal),
     notes: meal.notes ?? '',
+    photoKey: meal.photoKey,
   };
 }

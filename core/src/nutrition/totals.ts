@@ -1,7 +1,9 @@
 import sumBy from 'lodash/sumBy.js';
 import type { Meal } from '../records/meal';
 
-export type Nutrients = Pick<Meal, 'kcal' | 'proteinG' | 'carbsG' | 'fatG'>;
+export const MACROS = ['proteinG', 'carbsG', 'fatG'] as const;
+
+export type Nutrients = Pick<Meal, 'kcal' | (typeof MACROS)[number]>;
 
 /** Null for no meals: a day without any is a gap, while a logged 0 is 0. */
 export function totalNutrients(meals: readonly Nutrients[]): Nutrients | null {

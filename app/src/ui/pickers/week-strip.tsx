@@ -25,15 +25,17 @@ export function weekAround(date: LocalDate, today: LocalDate): DateRange {
 interface Props {
   value: LocalDate;
   today: LocalDate;
+  /** The last day on offer, where that is after today. */
+  max?: LocalDate;
   /** Days that get a dot. */
   marked?: ReadonlySet<LocalDate>;
   onChange: (date: LocalDate) => void;
 }
 
-export function WeekStrip({ value, today, marked, onChange }: Props): ReactNode {
+export function WeekStrip({ value, today, max = today, marked, onChange }: Props): ReactNode {
   const { t } = useTranslation();
   const [isPicking, setPicking] = useState(false);
-  const week = weekAround(value, today);
+  const week = weekAround(value, max);
   const dates = format.dateRange(week, today);
   return (
     <Card style={styles.card}>
@@ -56,7 +58,7 @@ export function WeekStrip({ value, today, marked, onChange }: Props): ReactNode 
           variant="plain"
           icon="chevron-right"
           label={t('pickers.nextWeek')}
-          disabled={week.to >= today}
+          disabled={week.to >= max}
           onPress={() => onChange(addDays(value, 7))}
         />
       </Inline>
@@ -71,7 +73,7 @@ export function WeekStrip({ value, today, marked, onChange }: Props): ReactNode 
             selected={date === value}
             highlighted={date === today}
             marked={marked?.has(date)}
-            disabled={date > today}
+            disabled={date > max}
             onPress={() => onChange(date)}
           />
         ))}
@@ -81,6 +83,7 @@ export function WeekStrip({ value, today, marked, onChange }: Props): ReactNode 
         title={t('pickers.chooseDay')}
         value={value}
         today={today}
+        max={max}
         onPick={onChange}
         onClose={() => setPicking(false)}
       />

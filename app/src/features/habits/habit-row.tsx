@@ -1,0 +1,48 @@
+import type { Habit, HabitEntry } from '@dawnline/core/records/habit';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CheckButton } from '@/ui/check-button';
+import { RowCard } from '@/ui/row';
+import type { LogDay } from '../log/use-log-day';
+import { AmountStepper } from './amount-stepper';
+import { useEntryEdits } from './use-entry-edits';
+
+export interface HabitDay {
+  habit: Habit;
+  day: LogDay;
+  entry: HabitEntry | undefined;
+}
+
+export function HabitRow({ onEdit, ...habitDay }: HabitDay & { onEdit: () => void }): ReactNode {
+  const { habit, day, entry } = habitDay;
+  const { t } = useTranslation();
+  const { tick, clear } = useEntryEdits(habit, day.date);
+  const row = {
+    title: habit.name,
+    label: t('habits.row.edit', { name: habit.name }),
+    onPress: onEdit,
+  };
+
+  if (habit.kind === 'quantity') {
+    return (
+      <RowCard
+        {...row}
+        subtitle={habit.unit ?? undefined}
+        action={<AmountStepper {...habitDay} />}
+      />
+    );
+  }
+  return (
+    <RowCard
+      {...row}
+      subtitle={t(entry?.done ? 'habits.row.yes' : 'habits.row.notLogged')}
+      action={
+        <CheckButton
+          label={habit.name}
+          checked={entry?.done === true}
+          onChange={() => (entry?.done ? clear(entry) : tick())}
+        />
+      }
+    />
+  );
+}

@@ -1,0 +1,39 @@
+import type { HabitFields } from '@dawnline/core/habits/habit-form';
+import { nameKey } from '@dawnline/core/name-key';
+import type { Habit } from '@dawnline/core/records/habit';
+import differenceBy from 'lodash/differenceBy.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '@/ui/chip';
+import { SectionLabel } from '@/ui/section-label';
+import { useQuickEdit } from '../log/use-quick-edit';
+import { useHabitWrites } from './use-habit-writes';
+
+/** Starter habits, offered until the user has as many of their own. */
+export function HabitSuggestions({ habits }: { habits: readonly Habit[] }): ReactNode {
+  const { t } = useTranslation();
+  const { create } = useHabitWrites();
+  const edit = useQuickEdit();
+  const starters: HabitFields[] = [
+    { name: t('habits.starters.caffeine'), kind: 'quantity', unit: t('habits.starters.cups') },
+    { name: t('habits.starters.alcohol'), kind: 'boolean', unit: null },
+    { name: t('habits.starters.lateScreens'), kind: 'boolean', unit: null },
+  ];
+  if (habits.length >= starters.length) return null;
+
+  return (
+    <>
+      <SectionLabel>{t('habits.suggestions')}</SectionLabel>
+      <ChipRow wrap>
+        {differenceBy(starters, habits, ({ name }) => nameKey(name)).map((starter) => (
+          <Chip
+            key={starter.name}
+            icon="plus"
+            label={starter.name}
+            onPress={() => edit(create(starter))}
+          />
+        ))}
+      </ChipRow>
+    </>
+  );
+}

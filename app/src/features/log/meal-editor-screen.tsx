@@ -1,7 +1,0 @@
-import type { ReactNode } from 'react';
-import { BackHeader } from '@/navigation/back-header';
-import { Screen } from '@/ui/screen';
-
-export function MealEditorScreen(): ReactNode {
-  return <Screen header={<BackHeader />} />;
-}

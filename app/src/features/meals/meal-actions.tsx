@@ -1,0 +1,48 @@
+import type { LocalDate } from '@dawnline/core/time/days';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Button } from '@/ui/button';
+import { Sheet } from '@/ui/sheet';
+import { Inline } from '@/ui/stack';
+import { RecentMeals } from './recent-meals';
+import { useLatestMeals } from './use-latest-meals';
+
+const RECENT_IN_SHEET = 20;
+
+export function MealActions({ date }: { date: LocalDate }): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const hasHistory = useLatestMeals().length > 0;
+  const [showsRecent, setShowsRecent] = useState(false);
+  const close = (): void => setShowsRecent(false);
+
+  return (
+    <Inline wrap>
+      {hasHistory && (
+        <View style={styles.lesser}>
+          <Button
+            variant="secondary"
+            icon="rotate-ccw"
+            label={t('log.recent.open')}
+            accessibleName={t('log.recent.title')}
+            onPress={() => setShowsRecent(true)}
+          />
+        </View>
+      )}
+      <View style={styles.main}>
+        <Button
+          icon="plus"
+          label={t('log.meals.add')}
+          onPress={() => navigation.navigate('MealEditor', { date })}
+        />
+      </View>
+      <Sheet visible={showsRecent} title={t('log.recent.title')} onClose={close}>
+        <RecentMeals date={date} limit={RECENT_IN_SHEET} onLogged={close} />
+      </Sheet>
+    </Inline>
+  );
+}
+
+const styles = StyleSheet.create({ lesser: { flexGrow: 1 }, main: { flexGrow: 8 } });
