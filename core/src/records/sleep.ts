@@ -15,7 +15,7 @@ const stageSpanSchema = z.object({
 export type StageSpan = z.infer<typeof stageSpanSchema>;
 
 export const MAX_SESSION_DAYS = 2;
-const MAX_STAGE_SPANS = 3000;
+export const MAX_STAGE_SPANS = 3000;
 const minutesSchema = z
   .number()
   .min(0)

@@ -1,0 +1,86 @@
+import type { Provider } from '@dawnline/core/sources/providers';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ProgressBar } from '@/ui/bar';
+import { Button, type Action } from '@/ui/button';
+import { RowCard } from '@/ui/row';
+import { Text } from '@/ui/text';
+import { SOURCE_ICONS } from './source-icons';
+import { StatusPill, type SourceStatus } from './status-pill';
+
+export interface SourceNoteProps {
+  note?: string;
+  /** From 0 to 1. */
+  progress?: number | null;
+  /** The way out of a problem. */
+  remedy?: Action & { accessibleName?: string };
+  busy?: boolean;
+}
+
+interface Props extends SourceNoteProps {
+  provider: Provider;
+  name: string;
+  subtitle: string;
+  status: SourceStatus;
+  /** While not connected, the row and its Connect button do this. Otherwise it opens the source's page. */
+  onConnect?: () => void;
+  /** In place of the status, for a source that cannot be connected. */
+  trailing?: ReactNode;
+}
+
+export function SourceNote({ note, progress, remedy, busy }: SourceNoteProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      {note ? (
+        <Text variant="caption" color="muted">
+          {note}
+        </Text>
+      ) : null}
+      {progress != null && <ProgressBar label={t('sources.store.importing')} fraction={progress} />}
+      {remedy && <Button {...remedy} busy={busy} />}
+    </>
+  );
+}
+
+export function SourceRow({
+  provider,
+  name,
+  subtitle,
+  status,
+  onConnect,
+  trailing,
+  ...below
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const connect = status === 'notConnected' ? onConnect : undefined;
+  return (
+    <RowCard
+      icon={SOURCE_ICONS[provider]}
+      title={name}
+      subtitle={subtitle}
+      onPress={
+        connect
+          ? () => !below.busy && connect()
+          : () => navigation.navigate('SourceDetail', { provider })
+      }
+      trailing={trailing ?? (!connect && <StatusPill status={status} />)}
+      action={
+        connect && (
+          <Button
+            small
+            variant="secondary"
+            label={t('sources.connect')}
+            accessibleName={t('sources.connectName', { name })}
+            busy={below.busy}
+            onPress={connect}
+          />
+        )
+      }
+    >
+      {(below.note ?? below.progress ?? below.remedy) != null && <SourceNote {...below} />}
+    </RowCard>
+  );
+}

@@ -1,0 +1,3 @@
+import type { HealthSource } from './source';
+
+export declare const deviceHealthSource: HealthSource;

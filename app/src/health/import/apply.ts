@@ -1,0 +1,76 @@
+import { clusterSpans, type Span } from '@dawnline/core/time/spans';
+import { localDateAt } from '@dawnline/core/time/zones';
+import isEqual from 'lodash/isEqual.js';
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
+import { recordsIn } from '@/data/store/record-queries';
+import type { Transaction } from '@/data/store/store';
+import { idPrefix } from '../records';
+import { MAX_SESSION_MS, type Batch, type Sample } from '../samples';
+import type { Stream } from '../source';
+import type { WindowRead } from '../windows';
+import { reconcile, type Reader } from './reconcile';
+import { noteSkipped, replaceSamples, samplesById, samplesStartingIn } from './sample-queries';
+
+/** Far enough around these samples to hold every night that one of them is part of. */
+function surroundings(samples: Sample[]): Span {
+  return {
+    start: (minBy(samples, 'start')?.start ?? 0) - MAX_SESSION_MS,
+    end: (maxBy(samples, 'end')?.end ?? 0) + MAX_SESSION_MS,
+  };
+}
+
+/** Stores what differs from the samples held, and rebuilds the records it touches. True if any did. */
+export async function applyChanges(
+  tx: Transaction,
+  reader: Reader,
+  stream: Stream,
+  changes: Batch & { deletedIds: string[] },
+): Promise<boolean> {
+  await noteSkipped(tx, changes);
+  const named = [...changes.samples.map(({ id }) => id), ...changes.deletedIds];
+  const outgoing = new Map((await samplesById(tx, stream, named)).map((held) => [held.id, held]));
+  const incoming = new Set<Sample>();
+  for (const sample of changes.samples) {
+    if (isEqual(sample, outgoing.get(sample.id))) outgoing.delete(sample.id);
+    else incoming.add(sample);
+  }
+  if (outgoing.size + incoming.size === 0) return false;
+
+  const kind = stream === 'sleep' || stream === 'workouts' ? stream : 'vitals';
+  for (const touched of clusterSpans([...outgoing.values(), ...incoming], 2 * MAX_SESSION_MS)) {
+    const around = surroundings(touched);
+    const before = await samplesStartingIn(tx, stream, around);
+    const after = [
+      ...before.filter(({ id }) => !outgoing.has(id)),
+      ...touched.filter((sample) => incoming.has(sample)),
+    ];
+    const dates = { from: localDateAt(around.start, 0), to: localDateAt(around.end, 0) };
+    const stored = (await recordsIn(tx, kind, dates)).filter(({ id }) =>
+      id.startsWith(idPrefix(reader.store)),
+    );
+    const { saves, removedIds } = reconcile({ kind, before, after, stored }, reader);
+    await tx.remove(kind, removedIds);
+    await tx.save({ [kind]: saves });
+  }
+  await replaceSamples(tx, stream, [...outgoing.values()], [...incoming]);
+  return true;
+}
+
+/**
+ * The same for a complete read, where a sample's absence deletes it. That holds only from the first
+ * sample returned, since withdrawn or limited access looks just like an empty store.
+ */
+export async function applyWindow(
+  tx: Transaction,
+  reader: Reader,
+  stream: Stream,
+  read: WindowRead,
+): Promise<boolean> {
+  const { samples, skippedIds, covered } = read;
+  const start = Math.max(covered.start, minBy(samples, 'start')?.start ?? covered.end);
+  const present = new Set([...samples.map(({ id }) => id), ...skippedIds]);
+  const held = await samplesStartingIn(tx, stream, { start, end: covered.end });
+  const deletedIds = held.map(({ id }) => id).filter((id) => !present.has(id));
+  return applyChanges(tx, reader, stream, { ...read, deletedIds });
+}

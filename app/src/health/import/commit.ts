@@ -1,0 +1,29 @@
+import type { Stream, StreamChanges } from '../source';
+import type { WindowRead } from '../windows';
+import { applyChanges, applyWindow } from './apply';
+import { noteMetrics } from './connections';
+import { saveState, type ImportContext } from './context';
+import type { HealthState } from './state';
+
+export type StreamRead = [stream: Stream, read: WindowRead | StreamChanges];
+
+/** Saves what was read together with the cursors past it, so neither is ever ahead of the other. */
+export function commit(
+  context: ImportContext,
+  state: HealthState,
+  reads: StreamRead[],
+): Promise<void> {
+  const { source, deviceId, timeZone, now } = context;
+  const reader = { store: source.store, deviceId, timeZone: timeZone() };
+  return context.store.transaction(async (tx) => {
+    for (const [stream, read] of reads) {
+      const isNew =
+        'covered' in read
+          ? await applyWindow(tx, reader, stream, read)
+          : await applyChanges(tx, reader, stream, read);
+      if (isNew) state.lastChangeAt = now();
+      noteMetrics(state, stream, read.samples);
+    }
+    await saveState(tx, context, state);
+  });
+}

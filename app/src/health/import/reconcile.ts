@@ -1,0 +1,101 @@
+import type { RecordOf } from '@dawnline/core/records/collections';
+import type { Draft } from '@dawnline/core/records/fields';
+import { offsetInZone } from '@dawnline/core/time/zones';
+import isEqual from 'lodash/isEqual.js';
+import { recordsFrom, type KnownZones } from '../records';
+import type { Sample } from '../samples';
+import type { HealthStore } from '../source';
+
+type Stored = RecordOf<Sample['kind']>;
+type Built = Draft<Stored>;
+
+interface Identity {
+  id: string;
+  writer: string;
+  start?: number | null;
+  end?: number | null;
+}
+
+export interface Reader {
+  store: HealthStore;
+  deviceId: string;
+  timeZone: string;
+}
+
+interface Revision {
+  kind: Sample['kind'];
+  before: Sample[];
+  after: Sample[];
+  /** The account's live records from this kind of store, around the same time. */
+  stored: Stored[];
+}
+
+/** Finds the versions of a record. A night's id moves with its start, so nights go by overlap. */
+function versionFinder<T extends Identity>(
+  kind: Sample['kind'],
+  records: T[],
+): (of: Identity) => T[] {
+  if (kind === 'sleep') {
+    return ({ writer, start, end }) =>
+      records.filter(
+        (other) =>
+          other.writer === writer &&
+          Number(other.start) < Number(end) &&
+          Number(start) < Number(other.end),
+      );
+  }
+  const byId = new Map(records.map((record) => [record.id, [record]]));
+  return ({ id }) => byId.get(id) ?? [];
+}
+
+/** The offsets at which a record was stored, if the device has left that zone since. */
+function zonesFor(stored: Stored | undefined, timeZone: string): KnownZones {
+  const here = { startZone: timeZone, endZone: timeZone };
+  if (!stored) return here;
+  const at = 'recordedAt' in stored ? stored.recordedAt : stored.start;
+  const [startZone, endZone] =
+    'offsetMin' in stored
+      ? [stored.offsetMin, stored.offsetMin]
+      : [stored.startOffsetMin, stored.endOffsetMin];
+  if (at === null || startZone === null || endZone === null) return here;
+  return startZone === offsetInZone(at, timeZone) ? here : { startZone, endZone };
+}
+
+function fullness(record: Built): number {
+  if ('asleepMin' in record) return record.asleepMin;
+  if ('value' in record) return record.value;
+  return [record.avgHr, record.distanceKm, record.kcal].filter(Boolean).length;
+}
+
+/** What to write when a stretch of this device's samples changes from `before` to `after`. */
+export function reconcile(
+  { kind, before, after, stored }: Revision,
+  { store, deviceId, timeZone }: Reader,
+): { saves: Built[]; removedIds: string[] } {
+  const storedVersions = versionFinder(kind, stored);
+  const build = (samples: Sample[]): Map<string, Built> => {
+    const assumedZones = (key: Identity): KnownZones => zonesFor(storedVersions(key)[0], timeZone);
+    const records: Built[] = recordsFrom(samples, { store, assumedZones })[kind];
+    return new Map(records.map((record) => [record.id, record]));
+  };
+  const earlier = build(before);
+  const current = build(after);
+  const earlierVersions = versionFinder(kind, [...earlier.values()]);
+
+  // A tablet's copy of the store can lag, and half a night must not replace the phone's whole one.
+  const knowsMore = (rival: Stored, record: Built): boolean =>
+    rival.updatedBy !== deviceId &&
+    [record, ...earlierVersions(rival)].every((own) => fullness(own) < fullness(rival));
+
+  const saves: Built[] = [];
+  const removed = new Set(earlier.keys());
+  const standing = new Set(current.keys());
+  for (const record of current.values()) {
+    if (isEqual(record, earlier.get(record.id))) continue;
+    const rivals = storedVersions(record);
+    const yields = rivals.some((rival) => knowsMore(rival, record));
+    if (!yields) saves.push(record);
+    for (const { id } of rivals) (yields ? standing : removed).add(id);
+  }
+  return { saves, removedIds: [...removed].filter((id) => !standing.has(id)) };
+}

@@ -1,0 +1,150 @@
+import { rankBy } from '@dawnline/core/ranking';
+import type { HealthDrafts } from '@dawnline/core/records/collections';
+import { MAX_STAGE_SPANS } from '@dawnline/core/records/sleep';
+import { stitchSleep, type StitchedSleep } from '@dawnline/core/sleep/stitch';
+import { HOUR_MS, MINUTE_MS } from '@dawnline/core/time/days';
+import { lengthOf, type Span } from '@dawnline/core/time/spans';
+import { localDateAt, offsetInZone, type Instant } from '@dawnline/core/time/zones';
+import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
+import uniqBy from 'lodash/uniqBy.js';
+import { MAX_SESSION_MS, type Sample, type SampleOf, type Zone } from './samples';
+import type { HealthStore } from './source';
+
+export type KnownZones = Record<'startZone' | 'endZone', NonNullable<Zone>>;
+
+export interface RecordKey extends Span {
+  id: string;
+  writer: string;
+}
+
+export interface RecordContext {
+  store: HealthStore;
+  /** For samples that name no zone. */
+  assumedZones: (key: RecordKey) => KnownZones;
+}
+
+/** A longer HRV reading stands for a stretch of time, and is placed at its middle. */
+const SPOT_READING_MS = 5 * MINUTE_MS;
+
+const MAX_WAKING_MS = 6 * HOUR_MS;
+
+/** Of two samples that begin together and so share a record, the longer is the later version. */
+const inFixedOrder = rankBy<Sample>(
+  ({ start }) => start,
+  ({ end }) => -end,
+  ({ id }) => id,
+);
+
+export function idPrefix(store: HealthStore): string {
+  return store === 'healthKit' ? 'hk:' : 'hc:';
+}
+
+/** Made of who and when, so every device and every install arrives at the same id. */
+function recordId(store: HealthStore, writer: string, ...when: (string | number)[]): string {
+  return `${idPrefix(store)}${writer}:${when.join(':')}`;
+}
+
+function offsetAt(instant: Instant, zone: NonNullable<Zone>): number {
+  return typeof zone === 'number' ? zone : offsetInZone(instant, zone);
+}
+
+function isStorable({ sleep }: { sleep: StitchedSleep }): boolean {
+  return lengthOf(sleep) <= MAX_SESSION_MS && sleep.stages.length <= MAX_STAGE_SPANS;
+}
+
+function sessionsOf(
+  writer: string,
+  samples: SampleOf<'sleep'>[],
+  context: RecordContext,
+): HealthDrafts['sleep'] {
+  const allPieces = samples.flatMap((sample) =>
+    sample.stages.map(({ stage, start, end }) => ({ stage, start, end, sample })),
+  );
+  // A writer that marks whole days as awake would otherwise chain its nights into one.
+  const sessions = stitchSleep(
+    allPieces.filter((piece) => piece.stage !== 'awake' || lengthOf(piece) <= MAX_WAKING_MS),
+  );
+  return sessions.filter(isStorable).map(({ sleep, pieces }) => {
+    const id = recordId(context.store, writer, sleep.start);
+    const assumed = context.assumedZones({ id, writer, start: sleep.start, end: sleep.end });
+    const endOffsetMin = offsetAt(
+      sleep.end,
+      maxBy(pieces, 'end')?.sample.endZone ?? assumed.endZone,
+    );
+    return {
+      ...sleep,
+      id,
+      source: pieces.some(({ sample }) => sample.source === 'watch') ? 'watch' : 'healthStore',
+      writer,
+      date: localDateAt(sleep.end, endOffsetMin),
+      startOffsetMin: offsetAt(sleep.start, pieces[0]?.sample.startZone ?? assumed.startZone),
+      endOffsetMin,
+    };
+  });
+}
+
+function vitalOf(
+  sample: SampleOf<'vitals'>,
+  context: RecordContext,
+): HealthDrafts['vitals'][number] {
+  const { source, writer, type, method, value, start, end } = sample;
+  const isDaily = method === 'daily';
+  const id = isDaily
+    ? idPrefix(context.store) + sample.id
+    : recordId(context.store, writer, type, method, start);
+  const isSpot = type !== 'resting_hr_bpm' && lengthOf(sample) <= SPOT_READING_MS;
+  const at = isSpot ? start : Math.round((start + end) / 2);
+  const offsetMin = offsetAt(
+    at,
+    sample.startZone ?? context.assumedZones({ id, writer, start, end }).startZone,
+  );
+  const date = localDateAt(at, offsetMin);
+  return {
+    id,
+    source,
+    writer,
+    type,
+    method,
+    value,
+    date,
+    recordedAt: isDaily ? null : at,
+    offsetMin,
+  };
+}
+
+function workoutOf(
+  sample: SampleOf<'workouts'>,
+  context: RecordContext,
+): HealthDrafts['workouts'][number] {
+  const { kind, id: externalId, startZone, endZone, ...workout } = sample;
+  const id = recordId(context.store, workout.writer, workout.start, workout.end);
+  const offsetMin = offsetAt(
+    workout.start,
+    startZone ?? context.assumedZones({ ...workout, id }).startZone,
+  );
+  const date = localDateAt(workout.start, offsetMin);
+  return { ...workout, id, externalId, date, offsetMin, deviceModel: null };
+}
+
+/** The records that these samples make, whatever order they come in. */
+export function recordsFrom(samples: readonly Sample[], context: RecordContext): HealthDrafts {
+  const ordered = [...samples].sort(inFixedOrder);
+  const sleep = groupBy(
+    ordered.filter((sample) => sample.kind === 'sleep'),
+    'writer',
+  );
+  const vitals = ordered.filter((sample) => sample.kind === 'vitals');
+  const workouts = ordered.filter((sample) => sample.kind === 'workouts');
+  return {
+    sleep: Object.entries(sleep).flatMap(([writer, own]) => sessionsOf(writer, own, context)),
+    vitals: uniqBy(
+      vitals.filter(({ value }) => value > 0).map((vital) => vitalOf(vital, context)),
+      'id',
+    ),
+    workouts: uniqBy(
+      workouts.map((workout) => workoutOf(workout, context)),
+      'id',
+    ),
+  };
+}
