@@ -1,7 +1,8 @@
 import type { Ports } from '../ports';
 import { mailInbox } from './mail-inbox';
+import { scriptedModel } from './model/scripted-model';
 import type { StandIn } from './stand-in';
 
 export function allStandIns(ports: Ports): StandIn[] {
-  return [mailInbox(ports.smtp)];
+  return [mailInbox(ports.smtp), scriptedModel()];
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { signInSettings } from './accounts/settings';
+import { assistantSettings } from './assistant/settings';
 import { databaseSettings } from './db/settings';
 import { httpSettings } from './http/settings';
 import { mailSettings } from './mail/settings';
@@ -15,6 +16,7 @@ export const serverSettingsSchema = z.object({
   ...httpSettings,
   ...mailSettings,
   ...signInSettings,
+  ...assistantSettings,
   ...syncSettings,
 });
 

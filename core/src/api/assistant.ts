@@ -21,10 +21,10 @@ export const assistantRoutes = {
     access: 'user',
     response: emptySchema,
   },
-  retryBriefing: {
+  requestBriefing: {
     method: 'POST',
-    path: '/v1/briefing/retry',
-    summary: 'Make today’s briefing again if it failed',
+    path: '/v1/briefing',
+    summary: 'Make today’s briefing if it is due, out of date or failed. It arrives by sync',
     access: 'user',
     response: emptySchema,
   },
