@@ -4,7 +4,7 @@ import manifest from './package.json' with { type: 'json' };
 
 await rm('dist', { recursive: true, force: true });
 await build({
-  entryPoints: ['src/main.ts', 'src/api.ts', 'src/worker.ts'],
+  entryPoints: ['src/main.ts', 'src/api.ts', 'src/worker.ts', 'src/operator.ts'],
   outdir: 'dist',
   entryNames: '[name]',
   bundle: true,

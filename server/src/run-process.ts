@@ -1,6 +1,6 @@
 import { closeServices, openServices, type ServerServices } from './services';
 import { readSettings } from './settings';
-import { StartError } from './start-error';
+import { exitOnStartError } from './start-error';
 
 export type Role = (services: ServerServices) => Promise<{ stop: () => Promise<void> }>;
 
@@ -18,8 +18,6 @@ export async function runProcess(...roles: Role[]): Promise<void> {
     await Promise.all(running.map((role) => role.stop()));
     await closeServices(services);
   } catch (error) {
-    if (!(error instanceof StartError)) throw error;
-    console.error(error.message);
-    process.exit(1);
+    exitOnStartError(error);
   }
 }

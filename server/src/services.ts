@@ -6,6 +6,7 @@ import { FEATURES } from './features';
 import { createLog } from './log';
 import { smtpMailer, type Mailer } from './mail/mailer';
 import { migrateDatabase } from './migrate';
+import type { PurchaseVerifier } from './premium/verifier';
 import type { ServerSettings } from './settings';
 import { createTurns, type InTurn } from './sync/turns';
 
@@ -18,6 +19,8 @@ export interface ServerServices {
   log: Logger;
   features: readonly Feature[];
   inUserTurn: InTurn;
+  /** Without one, every purchase is refused. */
+  verifyPurchase?: PurchaseVerifier;
 }
 
 /** The real services, on a database that is brought up to date first. */

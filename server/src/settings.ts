@@ -4,6 +4,7 @@ import { assistantSettings } from './assistant/settings';
 import { databaseSettings } from './db/settings';
 import { httpSettings } from './http/settings';
 import { mailSettings } from './mail/settings';
+import { passkeySettings } from './passkeys/settings';
 import { countSetting } from './setting-types';
 import { StartError } from './start-error';
 import { syncSettings } from './sync/settings';
@@ -16,7 +17,11 @@ export const serverSettingsSchema = z.object({
   ...httpSettings,
   ...mailSettings,
   ...signInSettings,
+<<<<<<< Updated upstream
   ...assistantSettings,
+=======
+  ...passkeySettings,
+>>>>>>> Stashed changes
   ...syncSettings,
 });
 

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import type { Route } from './route';
+import { bytesSchema, type Route } from './route';
 
 const exportPlanSchema = z.object({
   counts: z.object({
@@ -23,5 +23,14 @@ export const exportRoutes = {
     summary: 'Describe what an export would hold',
     access: 'premium',
     response: exportPlanSchema,
+  },
+  downloadExport: {
+    method: 'GET',
+    path: '/v1/export/:part',
+    summary: 'Download one zip file of the export',
+    access: 'premium',
+    params: z.object({ part: z.string().regex(/^[1-9]\d{0,3}$/) }),
+    response: bytesSchema,
+    responseType: 'application/zip',
   },
 } as const satisfies Record<string, Route>;

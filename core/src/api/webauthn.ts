@@ -47,7 +47,7 @@ export const assertionSchema = z.object({
     clientDataJSON: bytesSchema,
     authenticatorData: bytesSchema,
     signature: bytesSchema,
-    userHandle: bytesSchema.nullish(),
+    userHandle: bytesSchema,
   }),
 });
 export type Assertion = z.infer<typeof assertionSchema>;

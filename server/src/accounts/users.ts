@@ -20,6 +20,13 @@ export async function findUser(executor: Executor, userId: string): Promise<User
   return user ?? null;
 }
 
+/** Other changes to this account wait until the transaction ends. */
+export async function lockUser(tx: Executor, userId: string): Promise<typeof users.$inferSelect> {
+  return ofLivingUser(
+    await tx.select().from(users).where(eq(users.id, userId)).for('no key update'),
+  );
+}
+
 export async function findOrCreateUser(
   executor: Executor,
   email: string,

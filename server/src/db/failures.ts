@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const FOREIGN_KEY_VIOLATION = '23503';
+const UNIQUE_VIOLATION = '23505';
 // SQLSTATE classes 08, 53 and 57P (connection, resources, shutdown), and the socket's own codes.
 const CONNECTION_CODES = /^(08|53|57P|ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN)/;
 // The driver gives these no code.
@@ -24,4 +25,8 @@ export function isMissingUser(error: Error): boolean {
     cause.code === FOREIGN_KEY_VIOLATION &&
     cause.constraint?.endsWith('_users_id_fk') === true
   );
+}
+
+export function isDuplicate(error: Error): boolean {
+  return rootCause(error).code === UNIQUE_VIOLATION;
 }

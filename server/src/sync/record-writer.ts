@@ -13,7 +13,7 @@ import type { Instant } from '@dawnline/core/time/zones';
 import { eq } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
 import { users } from '../accounts/tables';
-import { ofLivingUser } from '../accounts/users';
+import { lockUser } from '../accounts/users';
 import { inTransaction, type Executor } from '../db/database';
 import type { ServerServices } from '../services';
 import { rangesOutdatedBy } from './outdated-dates';
@@ -109,9 +109,7 @@ export function writeRecords<T>(
 ): Promise<T> {
   return inUserTurn(userId, () =>
     inTransaction(database, async (tx) => {
-      const { version, ...user } = ofLivingUser(
-        await tx.select().from(users).where(eq(users.id, userId)).for('no key update'),
-      );
+      const { version, ...user } = await lockUser(tx, userId);
       const writer = new RecordWriter(tx, user, version, now());
       const result = await work(writer);
       await writer.finish();
