@@ -1,11 +1,8 @@
 import { signInFeature } from './accounts/sign-in-feature';
-<<<<<<< Updated upstream
 import { chatFeature } from './assistant/chat/feature';
 import { briefingFeature } from './briefing/feature';
-=======
 import { deletionFeature } from './deletion/feature';
 import { exportFeature } from './export/feature';
->>>>>>> Stashed changes
 import type { Feature } from './feature';
 import { cleanUpFeature } from './jobs/clean-up';
 import { rateLimitFeature } from './limits/rate-limit';

@@ -17,11 +17,8 @@ export const serverSettingsSchema = z.object({
   ...httpSettings,
   ...mailSettings,
   ...signInSettings,
-<<<<<<< Updated upstream
   ...assistantSettings,
-=======
   ...passkeySettings,
->>>>>>> Stashed changes
   ...syncSettings,
 });
 
