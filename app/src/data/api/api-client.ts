@@ -9,6 +9,8 @@ import type { z } from 'zod';
 import { ApiError } from './api-error';
 
 const TIMEOUT_MS = 15_000;
+// A file cannot be split into smaller requests as a batch of records can.
+const FILE_TIMEOUT_MS = 60_000;
 
 interface ApiRequest extends Pick<RequestInit, 'method' | 'body'> {
   path: string;
@@ -21,7 +23,7 @@ type InputOf<R extends Route> = unknown extends RouteInput<R> ? [] : [input: Rou
 /** Every failure is an `ApiError`. */
 export interface Api {
   call: <R extends Route>(route: R, ...input: InputOf<R>) => Promise<RouteResponse<R>>;
-  /** For bodies that are not JSON. The time-out covers `read` too. */
+  /** For a call with its own time-out or way of reading. The time-out covers `read` too. */
   request: <T>(request: ApiRequest, read: (response: Response) => Promise<T>) => Promise<T>;
   /** For the platform's own downloaders. */
   locate: (path: string) => { url: string; headers: Record<string, string> };
@@ -70,19 +72,23 @@ export function createApi(apiUrl: string, credentials?: Credentials): Api {
   };
 
   function call(
-    { method, path, response: schema }: Route,
+    { method, path, bodyType, response: schema, responseType }: Route,
     { params = {}, body }: { params?: Record<string, string>; body?: unknown } = {},
   ): Promise<unknown> {
     return request(
       {
         method,
+        timeoutMs: (bodyType ?? responseType) ? FILE_TIMEOUT_MS : TIMEOUT_MS,
         path: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
         ...(body !== undefined && {
-          body: JSON.stringify(body),
-          headers: { 'content-type': 'application/json' },
+          body: bodyType ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
+          headers: { 'content-type': bodyType ?? 'application/json' },
         }),
       },
-      async (response) => parseReply(schema, await response.text(), response.status),
+      async (response) =>
+        responseType
+          ? new Uint8Array(await response.arrayBuffer())
+          : parseReply(schema, await response.text(), response.status),
     );
   }
 

@@ -1,5 +1,6 @@
-import { signedInSchema } from '@dawnline/core/api/accounts';
+import { signedInSchema, type SignedIn } from '@dawnline/core/api/accounts';
 import { userSchema } from '@dawnline/core/records/user';
+import without from 'lodash/without.js';
 import { z } from 'zod';
 import type { DataServices } from '../data-services';
 
@@ -50,10 +51,7 @@ export function afterLeaving(entry: KeychainEntry, data: 'keep' | 'erase'): Keyc
 }
 
 /** An address that comes back under a new id proves that its earlier account was deleted. */
-export function afterSigningIn(
-  before: KeychainEntry,
-  signedIn: z.infer<typeof signedInSchema>,
-): KeychainEntry {
+export function afterSigningIn(before: KeychainEntry, signedIn: SignedIn): KeychainEntry {
   const entry = afterLeaving(before, 'keep');
   const others = entry.waiting.filter(({ id }) => id !== signedIn.user.id);
   const deleted = others.filter(({ email }) => email !== null && email === signedIn.user.email);
@@ -61,6 +59,6 @@ export function afterSigningIn(
     ...entry,
     signedIn,
     waiting: others.filter((account) => !deleted.includes(account)),
-    toErase: [...entry.toErase, ...deleted.map(({ id }) => id)],
+    toErase: [...without(entry.toErase, signedIn.user.id), ...deleted.map(({ id }) => id)],
   };
 }

@@ -2,6 +2,7 @@ import { accountRoutes, type SignedIn } from '@dawnline/core/api/accounts';
 import type { User } from '@dawnline/core/records/user';
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
+import without from 'lodash/without.js';
 import pLimit from 'p-limit';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { createApi, type Api } from '../api/api-client';
@@ -64,11 +65,16 @@ export function createSession(
     ];
   }
 
+  async function erase(userId: string): Promise<void> {
+    await eraseAccount(services, features, userId);
+    await keychain.update((entry) => ({ ...entry, toErase: without(entry.toErase, userId) }));
+  }
+
   /** Makes the device match the keychain, which also finishes whatever a crash cut short. */
   async function followKeychain(): Promise<void> {
     const { toErase, signedIn, deviceId } = await keychain.read();
-    for (const userId of toErase) await eraseAccount(services, features, userId);
-    if (toErase.length > 0) await keychain.update((entry) => ({ ...entry, toErase: [] }));
+    // An erasure that fails stays listed for the next launch, and keeps no one from signing in.
+    for (const userId of toErase) await erase(userId).catch(noop);
     if (signedIn) await open(signedIn, deviceId);
     else state.setState({ status: 'signedOut' });
   }

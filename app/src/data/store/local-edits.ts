@@ -1,20 +1,21 @@
 import { recordSchemas, type Collection } from '@dawnline/core/records/collections';
 import type { Draft } from '@dawnline/core/records/fields';
+import { indexById, type SyncedRecord } from '@dawnline/core/sync/changes';
 import type { Instant } from '@dawnline/core/time/zones';
 import isEqual from 'lodash/isEqual.js';
 import { lastClockReading, onServerClock, timeOfEdit, type ClockReading } from './clock';
 import { EDITS_TOPIC, OUTBOX_TOPIC } from './outbox';
 import { storedRecords } from './record-queries';
-import { putRecords, type AnyRecord, type Writer } from './record-writes';
+import { putRecords, type Writer } from './record-writes';
 
 export interface Editor {
   deviceId: string;
   now: () => Instant;
 }
 
-type Edit = Draft<AnyRecord>;
+type Edit = Draft<SyncedRecord>;
 
-function changes(record: AnyRecord, stored: AnyRecord | undefined): boolean {
+function changes(record: SyncedRecord, stored: SyncedRecord | undefined): boolean {
   const { updatedAt, updatedBy } = record;
   return !stored || !isEqual(record, { ...stored, updatedAt, updatedBy });
 }
@@ -28,9 +29,8 @@ export async function editRecords(
   { deleted }: { deleted: boolean },
 ): Promise<void> {
   if (edits.length === 0) return;
-  const latest = new Map<string, Edit>(edits.map((edit) => [edit.id, edit]));
-  const found = await storedRecords(writer, collection, [...latest.keys()]);
-  const stored = new Map<string, AnyRecord>(found.map((record) => [record.id, record]));
+  const latest = indexById(edits);
+  const stored = indexById(await storedRecords(writer, collection, [...latest.keys()]));
   const follows = (id: string): Instant => stored.get(id)?.updatedAt ?? 0;
   const editedAt = now();
   const stamp = onServerClock(editedAt, await lastClockReading.read(writer));
@@ -79,11 +79,14 @@ export async function checkEditTimes(writer: Writer, reading: ClockReading): Pro
     Math.max(timeOfEdit(editedAt, before, reading), follows + 1),
   ]);
   await writer.run(
-    `update records set body = json_set(body, '$.updatedAt', stamp)
-     from (select records.rowid as target, value ->> 1 as stamp
-           from json_each(?) cross join outbox on position = value ->> 0
-           cross join records on records.collection = outbox.collection and records.id = outbox.id)
-     where records.rowid = target and body ->> 'updatedAt' <> stamp`,
+    `with edits as materialized (
+       select records.rowid as target, value ->> 1 as stamp
+       from json_each(?) cross join outbox on position = value ->> 0
+       cross join records on records.collection = outbox.collection and records.id = outbox.id
+       where body ->> 'updatedAt' <> value ->> 1
+     )
+     update records set body = json_set(body, '$.updatedAt', stamp)
+     from edits where records.rowid = target`,
     JSON.stringify(stamps),
   );
   await writer.run('update outbox set edited_at = null where edited_at is not null');

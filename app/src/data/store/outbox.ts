@@ -1,7 +1,9 @@
 import type { Refusal } from '@dawnline/core/api/sync';
 import type { Collection } from '@dawnline/core/records/collections';
+import type { SyncedRecord } from '@dawnline/core/sync/changes';
 import type { Sql } from '../database/database';
-import type { AnyRecord, Writer } from './record-writes';
+import type { SqlValue } from '../database/sqlite';
+import type { Writer } from './record-writes';
 
 /** Touched whenever the outbox changes. */
 export const OUTBOX_TOPIC = 'outbox';
@@ -12,12 +14,26 @@ export const EDITS_TOPIC = 'edits';
 export interface OutboxEntry {
   position: number;
   collection: Collection;
-  record: AnyRecord;
+  record: SyncedRecord;
 }
 
 export interface BatchLimits {
   records: number;
   bytes: number;
+}
+
+/** Runs a query that gives `position`, `collection` and `body`. */
+export async function selectEntries(
+  sql: Sql,
+  source: string,
+  ...params: SqlValue[]
+): Promise<OutboxEntry[]> {
+  const rows = await sql.all<Omit<OutboxEntry, 'record'> & { body: string }>(source, ...params);
+  return rows.map(({ position, collection, body }) => ({
+    position,
+    collection,
+    record: JSON.parse(body) as SyncedRecord,
+  }));
 }
 
 /** Edits that exist only on this device, refused ones included. */
@@ -31,8 +47,9 @@ export async function hasEditsToSend(sql: Sql): Promise<boolean> {
 }
 
 /** The oldest edits that are ready to go and fit the limits. The first goes whatever its size. */
-export async function nextBatch(sql: Sql, limits: BatchLimits): Promise<OutboxEntry[]> {
-  const rows = await sql.all<{ position: number; collection: Collection; body: string }>(
+export function nextBatch(sql: Sql, limits: BatchLimits): Promise<OutboxEntry[]> {
+  return selectEntries(
+    sql,
     `with oldest as (
        select position, records.rowid as target, octet_length(body) + 1 as bytes
        from outbox cross join records using (collection, id)
@@ -43,11 +60,6 @@ export async function nextBatch(sql: Sql, limits: BatchLimits): Promise<OutboxEn
     limits.records,
     limits.bytes,
   );
-  return rows.map(({ position, collection, body }) => ({
-    position,
-    collection,
-    record: JSON.parse(body) as AnyRecord,
-  }));
 }
 
 /** Goes by position, so a record that was edited again during the push stays queued. */

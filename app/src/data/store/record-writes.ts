@@ -1,17 +1,16 @@
-import type { Collection, RecordOf } from '@dawnline/core/records/collections';
+import type { Collection } from '@dawnline/core/records/collections';
 import type { VitalSample } from '@dawnline/core/records/vital';
 import {
   SUMMARY_COLLECTIONS,
   SUMMARY_SETTINGS,
   outdatedRanges,
 } from '@dawnline/core/summaries/reach';
+import type { SyncedRecord } from '@dawnline/core/sync/changes';
 import type { LocalDate } from '@dawnline/core/time/days';
 import type { Instant } from '@dawnline/core/time/zones';
 import type { Sql } from '../database/database';
 import type { RecordedMetric } from './history-queries';
 import { dropAllSummaries, dropSummaries } from './summary-cache';
-
-export type AnyRecord = RecordOf<Collection>;
 
 /** SQL inside a transaction, which names what it changed so that readers hear of it on commit. */
 export interface Writer extends Sql {
@@ -26,14 +25,14 @@ const VITAL_METRICS: Record<VitalSample['type'], RecordedMetric> = {
   active_energy_kcal: 'energy',
 };
 
-function metricOf(record: AnyRecord): RecordedMetric | null {
+function metricOf(record: SyncedRecord): RecordedMetric | null {
   if (record.deleted) return null;
   if ('asleepMin' in record) return 'sleep';
   if ('durationMin' in record) return 'workouts';
   return 'recordedAt' in record && record.value > 0 ? VITAL_METRICS[record.type] : null;
 }
 
-function instantOf(record: AnyRecord): Instant | null {
+function instantOf(record: SyncedRecord): Instant | null {
   if ('asleepMin' in record) return record.end;
   if ('durationMin' in record) return record.start;
   if ('recordedAt' in record) return record.recordedAt;
@@ -41,7 +40,7 @@ function instantOf(record: AnyRecord): Instant | null {
   return 'createdAt' in record ? record.createdAt : null;
 }
 
-function dateOf(record: AnyRecord): LocalDate | null {
+function dateOf(record: SyncedRecord): LocalDate | null {
   return 'date' in record ? record.date : null;
 }
 
@@ -49,7 +48,7 @@ function dateOf(record: AnyRecord): LocalDate | null {
 async function outdateSummaries(
   sql: Sql,
   collection: Collection,
-  records: readonly AnyRecord[],
+  records: readonly SyncedRecord[],
 ): Promise<void> {
   const ids = records.map(({ id }) => id);
   if (collection === 'settings' && SUMMARY_SETTINGS.some((key) => ids.includes(key))) {
@@ -72,7 +71,7 @@ async function outdateSummaries(
 export async function putRecords(
   writer: Writer,
   collection: Collection,
-  records: readonly AnyRecord[],
+  records: readonly SyncedRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
   await outdateSummaries(writer, collection, records);
@@ -100,7 +99,7 @@ export async function putRecords(
 export async function forgetRecord(
   writer: Writer,
   collection: Collection,
-  record: AnyRecord,
+  record: SyncedRecord,
 ): Promise<void> {
   await outdateSummaries(writer, collection, [record]);
   await writer.run('delete from records where collection = ? and id = ?', collection, record.id);

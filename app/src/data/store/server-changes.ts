@@ -1,17 +1,14 @@
-import { COLLECTIONS, type Changes, type Collection } from '@dawnline/core/records/collections';
+import type { Changes, Collection } from '@dawnline/core/records/collections';
 import type { Envelope } from '@dawnline/core/records/fields';
+import { indexById, listChanges, type SyncedRecord } from '@dawnline/core/sync/changes';
 import { supersedes } from '@dawnline/core/sync/last-write';
-import { z } from 'zod';
-import { localValue } from './local-values';
 import { OUTBOX_TOPIC } from './outbox';
-import { putRecords, type AnyRecord, type Writer } from './record-writes';
-
-export const pullCursor = localValue('cursor', z.int());
+import { putRecords, type Writer } from './record-writes';
 
 async function applyCollection(
   writer: Writer,
   collection: Collection,
-  incoming: readonly AnyRecord[],
+  incoming: readonly SyncedRecord[],
 ): Promise<void> {
   const rows = await writer.all<Omit<Envelope, 'deleted'>>(
     `select id, body ->> 'updatedAt' as updatedAt, body ->> 'updatedBy' as updatedBy
@@ -20,7 +17,7 @@ async function applyCollection(
     collection,
     JSON.stringify(incoming.map(({ id }) => id)),
   );
-  const unsent = new Map(rows.map((row) => [row.id, row]));
+  const unsent = indexById(rows);
   const taken = incoming.filter((record) => {
     const edit = unsent.get(record.id);
     return !edit || !supersedes(edit, record);
@@ -39,8 +36,7 @@ async function applyCollection(
 
 /** The server's copy replaces ours, unless ours is a later edit that has yet to be sent. */
 export async function applyServerChanges(writer: Writer, changes: Changes): Promise<void> {
-  for (const collection of COLLECTIONS) {
-    const incoming = changes[collection];
-    if (incoming?.length) await applyCollection(writer, collection, incoming);
+  for (const [collection, incoming] of listChanges(changes)) {
+    await applyCollection(writer, collection, incoming);
   }
 }

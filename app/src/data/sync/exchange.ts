@@ -6,9 +6,10 @@ import type { Api } from '../api/api-client';
 import { failureCode } from '../api/api-error';
 import type { DataServices } from '../data-services';
 import { onServerClock } from '../store/clock';
+import { advanceCursor, readCursor } from '../store/cursor';
 import { checkEditTimes } from '../store/local-edits';
 import { hasEditsToSend, nextBatch, settleBatch } from '../store/outbox';
-import { applyServerChanges, pullCursor } from '../store/server-changes';
+import { applyServerChanges } from '../store/server-changes';
 import type { Store } from '../store/store';
 
 const LARGEST_BATCH_BYTES = SYNC_LIMITS.pushBytes / 2;
@@ -26,10 +27,9 @@ export type Exchange = (options: { refresh: boolean }) => Promise<void>;
 
 export function createExchange({ store, api, now, timeZone, expectUser }: ExchangeParts): Exchange {
   let batchBytes = LARGEST_BATCH_BYTES;
-  const readCursor = async (): Promise<number> => (await store.read(pullCursor.read)) ?? 0;
 
   async function pull(refresh: boolean): Promise<void> {
-    const body = { cursor: await readCursor(), timeZone: timeZone(), refresh };
+    const body = { cursor: await store.read(readCursor), timeZone: timeZone(), refresh };
     const takeUser = expectUser();
     const page = await api.call(syncRoutes.pull, { body });
     const onArrival = { server: page.serverTime, device: now() };
@@ -38,7 +38,7 @@ export function createExchange({ store, api, now, timeZone, expectUser }: Exchan
       const device = now();
       await checkEditTimes(transaction, { device, server: onServerClock(device, onArrival) });
       await applyServerChanges(transaction, page.changes);
-      await pullCursor.write(transaction, page.cursor);
+      await advanceCursor(transaction, body.cursor, page.cursor);
     });
     if (page.hasMore) return pull(false);
   }
@@ -50,13 +50,12 @@ export function createExchange({ store, api, now, timeZone, expectUser }: Exchan
     const changes = mapValues(groupBy(batch, 'collection'), (entries) =>
       entries.map(({ record }) => record),
     );
-    const reply = await api.call(syncRoutes.push, {
-      body: { cursor: await readCursor(), changes },
-    });
+    const body = { cursor: await store.read(readCursor), changes };
+    const reply = await api.call(syncRoutes.push, { body });
     await store.transaction(async (transaction) => {
       await settleBatch(transaction, batch, reply.refused);
       await applyServerChanges(transaction, reply.corrections);
-      await pullCursor.write(transaction, reply.cursor);
+      await advanceCursor(transaction, body.cursor, reply.cursor);
     });
     return push();
   }

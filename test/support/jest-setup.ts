@@ -1,0 +1,6 @@
+import './seed-properties';
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
