@@ -6,6 +6,7 @@ import { SUMMARY_COLLECTIONS } from '@dawnline/core/summaries/reach';
 import { lastDays } from '@dawnline/core/time/days';
 import { instantInZone } from '@dawnline/core/time/zones';
 import min from 'lodash/min.js';
+import { answersOf, type ReportedAnswer } from './answers';
 import type { ReplayCase } from './case';
 import { recordsOf, type CaseRecords } from './records';
 
@@ -15,6 +16,7 @@ const LAST_MINUTE = 24 * 60 - 1;
 export interface Report {
   days: DailySummary[];
   patterns: (Omit<HabitPattern, 'habitId'> & { habit: string })[];
+  answers: ReportedAnswer[];
 }
 
 function daysOf(records: CaseRecords, { today, timeZone }: ReplayCase): DailySummary[] {
@@ -37,5 +39,5 @@ export async function replay(given: ReplayCase): Promise<Report> {
     summaries: days,
     range: lastDays(PATTERN_DAYS, given.today),
   }).map(({ habitId, ...pattern }) => ({ habit: names.get(habitId) ?? habitId, ...pattern }));
-  return { days, patterns };
+  return { days, patterns, answers: await answersOf(records, given) };
 }

@@ -41,7 +41,7 @@ export const ask = implement(assistantRoutes.askQuestion, async ({ services, use
     id: answerId,
     role: 'assistant',
     status: 'pending',
-    createdAt: question.createdAt,
+    createdAt: question.createdAt + 1,
     ...((needsCare || !settings.MODEL_URL) && (await answerFor(services, asked, question))),
   };
 

@@ -37,7 +37,7 @@ export async function readEarlierTurns(
   { before, notBefore }: { before: Instant; notBefore: Instant },
 ): Promise<Turn[]> {
   const since = Math.max(notBefore, before - CONVERSATION_MS);
-  const recent = sql`not deleted and created_at between ${since} and ${before - 1}`;
+  const recent = sql`not deleted and created_at between ${since} and ${before + 1}`;
   const messages = await readRecordsWhere(executor, userId, 'messages', recent);
   const turns = sortBy(messages, 'createdAt').flatMap(({ id, text }) => {
     const answer = messages.find((message) => message.id === answerIdOf(id));
