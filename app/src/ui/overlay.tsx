@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
   Modal,
@@ -8,9 +8,9 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useTheme } from 'react-native-paper';
-import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { DARK, LIGHT } from './palette';
+import { Rising } from './rising';
 import { PaletteContext } from './theme';
 import { GUTTER, RADIUS } from './tokens';
 
@@ -21,21 +21,6 @@ interface Props {
   /** Centres the panel at this width. Without it, the panel rises from the bottom edge. */
   centredWidth?: number;
   children: ReactNode;
-}
-
-const RISE = 48;
-
-function RisingPanel({
-  style,
-  children,
-}: {
-  style: StyleProp<ViewStyle>;
-  children: ReactNode;
-}): ReactNode {
-  const offset = useSharedValue(RISE);
-  useEffect(() => offset.set(withSpring(0, { duration: 250, dampingRatio: 1 })), [offset]);
-  const rising = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
-  return <Animated.View style={[style, rising]}>{children}</Animated.View>;
 }
 
 /** A panel over a scrim. The system's modal holds the focus and answers Back and Escape. */
@@ -65,9 +50,9 @@ export function Overlay({ visible, label, onClose, centredWidth, children }: Pro
         ]}
       >
         <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-        <RisingPanel style={[styles.panel, place, look]}>
+        <Rising style={[styles.panel, place, look]}>
           <PaletteContext value={colors}>{children}</PaletteContext>
-        </RisingPanel>
+        </Rising>
       </KeyboardAvoidingView>
     </Modal>
   );

@@ -1,5 +1,6 @@
 import { Children, isValidElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { Card } from './card';
 import { Icon, IconTile, type IconName } from './icon';
 import { Inline, Stack } from './stack';
@@ -82,12 +83,12 @@ export function RowCard({ selected, children, ...row }: RowCardProps): ReactNode
 }
 
 export function RowGroup({ children }: { children: ReactNode }): ReactNode {
-  const { hairline } = useColors();
   const rows = Children.toArray(children).filter(isValidElement);
   return (
     <Card style={styles.card}>
       {rows.map((row, index) => (
-        <View key={row.key} style={index > 0 && { borderTopWidth: 1, borderColor: hairline }}>
+        <View key={row.key}>
+          {index > 0 && <Divider bold />}
           {row}
         </View>
       ))}

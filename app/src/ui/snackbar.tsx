@@ -1,9 +1,11 @@
 import noop from 'lodash/noop.js';
-import uniqueId from 'lodash/uniqueId.js';
-import { createContext, use, useState, type ReactNode } from 'react';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { Snackbar } from 'react-native-paper';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Button, Surface, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Rising } from './rising';
+import { Text } from './text';
 import { GUTTER, RADIUS, TARGET } from './tokens';
 
 interface SnackbarControls {
@@ -12,7 +14,6 @@ interface SnackbarControls {
 }
 
 interface Message {
-  id: string;
   text: string;
   onUndo?: () => void;
 }
@@ -20,7 +21,7 @@ interface Message {
 const READING_MS = 4000;
 const UNDO_MS = 8000;
 /** Clears the tab bar and a button that sticks above it. */
-const LIFT = 132;
+const LIFT = 140;
 
 const SnackbarContext = createContext<SnackbarControls>({ show: noop, showUndo: noop });
 
@@ -28,41 +29,66 @@ export function useSnackbar(): SnackbarControls {
   return use(SnackbarContext);
 }
 
-export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
+function Snackbar({ text, onUndo }: Message): ReactNode {
   const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+      <Rising style={styles.width}>
+        <Surface elevation={2} style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
+          <Text role="alert" color="onInk" style={styles.text}>
+            {text}
+          </Text>
+          {onUndo && (
+            <Button textColor={colors.inversePrimary} contentStyle={styles.undo} onPress={onUndo}>
+              {t('common.undo')}
+            </Button>
+          )}
+        </Surface>
+      </Rising>
+    </View>
+  );
+}
+
+export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<Message | null>(null);
   const [controls] = useState<SnackbarControls>({
-    show: (text) => setMessage({ id: uniqueId(), text }),
-    showUndo: (text, onUndo) => setMessage({ id: uniqueId(), text, onUndo }),
+    show: (text) => setMessage({ text }),
+    showUndo: (text, undo) => {
+      const onUndo = (): void => {
+        setMessage(null);
+        undo();
+      };
+      setMessage({ text, onUndo });
+    },
   });
+
+  useEffect(() => {
+    if (!message) return;
+    AccessibilityInfo.announceForAccessibility(message.text);
+    const timer = setTimeout(() => setMessage(null), message.onUndo ? UNDO_MS : READING_MS);
+    return () => clearTimeout(timer);
+  }, [message]);
+
   return (
     <SnackbarContext value={controls}>
       {children}
-      {message && (
-        <Snackbar
-          key={message.id}
-          visible
-          duration={message.onUndo ? UNDO_MS : READING_MS}
-          onDismiss={() => setMessage((shown) => (shown === message ? null : shown))}
-          action={
-            message.onUndo && {
-              label: t('common.undo'),
-              onPress: message.onUndo,
-              contentStyle: styles.undo,
-            }
-          }
-          wrapperStyle={styles.place}
-          style={styles.bar}
-        >
-          {message.text}
-        </Snackbar>
-      )}
+      {message && <Snackbar {...message} />}
     </SnackbarContext>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { bottom: LIFT, alignItems: 'center', paddingHorizontal: GUTTER },
-  bar: { width: '100%', maxWidth: 440, borderRadius: RADIUS.button },
+  place: {
+    position: 'absolute',
+    left: GUTTER,
+    right: GUTTER,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  width: { width: '100%', maxWidth: 440 },
+  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 6, borderRadius: RADIUS.button },
+  text: { flex: 1, paddingVertical: 14, paddingLeft: 16, paddingRight: 10 },
   undo: { minHeight: TARGET },
 });

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Switch } from 'react-native-paper';
+import { LIGHT } from './palette';
 import { Row, type RowProps } from './row';
 import { useColors } from './theme';
-import { RADIUS, SHADOW } from './tokens';
-import { Touchable } from './touchable';
 
 interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
@@ -12,36 +11,38 @@ interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
   disabled?: boolean;
 }
 
-const THUMB_TRAVEL = 18;
+/** The web has a prop of its own for the thumb of a switch that is on. */
+const THUMB = { thumbColor: LIGHT.surface, activeThumbColor: LIGHT.surface };
 
-/** The whole row is the switch, since a switch alone is too small a target. */
 export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNode {
-  const colors = useColors();
-  const slide = useAnimatedStyle(() => ({
-    transform: [{ translateX: withTiming(value ? THUMB_TRAVEL : 0, { duration: 150 }) }],
-  }));
+  const { emberLine, outline } = useColors();
   return (
-    <Touchable
-      role="switch"
-      aria-label={row.title}
-      aria-checked={value}
-      accessibilityHint={row.subtitle}
-      disabled={disabled}
-      onPress={() => onChange(!value)}
-    >
+    <View>
       <Row
         {...row}
         action={
-          <View style={[styles.track, { backgroundColor: value ? colors.ink : colors.outline }]}>
-            <Animated.View style={[styles.thumb, { backgroundColor: colors.onInk }, slide]} />
-          </View>
+          <Switch
+            {...THUMB}
+            aria-label={row.title}
+            value={value}
+            onValueChange={onChange}
+            disabled={disabled}
+            trackColor={{ true: emberLine, false: outline }}
+          />
         }
       />
-    </Touchable>
+      {/* A switch alone is a small target, so its words toggle it too. */}
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        disabled={disabled}
+        onPress={() => onChange(!value)}
+        style={styles.words}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  track: { width: 28 + THUMB_TRAVEL, padding: 3, borderRadius: RADIUS.pill },
-  thumb: { width: 22, height: 22, borderRadius: RADIUS.pill, boxShadow: SHADOW.raised },
+  words: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 80 },
 });

@@ -1,61 +1,87 @@
-import type { ReactNode, Ref } from 'react';
-import { StyleSheet, View, type TextInput as NativeTextInput } from 'react-native';
-import { TextInput, type TextInputProps } from 'react-native-paper';
+import { useState, type ReactNode, type Ref } from 'react';
+import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { Card } from './card';
 import { FIELD_HEIGHT, Field, type FieldProps } from './field';
 import { Text } from './text';
 import { useColors } from './theme';
-import { RADIUS } from './tokens';
-import { useLayout } from './use-layout';
+import { FONT, RADIUS } from './tokens';
 
-interface Props extends FieldProps, Omit<TextInputProps, keyof FieldProps | 'ref'> {
+interface Props extends FieldProps, Omit<TextInputProps, 'style'> {
   unit?: string;
-  ref?: Ref<NativeTextInput>;
+  ref?: Ref<TextInput>;
 }
 
-const UNIT_LETTER_WIDTH = 8;
-const UNIT_INSET = 14;
-
-export function TextField({ label, error, hint, unit, style, ...input }: Props): ReactNode {
+export function TextField({
+  label,
+  error,
+  hint,
+  unit,
+  style,
+  onFocus,
+  onBlur,
+  ...input
+}: Props): ReactNode {
   const colors = useColors();
-  const { fontScale } = useLayout();
-  const unitWidth = (unit?.length ?? 0) * UNIT_LETTER_WIDTH * fontScale;
+  const [isFocused, setFocused] = useState(false);
+  const edge = error ? colors.worse : colors.ink;
+  const isEdged = isFocused || Boolean(error);
   return (
     <Field label={label} error={error} hint={hint} style={style}>
-      <View>
+      <Card
+        style={[
+          styles.well,
+          isEdged && { borderColor: edge },
+          isFocused && { boxShadow: `inset 0 0 0 1px ${edge}` },
+        ]}
+      >
         <TextInput
-          mode="outlined"
           aria-label={label}
           aria-invalid={Boolean(error)}
           accessibilityHint={error ?? hint}
-          error={Boolean(error)}
           cursorColor={colors.emberLine}
-          outlineStyle={styles.outline}
-          contentStyle={{ paddingRight: UNIT_INSET + unitWidth }}
-          style={input.multiline ? styles.manyLines : styles.oneLine}
+          placeholderTextColor={colors.muted}
+          maxFontSizeMultiplier={2}
           {...input}
+          onFocus={(event) => {
+            setFocused(true);
+            onFocus?.(event);
+          }}
+          onBlur={(event) => {
+            setFocused(false);
+            onBlur?.(event);
+          }}
+          style={[styles.input, input.multiline && styles.manyLines, { color: colors.ink }]}
         />
         {unit ? (
-          <View style={styles.unit}>
-            <Text variant="small" color="muted">
-              {unit}
-            </Text>
-          </View>
+          <Text variant="small" color="muted">
+            {unit}
+          </Text>
         ) : null}
-      </View>
+      </Card>
     </Field>
   );
 }
 
 const styles = StyleSheet.create({
-  oneLine: { height: FIELD_HEIGHT },
-  manyLines: { minHeight: 88 },
-  outline: { borderRadius: RADIUS.button },
-  unit: {
-    position: 'absolute',
-    top: 0,
-    bottom: 0,
-    right: UNIT_INSET,
-    justifyContent: 'center',
-    pointerEvents: 'none',
+  well: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    padding: 0,
+    paddingRight: 14,
+    borderRadius: RADIUS.button,
   },
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: FIELD_HEIGHT - 2,
+    paddingLeft: 14,
+    paddingVertical: 12,
+    fontFamily: FONT.regular,
+    fontSize: 16,
+    // The well shows the focus.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+  manyLines: { minHeight: 88, textAlignVertical: 'top' },
 });

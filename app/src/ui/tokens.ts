@@ -21,9 +21,9 @@ export const FONT = {
 } as const;
 
 export const TYPE = {
-  display: { fontFamily: FONT.heavy, fontSize: 44, lineHeight: 48, letterSpacing: -1.8 },
+  display: { fontFamily: FONT.heavy, fontSize: 44, lineHeight: 48, letterSpacing: -1.5 },
   hero: { fontFamily: FONT.heavy, fontSize: 38, lineHeight: 44, letterSpacing: -1.4 },
-  title: { fontFamily: FONT.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -1 },
+  title: { fontFamily: FONT.heavy, fontSize: 28, lineHeight: 34, letterSpacing: -0.8 },
   value: { fontFamily: FONT.heavy, fontSize: 22, lineHeight: 28, letterSpacing: -0.7 },
   headline: { fontFamily: FONT.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.4 },
   heading: { fontFamily: FONT.bold, fontSize: 17, lineHeight: 22, letterSpacing: -0.2 },

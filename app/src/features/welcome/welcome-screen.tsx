@@ -1,7 +1,40 @@
 import type { ReactNode } from 'react';
-import { BackHeader } from '@/navigation/back-header';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useSessionState } from '@/data/hooks/use-session';
+import { codeMessage } from '@/i18n/error-message';
+import type { ScreenProps } from '@/navigation/routes';
+import { Button } from '@/ui/button';
+import { Headline } from '@/ui/headline';
+import { Mark } from '@/ui/mark';
+import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { LegalLinks } from './legal-links';
 
-export function WelcomeScreen(): ReactNode {
-  return <Screen header={<BackHeader />} />;
+export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
+  const { t } = useTranslation();
+  const endedBy = useSessionState((session) => session.endedBy);
+  return (
+    <Screen width="form">
+      <Stack gap={14} style={styles.pitch}>
+        <Mark />
+        <Text variant="headline">{t('common.appName')}</Text>
+        <Headline lead={t('welcome.lead')} rest={t('welcome.rest')} />
+        <Text color="muted">{t('welcome.pitch')}</Text>
+      </Stack>
+      {endedBy !== null && <Notice icon="log-out" message={codeMessage(endedBy)} />}
+      <Button
+        variant="secondary"
+        label={t('welcome.withEmail')}
+        onPress={() => navigation.navigate('EmailSignIn')}
+      />
+      <LegalLinks />
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  pitch: { flexGrow: 1, justifyContent: 'center', paddingVertical: 24 },
+});
