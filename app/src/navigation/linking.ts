@@ -1,9 +1,10 @@
 import type { PremiumFeature } from '@dawnline/core/premium/gates';
 import { localDateSchema } from '@dawnline/core/records/fields';
 import { PROVIDERS } from '@dawnline/core/sources/providers';
+import { TREND_METRICS } from '@dawnline/core/trends/trend';
 import type { LinkingOptions } from '@react-navigation/native';
 import { z } from 'zod';
-import { LEGAL_PAGES, LOG_SECTIONS, TREND_METRICS, type StackRoutes } from './routes';
+import { LEGAL_PAGES, LOG_SECTIONS, type StackRoutes } from './routes';
 
 /** Anyone can write a link, so a value that does not fit is dropped. */
 function checked<T>(schema: z.ZodType<T>): (text: string) => T | undefined {

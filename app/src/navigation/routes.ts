@@ -1,12 +1,10 @@
 import type { PremiumFeature } from '@dawnline/core/premium/gates';
 import type { Provider } from '@dawnline/core/sources/providers';
 import type { LocalDate } from '@dawnline/core/time/days';
+import type { TrendMetric } from '@dawnline/core/trends/trend';
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-
-export const TREND_METRICS = ['hrv', 'rhr', 'sleep', 'recovery', 'load', 'calories'] as const;
-export type TrendMetric = (typeof TREND_METRICS)[number];
 
 export const LOG_SECTIONS = ['meals', 'habits'] as const;
 export const LEGAL_PAGES = ['privacy', 'terms'] as const;

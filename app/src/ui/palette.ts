@@ -83,4 +83,15 @@ export const STAGE_COLORS: Record<SleepStage, string> = {
   unstaged: '#8e9bc4',
 };
 
+/** What a chart draws around its main line, always on a hero card. */
+export const CHART_COLORS = {
+  baseline: '#45454b',
+  habit: '#b79cff',
+  dailyLoad: '#5b8cff',
+  chronic: '#5fd4f4',
+  activeEnergy: '#5fd4f4',
+  target: '#f7f7f8',
+  sourceChanged: '#f7c250',
+};
+
 export const SUN_COLORS = { top: '#ffb066', bottom: '#f4501e' };

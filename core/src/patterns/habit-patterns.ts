@@ -13,6 +13,7 @@ import { exposureOf, type Entry, type Exposure } from './exposure';
 export const PATTERN_METRICS = ['hrv', 'rhr', 'sleepMin', 'recovery'] as const;
 export type PatternMetric = (typeof PATTERN_METRICS)[number];
 
+export const MIN_PATTERN_DAYS = 30;
 export const MIN_GROUP_NIGHTS = 5;
 
 /** The chance of any false pattern, over all of a user's habits and metrics together. */

@@ -3,7 +3,7 @@ import type { Instant } from '../time/zones';
 
 export type PremiumFeature = 'chat' | 'fullBriefing' | 'longTrends' | 'export';
 
-const FREE_TREND_DAYS = 30;
+export const FREE_TREND_DAYS = 30;
 
 /** Checked against the clock at each use, so the free gates return on time even offline. */
 export function hasPremium(

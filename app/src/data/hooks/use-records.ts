@@ -7,7 +7,7 @@ import {
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { historyStart } from '../store/history-queries';
+import { historyStart, recordedMetrics, type RecordedMetric } from '../store/history-queries';
 import { newestRecords, recordById, recordsIn } from '../store/record-queries';
 import { summariesIn } from '../store/summary-cache';
 import { useServices } from './use-device';
@@ -68,4 +68,9 @@ export function useHistoryStart(
   return useStoreQuery(['historyStart', collections], collections, (sql) =>
     historyStart(sql, collections),
   );
+}
+
+/** The metrics that have ever had a value. */
+export function useRecordedMetrics(): UseQueryResult<RecordedMetric[]> {
+  return useStoreQuery(['recordedMetrics'], ['sleep', 'vitals', 'workouts'], recordedMetrics);
 }

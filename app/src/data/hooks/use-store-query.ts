@@ -7,6 +7,7 @@ export function useStoreQuery<T>(
   key: QueryKey,
   topics: readonly string[],
   read: (sql: Sql) => Promise<T>,
+  options?: { enabled?: boolean; structuralSharing?: boolean },
 ): UseQueryResult<T> {
   const { userId, store } = useAccount();
   return useQuery({
@@ -14,5 +15,6 @@ export function useStoreQuery<T>(
     queryFn: () => store.read(read),
     meta: { topics },
     staleTime: Infinity,
+    ...options,
   });
 }

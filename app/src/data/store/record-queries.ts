@@ -58,6 +58,23 @@ export async function recordById<C extends Collection>(
   return record ?? null;
 }
 
+/** Each habit's earliest live entry. An entry's id is `habitId:date`, so ids sort by date. */
+export function firstHabitEntries(
+  sql: Sql,
+  habitIds: readonly string[],
+): Promise<RecordOf<'habitEntries'>[]> {
+  const firstId = `select entry.id from records as entry
+    where entry.collection = 'habitEntries' and entry.deleted = 0
+      and entry.id > habit.value || ':' and entry.id < habit.value || ';'
+    order by entry.id limit 1`;
+  return select(
+    sql,
+    'habitEntries',
+    `id in (select (${firstId}) from json_each(?) as habit)`,
+    JSON.stringify(habitIds),
+  );
+}
+
 export async function readSettings(sql: Sql): Promise<Settings> {
   return settingsFrom(await recordsIn(sql, 'settings'));
 }
