@@ -1,8 +1,9 @@
 import type { AccountFeature } from './data/session/account';
+import { healthFeature } from './health/feature';
 import { photoSync } from './photos/photo-sync';
 import type { Services } from './services';
 
 /** The parts of the app that work for the signed-in account with no screen open. */
 export function accountFeatures(services: Services): AccountFeature[] {
-  return [photoSync(services.photoFiles)];
+  return [healthFeature(services), photoSync(services.photoFiles)];
 }

@@ -1,10 +1,12 @@
 import type { ComponentType } from 'react';
 import type { DataServices } from './data/data-services';
 import type { Billing } from './features/premium/billing';
+import type { HealthSource } from './health/source';
 import type { PhotoFiles } from './photos/photo-files';
 
 /** Everything outside the app's own code. An entry point hands these to `start`. */
 export interface Services extends DataServices {
+  health: HealthSource;
   photoFiles: PhotoFiles;
   /** Opens Dawnline's page in the system's settings. */
   openSettings: () => Promise<void>;

@@ -1,10 +1,12 @@
 import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
+import { deviceHealthSource } from '@/health/device-source';
 import { deviceServices } from '@/platform/device-services';
 import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
 import type { Services } from '@/services';
 import { apiUrl } from './addresses';
+import { behindSystemScreens, browserHealthSource } from './health/browser-health';
 import { DevPanel } from './panel/dev-panel';
 import { browserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSecrets } from './stand-ins/browser-secrets';
@@ -17,8 +19,11 @@ function explainSettings(): Promise<void> {
 
 /** The real services wherever they can run, and stand-ins for the rest. */
 export function devServices(): Services {
+  const device = deviceServices();
   return {
-    ...deviceServices(),
+    ...device,
+    foreground: behindSystemScreens(device.foreground),
+    health: inBrowser ? browserHealthSource(device) : deviceHealthSource,
     apiUrl,
     Overlay: DevPanel,
     secrets: inBrowser ? browserSecrets : secrets,

@@ -1,4 +1,5 @@
 import type { Span } from '@dawnline/core/time/spans';
+import { max, min } from 'simple-statistics';
 import { z } from 'zod';
 import { SampleLog, type Entry } from './sample-log';
 
@@ -29,20 +30,18 @@ export class Contents<Item> {
     return log;
   }
 
+  private entries(): Entry<Item>[] {
+    return [...this.logs.values()].flatMap((log) => log.oldestFirst);
+  }
+
   ids(): string[] {
-    return [...this.logs.values()].flatMap((log) => log.oldestFirst.map(({ id }) => id));
+    return this.entries().map(({ id }) => id);
   }
 
   /** From the first start to the last end, or null when empty. */
   span(): Span | null {
-    let span: Span | null = null;
-    for (const { start, end } of [...this.logs.values()].flatMap((log) => log.oldestFirst)) {
-      span = {
-        start: Math.min(start, span?.start ?? start),
-        end: Math.max(start, end, span?.end ?? end),
-      };
-    }
-    return span;
+    const times = this.entries().flatMap(({ start, end }) => [start, end]);
+    return times.length > 0 ? { start: min(times), end: max(times) } : null;
   }
 
   /** Deletes, then writes. An item with a known id replaces the earlier one. */

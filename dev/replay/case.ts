@@ -6,6 +6,7 @@ import { vitalSampleSchema } from '@dawnline/core/records/vital';
 import { providerSchema, wearableProviderSchema } from '@dawnline/core/sources/providers';
 import { isTimeZone } from '@dawnline/core/time/zones';
 import { z } from 'zod';
+import { healthFileSchema } from '../health/contents';
 
 const time = z.union(
   [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
@@ -85,8 +86,8 @@ export const replayCaseSchema = z.object({
   workouts: z.array(workout).default([]),
   meals: z.array(meal).default([]),
   habits: z.array(habit).default([]),
-  healthKit: z.unknown().optional(),
-  healthConnect: z.unknown().optional(),
+  healthKit: healthFileSchema.default({}),
+  healthConnect: healthFileSchema.default({}),
   providers: z
     .array(z.object({ provider: wearableProviderSchema, resource: z.string(), body: z.unknown() }))
     .default([]),

@@ -1,4 +1,5 @@
 import type { HealthDrafts } from '@dawnline/core/records/collections';
+import { readHealthFile } from '../health/read-file';
 import type { ReplayCase } from './case';
 import { latestById, plainHealthRecords, plainLogRecords, type LogDrafts } from './plain-records';
 
@@ -6,6 +7,9 @@ export type CaseRecords = HealthDrafts & LogDrafts;
 
 const HEALTH_INPUTS: ((given: ReplayCase) => HealthDrafts | Promise<HealthDrafts>)[] = [
   plainHealthRecords,
+  async (given) => (await readHealthFile('healthKit', given.healthKit, given.timeZone)).records,
+  async (given) =>
+    (await readHealthFile('healthConnect', given.healthConnect, given.timeZone)).records,
 ];
 
 /** What the stores would hold once all of a case's inputs had been read. */

@@ -16,6 +16,7 @@ export const dayReadingSchema = z.object({
 export type DayReading = z.infer<typeof dayReadingSchema>;
 
 function isPreferred(series: Series, preferred: Provider | null): boolean {
+  if (preferred === 'healthStore' && series.source === 'watch') return true;
   return preferred !== null && (series.source === preferred || makerOf(series) === preferred);
 }
 

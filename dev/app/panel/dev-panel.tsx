@@ -5,6 +5,7 @@ import { Chip, ChipRow } from '@/ui/chip';
 import { Sheet } from '@/ui/sheet';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { HealthSystemScreens } from '../health/system-screens';
 import { SECTIONS } from './sections';
 
 /** Labelled while signed out, where a newcomer needs it, and afterwards a sliver in the gutter. */
@@ -44,6 +45,7 @@ export function DevPanel(): ReactNode {
         </ChipRow>
         {shown && <shown.Body close={close} />}
       </Sheet>
+      <HealthSystemScreens />
     </>
   );
 }

@@ -1,4 +1,5 @@
 import type { Section } from './section';
+import { HealthSection } from './sections/health';
 import { LoginsSection } from './sections/logins';
 import { MailSection } from './sections/mail';
 import { ModelSection } from './sections/model';
@@ -6,5 +7,6 @@ import { ModelSection } from './sections/model';
 export const SECTIONS: Section[] = [
   { title: 'Logins', Body: LoginsSection },
   { title: 'Mail', Body: MailSection },
+  { title: 'Health store', Body: HealthSection },
   { title: 'Model', Body: ModelSection },
 ];

@@ -1,5 +1,6 @@
 import type { Collection } from '@dawnline/core/records/collections';
 import {
+  DEVICE_PROVIDERS,
   sourceMetricSchema,
   type Provider,
   type SourceMetric,
@@ -42,15 +43,17 @@ export interface SourceCount {
   lastAt: Instant | null;
 }
 
-/** What one source has supplied, by metric. */
-export function sourceCounts(sql: Sql, source: Provider): Promise<SourceCount[]> {
+/** What one source has supplied, by metric. The watch's records come through the health store. */
+export function sourceCounts(sql: Sql, source: Provider, idPrefix = ''): Promise<SourceCount[]> {
   return sql.all(
     `select metric, count(*) as records, count(distinct date) as days,
        min(date) as firstDate, max(date) as lastDate, max(instant) as lastAt
      from records
-     where metric in (select value from json_each(?)) and metric is not null and source = ?
+     where metric in (select value from json_each(?)) and metric is not null
+       and source in (select value from json_each(?)) and id glob ?
      group by metric`,
     JSON.stringify(sourceMetricSchema.options),
-    source,
+    JSON.stringify(source === 'healthStore' ? DEVICE_PROVIDERS : [source]),
+    `${idPrefix}*`,
   );
 }

@@ -1,7 +1,76 @@
+import { WEARABLE_NAMES } from '@dawnline/core/sources/makers';
+import {
+  isWearableProvider,
+  type SourceMetric,
+  type WearableProvider,
+} from '@dawnline/core/sources/providers';
 import type { ReactNode } from 'react';
-import { BackHeader } from '@/navigation/back-header';
-import { Screen } from '@/ui/screen';
+import { useTranslation } from 'react-i18next';
+import { useRecord } from '@/data/hooks/use-records';
+import { readableMetrics, standingOf, type DeviceProvider } from '@/health/import/connections';
+import type { ScreenProps } from '@/navigation/routes';
+import { Notice } from '@/ui/notice';
+import { SourcePage } from './source-page';
+import { StoreActions } from './store-actions';
+import { StoreNotices } from './store-notices';
+import { useHealthStore } from './use-health-store';
 
-export function SourceDetailScreen(): ReactNode {
-  return <Screen header={<BackHeader />} />;
+function DevicePage({ provider }: { provider: DeviceProvider }): ReactNode {
+  const { t } = useTranslation();
+  const health = useHealthStore();
+  const { name, state } = health;
+  const { status, metrics } = standingOf(provider, state);
+  const isWatch = provider === 'watch';
+
+  function whyNotGiven(metric: SourceMetric): string {
+    if (!state || !readableMetrics(state).includes(metric))
+      return t(`sources.${health.store}.unshared`);
+    return isWatch && metric === 'energy'
+      ? t('sources.watch.energy', { name })
+      : t('sources.detail.nothingYet');
+  }
+
+  return (
+    <SourcePage
+      provider={provider}
+      name={isWatch ? health.watchName : name}
+      isLoading={health.isLoading}
+      status={isWatch ? status : health.status}
+      lastSyncAt={state?.lastReadAt ?? null}
+      metrics={metrics}
+      whyNotGiven={whyNotGiven}
+      notices={
+        <>
+          {isWatch && <Notice icon="info" message={t('sources.watch.about', { name })} />}
+          <StoreNotices health={health} />
+        </>
+      }
+      actions={<StoreActions health={health} />}
+    />
+  );
+}
+
+function WearablePage({ provider }: { provider: WearableProvider }): ReactNode {
+  const { t } = useTranslation();
+  const { data: connection, isPending } = useRecord('connections', provider);
+  return (
+    <SourcePage
+      provider={provider}
+      name={WEARABLE_NAMES[provider]}
+      isLoading={isPending}
+      status={connection?.status ?? 'notConnected'}
+      lastSyncAt={connection?.lastSyncAt ?? null}
+      metrics={connection?.metrics ?? []}
+      whyNotGiven={() => t('sources.detail.notGiven')}
+    />
+  );
+}
+
+export function SourceDetailScreen({ route }: ScreenProps<'SourceDetail'>): ReactNode {
+  const { provider } = route.params;
+  return isWearableProvider(provider) ? (
+    <WearablePage provider={provider} />
+  ) : (
+    <DevicePage provider={provider} />
+  );
 }

@@ -8,7 +8,7 @@ import {
 import { errorCodeOf, grantedTypes, type HealthConnect } from './library';
 import { energyTotals, queriesOf, type StreamQueries } from './queries';
 
-/** Each needs its line in the manifest: see `plugins/with-health.js`. */
+/** Each needs its line under `android.permissions` in app.json. */
 const PERMISSIONS = [
   'SleepSession',
   'HeartRateVariabilityRmssd',

@@ -66,7 +66,7 @@ export const sources = {
     lastReading: 'Through {{name}} · last reading {{when}}',
     waiting: 'No readings in {{name}} yet',
     about: 'Your watch’s readings reach Dawnline through {{name}}, so access is managed there.',
-    manage: 'Manage {{name}}',
+    energy: 'Counted under {{name}}',
   },
 
   detail: {
@@ -80,7 +80,7 @@ export const sources = {
     latest: 'Latest: {{day}}',
     nothingYet: 'Nothing yet',
     notGiven: 'Not provided',
-    given: 'Provided',
+    stages: 'Deep, light and REM',
     options: 'Options',
     preferred: 'Preferred source',
     preferredHint: 'Use its HRV and resting HR when several sources have them',

@@ -1,0 +1,60 @@
+import type { Provider } from '@dawnline/core/sources/providers';
+import type { Instant } from '@dawnline/core/time/zones';
+import min from 'lodash/min.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useToday } from '@/data/hooks/use-device';
+import { format } from '@/i18n/format';
+import { HeroCard } from '@/ui/hero-card';
+import { IconTile } from '@/ui/icon';
+import { Inline, Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { SOURCE_ICONS } from './source-icons';
+import { StatusPill, type SourceStatus } from './status-pill';
+import type { SourceHistory } from './use-source-history';
+
+interface Props {
+  provider: Provider;
+  status: SourceStatus;
+  lastSyncAt: Instant | null;
+  history: SourceHistory;
+}
+
+export function SourceHero({ provider, status, lastSyncAt, history }: Props): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const since = min(Object.values(history).map(({ firstDate }) => firstDate));
+  const figures = [
+    [t('sources.detail.nights'), format.number(history.sleep?.days ?? 0)],
+    [t('sources.detail.workouts'), format.number(history.workouts?.records ?? 0)],
+    ...(lastSyncAt ? [[t('sources.detail.lastSync'), format.moment(lastSyncAt, today)]] : []),
+  ];
+  return (
+    <HeroCard>
+      <Inline spread wrap>
+        <IconTile name={SOURCE_ICONS[provider]} size={44} />
+        <StatusPill status={status} />
+      </Inline>
+      <Inline wrap style={styles.figures}>
+        {figures.map(([label, figure]) => (
+          <Stack key={label} gap={2} accessible>
+            <Text variant="label" color="muted">
+              {label}
+            </Text>
+            <Text variant="title" tabular>
+              {figure}
+            </Text>
+          </Stack>
+        ))}
+      </Inline>
+      <Text variant="caption" color="muted">
+        {since
+          ? t('sources.detail.since', { date: format.date(since, 'withYear') })
+          : t('sources.detail.noHistory')}
+      </Text>
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({ figures: { columnGap: 32, marginTop: 6 } });

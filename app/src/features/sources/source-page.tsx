@@ -1,0 +1,105 @@
+import { settingDrafts } from '@dawnline/core/records/settings';
+import type { Provider, SourceMetric } from '@dawnline/core/sources/providers';
+import type { Instant } from '@dawnline/core/time/zones';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAccount, useSettings } from '@/data/hooks/use-session';
+import { errorMessage } from '@/i18n/error-message';
+import { BackHeader } from '@/navigation/back-header';
+import { ErrorState } from '@/ui/empty-state';
+import { RowGroup } from '@/ui/row';
+import { Screen } from '@/ui/screen';
+import { SectionLabel } from '@/ui/section-label';
+import { ScreenSkeleton } from '@/ui/skeleton';
+import { useSnackbar } from '@/ui/snackbar';
+import { Columns } from '@/ui/split-view';
+import { SwitchRow } from '@/ui/switch-row';
+import { SourceHero } from './source-hero';
+import { SourceMetrics } from './source-metrics';
+import type { SourceStatus } from './status-pill';
+import { useSourceHistory } from './use-source-history';
+
+interface Props {
+  provider: Provider;
+  name: string;
+  isLoading: boolean;
+  status: SourceStatus;
+  lastSyncAt: Instant | null;
+  metrics: readonly SourceMetric[];
+  whyNotGiven: (metric: SourceMetric) => string;
+  notices?: ReactNode;
+  actions?: ReactNode;
+}
+
+function PreferredSwitch({ provider }: { provider: Provider }): ReactNode {
+  const { t } = useTranslation();
+  const { store } = useAccount();
+  const snackbar = useSnackbar();
+  const prefer = (isOn: boolean): void =>
+    void store
+      .save({ settings: settingDrafts({ preferredSource: isOn ? provider : null }) })
+      .catch((error: unknown) => snackbar.show(errorMessage(error)));
+  return (
+    <RowGroup>
+      <SwitchRow
+        icon="star"
+        title={t('sources.detail.preferred')}
+        subtitle={t('sources.detail.preferredHint')}
+        value={useSettings().preferredSource === provider}
+        onChange={prefer}
+      />
+    </RowGroup>
+  );
+}
+
+function Body({
+  provider,
+  isLoading,
+  status,
+  lastSyncAt,
+  metrics,
+  whyNotGiven,
+  notices,
+  actions,
+}: Props): ReactNode {
+  const { t } = useTranslation();
+  const { data: history, isError, refetch } = useSourceHistory(provider);
+  if (isError) return <ErrorState onRetry={() => void refetch()} />;
+  if (isLoading || !history) return <ScreenSkeleton />;
+  return (
+    <Columns
+      start={
+        <>
+          <SourceHero
+            provider={provider}
+            status={status}
+            lastSyncAt={lastSyncAt}
+            history={history}
+          />
+          {notices}
+          {(status === 'connected' || metrics.length > 0) && (
+            <>
+              <SectionLabel>{t('sources.detail.gives')}</SectionLabel>
+              <SourceMetrics given={metrics} history={history} whyNotGiven={whyNotGiven} />
+            </>
+          )}
+        </>
+      }
+      end={
+        <>
+          <SectionLabel>{t('sources.detail.options')}</SectionLabel>
+          <PreferredSwitch provider={provider} />
+          {actions}
+        </>
+      }
+    />
+  );
+}
+
+export function SourcePage(props: Props): ReactNode {
+  return (
+    <Screen width="wide" header={<BackHeader title={props.name} />}>
+      <Body {...props} />
+    </Screen>
+  );
+}

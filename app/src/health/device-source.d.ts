@@ -1,3 +1,0 @@
-import type { HealthSource } from './source';
-
-export declare const deviceHealthSource: HealthSource;

@@ -1,0 +1,68 @@
+import { DAY_MS, daysBetween, type LocalDate } from '@dawnline/core/time/days';
+import { clockTimeOfMinute, dateInZone, isTimeZone, offsetInZone } from '@dawnline/core/time/zones';
+import cloneDeepWith from 'lodash/cloneDeepWith.js';
+import mapValues from 'lodash/mapValues.js';
+import max from 'lodash/max.js';
+import memoize from 'lodash/memoize.js';
+import type { HealthStore } from '@/health/source';
+import type { HealthFile } from './contents';
+import { iso } from './writers';
+
+type Item = Record<string, unknown> & { metadata?: { HKTimeZone?: string } };
+
+const TIME_KEYS: unknown[] = ['startDate', 'endDate', 'startTime', 'endTime', 'time'];
+const OFFSET_KEYS = { time: 'zoneOffset', startTime: 'startZoneOffset', endTime: 'endZoneOffset' };
+
+const isKnownZone = memoize(isTimeZone);
+
+function endOf(item: Item): number {
+  return Date.parse(String(item.endDate ?? item.endTime ?? item.time));
+}
+
+function zoneNamedIn({ metadata }: Item): string | undefined {
+  return metadata?.HKTimeZone && isKnownZone(metadata.HKTimeZone) ? metadata.HKTimeZone : undefined;
+}
+
+/** A summer night moved into winter would otherwise slip by an hour, perhaps to another date. */
+function withFixedOffsets(item: Item, timeZone: string): Item {
+  const fixed = { ...item };
+  if ('endDate' in item && endOf(item)) {
+    const offsetMin = offsetInZone(endOf(item), zoneNamedIn(item) ?? timeZone);
+    const HKTimeZone = (offsetMin < 0 ? '-' : '+') + clockTimeOfMinute(Math.abs(offsetMin));
+    fixed.metadata = { ...item.metadata, HKTimeZone };
+  }
+  for (const [timeKey, offsetKey] of Object.entries(OFFSET_KEYS)) {
+    const at = Date.parse(String(item[timeKey]));
+    if (at) fixed[offsetKey] ??= { totalSeconds: offsetInZone(at, timeZone) * 60 };
+  }
+  return fixed;
+}
+
+export function storeOfFile(file: HealthFile): HealthStore {
+  return Object.values(file)
+    .flat()
+    .some((item) => 'startDate' in item)
+    ? 'healthKit'
+    : 'healthConnect';
+}
+
+/** Moves a file by whole days, so that its last night ends on `today` at the same time of day. */
+export function endingOn(
+  today: LocalDate,
+  file: Record<string, Item[]>,
+  deviceZone: string,
+): HealthFile {
+  const items = Object.values(file).flat();
+  const timeZone = items.map(zoneNamedIn).find(Boolean) ?? deviceZone;
+  const last = max((file.sleep ?? file.SleepSession)?.map(endOf)) ?? max(items.map(endOf));
+  if (!last) throw new Error('The file holds no sample with a time');
+  const shiftMs = daysBetween(dateInZone(last, timeZone), today) * DAY_MS;
+
+  const moved = (value: unknown, key: unknown): string | undefined => {
+    const at = TIME_KEYS.includes(key) && Date.parse(String(value));
+    return at ? iso(at + shiftMs) : undefined;
+  };
+  return mapValues(file, (ofKind) =>
+    ofKind.map((item) => cloneDeepWith(withFixedOffsets(item, timeZone), moved) as Item),
+  );
+}
