@@ -1,3 +1,4 @@
+import { PHOTO_TABLES } from '@/photos/photo-table';
 import { HEALTH_TABLES } from '@/health/import/tables';
 import { STORE_TABLES } from '../store/tables';
 import type { Database } from './database';
@@ -7,6 +8,7 @@ const MIGRATIONS: readonly (readonly string[])[] = [
   [
     // Each part of the app declares its tables beside its queries.
     STORE_TABLES,
+    PHOTO_TABLES,
     HEALTH_TABLES,
   ],
 ];

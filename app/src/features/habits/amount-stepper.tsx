@@ -20,7 +20,9 @@ export function AmountStepper({ habit, day, entry }: HabitDay): ReactNode {
   const [isTyping, setTyping] = useState(false);
   const { name, unit } = habit;
   const amount = entry?.amount == null ? null : format.number(entry.amount, 3);
-  const spoken = amount ? t('habits.row.amount', { amount, unit }) : t('habits.row.notLogged');
+  const spoken = amount
+    ? t('habits.row.amount', { amount, unit: unit ?? '' })
+    : t('habits.row.notLogged');
 
   return (
     <Inline gap={0} style={[styles.track, { backgroundColor: amount ? emberSoft : inset }]}>

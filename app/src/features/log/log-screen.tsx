@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { format } from '@/i18n/format';
 import { LOG_SECTIONS, type TabScreenProps } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/tab-header';
 import { Screen } from '@/ui/screen';
-import { Columns } from '@/ui/split-view';
 import { Stack } from '@/ui/stack';
 import { UnderlineTabs } from '@/ui/underline-tabs';
 import { useLayout } from '@/ui/use-layout';
@@ -35,9 +35,11 @@ export function LogScreen({ route, navigation }: TabScreenProps<'Log'>): ReactNo
           />
         </Stack>
       }
-      footer={isWide ? <Columns start={null} end={actions} /> : actions}
+      footer={<View style={isWide && styles.underList}>{actions}</View>}
     >
       {section === 'meals' ? <MealsPanel day={day} /> : <HabitsPanel day={day} />}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ underList: { marginLeft: '50%', paddingLeft: 9 } });

@@ -7,7 +7,7 @@ import { NO_BREAK_SPACE } from '@/i18n/number-formats';
 export function useNumberProblem(): (reason: NumberProblem, rule: NumberRule) => string {
   const { t } = useTranslation();
   return (reason, { min, max, units = [] }) => {
-    const [unit] = units;
+    const [unit = ''] = units;
     const limits = {
       min: format.number(min),
       max: [format.number(max), ...units.slice(0, 1)].join(NO_BREAK_SPACE),
