@@ -15,7 +15,7 @@ export function weekdayOf(date: LocalDate): number {
 export function demoHabits(date: LocalDate): DemoHabits {
   const chance = chanceFor('habits', date);
   return {
-    alcohol: chance.happens(weekdayOf(date) >= 5 ? 0.55 : 0.12),
+    alcohol: chance.happens(weekdayOf(date) >= 5 ? 0.42 : 0.07),
     coffeeCups: chance.oneOf([0, 1, 1, 2, 2, 2, 3, 3, 4]),
     lateScreens: chance.happens(0.35),
   };

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from './button';
 import { Icon, type IconName } from './icon';
@@ -36,14 +36,27 @@ export function Chip({ label, onPress, selected, icon, tone }: ChipProps): React
   );
 }
 
+interface ChipRowProps {
+  wrap?: boolean;
+  /** The end to bring into view. */
+  reveal?: 'start' | 'end';
+  children: ReactNode;
+}
+
 /** Scrolls sideways, out to the screen's edges, unless it wraps. */
-export function ChipRow({ wrap, children }: { wrap?: boolean; children: ReactNode }): ReactNode {
+export function ChipRow({ wrap, reveal, children }: ChipRowProps): ReactNode {
+  const scroller = useRef<ScrollView>(null);
+  useEffect(() => {
+    if (reveal === 'end') scroller.current?.scrollToEnd();
+    else scroller.current?.scrollTo({ x: 0 });
+  }, [reveal]);
   return wrap ? (
     <Inline wrap style={styles.wrapped}>
       {children}
     </Inline>
   ) : (
     <ScrollView
+      ref={scroller}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

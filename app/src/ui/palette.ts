@@ -86,6 +86,7 @@ export const STAGE_COLORS: Record<SleepStage, string> = {
 /** What a chart draws around its main line, always on a hero card. */
 export const CHART_COLORS = {
   baseline: '#45454b',
+  smoothed: DARK.emberLine,
   habit: '#b79cff',
   dailyLoad: '#5b8cff',
   chronic: '#5fd4f4',

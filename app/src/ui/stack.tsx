@@ -7,7 +7,7 @@ interface StackProps extends ViewProps {
 }
 
 export function Stack({ gap = GAP, style, ...rest }: StackProps): ReactNode {
-  return <View {...rest} style={[{ gap }, style]} />;
+  return <View {...rest} style={[{ rowGap: gap, columnGap: gap }, style]} />;
 }
 
 interface InlineProps extends StackProps {

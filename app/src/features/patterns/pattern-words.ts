@@ -20,7 +20,10 @@ export function amountOf(metric: PatternMetric, value: number): string {
 function countsOf({ nightsWith, nightsWithout, threshold }: HabitPattern, { unit }: Habit): string {
   const counts = { count: nightsWith, without: nightsWithout };
   if (!threshold) return i18n.t('trends.patterns.counts', counts);
-  const amount = [format.number(threshold, 2), unit].filter(Boolean).join(NO_BREAK_SPACE);
+  // People type units in the plural, and "1 cups" would read badly.
+  const amount = [format.number(threshold, 2), threshold !== 1 && unit]
+    .filter(Boolean)
+    .join(NO_BREAK_SPACE);
   return i18n.t('trends.patterns.amounts', { ...counts, amount });
 }
 

@@ -31,6 +31,12 @@ export function thinLinePath(values: (number | null)[], { x, y }: Plot): string 
   return shape.defined((value) => value !== null).curve(curveMonotoneX)(values) ?? '';
 }
 
+export function dotsPath({ points }: Trend, { x, y }: Plot): string {
+  return points
+    .map(({ value }, index) => (value === null ? '' : `M${x(index)} ${y(value)}h0.01`))
+    .join('');
+}
+
 export function barWidth({ x }: Plot, days = 1): number {
   return Math.min(MAX_BAR_WIDTH, (x(days) - x(0)) * 0.7);
 }

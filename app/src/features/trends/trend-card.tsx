@@ -12,6 +12,7 @@ import { Text } from '@/ui/text';
 import { Value } from '@/ui/value';
 import { companionsOf, type Overlays } from './layers';
 import { Legend, type LegendItem } from './legend';
+import { isSmoothed } from './metric-line';
 import { OpenDay } from './open-day';
 import { TrendChart } from './trend-chart';
 import { TREND_FORMATS, trendName } from './trend-formats';
@@ -50,20 +51,18 @@ export function TrendCard({ trend, overlays }: { trend: Trend; overlays: Overlay
           : t('trends.average', { metric: trendName(metric), count: points.length })
       }
     >
-      <Inline spread wrap gap={4}>
-        <Inline wrap>
-          <Value
-            size="hero"
-            parts={shown === null ? [{ value: '–', unit: t('trends.noValue') }] : parts(shown)}
+      <Inline wrap>
+        <Value
+          size="hero"
+          parts={shown === null ? [{ value: '–', unit: t('trends.noValue') }] : parts(shown)}
+        />
+        {!day && average !== null && previousAverage !== null && (
+          <DeltaPill
+            change={Math.round(average) - Math.round(previousAverage)}
+            better={better}
+            amount={text}
           />
-          {!day && average !== null && previousAverage !== null && (
-            <DeltaPill
-              change={Math.round(average) - Math.round(previousAverage)}
-              better={better}
-              amount={text}
-            />
-          )}
-        </Inline>
+        )}
       </Inline>
       <TrendChart
         trend={trend}
@@ -78,6 +77,7 @@ export function TrendCard({ trend, overlays }: { trend: Trend; overlays: Overlay
             ...key('baseline', 'block'),
             label: baselineWords(trend, day ?? latest) ?? t('trends.legend.baseline'),
           },
+          isSmoothed(trend) && key('smoothed', 'line'),
           ...companions.map(({ name }) => key(name, 'line')),
           overlays.load && key('dailyLoad', 'block'),
           overlays.habit && key('habit', 'diamond'),

@@ -2,7 +2,7 @@ import type { Trend } from '@dawnline/core/trends/trend';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { Chart } from '@/ui/charts/chart';
-import { GlowDot, GlowLine } from '@/ui/charts/glow-line';
+import { GlowDot } from '@/ui/charts/glow-line';
 import { CHART_COLORS } from '@/ui/palette';
 import { useColors } from '@/ui/theme';
 import { useLayout } from '@/ui/use-layout';
@@ -15,7 +15,8 @@ import {
   sourceChangesPath,
   thinLinePath,
 } from './chart-marks';
-import { bandOf, runsOf, type Companion, type Overlays } from './layers';
+import { bandOf, type Companion, type Overlays } from './layers';
+import { MetricLine } from './metric-line';
 import { chartSummary, readOut } from './trend-words';
 
 interface Props {
@@ -85,17 +86,7 @@ export function TrendChart({ trend, overlays, companions, scrubbed, onScrub }: P
               strokeDasharray={name === 'target' ? [4, 5] : undefined}
             />
           ))}
-          <GlowLine
-            key={`${trend.metric} ${points.length}`}
-            color={colors.emberLine}
-            points={runsOf(trend).flatMap((run) => [
-              ...run.map(({ index, value }) => ({
-                x: plot.x(index),
-                y: value === null ? null : plot.y(value),
-              })),
-              { x: 0, y: null },
-            ])}
-          />
+          <MetricLine trend={trend} plot={plot} />
           <Path testID="habit-markers" d={diamondsPath(marked, plot)} fill={CHART_COLORS.habit} />
           {dot?.value != null && (
             <GlowDot x={plot.x(dotted)} y={plot.y(dot.value)} color={colors.emberLine} />

@@ -1,7 +1,7 @@
 import { isMarked } from '@dawnline/core/patterns/exposure';
 import { FREE_TREND_DAYS, isPremiumRange } from '@dawnline/core/premium/gates';
 import { isInRange, lastDays } from '@dawnline/core/time/days';
-import { TREND_METRICS, trendOf } from '@dawnline/core/trends/trend';
+import { trendOf } from '@dawnline/core/trends/trend';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/data/hooks/use-device';
@@ -9,7 +9,6 @@ import { useHistoryStart } from '@/data/hooks/use-records';
 import { errorMessage } from '@/i18n/error-message';
 import type { TabScreenProps } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/tab-header';
-import { Chip, ChipRow } from '@/ui/chip';
 import { ErrorState } from '@/ui/empty-state';
 import { RowCard } from '@/ui/row';
 import { Screen } from '@/ui/screen';
@@ -18,6 +17,7 @@ import { ScreenSkeleton } from '@/ui/skeleton';
 import { PatternList } from '../patterns/pattern-list';
 import { usePremium } from '../premium/use-premium';
 import { EmptyTrend } from './empty-trend';
+import { MetricChips } from './metric-chips';
 import { OverlayPicker } from './overlay-picker';
 import { RecoveryGrid } from './recovery-grid';
 import { StageNights } from './stage-nights';
@@ -60,16 +60,10 @@ export function TrendsScreen({ route, navigation }: TabScreenProps<'Trends'>): R
       width="wide"
       header={<TabHeader title={t('tabs.Trends')} eyebrow={t('trends.eyebrow')} />}
     >
-      <ChipRow>
-        {TREND_METRICS.map((each) => (
-          <Chip
-            key={each}
-            label={t(`trends.chips.${each}`)}
-            selected={each === metric}
-            onPress={() => navigation.setParams({ metric: each })}
-          />
-        ))}
-      </ChipRow>
+      <MetricChips
+        metric={metric}
+        onChange={(chosen) => navigation.setParams({ metric: chosen })}
+      />
       {trend &&
         (trend.average === null ? (
           <EmptyTrend trend={trend} />

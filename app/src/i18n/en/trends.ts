@@ -19,7 +19,7 @@ export const trends = {
   outOf100: 'of 100',
   baseline: 'Baseline {{low}}–{{high}}',
   coverage: '{{count}} of {{total}} days',
-  before: '{{value}} in the period before',
+  before: '{{value}} the period before',
   noValue: 'No data',
   readOut: '{{date}}: {{value}}',
   summary: '{{metric}}, {{dates}}. Average {{average}}, lowest {{low}}, highest {{high}}.',
@@ -28,6 +28,7 @@ export const trends = {
   openMeals: 'Open the meals of {{date}}',
   legend: {
     baseline: 'Baseline ±1 SD',
+    smoothed: '15-day average',
     sourceChanged: 'Source changed',
     dailyLoad: 'Daily load',
     chronic: 'Chronic load',
