@@ -3,18 +3,22 @@ import { deviceHealthSource } from '@/health/device-source';
 import { refreshInBackground } from '@/platform/background-refresh';
 import { buildSettings } from '@/platform/build-settings';
 import { deviceServices } from '@/platform/device-services';
+import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
 import { start } from '@/start';
 
-const session = start({
-  ...deviceServices(),
+const device = deviceServices();
+
+const { refresh } = start({
+  ...device,
   apiUrl: buildSettings.apiUrl,
   secrets,
   health: deviceHealthSource,
   photoFiles,
+  glanceSurfaces: glanceSurfaces(device),
   openSettings,
   billing: null,
 });
 
-void refreshInBackground(session);
+void refreshInBackground(refresh);

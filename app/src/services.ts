@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DataServices } from './data/data-services';
 import type { Billing } from './features/premium/billing';
+import type { GlanceSurface } from './glance/snapshot';
 import type { HealthSource } from './health/source';
 import type { PhotoFiles } from './photos/photo-files';
 
@@ -8,6 +9,7 @@ import type { PhotoFiles } from './photos/photo-files';
 export interface Services extends DataServices {
   health: HealthSource;
   photoFiles: PhotoFiles;
+  glanceSurfaces: GlanceSurface[];
   /** Opens Dawnline's page in the system's settings. */
   openSettings: () => Promise<void>;
   /** Null in a build that cannot take purchases. */

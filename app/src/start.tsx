@@ -4,14 +4,20 @@ import { accountFeatures } from './account-features';
 import { App } from './app';
 import { DataProvider } from './data/hooks/data-provider';
 import { createQueryClient } from './data/hooks/query-client';
-import { createSession, type Session } from './data/session/session';
+import { createSession } from './data/session/session';
+import { startPublishing } from './glance/publisher';
 import type { Services } from './services';
 
-/** Registers the app. The session is returned for work that the system starts with no screen. */
-export function start(services: Services): Session {
+interface RunningApp {
+  /** Syncs, then updates the widgets and the watch. False if the sync failed. */
+  refresh: () => Promise<boolean>;
+}
+
+export function start(services: Services): RunningApp {
   const { Overlay } = services;
   const session = createSession(services, accountFeatures(services));
   const queryClient = createQueryClient(session);
+  const publishGlance = startPublishing(services, session);
   void session.restore();
 
   registerRootComponent(function Root(): ReactNode {
@@ -21,5 +27,14 @@ export function start(services: Services): Session {
       </DataProvider>
     );
   });
-  return session;
+
+  return {
+    async refresh() {
+      await session.restore();
+      const sync = session.state.getState().account?.sync;
+      await sync?.refresh();
+      await publishGlance();
+      return !sync?.status.getState().failure;
+    },
+  };
 }

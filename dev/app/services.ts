@@ -2,6 +2,7 @@ import { openSettings } from 'expo-linking';
 import { Platform } from 'react-native';
 import { deviceHealthSource } from '@/health/device-source';
 import { deviceServices } from '@/platform/device-services';
+import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
 import type { Services } from '@/services';
@@ -10,6 +11,7 @@ import { behindSystemScreens, browserHealthSource } from './health/browser-healt
 import { DevPanel } from './panel/dev-panel';
 import { browserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSecrets } from './stand-ins/browser-secrets';
+import { recordedSurfaces } from './stand-ins/glance-surfaces';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -28,6 +30,7 @@ export function devServices(): Services {
     Overlay: DevPanel,
     secrets: inBrowser ? browserSecrets : secrets,
     photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
+    glanceSurfaces: [...recordedSurfaces(device), ...(inBrowser ? [] : glanceSurfaces(device))],
     openSettings: inBrowser ? explainSettings : openSettings,
     billing: null,
   };

@@ -10,6 +10,7 @@ import { premium } from './en/premium';
 import { settings } from './en/settings';
 import { sleep } from './en/sleep';
 import { sources } from './en/sources';
+import { sync } from './en/sync';
 import { today } from './en/today';
 import { trends } from './en/trends';
 import { wearables } from './en/wearables';
@@ -33,6 +34,7 @@ export const english = {
   sleep,
   sources,
   stages,
+  sync,
   tabs,
   today,
   trends,

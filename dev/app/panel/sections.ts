@@ -3,10 +3,12 @@ import { HealthSection } from './sections/health';
 import { LoginsSection } from './sections/logins';
 import { MailSection } from './sections/mail';
 import { ModelSection } from './sections/model';
+import { WidgetsSection } from './sections/widgets';
 
 export const SECTIONS: Section[] = [
   { title: 'Logins', Body: LoginsSection },
   { title: 'Mail', Body: MailSection },
   { title: 'Health store', Body: HealthSection },
   { title: 'Model', Body: ModelSection },
+  { title: 'Widgets', Body: WidgetsSection },
 ];

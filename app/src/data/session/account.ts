@@ -29,8 +29,6 @@ export interface AccountFeature {
   beforeRefresh?: (account: Account) => Promise<void>;
   /** Runs in every sync, once the records are exchanged. A failure is retried with backoff. */
   afterExchange?: (account: Account) => Promise<void>;
-  /** Runs last in every sync, however it went. A background sync stays awake for it. */
-  afterSync?: (account: Account) => Promise<void>;
   countUnsent?: (sql: Sql) => Promise<number>;
   /** Removes what the feature keeps outside the account's database. */
   erase?: (userId: string) => Promise<void>;

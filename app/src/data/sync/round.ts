@@ -12,12 +12,12 @@ interface RoundParts extends Pick<DataServices, 'now' | 'online'> {
   store: Store;
   exchange: Exchange;
   /** Starts that step of every feature. */
-  startSteps: (step: 'beforeRefresh' | 'afterExchange' | 'afterSync') => Promise<void>[];
+  startSteps: (step: 'beforeRefresh' | 'afterExchange') => Promise<void>[];
 }
 
 /** One sync. A feature's step that fails holds up nothing else, and fails the round at its end. */
 export function createRound({ store, exchange, startSteps, now, online }: RoundParts): Round {
-  const round: Round = async ({ refresh }) => {
+  return async ({ refresh }) => {
     const steps = refresh ? await Promise.allSettled(startSteps('beforeRefresh')) : [];
     const isOnline = online.getState();
     if (isOnline) {
@@ -31,5 +31,4 @@ export function createRound({ store, exchange, startSteps, now, online }: RoundP
     await store.transaction((transaction) => lastSyncedAt.write(transaction, syncedAt));
     return { syncedAt, serverIsWorking: await store.read(serverIsWorking) };
   };
-  return (options) => round(options).finally(() => Promise.allSettled(startSteps('afterSync')));
 }

@@ -1,1 +1,9 @@
-export const glance = {} as const;
+export const glance = {
+  missing: '–',
+  nights: '{{nights}}/{{needed}}',
+  building: 'Building baseline',
+  noScore: 'No score yet',
+  outOfDate: 'Open to update',
+  signedOut: 'Open to sign in',
+  line: '{{score}} · {{status}}',
+} as const;
