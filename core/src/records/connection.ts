@@ -9,7 +9,6 @@ const endedReasonSchema = z.enum([
   'deregistered',
   'tooManyTokens',
 ]);
-export type EndedReason = z.infer<typeof endedReasonSchema>;
 
 /** Why a connection that still stands gives less than it could. */
 const noticeSchema = z.enum([
@@ -27,6 +26,10 @@ export type Notice = z.infer<typeof noticeSchema>;
 
 const reasonSchema = z.enum([...endedReasonSchema.options, ...noticeSchema.options]);
 export type ConnectionReason = z.infer<typeof reasonSchema>;
+
+export function endsAccess(reason: ConnectionReason): boolean {
+  return endedReasonSchema.safeParse(reason).success;
+}
 
 /**
  * A wearable service has one, with the provider as its id. The health store and the watch have one

@@ -49,7 +49,7 @@ export async function requestHistory(
   for (const [type, { scope, metrics }] of Object.entries(SUMMARY_TYPES)) {
     if (!scopes.includes(scope)) continue;
     const { status, text } = await askAsFarAsAllowed(session, type, utcSpan(range).start);
-    if (status === ACCEPTED) promised.push(...metrics);
+    if (status === ACCEPTED) promised.push(...metrics.slice(0, 1));
     isPortalIncomplete ||= /not enabled/i.test(text);
   }
   if (isPortalIncomplete) throw new ProviderFault('misconfigured');

@@ -18,7 +18,8 @@ export type Config<Extra extends string = never> = Record<
 export interface Tokens {
   accessToken: string;
   refreshToken: string | null;
-  expiresAt: Instant | null;
+  /** A little before the access token expires. */
+  refreshAt: Instant | null;
 }
 
 export interface Call {
@@ -76,6 +77,8 @@ export interface WebhookEvent {
 
 export interface Webhook {
   maxBytes?: number;
+  /** What the operator may choose as its secret, where the provider does not give one. */
+  secretSchema?: z.ZodString;
   /** Checked before the body is read. */
   admits?: (
     delivery: { headers: IncomingHttpHeaders; pathSecret: string },
@@ -99,7 +102,7 @@ export interface Pushes<Extra extends string = never> {
   supplies: Supply[];
   historyScope: string;
   permissions(session: Session<Extra>): Promise<string[]>;
-  /** Gives the metrics that the provider promised to send. */
+  /** Gives a metric for each kind of data that the provider promised to send. */
   requestHistory(
     session: Session<Extra>,
     range: DateRange,

@@ -48,7 +48,7 @@ export const feeds: Feed[] = [
       const request = { action: 'getsummary', data_fields: SUMMARY_FIELDS };
       for await (const page of pages(session, '/v2/sleep', request, range)) {
         yield page;
-        for (const { start, end } of nightsNeedingTimeline(items.parse(page), context)) {
+        for (const { start, end } of nightsNeedingTimeline(items.parse(page), range, context)) {
           const night = { startdate: epochSeconds(start), enddate: epochSeconds(end) };
           const { body } = await session.call({
             url: `${session.config.API_URL}/v2/sleep`,

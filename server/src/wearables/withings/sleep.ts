@@ -1,12 +1,13 @@
 import type { SleepStage } from '@dawnline/core/records/sleep';
 import type { Sleep } from '@dawnline/core/sleep/detail';
+import { isInRange, type DateRange } from '@dawnline/core/time/days';
 import { overlapOf, type Span } from '@dawnline/core/time/spans';
 import compact from 'lodash/compact.js';
 import isMatch from 'lodash/isMatch.js';
 import mean from 'lodash/mean.js';
 import partition from 'lodash/partition.js';
 import { z } from 'zod';
-import { recordId, sleepDraft, totalsOf } from '../provider/drafts';
+import { located, recordId, sleepDraft, totalsOf } from '../provider/drafts';
 import {
   externalIdSchema,
   instantFromSeconds,
@@ -85,9 +86,10 @@ function alreadyRead({ id, span, totals }: Summary, { stored }: MapContext): Sle
 }
 
 /** A timeline costs a call for each night, so only new and changed nights get one. */
-export function nightsNeedingTimeline(summaries: unknown[], context: MapContext): Span[] {
+export function nightsNeedingTimeline(summaries: unknown[], range: DateRange, context: MapContext): Span[] {
+  const dateOf = ({ span, timezone }: Summary): string => located(timeInZone(span.end, timezone), context).date;
   return wellFormed(summaries, summarySchema)
-    .filter((summary) => !alreadyRead(summary, context))
+    .filter((summary) => isInRange(dateOf(summary), range) && !alreadyRead(summary, context))
     .map(({ span }) => span);
 }
 
