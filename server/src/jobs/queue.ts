@@ -1,7 +1,9 @@
 import type { Instant } from '@dawnline/core/time/zones';
 import { sql } from 'drizzle-orm';
+import compact from 'lodash/compact.js';
 import { z } from 'zod';
 import type { Executor } from '../db/database';
+import { laneFlag } from './lanes';
 import type { Job } from './task';
 
 interface EnqueueOptions {
@@ -9,6 +11,8 @@ interface EnqueueOptions {
   key?: string;
   /** Jobs in one queue run one at a time. */
   queue?: string;
+  /** Jobs that wait on one outside service. Together they never fill a worker. */
+  lane?: string;
   runAt?: Instant;
   /** Lower runs sooner. The default is 0. */
   priority?: number;
@@ -25,9 +29,9 @@ export async function enqueue<Payload extends object>(
   executor: Executor,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { key, queue, runAt, priority = 0 }: EnqueueOptions = {},
+  { key, queue, lane, runAt, priority = 0 }: EnqueueOptions = {},
 ): Promise<void> {
-  const userId = ownerOf(payload);
+  const flags = compact([ownerOf(payload), lane && laneFlag(lane)]);
   await executor.execute(sql`
     select from graphile_worker.add_job(
       ${job.name},
@@ -37,7 +41,7 @@ export async function enqueue<Payload extends object>(
       max_attempts => ${job.maxAttempts},
       job_key => ${key === undefined ? null : `${job.name}:${key}`},
       priority => ${priority},
-      flags => ${sql.param(userId ? [userId] : null)}
+      flags => ${sql.param(flags.length > 0 ? flags : null)}
     )`);
 }
 

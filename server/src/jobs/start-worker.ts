@@ -2,6 +2,7 @@ import { parseCronItems, run, type Task as QueueTask } from 'graphile-worker';
 import { findUser } from '../accounts/users';
 import { describeError } from '../log';
 import type { ServerServices } from '../services';
+import { createLanes } from './lanes';
 import { ownerOf } from './queue';
 import { queueLogger } from './queue-logger';
 import type { Task } from './task';
@@ -29,12 +30,14 @@ export async function startWorker(services: ServerServices): Promise<Worker> {
   const { settings, database, features, log } = services;
   const tasks = features.flatMap((feature) => feature.tasks ?? []);
   const schedules = features.flatMap((feature) => feature.cron ?? []);
+  const lanes = createLanes(settings.WORKER_CONCURRENCY);
   return run({
     pgPool: database.$client,
     concurrency: settings.WORKER_CONCURRENCY,
     logger: queueLogger(log),
     noHandleSignals: true,
-    taskList: Object.fromEntries(tasks.map((task) => [task.job.name, queueTask(services, task)])),
+    forbiddenFlags: lanes.full,
+    taskList: Object.fromEntries(tasks.map((task) => [task.job.name, lanes.limit(queueTask(services, task))])),
     parsedCronItems: parseCronItems(
       schedules.map(({ job: { name, maxAttempts }, pattern }) => ({
         task: name,

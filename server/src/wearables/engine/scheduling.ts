@@ -5,7 +5,7 @@ import { z } from 'zod';
 import { defineTask, type Job } from '../../jobs/task';
 import type { ServerServices } from '../../services';
 import { wearableGrants, wearableInbox, type Grant } from '../tables';
-import { grantsOf, queueStep, stepJob, updateGrant, withGrant, type GrantKey } from './grants';
+import { grantsOf, queueStep, stepJob, updateGrant, withGrant } from './grants';
 import { inboxStep } from './inbox-step';
 import { takeLease } from './lease';
 import { readStep } from './read-step';
@@ -23,18 +23,19 @@ export const sweepJob: Job = { name: 'sweepWearables', payload: z.object({}), ma
 
 /** Queues what is due: scheduled reads, retries, and the work of a worker that died. */
 export const sweepTask = defineTask(sweepJob, async ({ database, now }) => {
-  const idleGrants = (due: SQL): Promise<GrantKey[]> =>
+  const idleGrants = (due: SQL): Promise<Grant[]> =>
     database
-      .select({ userId: wearableGrants.userId, provider: wearableGrants.provider })
+      .select()
       .from(wearableGrants)
-      .where(and(due, lte(wearableGrants.leaseUntil, now())));
+      .where(and(due, lte(wearableGrants.leaseUntil, now())))
+      .orderBy(wearableGrants.dueAt);
   const withEvents = database
     .select({ id: wearableInbox.grantId })
     .from(wearableInbox)
     .where(lte(wearableInbox.dueAt, now()));
   for (const due of [lte(wearableGrants.dueAt, now()), inArray(wearableGrants.id, withEvents)]) {
     for (const grant of await idleGrants(due)) {
-      await queueStep(database, grant, { priority: SCHEDULED_PRIORITY });
+      await queueStep(database, grant, grant.state.isReading ? {} : { priority: SCHEDULED_PRIORITY });
     }
   }
 });
