@@ -17,7 +17,7 @@ const quotaSetting = z
     return { max, windowMs: seconds * 1000 };
   });
 
-function settingName(provider: WearableProvider, name: string): string {
+export function settingName(provider: WearableProvider, name: string): string {
   return `${provider.toUpperCase()}_${name}`;
 }
 
