@@ -10,6 +10,7 @@ import { passkeysFeature } from './passkeys/feature';
 import { photosFeature } from './photos/feature';
 import { premiumFeature } from './premium/feature';
 import { syncFeature } from './sync/feature';
+import { wearablesFeature } from './wearables/feature';
 
 // prettier-ignore
 export const FEATURES: readonly Feature[] = [
@@ -20,6 +21,7 @@ export const FEATURES: readonly Feature[] = [
   deletionFeature,
   syncFeature,
   photosFeature,
+  wearablesFeature,
   chatFeature,
   briefingFeature,
   rateLimitFeature,

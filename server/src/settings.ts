@@ -8,6 +8,7 @@ import { passkeySettings } from './passkeys/settings';
 import { countSetting } from './setting-types';
 import { StartError } from './start-error';
 import { syncSettings } from './sync/settings';
+import { wearableSettings } from './wearables/settings';
 
 export const serverSettingsSchema = z.object({
   SECRET_KEY: z.string().min(32, 'Expected at least 32 characters'),
@@ -20,6 +21,7 @@ export const serverSettingsSchema = z.object({
   ...assistantSettings,
   ...passkeySettings,
   ...syncSettings,
+  ...wearableSettings,
 });
 
 export type ServerSettings = z.infer<typeof serverSettingsSchema>;

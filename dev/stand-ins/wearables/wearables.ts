@@ -20,11 +20,19 @@ import { wahoo } from './services/wahoo';
 import { withings } from './services/withings';
 import type { Intercept } from './stage';
 
-const SERVICES: Record<WearableProvider, PlayedService> = { oura, garmin, polar, withings, suunto, wahoo, intervals };
+const SERVICES: Record<WearableProvider, PlayedService> = {
+  oura,
+  garmin,
+  polar,
+  withings,
+  suunto,
+  wahoo,
+  intervals,
+};
 
 interface Options {
   accounts: Accounts;
-  appUrl: string;
+  appPort: number;
   /** The services to play. */
   providers?: readonly WearableProvider[];
   now?: () => Instant;
@@ -39,7 +47,7 @@ function settingsOf(provider: WearableProvider, url: string): [string, string][]
 
 /** The seven wearable services, each speaking its own protocol over the same generated days. */
 export function wearableServices(options: Options): StandIn {
-  const { accounts, appUrl, providers = WEARABLE_PROVIDERS, now = Date.now, intercept } = options;
+  const { accounts, appPort, providers = WEARABLE_PROVIDERS, now = Date.now, intercept } = options;
   return {
     prefix: '/wearables',
     async routes(server, { apiUrl }) {
@@ -64,7 +72,7 @@ export function wearableServices(options: Options): StandIn {
       }
     },
     settings: ({ url }) => ({
-      WEARABLE_RETURN_URLS: `${appUrl}/${WEARABLE_RETURN_PATH},dawnline://${WEARABLE_RETURN_PATH}`,
+      WEARABLE_RETURN_URLS: `http://${new URL(url).hostname}:${appPort}/${WEARABLE_RETURN_PATH},dawnline://${WEARABLE_RETURN_PATH}`,
       ...Object.fromEntries(providers.flatMap((provider) => settingsOf(provider, url))),
     }),
   };
