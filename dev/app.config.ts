@@ -7,6 +7,8 @@ const withPathsFromHere = cloneDeepWith(app.expo, (value: unknown) =>
 
 export default {
   ...withPathsFromHere,
+  // Only signing needs a real team, but the watch plugin warns at every start without one.
+  ios: { ...withPathsFromHere.ios, appleTeamId: process.env.APPLE_TEAM_ID ?? 'UNSIGNED' },
   platforms: [...app.expo.platforms, 'web'],
   web: { output: 'single' },
 };
