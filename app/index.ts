@@ -6,6 +6,7 @@ import { deviceServices } from '@/platform/device-services';
 import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
+import { sharing } from '@/platform/sharing';
 import { start } from '@/start';
 
 const device = deviceServices();
@@ -19,6 +20,7 @@ const { refresh } = start({
   glanceSurfaces: glanceSurfaces(device),
   openSettings,
   billing: null,
+  sharing,
 });
 
 void refreshInBackground(refresh);

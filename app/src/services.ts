@@ -1,6 +1,7 @@
 import type { ComponentType } from 'react';
 import type { DataServices } from './data/data-services';
 import type { Billing } from './features/premium/billing';
+import type { Sharing } from './features/settings/export/sharing';
 import type { GlanceSurface } from './glance/snapshot';
 import type { HealthSource } from './health/source';
 import type { PhotoFiles } from './photos/photo-files';
@@ -14,6 +15,7 @@ export interface Services extends DataServices {
   openSettings: () => Promise<void>;
   /** Null in a build that cannot take purchases. */
   billing: Billing | null;
+  sharing: Sharing;
   /** Drawn above every screen, inside the providers. */
   Overlay?: ComponentType;
 }

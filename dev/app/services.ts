@@ -5,13 +5,16 @@ import { deviceServices } from '@/platform/device-services';
 import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
 import { secrets } from '@/platform/secrets';
+import { sharing } from '@/platform/sharing';
 import type { Services } from '@/services';
 import { apiUrl } from './addresses';
 import { behindSystemScreens, browserHealthSource } from './health/browser-health';
 import { DevPanel } from './panel/dev-panel';
 import { browserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserSecrets } from './stand-ins/browser-secrets';
+import { browserSharing } from './stand-ins/browser-sharing';
 import { recordedSurfaces } from './stand-ins/glance-surfaces';
+import { sandboxBilling } from './stand-ins/sandbox-billing';
 
 const inBrowser = Platform.OS === 'web';
 
@@ -32,6 +35,10 @@ export function devServices(): Services {
     photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
     glanceSurfaces: [...recordedSurfaces(device), ...(inBrowser ? [] : glanceSurfaces(device))],
     openSettings: inBrowser ? explainSettings : openSettings,
-    billing: null,
+    sharing: inBrowser ? browserSharing : sharing,
+    // Read at each use, since the dev panel can take the store away.
+    get billing() {
+      return sandboxBilling(this.secrets);
+    },
   };
 }

@@ -4,6 +4,7 @@ import { closeServices, openServices, type ServerServices } from '@dawnline/serv
 import { readSettings } from '@dawnline/server/settings';
 import cors from '@fastify/cors';
 import Fastify from 'fastify';
+import { sandboxExpiry, sandboxVerifier } from '../billing/server';
 import { testLogins } from '../logins/feature';
 import type { Ports } from '../ports';
 import { allStandIns } from '../stand-ins/all';
@@ -41,7 +42,11 @@ export async function startBackend({ host, ports, databaseUrl }: BackendOptions)
 
   const own = { HOST: host, PORT: String(ports.api), DATABASE_URL: databaseUrl };
   const real = await openServices(readSettings({ ...defaults, ...process.env, ...own }));
-  const services: ServerServices = { ...real, features: [...real.features, testLogins] };
+  const services: ServerServices = {
+    ...real,
+    features: [...real.features, testLogins, sandboxExpiry],
+    verifyPurchase: sandboxVerifier,
+  };
   const api = await buildServer(services);
   await api.listen({ host, port: ports.api });
   const worker = await startWorker(services);

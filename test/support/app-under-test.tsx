@@ -28,6 +28,7 @@ export async function signedOutApp(standIns: Partial<Services> = {}) {
     ...nodeServices(api.url),
     photoFiles: memoryPhotoFiles(),
     billing: null,
+    sharing: { download: async () => async () => {}, discard: () => {} },
     ...standIns,
   } as Services & NodeServices;
   const session = createSession(services, []);

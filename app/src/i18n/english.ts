@@ -6,6 +6,7 @@ import { glance } from './en/glance';
 import { habits } from './en/habits';
 import { legal } from './en/legal';
 import { log } from './en/log';
+import { passkeys } from './en/passkeys';
 import { premium } from './en/premium';
 import { settings } from './en/settings';
 import { sleep } from './en/sleep';
@@ -28,6 +29,7 @@ export const english = {
   legal,
   log,
   metrics,
+  passkeys,
   pickers,
   premium,
   settings,

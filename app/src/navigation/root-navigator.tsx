@@ -4,7 +4,11 @@ import { useSessionState } from '@/data/hooks/use-session';
 import { AiPrivacyScreen } from '@/features/assistant/ai-privacy-screen';
 import { LegalScreen } from '@/features/legal/legal-screen';
 import { MealEditorScreen } from '@/features/meals/meal-editor-screen';
+import { AddEmailScreen } from '@/features/passkeys/add-email-screen';
+import { SignInMethodsScreen } from '@/features/passkeys/sign-in-methods-screen';
 import { PaywallScreen } from '@/features/premium/paywall-screen';
+import { DeleteAccountScreen } from '@/features/settings/delete-account-screen';
+import { ExportScreen } from '@/features/settings/export/export-screen';
 import { SettingsScreen } from '@/features/settings/settings-screen';
 import { SleepScreen } from '@/features/sleep/sleep-screen';
 import { ConnectSourcesScreen } from '@/features/sources/connect-sources-screen';
@@ -44,6 +48,10 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="MealEditor" component={MealEditorScreen} options={FROM_BELOW} />
             <Stack.Screen name="Paywall" component={PaywallScreen} options={FROM_BELOW} />
             <Stack.Screen name="Settings" component={SettingsScreen} />
+            <Stack.Screen name="SignInMethods" component={SignInMethodsScreen} />
+            <Stack.Screen name="AddEmail" component={AddEmailScreen} />
+            <Stack.Screen name="Export" component={ExportScreen} />
+            <Stack.Screen name="DeleteAccount" component={DeleteAccountScreen} />
             <Stack.Screen name="AiPrivacy" component={AiPrivacyScreen} />
           </>
         )}

@@ -7,7 +7,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 
 export const LOG_SECTIONS = ['meals', 'habits'] as const;
-export const LEGAL_PAGES = ['privacy', 'terms'] as const;
+export const LEGAL_PAGES = ['scores', 'privacy', 'terms', 'disclaimer'] as const;
 
 export type TabRoutes = {
   Today: undefined;
@@ -27,8 +27,12 @@ export type StackRoutes = {
   Sleep: { date?: LocalDate } | undefined;
   WorkoutDetail: { id: string };
   MealEditor: { id?: string; date?: LocalDate } | undefined;
-  Paywall: { feature: PremiumFeature };
+  Paywall: { feature?: PremiumFeature } | undefined;
   Settings: undefined;
+  SignInMethods: undefined;
+  AddEmail: undefined;
+  Export: undefined;
+  DeleteAccount: undefined;
   AiPrivacy: undefined;
   Legal: { page: (typeof LEGAL_PAGES)[number] };
 };

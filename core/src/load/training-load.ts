@@ -3,7 +3,7 @@ import { daysBetween, type LocalDate } from '../time/days';
 
 export const ACUTE_DAYS = 7;
 export const CHRONIC_DAYS = 28;
-const INTENSITY_WITHOUT_HR = 0.6;
+export const INTENSITY_WITHOUT_HR = 0.6;
 
 export function workoutLoad(
   { durationMin, avgHr }: Pick<Workout, 'durationMin' | 'avgHr'>,

@@ -4,10 +4,10 @@ import type { DayReading } from '../vitals/day-reading';
 
 export const NEUTRAL_SCORE = 50;
 export const REFERENCE_SLEEP_MIN = 450;
-const POINTS_PER_Z = 16.7;
+export const POINTS_PER_Z = 16.7;
 const MAX_Z = 3;
-const RESTING_HR_WEIGHT = -0.5;
-const SLEEP_WEIGHT_PER_HOUR = 0.3;
+export const RESTING_HR_WEIGHT = -0.5;
+export const SLEEP_WEIGHT_PER_HOUR = 0.3;
 
 /** What each term adds to 50, in points and before clamping. Null where it was left out. */
 export const recoveryTermsSchema = z.object({

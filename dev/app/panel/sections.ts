@@ -1,4 +1,5 @@
 import type { Section } from './section';
+import { BillingSection } from './sections/billing';
 import { HealthSection } from './sections/health';
 import { LoginsSection } from './sections/logins';
 import { MailSection } from './sections/mail';
@@ -11,4 +12,5 @@ export const SECTIONS: Section[] = [
   { title: 'Health store', Body: HealthSection },
   { title: 'Model', Body: ModelSection },
   { title: 'Widgets', Body: WidgetsSection },
+  { title: 'Billing', Body: BillingSection },
 ];

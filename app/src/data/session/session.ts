@@ -105,8 +105,6 @@ export function createSession(
     };
   }
 
-  const wipe = (): Promise<void> => inTurn(leave, 'erase', null);
-
   return {
     state,
     publicApi: createApi(services.apiUrl),
@@ -125,8 +123,8 @@ export function createSession(
     signOut() {
       // Offline the token cannot be revoked, but its only copy is about to go.
       void state.getState().account?.api.call(accountRoutes.signOut).catch(noop);
-      return wipe();
+      return inTurn(leave, 'erase', null);
     },
-    wipe,
+    wipe: () => inTurn(leave, 'erase', 'accountDeleted'),
   };
 }

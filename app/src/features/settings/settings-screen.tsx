@@ -1,7 +1,49 @@
+import Constants from 'expo-constants';
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUser } from '@/data/hooks/use-session';
 import { BackHeader } from '@/navigation/back-header';
 import { Screen } from '@/ui/screen';
+import { Columns } from '@/ui/split-view';
+import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
+import { AboutRows } from './about-rows';
+import { AccountCard } from './account-card';
+import { AccountRows } from './account-rows';
+import { DataRows } from './data-rows';
+import { Preferences } from './preferences';
 
 export function SettingsScreen(): ReactNode {
-  return <Screen header={<BackHeader />} />;
+  const { t } = useTranslation();
+  const { id } = useUser();
+  const { isWide } = useLayout();
+  // Last on a phone. On a tablet they fill the shorter column.
+  const seldomUsed = (
+    <>
+      <AboutRows />
+      <AccountRows />
+    </>
+  );
+  return (
+    <Screen width="wide" header={<BackHeader title={t('common.settings')} />}>
+      <Columns
+        start={
+          <>
+            <AccountCard />
+            <DataRows />
+            {isWide && seldomUsed}
+          </>
+        }
+        end={
+          <>
+            <Preferences />
+            {!isWide && seldomUsed}
+          </>
+        }
+      />
+      <Text selectable variant="caption" color="muted" align="center">
+        {t('settings.colophon', { version: Constants.expoConfig?.version, id })}
+      </Text>
+    </Screen>
+  );
 }

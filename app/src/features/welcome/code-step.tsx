@@ -1,9 +1,8 @@
-import { EMAIL_CODE_LENGTH, accountRoutes, emailCodeSchema } from '@dawnline/core/api/accounts';
+import { EMAIL_CODE_LENGTH, emailCodeSchema } from '@dawnline/core/api/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { failureCode } from '@/data/api/api-error';
-import { useSession } from '@/data/hooks/use-session';
 import { errorMessage } from '@/i18n/error-message';
 import { BackHeader } from '@/navigation/back-header';
 import { Button } from '@/ui/button';
@@ -16,14 +15,22 @@ import { CodeInput } from './code-input';
 import { StepProblem } from './step-problem';
 import { useSendCode } from './use-send-code';
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactNode {
+export interface Verification {
+  verifyLabel: string;
+  verify: (proof: { email: string; code: string }) => Promise<void>;
+}
+
+interface Props extends Verification {
+  email: string;
+  onBack: () => void;
+}
+
+export function CodeStep({ email, verifyLabel, verify, onBack }: Props): ReactNode {
   const { t } = useTranslation();
-  const { publicApi, signIn } = useSession();
   const [entry, setEntry] = useState<{ code: string; error?: string }>({ code: '' });
   const resending = useSendCode();
   const verifying = useMutation({
-    mutationFn: async (code: string) =>
-      signIn(await publicApi.call(accountRoutes.verifyEmailCode, { body: { email, code } })),
+    mutationFn: (code: string) => verify({ email, code }),
     onError: (error) => {
       if (failureCode(error) === 'wrongCode') setEntry({ code: '', error: errorMessage(error) });
     },
@@ -51,11 +58,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       width="form"
       header={<BackHeader onBack={onBack} />}
       footer={
-        <Button
-          label={t('welcome.code.signIn')}
-          busy={verifying.isPending}
-          onPress={() => submit(entry.code)}
-        />
+        <Button label={verifyLabel} busy={verifying.isPending} onPress={() => submit(entry.code)} />
       }
     >
       <Stack gap={16}>

@@ -1,12 +1,17 @@
-import { useState, type ReactNode } from 'react';
-import { CodeStep } from './code-step';
-import { EmailStep } from './email-step';
+import { accountRoutes } from '@dawnline/core/api/accounts';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useSession } from '@/data/hooks/use-session';
+import { EmailProof } from './email-proof';
 
 export function EmailSignInScreen(): ReactNode {
-  const [{ email, isSent }, setProgress] = useState({ email: '', isSent: false });
-  return isSent ? (
-    <CodeStep email={email} onBack={() => setProgress({ email, isSent: false })} />
-  ) : (
-    <EmailStep email={email} onSent={(sentTo) => setProgress({ email: sentTo, isSent: true })} />
+  const { t } = useTranslation();
+  const { publicApi, signIn } = useSession();
+  return (
+    <EmailProof
+      explanation={t('welcome.email.explanation')}
+      verifyLabel={t('welcome.code.signIn')}
+      verify={async (body) => signIn(await publicApi.call(accountRoutes.verifyEmailCode, { body }))}
+    />
   );
 }

@@ -15,10 +15,11 @@ import { useSendCode } from './use-send-code';
 
 interface Props {
   email: string;
+  explanation: string;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ email, onSent }: Props): ReactNode {
+export function EmailStep({ email, explanation, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const sending = useSendCode();
   const { control, handleSubmit } = useForm({
@@ -38,7 +39,7 @@ export function EmailStep({ email, onSent }: Props): ReactNode {
     >
       <Stack gap={16}>
         <Headline size="title" lead={t('welcome.email.lead')} rest={t('welcome.email.rest')} />
-        <Text color="muted">{t('welcome.email.explanation')}</Text>
+        <Text color="muted">{explanation}</Text>
         <Controller
           control={control}
           name="email"

@@ -11,6 +11,7 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { PasskeyButtons } from '../passkeys/passkey-buttons';
 import { LegalLinks } from './legal-links';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
@@ -25,11 +26,13 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
         <Text color="muted">{t('welcome.pitch')}</Text>
       </Stack>
       {endedBy !== null && <Notice icon="log-out" message={codeMessage(endedBy)} />}
-      <Button
-        variant="secondary"
-        label={t('welcome.withEmail')}
-        onPress={() => navigation.navigate('EmailSignIn')}
-      />
+      <PasskeyButtons>
+        <Button
+          variant="secondary"
+          label={t('welcome.withEmail')}
+          onPress={() => navigation.navigate('EmailSignIn')}
+        />
+      </PasskeyButtons>
       <LegalLinks />
     </Screen>
   );

@@ -15,4 +15,14 @@ export const errors = {
   internal: 'Something went wrong on our side. Please try again.',
   unavailable: 'Dawnline is unavailable just now. Try again in a moment.',
   mailUnavailable: 'The email could not be sent. Try again in a moment.',
+  passkeyRefused: 'That passkey was not accepted. Please try again.',
+  unknownPasskey:
+    'That passkey no longer belongs to an account. Use your email, or create an account.',
+  passkeyTaken: 'That passkey is already in use.',
+  tooManyPasskeys: 'Your account cannot hold more passkeys. Remove one first.',
+  lastSignInMethod: 'This is your only way in. Add an email or another passkey first.',
+  emailTaken: 'That address already has its own Dawnline account. Use another address.',
+  emailAlreadySet: 'Your account already has an email address.',
+  downloadFailed:
+    'The download did not finish. Check your connection and free space, then try again.',
 } as const;

@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BackHeader } from '@/navigation/back-header';
+import { EmptyState } from '@/ui/empty-state';
+import { Notice } from '@/ui/notice';
+import { Screen } from '@/ui/screen';
+import { ScreenSkeleton } from '@/ui/skeleton';
+import { usePremium } from '../../premium/use-premium';
+import { AwaitingServer } from '../awaiting-server';
+import { ExportActions } from './export-actions';
+import { ExportContents } from './export-contents';
+import { useExportPlan } from './use-export';
+
+function Unlocked({ header }: { header: ReactNode }): ReactNode {
+  const { t } = useTranslation();
+  const query = useExportPlan();
+  const plan = query.data;
+  return (
+    <Screen width="form" header={header} footer={plan && <ExportActions parts={plan.parts} />}>
+      {plan ? (
+        <>
+          {plan.unsent > 0 && (
+            <Notice
+              tone="caution"
+              icon="upload-cloud"
+              message={t('settings.export.unsent', { count: plan.unsent })}
+              action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+            />
+          )}
+          <ExportContents {...plan} />
+          <Notice icon="unlock" message={t('settings.export.caution')} />
+        </>
+      ) : (
+        <AwaitingServer query={query} skeleton={<ScreenSkeleton rows={3} />} />
+      )}
+    </Screen>
+  );
+}
+
+export function ExportScreen(): ReactNode {
+  const { t } = useTranslation();
+  const { hasPremium, unlock } = usePremium();
+  const header = <BackHeader title={t('settings.export.title')} />;
+  if (hasPremium) return <Unlocked header={header} />;
+  return (
+    <Screen width="form" header={header}>
+      <EmptyState
+        icon="lock"
+        title={t('settings.export.locked')}
+        message={t('settings.export.contents')}
+        action={{ label: t('settings.plan.open'), onPress: () => unlock('export') }}
+      />
+    </Screen>
+  );
+}

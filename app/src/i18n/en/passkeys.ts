@@ -1,0 +1,48 @@
+export const passkeys = {
+  signIn: 'Sign in with a passkey',
+  signUp: {
+    open: 'New here? Create an account',
+    title: 'New to Dawnline?',
+    text: 'A passkey signs you in with your face, fingerprint or screen lock. It needs no password and no email.',
+    existing: 'Already have an account? Continue with email, then add a passkey in Settings.',
+    create: 'Create an account with a passkey',
+    withEmail: 'Use email instead',
+  },
+  prompt: {
+    dismissed: 'No passkey was used.',
+    alreadyOnDevice: 'This device already has a passkey for your account.',
+    needsScreenLock: 'Passkeys need Face ID or Touch ID. Turn one on and try again.',
+    unsupported: 'This device cannot use passkeys. Use email instead.',
+    failed: 'The passkey did not work. Try again, or use email.',
+  },
+  title: 'Passkeys and email',
+  heading: 'Passkeys',
+  none: 'No passkeys yet',
+  noneText: 'Add one to sign in with your face, fingerprint or screen lock.',
+  madeOn: {
+    iphone: 'iPhone passkey',
+    ipad: 'iPad passkey',
+    android: 'Android passkey',
+    other: 'Passkey',
+  },
+  unused: 'Added {{added}}',
+  used: 'Added {{added}} · last used {{used}}',
+  add: 'Add a passkey',
+  added: 'Passkey added',
+  remove: 'Remove',
+  removeNamed: 'Remove {{name}}, {{history}}',
+  removeTitle: 'Remove this passkey?',
+  removeText:
+    'It will no longer sign you in. Devices that are signed in stay so. You can then delete it from your password manager.',
+  onlyWayIn:
+    'This passkey is your only way in, so it cannot be removed. Add an email in case you lose it.',
+  email: {
+    heading: 'Email',
+    receivesCodes: 'Sign-in codes go here',
+    add: 'Add an email',
+    addText: 'A way back in if you lose your passkey',
+    explanation: 'We will send a code to check that it is yours. You can then sign in with it too.',
+    confirm: 'Add email',
+    added: 'Email added',
+  },
+} as const;
