@@ -1,6 +1,6 @@
 import { assistant } from './en/assistant';
 import { briefing } from './en/briefing';
-import { bands, common, metrics, pickers, stages, tabs, units } from './en/common';
+import { bands, common, metrics, origins, pickers, stages, tabs, units } from './en/common';
 import { errors } from './en/errors';
 import { glance } from './en/glance';
 import { habits } from './en/habits';
@@ -29,6 +29,7 @@ export const english = {
   legal,
   log,
   metrics,
+  origins,
   passkeys,
   pickers,
   premium,

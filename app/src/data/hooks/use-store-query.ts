@@ -1,4 +1,9 @@
-import { useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
+import {
+  useQuery,
+  type QueryKey,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import type { Sql } from '../database/database';
 import { useAccount } from './use-session';
 
@@ -15,6 +20,7 @@ export function useStoreQuery<T>(
     queryFn: () => store.read(read),
     meta: { topics },
     staleTime: Infinity,
+    ...options,
     ...options,
   });
 }

@@ -33,13 +33,20 @@ export const tabs = {
 export const units = {
   hours: 'h',
   minutes: 'm',
+  min: 'min',
   ms: 'ms',
   bpm: 'bpm',
   kcal: 'kcal',
   g: 'g',
   km: 'km',
   mi: 'mi',
+  perKm: '/km',
+  perMi: '/mi',
+  kmh: 'km/h',
+  mph: 'mph',
   load: 'load',
+  acute: 'acute',
+  chronic: 'chronic',
   percent: '%',
 } as const;
 
@@ -64,6 +71,15 @@ export const stages = {
   light: 'Light',
   deep: 'Deep',
   unstaged: 'Unstaged',
+} as const;
+
+export const origins = {
+  via: '{{name}} via {{route}}',
+  healthStore: 'the health store',
+  waking: 'on waking',
+  measures: { rmssd: 'RMSSD', beatsRmssd: 'RMSSD from heartbeats', sdnn: 'SDNN' },
+  // Garmin's terms ask for this line wherever a score draws on its data.
+  garminCredit: 'Insights derived in part from Garmin device-sourced data.',
 } as const;
 
 export const pickers = {
