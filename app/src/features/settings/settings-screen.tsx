@@ -42,7 +42,7 @@ export function SettingsScreen(): ReactNode {
         }
       />
       <Text selectable variant="caption" color="muted" align="center">
-        {t('settings.colophon', { version: Constants.expoConfig?.version, id })}
+        {t('settings.colophon', { version: Constants.expoConfig?.version ?? '', id })}
       </Text>
     </Screen>
   );
