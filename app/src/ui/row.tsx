@@ -12,6 +12,8 @@ import { useLayout } from './use-layout';
 
 export interface RowProps {
   title: string;
+  /** Cuts a long title short, where its whole is a tap away. */
+  titleLines?: number;
   subtitle?: string;
   icon?: IconName;
   leading?: ReactNode;
@@ -38,7 +40,11 @@ export function Row(props: RowProps): ReactNode {
       {icon ? <IconTile name={icon} tone={destructive ? 'worse' : 'neutral'} /> : leading}
       <Inline wrap style={styles.middle}>
         <Stack gap={1} style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
-          <Text variant="strong" color={destructive ? 'worse' : 'ink'}>
+          <Text
+            variant="strong"
+            color={destructive ? 'worse' : 'ink'}
+            numberOfLines={props.titleLines}
+          >
             {title}
           </Text>
           {subtitle ? (
