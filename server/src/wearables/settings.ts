@@ -24,7 +24,7 @@ export function settingName(provider: WearableProvider, name: string): string {
 function settingsOf(provider: WearableProvider): Record<string, z.ZodType> {
   const { defaults, pace, webhook } = WEARABLES[provider];
   const key = z.string().optional();
-  const fields = {
+  const fields: Record<string, z.ZodType> = {
     CLIENT_ID: key,
     CLIENT_SECRET: key,
     ...(webhook && { WEBHOOK_SECRET: (webhook.secretSchema ?? z.string()).optional() }),

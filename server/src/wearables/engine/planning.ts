@@ -49,7 +49,7 @@ export function planGap(state: SyncState, situation: Situation): SyncState {
 /** What has newly been shared has a history too. */
 export function withAccess(
   state: SyncState,
-  { scopes = state.scopes, refused = state.refused }: Partial<SyncState>,
+  { scopes = state.scopes, refused = state.refused }: Partial<Pick<SyncState, 'scopes' | 'refused'>>,
   situation: Situation,
 ): SyncState {
   const gained = [...difference(scopes, state.scopes), ...difference(state.refused, refused)];
