@@ -2,11 +2,13 @@ import type { HealthDrafts } from '@dawnline/core/records/collections';
 import { readHealthFile } from '../health/read-file';
 import type { ReplayCase } from './case';
 import { latestById, plainHealthRecords, plainLogRecords, type LogDrafts } from './plain-records';
+import { providerRecords } from './provider-replies';
 
 export type CaseRecords = HealthDrafts & LogDrafts;
 
 const HEALTH_INPUTS: ((given: ReplayCase) => HealthDrafts | Promise<HealthDrafts>)[] = [
   plainHealthRecords,
+  providerRecords,
   async (given) => (await readHealthFile('healthKit', given.healthKit, given.timeZone)).records,
   async (given) =>
     (await readHealthFile('healthConnect', given.healthConnect, given.timeZone)).records,

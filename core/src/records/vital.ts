@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { originSchema } from '../sources/providers';
+import { originSchema, type SourceMetric } from '../sources/providers';
 import { envelopeSchema, instantSchema, localDateSchema, offsetMinSchema } from './fields';
 
 export const vitalSampleSchema = z.object({
@@ -20,3 +20,10 @@ export const vitalSampleSchema = z.object({
 });
 
 export type VitalSample = z.infer<typeof vitalSampleSchema>;
+
+export const VITAL_METRICS = {
+  hrv_rmssd_ms: 'hrv',
+  hrv_sdnn_ms: 'hrv',
+  resting_hr_bpm: 'rhr',
+  active_energy_kcal: 'energy',
+} as const satisfies Record<VitalSample['type'], SourceMetric>;

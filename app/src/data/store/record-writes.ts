@@ -1,5 +1,5 @@
 import type { Collection } from '@dawnline/core/records/collections';
-import type { VitalSample } from '@dawnline/core/records/vital';
+import { VITAL_METRICS } from '@dawnline/core/records/vital';
 import {
   SUMMARY_COLLECTIONS,
   SUMMARY_SETTINGS,
@@ -17,13 +17,6 @@ export interface Writer extends Sql {
   /** A topic is a collection, or the name that another table's readers listen for. */
   touch: (topic: string) => void;
 }
-
-const VITAL_METRICS: Record<VitalSample['type'], RecordedMetric> = {
-  hrv_rmssd_ms: 'hrv',
-  hrv_sdnn_ms: 'hrv',
-  resting_hr_bpm: 'rhr',
-  active_energy_kcal: 'energy',
-};
 
 function metricOf(record: SyncedRecord): RecordedMetric | null {
   if (record.deleted) return null;

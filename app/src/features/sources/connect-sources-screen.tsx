@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '@/data/hooks/use-records';
+import { WearableRows } from '@/features/wearables/wearable-rows';
 import { BackHeader } from '@/navigation/back-header';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/button';
@@ -35,6 +36,7 @@ export function ConnectSourcesScreen({
       <SectionLabel>{t('sources.onDevice')}</SectionLabel>
       <DeviceRows health={health} />
       <SectionLabel>{t('sources.services')}</SectionLabel>
+      <WearableRows />
     </Screen>
   );
 }

@@ -1,12 +1,7 @@
-import { WEARABLE_NAMES } from '@dawnline/core/sources/makers';
-import {
-  isWearableProvider,
-  type SourceMetric,
-  type WearableProvider,
-} from '@dawnline/core/sources/providers';
+import { isWearableProvider, type SourceMetric } from '@dawnline/core/sources/providers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '@/data/hooks/use-records';
+import { WearablePage } from '@/features/wearables/wearable-page';
 import { readableMetrics, standingOf, type DeviceProvider } from '@/health/import/connections';
 import type { ScreenProps } from '@/navigation/routes';
 import { Notice } from '@/ui/notice';
@@ -46,22 +41,6 @@ function DevicePage({ provider }: { provider: DeviceProvider }): ReactNode {
         </>
       }
       actions={<StoreActions health={health} />}
-    />
-  );
-}
-
-function WearablePage({ provider }: { provider: WearableProvider }): ReactNode {
-  const { t } = useTranslation();
-  const { data: connection, isPending } = useRecord('connections', provider);
-  return (
-    <SourcePage
-      provider={provider}
-      name={WEARABLE_NAMES[provider]}
-      isLoading={isPending}
-      status={connection?.status ?? 'notConnected'}
-      lastSyncAt={connection?.lastSyncAt ?? null}
-      metrics={connection?.metrics ?? []}
-      whyNotGiven={() => t('sources.detail.notGiven')}
     />
   );
 }

@@ -25,6 +25,8 @@ interface Props extends SourceNoteProps {
   status: SourceStatus;
   /** While not connected, the row and its Connect button do this. Otherwise it opens the source's page. */
   onConnect?: () => void;
+  /** What it gave earlier is still here, so the row opens its page even while not connected. */
+  hasHistory?: boolean;
   /** In place of the status, for a source that cannot be connected. */
   trailing?: ReactNode;
 }
@@ -50,6 +52,7 @@ export function SourceRow({
   subtitle,
   status,
   onConnect,
+  hasHistory,
   trailing,
   ...below
 }: Props): ReactNode {
@@ -62,7 +65,7 @@ export function SourceRow({
       title={name}
       subtitle={subtitle}
       onPress={
-        connect
+        connect && !hasHistory
           ? () => !below.busy && connect()
           : () => navigation.navigate('SourceDetail', { provider })
       }

@@ -25,4 +25,6 @@ export const errors = {
   emailAlreadySet: 'Your account already has an email address.',
   downloadFailed:
     'The download did not finish. Check your connection and free space, then try again.',
+  wearableNotSetUp: 'This Dawnline server has not been set up for that service.',
+  wearableLinkExpired: 'That took too long. Please connect again.',
 } as const;

@@ -1,5 +1,5 @@
 import type { HealthDrafts } from '@dawnline/core/records/collections';
-import type { VitalSample } from '@dawnline/core/records/vital';
+import { VITAL_METRICS } from '@dawnline/core/records/vital';
 import type { SourceMetric } from '@dawnline/core/sources/providers';
 import { isInRange, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import uniq from 'lodash/uniq.js';
@@ -9,13 +9,6 @@ interface Dated {
   id: string;
   date: LocalDate;
 }
-
-const VITAL_METRICS: Record<VitalSample['type'], SourceMetric> = {
-  hrv_rmssd_ms: 'hrv',
-  hrv_sdnn_ms: 'hrv',
-  resting_hr_bpm: 'rhr',
-  active_energy_kcal: 'energy',
-};
 
 function listed({ sleep, vitals, workouts }: HealthDrafts): (Dated & { metric: SourceMetric })[] {
   return [
@@ -29,8 +22,15 @@ export function metricsIn(drafts: HealthDrafts): SourceMetric[] {
   return uniq(listed(drafts).map(({ metric }) => metric));
 }
 
-export function keepOnly({ sleep, vitals, workouts }: HealthDrafts, keeps: (record: Dated) => boolean): HealthDrafts {
-  return { sleep: sleep.filter(keeps), vitals: vitals.filter(keeps), workouts: workouts.filter(keeps) };
+export function keepOnly(
+  { sleep, vitals, workouts }: HealthDrafts,
+  keeps: (record: Dated) => boolean,
+): HealthDrafts {
+  return {
+    sleep: sleep.filter(keeps),
+    vitals: vitals.filter(keeps),
+    workouts: workouts.filter(keeps),
+  };
 }
 
 /**
