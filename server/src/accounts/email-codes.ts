@@ -65,3 +65,12 @@ export async function redeemCode(
     .returning({ isRight });
   if (!attempt?.isRight) throw new ApiError(400, 'wrongCode', 'The code is wrong or has expired.');
 }
+
+export async function forgetCode(
+  { settings, database }: ServerServices,
+  email: string,
+): Promise<void> {
+  await database
+    .delete(emailCodes)
+    .where(eq(emailCodes.emailHash, keyedHash(settings.SECRET_KEY, email)));
+}

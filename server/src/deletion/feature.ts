@@ -2,6 +2,7 @@ import { setTimeout } from 'node:timers/promises';
 import { accountRoutes } from '@dawnline/core/api/accounts';
 import type { User } from '@dawnline/core/records/user';
 import { eq } from 'drizzle-orm';
+import { forgetCode } from '../accounts/email-codes';
 import { users } from '../accounts/tables';
 import { inTransaction } from '../db/database';
 import type { Feature } from '../feature';
@@ -28,6 +29,7 @@ export const deletionFeature: Feature = {
   routes: [
     implement(accountRoutes.deleteAccount, async ({ services, user }) => {
       await letFeaturesFinish(services, user);
+      if (user.email !== null) await forgetCode(services, user.email);
       // Every table refers to this row, so the rest goes with it and no late write can land.
       await inTransaction(services.database, async (tx) => {
         await tx.delete(users).where(eq(users.id, user.id));
