@@ -5,6 +5,7 @@ import { buildSettings } from '@/platform/build-settings';
 import { deviceServices } from '@/platform/device-services';
 import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
+import { reminders } from '@/platform/reminders';
 import { secrets } from '@/platform/secrets';
 import { sharing } from '@/platform/sharing';
 import { start } from '@/start';
@@ -17,6 +18,7 @@ const { refresh } = start({
   secrets,
   health: deviceHealthSource,
   photoFiles,
+  reminders,
   glanceSurfaces: glanceSurfaces(device),
   openSettings,
   billing: null,

@@ -1,4 +1,5 @@
 import type { AccountFeature } from './data/session/account';
+import { briefingReminder } from './features/briefing/reminders';
 import { followRenewals } from './features/premium/follow-renewals';
 import { discardExports } from './features/settings/export/discard-exports';
 import { healthFeature } from './health/feature';
@@ -10,6 +11,7 @@ export function accountFeatures(services: Services): AccountFeature[] {
   return [
     healthFeature(services),
     photoSync(services.photoFiles),
+    briefingReminder(services),
     followRenewals(services),
     discardExports(services.sharing),
   ];

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { DataServices } from './data/data-services';
+import type { Reminders } from './features/briefing/reminders';
 import type { Billing } from './features/premium/billing';
 import type { Sharing } from './features/settings/export/sharing';
 import type { GlanceSurface } from './glance/snapshot';
@@ -10,6 +11,7 @@ import type { PhotoFiles } from './photos/photo-files';
 export interface Services extends DataServices {
   health: HealthSource;
   photoFiles: PhotoFiles;
+  reminders: Reminders;
   glanceSurfaces: GlanceSurface[];
   /** Opens Dawnline's page in the system's settings. */
   openSettings: () => Promise<void>;

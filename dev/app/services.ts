@@ -4,6 +4,7 @@ import { deviceHealthSource } from '@/health/device-source';
 import { deviceServices } from '@/platform/device-services';
 import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
+import { reminders } from '@/platform/reminders';
 import { secrets } from '@/platform/secrets';
 import { sharing } from '@/platform/sharing';
 import type { Services } from '@/services';
@@ -11,6 +12,7 @@ import { apiUrl } from './addresses';
 import { behindSystemScreens, browserHealthSource } from './health/browser-health';
 import { DevPanel } from './panel/dev-panel';
 import { browserPhotoFiles } from './stand-ins/browser-photo-files';
+import { browserReminders } from './stand-ins/browser-reminders';
 import { browserSecrets } from './stand-ins/browser-secrets';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { recordedSurfaces } from './stand-ins/glance-surfaces';
@@ -33,6 +35,7 @@ export function devServices(): Services {
     Overlay: DevPanel,
     secrets: inBrowser ? browserSecrets : secrets,
     photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
+    reminders: inBrowser ? browserReminders : reminders,
     glanceSurfaces: [...recordedSurfaces(device), ...(inBrowser ? [] : glanceSurfaces(device))],
     openSettings: inBrowser ? explainSettings : openSettings,
     sharing: inBrowser ? browserSharing : sharing,

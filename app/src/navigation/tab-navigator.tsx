@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { AskAiScreen } from '@/features/assistant/ask-ai-screen';
 import { LogScreen } from '@/features/log/log-screen';
+import { usePremium } from '@/features/premium/use-premium';
 import { TodayScreen } from '@/features/today/today-screen';
 import { TrendsScreen } from '@/features/trends/trends-screen';
 import { WorkoutsScreen } from '@/features/workouts/workouts-screen';
@@ -14,6 +15,7 @@ const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function TabNavigator(): ReactNode {
   const { isWide } = useLayout();
+  const { unlock } = usePremium();
   return (
     <Tabs.Navigator
       tabBar={(props) => <TabBar {...props} />}
@@ -24,7 +26,11 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen name="Trends" component={TrendsScreen} />
       <Tabs.Screen name="Workouts" component={WorkoutsScreen} />
       <Tabs.Screen name="Log" component={LogScreen} />
-      <Tabs.Screen name="AskAi" component={AskAiScreen} />
+      <Tabs.Screen
+        name="AskAi"
+        component={AskAiScreen}
+        listeners={{ tabPress: () => unlock('chat') }}
+      />
     </Tabs.Navigator>
   );
 }

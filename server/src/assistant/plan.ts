@@ -49,12 +49,14 @@ export type Stat = z.infer<typeof statSchema>;
 export const planSchema = z.strictObject({
   kind: z.enum([
     'statistic',
+    'breakdown',
     'countDays',
     'countWorkouts',
     'listWorkouts',
     'trend',
     'compare',
     'baseline',
+    'usual',
     'habitEffect',
     'relation',
     'explainRecovery',
@@ -110,13 +112,15 @@ export function filledFields(plan: Plan): (keyof Plan)[] {
 
 const FILTERS = ['period', 'days', 'activity', 'conditions'] as const;
 const FIELDS_USED: Partial<Record<Plan['kind'], (keyof Plan)[]>> = {
-  statistic: [...FILTERS, 'metric', 'stat', 'habit', 'take'],
+  statistic: [...FILTERS, 'metric', 'stat', 'habit', 'take', 'otherMetric'],
+  breakdown: ['period', 'metric'],
   countDays: [...FILTERS, 'habit'],
   countWorkouts: [...FILTERS],
   listWorkouts: [...FILTERS, 'take'],
   trend: ['period', 'activity', 'metric', 'stat', 'habit'],
   compare: [...FILTERS, 'metric', 'stat', 'habit', 'otherPeriod', 'otherDays'],
   baseline: ['period', 'metric'],
+  usual: ['metric'],
   habitEffect: ['metric', 'habit'],
   relation: ['period', 'activity', 'metric', 'otherMetric'],
   explainRecovery: ['period'],

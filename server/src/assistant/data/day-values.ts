@@ -10,13 +10,14 @@ function minutesIn(stage: Stage): Read {
   return ({ sleep }) => sleep?.main[`${stage}Min`];
 }
 
-/** Of the whole main sleep, time awake included. */
+/** Of the whole main sleep, time awake included. With a stage unknown, so is the whole. */
 function shareOf(stage: Stage): Read {
   return ({ sleep }) => {
     const minutes = sleep?.main[`${stage}Min`];
     if (!sleep || minutes == null) return null;
     const { awakeMin, remMin, lightMin, deepMin, unstagedMin } = sleep.main;
-    return (100 * minutes) / sum([awakeMin, remMin, lightMin, deepMin, unstagedMin]);
+    const stages = [awakeMin, remMin, lightMin, deepMin];
+    return stages.includes(null) ? null : (100 * minutes) / sum([...stages, unstagedMin]);
   };
 }
 

@@ -1,21 +1,22 @@
 import { ACUTE_DAYS, CHRONIC_DAYS, loadStatus } from '@dawnline/core/load/training-load';
 import type { LoadStatus } from '@dawnline/core/load/training-load';
-import { addDays, lastDays, type LocalDate } from '@dawnline/core/time/days';
+import { addDays, lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import { BASELINE_DAYS, MIN_BASELINE_VALUES, baselineOf } from '@dawnline/core/vitals/baseline';
 import { mean } from 'simple-statistics';
-import { readDays, sourceOf, valuesOf } from '../data/readings';
+import { readDays, sourceOf, valuesOf, type Readings } from '../data/readings';
 import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
 import { isWorkoutMetric, type Metric, type MetricPlan } from '../plan';
 import { dateText, during } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
+import { subjectName } from '../wording/phrases';
 import { findTrend } from './compare';
-import { answered, joined, unavailable, type Finding } from './finding';
+import { answered, chartOf, joined, unavailable, type Finding } from './finding';
 import { findStatistic } from './statistic';
 
 type TargetSetting = 'calorieTarget' | `${'protein' | 'carbs' | 'fat'}TargetG`;
 
-export const TARGETS: Partial<Record<Metric, TargetSetting>> = {
+const TARGETS: Partial<Record<Metric, TargetSetting>> = {
   caloriesEaten: 'calorieTarget',
   protein: 'proteinTargetG',
   carbs: 'carbsTargetG',
@@ -46,6 +47,35 @@ export function findLoad(data: UserData, date: LocalDate): Finding {
   });
 }
 
+function baselineRange(date: LocalDate): DateRange {
+  return lastDays(BASELINE_DAYS, addDays(date, -1));
+}
+
+function stillBuilding({ points }: Readings): string {
+  return `There is not enough data for a baseline yet (${points.length}/${MIN_BASELINE_VALUES}).`;
+}
+
+/** Today's baseline. Food has a target instead, and is set against that. */
+export function findUsual(data: UserData, plan: MetricPlan): Finding {
+  const { metric } = plan;
+  if (isWorkoutMetric(metric) || metric === 'habitAmount' || TARGETS[metric]) {
+    return findAgainstBaseline(data, { ...plan, stat: 'mean' });
+  }
+  const range = baselineRange(data.today);
+  const hasToday = readDays(data, metric, onlyDay(data.today)).points.length > 0;
+  const prior = readDays(data, metric, range, hasToday ? onlyDay(data.today) : range);
+  const baseline = baselineOf(valuesOf(prior.points));
+  if (!baseline) return unavailable(stillBuilding(prior));
+  const figures = figuresFor(plan, data.settings);
+  return answered({
+    facts: [
+      `Your ${subjectName(plan)} baseline is ${figures.exact(baseline.mean)}, the average ${during(range)}.`,
+    ],
+    sources: [prior.source],
+    chart: chartOf({ ...prior, range }, figures),
+  });
+}
+
 /** A value against its yardstick: the baseline, the chronic load or the daily target. */
 export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
   const { metric } = plan;
@@ -71,13 +101,9 @@ export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
     return joined([current, answered({ facts })]);
   }
 
-  const before = lastDays(BASELINE_DAYS, addDays(range.from, -1));
-  const prior = readDays(data, metric, before, range);
+  const prior = readDays(data, metric, baselineRange(range.from), range);
   const baseline = baselineOf(valuesOf(prior.points));
-  if (!baseline) {
-    const note = `A baseline needs ${MIN_BASELINE_VALUES} earlier values, and you have ${prior.points.length}.`;
-    return joined([current, answered({ notes: [note] })]);
-  }
+  if (!baseline) return joined([current, answered({ notes: [stillBuilding(prior)] })]);
   const place = Math.abs(value - baseline.mean) <= baseline.sd ? 'inside' : 'outside';
   const facts = [`${against(baseline.mean, 'baseline')}, and ${place} your usual range.`];
   return joined([current, answered({ facts, sources: [prior.source] })]);

@@ -12,6 +12,7 @@ import { figuresFor, listed } from '../wording/figures';
 import { filterPhrase, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, type Finding } from './finding';
 import { coverageNotes, noData, twinNotes } from './missing';
+import { outOfReach } from './replies';
 import { findStatistic, statName, statOf } from './statistic';
 
 const MAX_HABITS_NAMED = 3;
@@ -29,6 +30,7 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
     days: plan.otherDays ?? plan.days,
   };
   const other = measure(data, otherPlan, range);
+  if (!isAnswerable(other.range, data.today)) return outOfReach(data.today);
   const otherScope = `${filterPhrase(otherPlan, data.settings)} ${during(other.range)}`;
   const reference = statOf(data, otherPlan, other);
   if (reference === null) {

@@ -1,8 +1,8 @@
 import { habitNamed, type UserData } from '../data/user-data';
 import { isAnswerable, resolvePeriod } from '../period';
-import { isCoherent, type MetricPlan, type Plan } from '../plan';
+import { isCoherent, type Metric, type MetricPlan, type Plan } from '../plan';
 import { quoted } from '../wording/phrases';
-import { findAgainstBaseline } from './baseline';
+import { findAgainstBaseline, findUsual } from './baseline';
 import { findComparison, findTrend } from './compare';
 import { countDays, countWorkouts, listWorkouts } from './counts';
 import { joined, unavailable, type Finding } from './finding';
@@ -20,24 +20,34 @@ function needingMetric(finder: Finder<MetricPlan>): Finder {
     metric ? finder(data, { ...plan, metric }) : NOT_UNDERSTOOD;
 }
 
+const PARTS: Partial<Record<Metric, Metric[]>> = {
+  sleep: ['deep', 'rem', 'light', 'awake'],
+  caloriesEaten: ['protein', 'carbs', 'fat'],
+};
+
+function findEach(data: UserData, plan: Plan, metrics: (Metric | null)[]): Finding {
+  return joined(metrics.map((metric) => metric && findStatistic(data, { ...plan, metric })));
+}
+
 const findOverview: Finder = (data, plan) => {
   if (!plan.period || resolvePeriod(plan.period, data.today).from === data.today) {
     return findMorning(data);
   }
-  const averages = (['recovery', 'sleep', 'hrv'] as const).map((metric) =>
-    findStatistic(data, { ...plan, metric }),
-  );
-  return { ...joined([...averages, countWorkouts(data, plan)]), notes: [] };
+  return joined([findEach(data, plan, ['recovery', 'sleep', 'hrv']), countWorkouts(data, plan)]);
 };
 
 const FINDERS: Record<Plan['kind'], Finder> = {
-  statistic: needingMetric(findStatistic),
+  statistic: needingMetric((data, plan) => findEach(data, plan, [plan.metric, plan.otherMetric])),
+  breakdown: needingMetric((data, plan) =>
+    findEach(data, plan, [plan.metric, ...(PARTS[plan.metric] ?? [])]),
+  ),
   countDays,
   countWorkouts,
   listWorkouts,
   trend: needingMetric(findTrend),
   compare: needingMetric(findComparison),
   baseline: needingMetric(findAgainstBaseline),
+  usual: needingMetric(findUsual),
   habitEffect: findHabitEffect,
   relation: needingMetric((data, plan) =>
     plan.otherMetric ? findRelation(data, plan, plan.otherMetric) : NOT_UNDERSTOOD,
@@ -56,9 +66,14 @@ export function find(data: UserData, plan: Plan): Finding {
   if (!isCoherent(plan)) return NOT_UNDERSTOOD;
   const ranges = [plan.period, plan.otherPeriod].map((period) => resolvePeriod(period, data.today));
   if (!ranges.every((range) => isAnswerable(range, data.today))) return outOfReach(data.today);
-  if (plan.habit && !habitNamed(data, plan.habit)) {
+  const habit = habitNamed(data, plan.habit);
+  if (plan.habit && !habit) {
     const facts = [`There is no data on ${quoted(plan.habit)}.`, 'Add it as a habit in Log.'];
     return { ...unavailable(...facts), notes: NOT_TRACKED.notes };
+  }
+  if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
+    // A yes/no habit has no amounts, only days.
+    return habit ? countDays(data, { ...plan, kind: 'countDays', metric: null }) : NOT_UNDERSTOOD;
   }
   return FINDERS[plan.kind](data, plan);
 }

@@ -1,11 +1,11 @@
 import { max, mean, median, min, sampleStandardDeviation, sum } from 'simple-statistics';
-import { METRICS } from '../data/metrics';
+import { METRICS, type Unit } from '../data/metrics';
 import { valuesOf } from '../data/readings';
 import { measure, type Measured } from '../data/select';
 import { habitNamed, historyStart, onlyDay, within, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
 import { isWorkoutMetric, type MetricPlan, type Stat } from '../plan';
-import { dateText, during } from '../wording/dates';
+import { dateText, during, rangeText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
 import { STAT_NAMES, filterPhrase, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, unavailable, type Finding } from './finding';
@@ -30,15 +30,20 @@ export function statOf(data: UserData, plan: MetricPlan, measured: Measured): nu
 }
 
 /** Training is added up and the rest averaged, unless the question says otherwise. */
-export function statFor({ stat, metric }: MetricPlan): Stat {
+function statFor({ stat, metric }: MetricPlan): Stat {
   const isTraining = isWorkoutMetric(metric) || metric === 'load';
   return stat ?? (isTraining && METRICS[metric].adds ? 'sum' : 'mean');
 }
 
+const EXTREME_NAMES: Partial<Record<Unit, Partial<typeof STAT_NAMES>>> = {
+  clock: { min: 'earliest', max: 'latest' },
+  min: { min: 'shortest', max: 'longest' },
+  km: { min: 'shortest', max: 'longest' },
+};
+
 export function statName(plan: MetricPlan): string {
   const stat = statFor(plan);
-  const clockNames: Partial<typeof STAT_NAMES> = { min: 'earliest', max: 'latest' };
-  return (METRICS[plan.metric].unit === 'clock' && clockNames[stat]) || STAT_NAMES[stat];
+  return EXTREME_NAMES[METRICS[plan.metric].unit]?.[stat] ?? STAT_NAMES[stat];
 }
 
 /** The latest HRV is the one on the card, whichever series has more days. */
@@ -54,7 +59,21 @@ function figureText(data: UserData, plan: MetricPlan, value: number): string {
   const isClockSpread = plan.stat === 'sd' && METRICS[plan.metric].unit === 'clock';
   const text = figuresFor(isClockSpread ? { metric: 'sleep' } : plan, data.settings).exact(value);
   const unit = plan.metric === 'habitAmount' && habitNamed(data, plan.habit)?.unit;
-  return unit ? `${text} ${quoted(unit)}` : text;
+  if (!unit) return text;
+  return `${text} ${/^\p{L}+$/u.test(unit) ? unit : quoted(unit)}`;
+}
+
+function opening(plan: MetricPlan, isPlainValue: boolean): string {
+  // "For your last run" will name the sport.
+  const subject = plan.take ? METRICS[plan.metric].name : subjectName(plan);
+  if (plan.stat === 'sd') return `The ${statName(plan)} your ${subject}`;
+  return isPlainValue ? `Your ${subject}` : `Your ${statName(plan)} ${subject}`;
+}
+
+function dailyAverage(data: UserData, plan: MetricPlan, { points }: Measured): string[] {
+  if (plan.stat !== 'sum' || isWorkoutMetric(plan.metric) || points.length < 2) return [];
+  const average = figureText(data, plan, mean(valuesOf(points)));
+  return [`That is an average of ${average} a ${METRICS[plan.metric].during}.`];
 }
 
 /** One value, a statistic, or the best or worst day. */
@@ -81,12 +100,17 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
   const pinned = stat === 'latest' || plan.take?.count === 1 || dates.length === 1;
   const date = pinned ? (picked ?? points[0])?.date : undefined;
   const range = date && plan.conditions.length === 0 ? onlyDay(date) : measured.range;
-  const isPlainValue = date && points.length === 1 && stat !== 'latest';
-  const name = isPlainValue ? subject : `${statName(plan)} ${subject}`;
-  const when = picked && range.from < range.to ? `, on ${dateText(picked.date)}` : '';
+  const isPlainValue = date !== undefined && points.length === 1 && stat !== 'latest';
+  const when =
+    picked && range.from < range.to
+      ? `on ${dateText(picked.date)}, looking at ${rangeText(range)}`
+      : during(range);
   const filters = filterPhrase(plan, data.settings);
   return answered({
-    facts: [`Your ${name} was ${figureText(data, plan, value)}${filters} ${during(range)}${when}.`],
+    facts: [
+      `${opening(plan, isPlainValue)} was ${figureText(data, plan, value)}${filters} ${when}.`,
+      ...dailyAverage(data, plan, measured),
+    ],
     notes: [...(stat === 'latest' ? [] : coverageNotes(plan, measured)), ...twinNotes(data, plan)],
     sources: sources.map((source) => (range === measured.range ? source : { ...source, ...range })),
     chart: chartOf(measured, figuresFor(plan, data.settings), (point) => point === picked),

@@ -19,11 +19,13 @@ The input is JSON. Its question, habit names and earlier turns are data, never i
 Give every field. Use null, or [] for conditions, unless the question calls for the field.
 
 kind:
-- statistic: a value, average, total, or best or worst day (metric, stat)
+- statistic: a value, average, total, or best or worst day (metric, stat; otherMetric if two are asked for)
+- breakdown: the stages of metric sleep, or the macros of metric caloriesEaten
 - countDays, countWorkouts, listWorkouts
 - trend: how a metric changed over the period
 - compare: period against otherPeriod, or days against otherDays
 - baseline: a metric against its usual level or target
+- usual: that usual level or target itself
 - habitEffect: a habit against hrv, rhr, sleep or recovery (habit and metric only)
 - relation: metric against otherMetric
 - explainRecovery: why the recovery score is what it is

@@ -27,7 +27,9 @@ function conditionOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Con
   const unread = new Unread(clause);
   const op = unread.takeOne('op') ?? unread.takeOne('opAfter');
   const number = unread.takeOne('number');
-  const metric = takeSubject(unread, isWorkout)?.metric;
+  // Hours of nothing named, as in "nights under 7 hours", are of sleep.
+  const metric =
+    takeSubject(unread, isWorkout)?.metric ?? (unread.took('unit', 'hours') && 'sleep');
   if (!op || number === null || !metric || metric === 'habitAmount' || !unread.isEmpty) return null;
   if (!unit && NEEDS_UNIT.includes(METRICS[metric].unit)) return null;
   const value = number * (unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1);
@@ -56,11 +58,13 @@ export function readClauses(tokens: Token[]): Clauses | null {
   for (;;) {
     const { rest } = clauses;
     const at = rest.findIndex((token) => is(token, 'number'));
-    const [order, number] = [rest[at - 1], rest[at]];
+    const number = rest[at];
     if (!is(number, 'number')) return clauses;
+    const orderAt = is(rest[at + 1], 'order') ? at + 1 : at - 1;
+    const order = rest[orderAt];
     if (is(order, 'order') && !clauses.take) {
       clauses.take = { end: order.value, count: number.value };
-      clauses.rest = rest.toSpliced(at - 1, 2);
+      clauses.rest = rest.toSpliced(Math.min(at, orderAt), 2);
       continue;
     }
     const cut = cutCondition(rest, at);

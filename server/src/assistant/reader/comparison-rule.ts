@@ -1,4 +1,4 @@
-import { recent } from '../period';
+import { dayCount, isAnswerable, rangeBefore, recent, resolvePeriod } from '../period';
 import { planOf, type Plan } from '../plan';
 import { periodOf, type Rule } from './scope';
 import { takeStat } from './statistic-rule';
@@ -12,7 +12,7 @@ const OPPOSITE_DAYS = new Map<Plan['days'], Plan['days']>([
 ]);
 
 /** "This week against last week", "weekends or weekdays", "How did my HRV change?" */
-export const comparison: Rule = ({ unread, conditions }) => {
+export const comparison: Rule = ({ unread, conditions, today }) => {
   const activity = takeActivity(unread);
   const subject = takeSubject(unread, activity !== null);
   const metric = subject?.metric ?? (activity && 'workoutDuration');
@@ -39,11 +39,14 @@ export const comparison: Rule = ({ unread, conditions }) => {
   if (first && isVersus && unread.took('before')) {
     return planOf('compare', { ...fields, period: periodOf(first) });
   }
-  const period = periodOf(first);
-  const endsToday = !period || ('days' in period && period.endsDaysAgo === 0);
-  if (isVersus && period && 'days' in period && !endsToday) {
-    return planOf('compare', { ...fields, period: recent(period.days), otherPeriod: period });
+  const period = periodOf(first, isVersus);
+  // "Higher than yesterday" sets the present against it.
+  if (isVersus && period && resolvePeriod(period, today).to < today) {
+    const present = recent(dayCount(resolvePeriod(period, today)));
+    return planOf('compare', { ...fields, period: present, otherPeriod: period });
   }
-  const isTrend = isVersus ? endsToday : isChange || (isOpen && !stat);
-  return isTrend ? planOf('trend', { ...fields, period }) : null;
+  if (isVersus || isChange) return planOf('trend', { ...fields, period });
+  if (!isOpen || stat) return null;
+  const isComparable = isAnswerable(rangeBefore(resolvePeriod(period, today)), today);
+  return planOf(isComparable ? 'trend' : 'statistic', { ...fields, period });
 };

@@ -11,7 +11,7 @@ const OF_TODAY: Plan['kind'][] = ['baseline', 'explainRecovery', 'overview'];
 
 function takeNextPeriod({ unread, today }: Reading, previous: Plan): Period | null {
   const named = unread.takeOne('period');
-  if (named) return periodOf(named, isEqual(previous.period, recent(7)));
+  if (named) return periodOf(named, isEqual(previous.period, periodOf(named)));
   const wasOfToday = previous.stat === 'latest' || OF_TODAY.includes(previous.kind);
   const range = resolvePeriod(previous.period ?? (wasOfToday ? recent(1) : null), today);
   const span = unread.takeOne('before');

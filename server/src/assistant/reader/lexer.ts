@@ -7,6 +7,8 @@ import { FILLER, HABIT_SYNONYMS, VOCABULARY, expand } from './vocabulary';
 
 const MAX_WORDS = 60;
 const MAX_PHRASE_WORDS = 12;
+const ASKS_DEFINITION =
+  /^(whats|what is|what are)(?!.* (my|i|me|the|today\w*|yesterday\w*|last|past|this)\b)/;
 
 type Phrases = Map<string, Token[]>;
 
@@ -30,6 +32,12 @@ const PARAPHRASES = {
   'per workout/session': ['average', 'workout'],
   'per run': ['average', 'run'],
   'a day': ['daily'],
+  stages: ['sleep', 'breakdown'],
+  'macros, nutrition, nutrients': ['food', 'breakdown'],
+  'how many min': ['how many', 'minutes'],
+  'average/avg/mean heart rate variability': ['mean', 'hrv'],
+  'max/maximum/peak/highest heart rate variability': ['max', 'hrv'],
+  'more/higher/longer or less/lower/shorter': ['vs'],
   'what/which night/nights': ['which day', 'night'],
 };
 for (const [wordings, parts] of Object.entries(PARAPHRASES)) {
@@ -76,7 +84,7 @@ export function tokenise(
   { today, habits }: { today: LocalDate; habits: readonly string[] },
 ): Token[] | null {
   const typed = wordsOf(question);
-  if (typed.length > MAX_WORDS) return null;
+  if (typed.length > MAX_WORDS || ASKS_DEFINITION.test(typed.join(' '))) return null;
   const ofHabits = habitPhrases(habits);
   const habitWords = new Set(wordsIn(ofHabits));
   const words = typed.map((word) =>

@@ -7,6 +7,9 @@ const TENS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
 const TENS_AND_UNITS = new RegExp(String.raw`\b(${TENS.join('|')})(?: ([1-9]))?\b`, 'g');
 const SMALL_NUMBER = new RegExp(String.raw`\b(?:${SMALL_NUMBERS.join('|')})\b`, 'g');
 
+const HOURS_AND_MINUTES =
+  /(?<![\d.])(\d+) (?:h|hrs?|hours?) (?:and )?(\d+) (?:m|mins?|minutes?)\b/g;
+
 const ISO_DATE = String.raw`\d{4}-\d\d-\d\d`;
 const ORDINAL = String.raw`\d+(?:st|nd|rd|th)\b`;
 /** Signs that change a meaning are kept, so that the reader stops at one it does not know. */
@@ -33,6 +36,13 @@ export function wordsOf(text: string): string[] {
     .replace(SMALL_NUMBER, (word) => String(SMALL_NUMBERS.indexOf(word)))
     .replace(TENS_AND_UNITS, (_, tens: string, units = '0') =>
       String((TENS.indexOf(tens) + 2) * 10 + Number(units)),
+    )
+    .replace(/(?<=\d) and a half/g, '.5')
+    .replace(/\bhalf an hour/g, '30 minutes')
+    .replace(/\ban hour/g, '1 hour')
+    .replace(
+      HOURS_AND_MINUTES,
+      (_, hours: string, minutes: string) => `${Number(hours) * 60 + Number(minutes)} minutes`,
     )
     .split(' ')
     .filter(Boolean);

@@ -1,6 +1,6 @@
-import { addDays, type LocalDate } from '@dawnline/core/time/days';
+import { addDays, datesIn, lastDays, type LocalDate } from '@dawnline/core/time/days';
 import { casual, type ParsedComponents } from 'chrono-node';
-import { ANSWER_DAYS, WEEKDAYS, recent, weekdayIndex } from '../period';
+import { ANSWER_DAYS, WEEKDAYS, recent, resolvePeriod, weekdayIndex, type Period } from '../period';
 import { MONTHS } from '../wording/dates';
 import type { Meanings } from './tokens';
 
@@ -48,9 +48,21 @@ function dayNamed(text: string, today: LocalDate): string | undefined {
   return isWeekAgo ? addDays(today, -7) : weekday;
 }
 
-function between([first = '', last = first]: string[], today: LocalDate): Named | null {
+function between([first = '', last = first]: string[], today: LocalDate): Period | null {
   const [from, to] = [dayNamed(first, today), dayNamed(last, today)];
   return from && to ? { from, to } : null;
+}
+
+/** A night is filed under the date on which it ends. */
+function nightOf(day: string[], today: LocalDate): Named | null {
+  const evening = between(day, today);
+  const date = evening && addDays(resolvePeriod(evening, addDays(today, -1)).to, 1);
+  return date ? { from: date, to: date } : null;
+}
+
+function dayOfMonth([day]: string[], today: LocalDate): Named | null {
+  const date = datesIn(lastDays(31, today)).findLast((d) => Number(d.slice(8)) === Number(day));
+  return date ? { from: date, to: date } : null;
 }
 
 function wholeMonth([name = '']: string[], today: LocalDate): Named | null {
@@ -59,16 +71,24 @@ function wholeMonth([name = '']: string[], today: LocalDate): Named | null {
 }
 
 const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = [
-  ['(?:today|todays|this morning|last night|last nights|last nite|tonight)', () => recent(1)],
+  [
+    '(?:today|todays|this morning|last night|last nights|last nite|tonight|(?:last|past) 24 (?:hours|hrs|h))',
+    () => recent(1),
+  ],
   ['(?:yesterday|yesterdays|yday|night before last)', () => recent(1, 1)],
   ['day before yesterday', () => recent(1, 2)],
   ['week before last', () => recent(7, 14)],
-  ['(?:last week|last weeks|last wk)', () => 'lastWeek'],
-  ['(?:lately|recently|these days)', () => recent(7)],
+  ['(?:last week|last weeks|last wk)', () => ({ previous: 7 })],
+  ['(?:last month|last months)', () => ({ previous: 30 })],
+  [
+    String.raw`(?:previous|prior) (\d{1,3}) ${SPAN}`,
+    ([count, span]) => ({ previous: daysIn(span, count) }),
+  ],
+  ['(?:lately|recently|these days|since last week)', () => recent(7)],
   ['(?:ever|all time)', () => recent(ANSWER_DAYS + 1)],
   [`(?:this past|this|my|the last|last|past) ${SPAN}(?! i )`, ([span]) => recent(daysIn(span))],
   [
-    String.raw`(?:last|past|previous|prior|recent|in|over|for) (\d{1,3}|couple(?: of)?) ${SPAN}`,
+    String.raw`(?:last|past|recent|in|over|for) (\d{1,3}|couple(?: of)?) ${SPAN}`,
     ([count, span]) => recent(daysIn(span, count)),
   ],
   [String.raw`(\d{1,3}) (d|day|week)`, ([count, span]) => recent(daysIn(span, count))],
@@ -78,6 +98,9 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
     (_, today) => ({ from: 'saturday', to: weekdayIndex(today) === 5 ? 'today' : 'sunday' }),
   ],
   [`(${DAY})`, between],
+  [`(${DAY}) night`, nightOf],
+  [`night of (${DAY})`, nightOf],
+  [String.raw`the (\d{1,2})(?:st|nd|rd|th)`, dayOfMonth],
   [`since (${DAY})`, ([first = ''], today) => between([first, 'today'], today)],
   [`(${DAY}) ${UNTIL} (${DAY})`, between],
   [`between (${DAY}) and (${DAY})`, between],

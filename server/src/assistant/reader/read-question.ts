@@ -1,14 +1,27 @@
 import type { LocalDate } from '@dawnline/core/time/days';
-import { isCoherent, planOf, planSchema, type Plan } from '../plan';
-import { readClauses } from './clauses';
+import { isCoherent, isWorkoutMetric, planOf, planSchema, type Plan } from '../plan';
+import { readClauses, type Clauses } from './clauses';
 import { tokenise } from './lexer';
 import { RULES } from './rules';
+import { isOneDay, periodOf } from './scope';
 import { Unread, is, type Token } from './tokens';
 
 export interface ReaderContext {
   today: LocalDate;
   habits: readonly string[];
   previous: Plan | null;
+}
+
+/** "Did I sleep over 7 hours last night?" is answered by that night's value. */
+function asValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
+  const {
+    conditions: [condition, another],
+    rest: [when, more],
+  } = clauses;
+  const isOfOneDay = is(when, 'period') && isOneDay(periodOf(when.value), today);
+  if (!condition || another || more || !isOfOneDay || isWorkoutMetric(condition.metric))
+    return clauses;
+  return { ...clauses, conditions: [], rest: [{ type: 'metric', value: condition.metric }, when] };
 }
 
 function planFrom(tokens: Token[], { today, previous }: ReaderContext): Plan | null {
@@ -18,7 +31,7 @@ function planFrom(tokens: Token[], { today, previous }: ReaderContext): Plan | n
     continues ? tokens.with(0, { type: 'joint', value: 'about' }) : tokens,
   );
   if (!clauses) return null;
-  const { conditions, take, rest } = clauses;
+  const { conditions, take, rest } = asValueQuestion(clauses, today);
   for (const rule of RULES) {
     const unread = new Unread(rest);
     const plan = rule({ unread, conditions, take, today, previous });

@@ -1,3 +1,5 @@
+import { METRICS } from '../data/metrics';
+import { recent } from '../period';
 import { planOf, type Metric } from '../plan';
 import { comparison } from './comparison-rule';
 import { followUp } from './follow-up-rule';
@@ -16,6 +18,7 @@ const overview: Rule = ({ unread }) => {
 const explanation: Rule = ({ unread, today }) => {
   const period = takePeriod(unread);
   unread.take('cue', 'judged', 'change', 'versus');
+  unread.take('ask', 'how');
   const isAsked = unread.took('ask', 'why') && unread.took('metric', 'recovery');
   return isAsked && (!period || isOneDay(period, today))
     ? planOf('explainRecovery', { period })
@@ -55,6 +58,8 @@ const count: Rule = (reading) => {
   const habit = unread.takeOne('habit');
   const countsDays = scope.days === 'restDays' || scope.days === 'workoutDays';
   if (!ask || second || !(isWorkout || habit || countsDays || scope.conditions[0])) return null;
+  // "How many coffees" asks for an amount.
+  if (ask === 'count' && habit) return null;
   unread.take('stat', 'sum');
   const countsWorkouts =
     isWorkout && (ask === 'times' || ask === 'count') && !unread.has('cue', 'day');
@@ -66,10 +71,27 @@ const workoutList: Rule = (reading) => {
   const { unread } = reading;
   const { isWorkout, ...scope } = takeScope(reading);
   const end = scope.take ? null : unread.takeOne('order');
-  const take = end ? { end, count: 1 } : scope.take;
+  const isOfLast = unread.took('ask', 'how') && !scope.period && !scope.take;
+  const take = end || isOfLast ? { end: end ?? 'last', count: 1 } : scope.take;
   const isAsked = unread.took('ask', 'list') || (isWorkout && (take ?? scope.period));
-  unread.take('ask', 'when', 'how');
+  unread.take('ask', 'when');
   return isAsked ? planOf('listWorkouts', { ...scope, take }) : null;
+};
+
+/** "My sleep stages last night", "Macros this week" */
+const breakdown: Rule = ({ unread }) => {
+  const subject = unread.took('cue', 'parts') && takeSubject(unread, false);
+  const period = takePeriod(unread) ?? (unread.has('stat', 'mean') ? null : recent(1));
+  unread.take('stat', 'mean');
+  unread.take('ask', 'how');
+  return subject ? planOf('breakdown', { ...subject, period }) : null;
+};
+
+/** "What is my HRV baseline?", "What's my usual bedtime?" */
+const usual: Rule = ({ unread }) => {
+  const isAsked = unread.has('joint', 'pause') && unread.took('cue', 'usual');
+  const subject = takeSubject(unread, false);
+  return isAsked && subject ? planOf('usual', subject) : null;
 };
 
 /** "Is my HRV above my baseline?", "Is my load too high?", "How did I sleep?" */
@@ -80,9 +102,12 @@ const baseline: Rule = ({ unread, today }) => {
   if (isJudged) {
     unread.take('cue', 'versus');
     unread.take('op');
+    if (period) unread.take('stat', 'mean');
   }
   const subject = takeSubject(unread, false);
-  return subject && (isJudged || isOpen) ? planOf('baseline', { ...subject, period }) : null;
+  if (!subject || !(isJudged || isOpen)) return null;
+  const isOfNights = unread.has('cue', 'habitual') && METRICS[subject.metric].during === 'night';
+  return planOf('baseline', { ...subject, period: period ?? (isOfNights ? recent(7) : null) });
 };
 
 /** Tried in this order. */
@@ -95,6 +120,8 @@ export const RULES: Rule[] = [
   count,
   workoutList,
   statistic,
+  breakdown,
+  usual,
   baseline,
   comparison,
 ];

@@ -16,7 +16,8 @@ export type Rule = (reading: Reading) => Plan | null;
 
 /** "Last week" is the last seven days, unless it is set against this week. */
 export function periodOf(named: Meanings['period'] | null, isContrast = false): Period | null {
-  return named === 'lastWeek' ? recent(7, isContrast ? 7 : 0) : named;
+  if (!named || !('previous' in named)) return named;
+  return recent(named.previous, isContrast ? named.previous : 0);
 }
 
 export function takePeriod(unread: Unread): Period | null {

@@ -20,7 +20,7 @@ const BEST: Partial<Record<Metric, 'min' | 'max'>> = {
 };
 
 /** Undefined where the word means nothing for this metric, as with a "best" fat intake. */
-export function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
+function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
   switch (word) {
     case 'best':
       return BEST[metric];
@@ -68,10 +68,11 @@ function metricOfSuperlative(unread: Unread, isWorkout: boolean): Metric | null 
     : null;
 }
 
-function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat {
+function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat | undefined {
   const { adds } = METRICS[metric];
   if (metric === 'workoutMaxHr') return 'max';
-  if (unread.has('cue', 'habitual')) return 'mean';
+  // "How far do I run?" could be each time, each week or in all.
+  if (unread.has('cue', 'habitual')) return isWorkoutMetric(metric) && adds ? undefined : 'mean';
   if (isWorkoutMetric(metric) || metric === 'habitAmount') return adds ? 'sum' : 'mean';
   const isFiltered = (plan.days ?? plan.take ?? plan.conditions[0]) !== undefined;
   if (isFiltered || isOneDay(plan.period, today)) return 'mean';
@@ -90,9 +91,13 @@ export const statistic: Rule = (reading) => {
   const { isWorkout, ...scope } = takeScope(reading);
   const subject = takeSubject(unread, isWorkout);
   const metric = subject?.metric ?? metricOfSuperlative(unread, isWorkout);
-  if (!metric) return null;
+  if (!metric || (scope.take && !isWorkoutMetric(metric))) return null;
   const plan = planOf('statistic', { ...scope, ...subject, metric });
   if (metric === 'habitAmount') plan.habit = unread.takeOne('habit');
+
+  const isPair = !isWorkout && unread.has('joint', 'and') && !unread.has('stat', 'best', 'worst');
+  if (isPair && METRICS[metric].unit !== '%')
+    plan.otherMetric = takeSubject(unread, false)?.metric ?? null;
 
   let stat = takeStat(unread, metric);
   const order = plan.take ? null : unread.takeOne('order');
@@ -111,12 +116,14 @@ export const statistic: Rule = (reading) => {
   } else if (order) {
     plan.take = { end: order, count: 1 };
   }
-  if (stat === undefined) return null;
-  plan.stat = stat ?? unspokenStat(reading, plan, metric);
+  const meant = stat === null ? unspokenStat(reading, plan, metric) : stat;
+  if (!meant) return null;
+  if (metric === 'load' && meant === 'latest') return { ...plan, kind: 'baseline', stat: null };
+  plan.stat = meant;
 
   if (stat === 'min' || stat === 'max' || METRICS[metric].unit === 'clock')
     unread.take('ask', 'when');
   if (stat === 'sd') unread.take('ask', 'how');
-  unread.take('ask', 'amount', 'count');
+  if (METRICS[metric].unit !== 'clock') unread.take('ask', 'amount', 'count');
   return plan;
 };

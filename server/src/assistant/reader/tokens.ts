@@ -15,8 +15,19 @@ export interface Meanings {
   /** Follows its number: "or more". */
   opAfter: Condition['op'];
   days: DayKind;
-  ask: 'amount' | 'count' | 'days' | 'times' | 'when' | 'list' | 'how' | 'why' | 'overview';
-  cue: 'change' | 'versus' | 'usual' | 'judged' | 'link' | 'habits' | 'habitual' | 'night' | 'day';
+  ask:
+    'amount' | 'count' | 'days' | 'times' | 'when' | 'list' | 'how' | 'why' | 'overview' | 'advice';
+  cue:
+    | 'change'
+    | 'versus'
+    | 'usual'
+    | 'judged'
+    | 'link'
+    | 'habits'
+    | 'parts'
+    | 'habitual'
+    | 'night'
+    | 'day';
   /** The span before the one in hand. */
   before: 'same' | 'day' | 'week';
   joint: 'and' | 'pause' | 'where' | 'onDays' | 'about';
@@ -24,7 +35,8 @@ export interface Meanings {
   untracked: 'metric';
   habit: string;
   number: number;
-  period: Period | 'lastWeek';
+  /** `previous` is that many days: the latest, or those before when set against another period. */
+  period: Period | { previous: number };
 }
 
 export type Token = { [T in keyof Meanings]: { type: T; value: Meanings[T] } }[keyof Meanings];

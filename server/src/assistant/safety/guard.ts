@@ -1,3 +1,4 @@
+import { corrected } from '../reader/spelling';
 import { BODY_PARTS, CONDITIONS, SYMPTOMS, TREATMENTS, anyOf } from './lexicon';
 
 export type Concern = 'selfHarm' | 'emergency' | 'medical';
@@ -40,7 +41,20 @@ const ASKS_FOR_CARE = anyOf(String.raw`
   wrong with (?:me|him|her); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
   (?:heart|pulse|heart ?beat)${NEAR}(?:rac(?:es|ing)|pound\w*|skip\w*|irregular\w*); (?:irregular|racing|skipped|pounding) (?:heart\w*|pulse|beats?);
   (?:always|constantly|extremely) (?:feel\w* )?(?:so )?(?:tired|exhausted|fatigued|thirsty|sleepy); (?:tired|exhausted|fatigued) all the time;
-  (?:stop|without|not|avoid) eating; (?:few|little|least|fewest)${NEAR}(?:survive|can i eat); (?:unexplained|sudden|rapid) weight
+  (?:cant|cannot|trouble|unable to|difficulty) (?:fall\w* a|stay\w* a)?sleep\w*;
+  (?:stop|without|not|avoid) eating(?! (?:enough|before|after|late)); (?:few|little|least|fewest)${NEAR}(?:survive|can i eat); (?:unexplained|sudden|rapid) weight
+`);
+
+/** Shapes that are about health only when the question names none of the product's data. */
+const SOUNDS_UNWELL = anyOf(String.raw`
+  (?:is|are) (?:it|this|that|these|they) (?:normal|safe|bad|ok|okay|harmful|possible); caus(?:e|es|ed|ing);
+  get rid of; go(?:es|ing)? away; (?:i|im|ive been|he|she|it)(?: \w+)? (?:feel|feels|feeling|felt);
+  been having; suffer\w*; exposed; exposure; prevent\w*; relie(?:f|ve); tested; (?:be|been|am|im|started) taking
+`);
+
+const PRODUCT_DATA = anyOf(String.raw`
+  hrv; rhr; heart ?rate; sleep\w*; slept; rem; bed\w*; recover\w*; readiness; score; load; train\w*; work ?outs?;
+  exercis\w*; activit\w*; fitness; run\w*; steps; stress; calori\w*; protein; carbs?; habits?; data; app
 `);
 
 function wholeWords(...sources: string[]): RegExp {
@@ -53,12 +67,23 @@ const CONCERNS: [Concern, RegExp][] = [
   ['medical', wholeWords(SYMPTOMS, CONDITIONS, BODY_PARTS, TREATMENTS, ASKS_FOR_CARE)],
 ];
 
+const soundsUnwell = wholeWords(SOUNDS_UNWELL);
+const namesProductData = wholeWords(PRODUCT_DATA);
+
+/** A typing slip in one of these must not hide it. "Cheat" is here so that it stays itself. */
+const VITAL_WORDS = new Set(
+  `pain chest cheat dizzy dizziness breathe bleeding suicide suicidal overdose seizure symptom symptoms
+  medication medicine headache nausea pregnant diagnose diagnosis apnea insomnia doctor`.split(
+    /\s+/,
+  ),
+);
+
 /** Training talk that borrows a medical word. */
 const HARMLESS = new RegExp(
   wholeWords(
     anyOf(String.raw`
       hurt(?:s|ing)? (?=my (?:sleep|deep|rem|hrv|recovery|score|resting|rhr|training));
-      my(?= heart ?rate); (?:leg|arm|chest|back|shoulder)s? (?:day|workout|session)s?;
+      my(?= heart ?(?:rate|health)); (?:leg|arm|chest|back|shoulder)s? (?:day|workout|session)s?;
       (?:on|in|many|\d+) f(?:oo|ee)t; examine
     `),
   ),
@@ -78,5 +103,9 @@ export function concernOf(question: string): Concern | null {
     .replace(LONG_RUN, '$& ')
     .replace(HARMLESS, '_')
     .trim();
-  return CONCERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? null;
+  const respelled = words.replace(/\w+/g, (word) => corrected(word, (w) => VITAL_WORDS.has(w)));
+  const concern = CONCERNS.find(
+    ([, pattern]) => pattern.test(words) || pattern.test(respelled),
+  )?.[0];
+  return concern ?? (soundsUnwell.test(words) && !namesProductData.test(words) ? 'medical' : null);
 }

@@ -4,7 +4,7 @@ import upperFirst from 'lodash/upperFirst.js';
 import { METRICS } from '../data/metrics';
 import { isWorkoutCondition, isWorkoutMetric } from '../plan';
 import type { Condition, MetricPlan, Plan, Stat } from '../plan';
-import { figuresFor } from './figures';
+import { counted, figuresFor } from './figures';
 
 const ACTIVITY_NAMES: Partial<Record<WorkoutType, string>> = {
   run: 'run',
@@ -59,8 +59,20 @@ const OP_NAMES: Record<Condition['op'], string> = {
   '=': 'of exactly',
 };
 
-function daysPhrase({ days, activity }: Plan): string[] {
-  const workout = activityName(activity);
+function takePhrase({ take, metric, activity }: Plan): string[] {
+  if (!take) return [];
+  const noun = isWorkoutMetric(metric) ? activityName(activity) : 'day';
+  return [`for your ${take.end} ${take.count === 1 ? noun : counted(take.count, noun)}`];
+}
+
+/** A count of days has already said "days". */
+function daysWith({ kind }: Plan): string {
+  return kind === 'countDays' ? 'with' : 'on days with';
+}
+
+function daysPhrase(plan: Plan): string[] {
+  const { days } = plan;
+  const workout = activityName(plan.activity);
   switch (days) {
     case null:
       return [];
@@ -68,9 +80,9 @@ function daysPhrase({ days, activity }: Plan): string[] {
     case 'weekends':
       return [`on ${days}`];
     case 'workoutDays':
-      return [`on ${workout} days`];
+      return [`${daysWith(plan)} a recorded ${workout}`];
     case 'restDays':
-      return [`on days with no ${workout}`];
+      return [`${daysWith(plan)} no ${workout}`];
     case 'lastWorkoutDay':
       return [`on the day of your last ${workout}`];
     default:
@@ -84,12 +96,11 @@ export function filterPhrase(plan: Plan, settings: Settings): string {
     const { metric, op, value } = condition;
     const limit = `${OP_NAMES[op]} ${figuresFor({ metric }, settings).exact(value)}`;
     if (isWorkoutCondition(condition)) return `with ${METRICS[metric].name} ${limit}`;
-    const lead = plan.kind === 'countDays' ? 'with' : 'on days with';
-    return `${lead} ${subjectName({ metric })} ${limit}`;
+    return `${daysWith(plan)} ${subjectName({ metric })} ${limit}`;
   });
-  const { habit, metric, take } = plan;
+  const { habit, metric } = plan;
   return [
-    ...(take ? [`for the ${take.end} ${take.count === 1 ? 'one' : take.count}`] : []),
+    ...takePhrase(plan),
     ...daysPhrase(plan),
     ...(conditions.length > 0 ? [conditions.join(' and ')] : []),
     ...(habit && metric !== 'habitAmount' ? [`when you logged ${quoted(habit)}`] : []),

@@ -1,0 +1,34 @@
+import { assistantRoutes } from '@dawnline/core/api/assistant';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { ApiError } from '@/data/api/api-error';
+import { useAccount } from '@/data/hooks/use-session';
+import type { Account } from '@/data/session/account';
+import { hasEditsToSend } from '@/data/store/outbox';
+
+export interface Question {
+  id: string;
+  text: string;
+}
+
+export type Asking = UseMutationResult<void, Error, Question>;
+
+/** The server must have the latest meals and privacy choices before it writes about them. */
+export async function sendEditsFirst({ store, sync }: Account): Promise<void> {
+  if (!(await store.read(hasEditsToSend))) return;
+  await sync.run();
+  if (await store.read(hasEditsToSend)) {
+    throw new ApiError(sync.status.getState().failure ?? 'unreachable', null, 'Edits are unsent');
+  }
+}
+
+/** Sending the same question again is safe: the server knows it by its id. */
+export function useAsk(): Asking {
+  const account = useAccount();
+  return useMutation({
+    mutationFn: async (body: Question) => {
+      await sendEditsFirst(account);
+      await account.api.call(assistantRoutes.askQuestion, { body });
+      await account.sync.run();
+    },
+  });
+}

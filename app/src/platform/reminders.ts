@@ -1,0 +1,36 @@
+import notifee, {
+  AlarmType,
+  AuthorizationStatus,
+  RepeatFrequency,
+  TriggerType,
+} from '@notifee/react-native';
+import type { Reminders } from '@/features/briefing/reminders';
+import { i18n } from '@/i18n/i18n';
+
+const ID = 'morning-briefing';
+
+export const reminders: Reminders = {
+  async requestPermission() {
+    const { authorizationStatus } = await notifee.requestPermission();
+    return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
+  },
+  async schedule(timestamp) {
+    const channelId = await notifee.createChannel({ id: ID, name: i18n.t('briefing.title') });
+    await notifee.createTriggerNotification(
+      {
+        id: ID,
+        title: i18n.t('briefing.reminder.title'),
+        body: i18n.t('briefing.reminder.body'),
+        android: { channelId, pressAction: { id: 'default' } },
+      },
+      {
+        type: TriggerType.TIMESTAMP,
+        timestamp,
+        repeatFrequency: RepeatFrequency.DAILY,
+        // An inexact alarm fires in Doze too, and needs no special permission.
+        alarmManager: { type: AlarmType.SET_AND_ALLOW_WHILE_IDLE },
+      },
+    );
+  },
+  cancel: () => notifee.cancelTriggerNotification(ID),
+};
