@@ -80,12 +80,14 @@ interface SleepFields {
   totals: StatedTotals;
   /** In any order. They are cut to the session. */
   stages?: StageSpan[];
+  /** Where the provider leaves part of the span out of it. */
+  efficiency?: number | null;
 }
 
 /** Null when it holds no sleep. Stated totals are finer than a timeline, so they come first. */
 export function sleepDraft(
   source: WearableProvider,
-  { key, start, end, totals, stages = [] }: SleepFields,
+  { key, start, end, totals, stages = [], efficiency }: SleepFields,
   context: MapContext,
 ): TimedSleep | null {
   const span = { start: start.at, end: end.at };
@@ -102,7 +104,7 @@ export function sleepDraft(
     startOffsetMin: located(start, context).offsetMin,
     endOffsetMin: waking.offsetMin,
     ...minutes,
-    efficiency: efficiencyOf(minutes.asleepMin, span),
+    efficiency: efficiency || efficiencyOf(minutes.asleepMin, span),
     stages: timeline.length > 0 ? timeline : null,
   });
   return { ...sleep, ...span };

@@ -30,6 +30,7 @@ const dataSchema = z.object({
   remsleepduration: minutesFromSeconds,
   lightsleepduration: minutesFromSeconds,
   deepsleepduration: minutesFromSeconds,
+  sleep_efficiency: z.number().min(0).max(1).nullable().catch(null),
   hr_min: measuredSchema,
   rmssd_start_avg: measuredSchema,
   rmssd_end_avg: measuredSchema,
@@ -79,6 +80,12 @@ const stageRowSchema = z
     rmssd: compact(Object.values(rmssd)),
   }));
 
+/** Time out of bed does not count against the night. */
+function efficiencyInBed({ data, totals }: Summary): number | null {
+  const { asleepMin, awakeMin } = totalsOf(totals);
+  return data.sleep_efficiency || (awakeMin === null ? null : asleepMin / (asleepMin + awakeMin));
+}
+
 /** The stored night, if its summary has not changed since its timeline was read. */
 function alreadyRead({ id, span, totals }: Summary, { stored }: MapContext): Sleep | undefined {
   const sleep = stored.sleep.find((each) => each.id === recordId('withings', 'sleep', id));
@@ -86,8 +93,13 @@ function alreadyRead({ id, span, totals }: Summary, { stored }: MapContext): Sle
 }
 
 /** A timeline costs a call for each night, so only new and changed nights get one. */
-export function nightsNeedingTimeline(summaries: unknown[], range: DateRange, context: MapContext): Span[] {
-  const dateOf = ({ span, timezone }: Summary): string => located(timeInZone(span.end, timezone), context).date;
+export function nightsNeedingTimeline(
+  summaries: unknown[],
+  range: DateRange,
+  context: MapContext,
+): Span[] {
+  const dateOf = ({ span, timezone }: Summary): string =>
+    located(timeInZone(span.end, timezone), context).date;
   return wellFormed(summaries, summarySchema)
     .filter((summary) => isInRange(dateOf(summary), range) && !alreadyRead(summary, context))
     .map(({ span }) => span);
@@ -112,7 +124,11 @@ export function mapSleep(items: unknown[], context: MapContext): Reading {
       : ownRows.flatMap(({ rmssd }) => rmssd);
     const times = { start: timeInZone(span.start, timezone), end: timeInZone(span.end, timezone) };
     return {
-      sleep: sleepDraft('withings', { key: id, ...times, totals, stages }, context),
+      sleep: sleepDraft(
+        'withings',
+        { key: id, ...times, totals, stages, efficiency: efficiencyInBed(summary) },
+        context,
+      ),
       vitals: {
         hrv_rmssd_ms:
           mean(hrvReadings) || mean(compact([data.rmssd_start_avg, data.rmssd_end_avg])) || null,
