@@ -10,5 +10,5 @@ export default {
   // Only signing needs a real team, but the watch plugin warns at every start without one.
   ios: { ...withPathsFromHere.ios, appleTeamId: process.env.APPLE_TEAM_ID ?? 'UNSIGNED' },
   platforms: [...app.expo.platforms, 'web'],
-  web: { output: 'single' },
+  web: { output: 'single', favicon: '../app/assets/favicon.png' },
 };

@@ -30,6 +30,8 @@ export interface DateFormats {
   has12HourClock: boolean;
   date: (date: LocalDate, style?: DateStyle) => string;
   dayOfMonth: (date: LocalDate) => string;
+  /** In that style, or with its year if it is long past. */
+  unmistakable: (date: LocalDate, today: LocalDate, style: DateStyle) => string;
   /** "Today", "Yesterday", or the date. */
   day: (date: LocalDate, today: LocalDate) => string;
   /** Given `today`, a range long past gets its year. */
@@ -58,7 +60,7 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
   const whole = new Intl.NumberFormat(locale);
 
   const date: DateFormats['date'] = (day, style = 'short') => styled(style).format(Date.parse(day));
-  const unmistakable = (day: LocalDate, today: LocalDate, style: DateStyle): string =>
+  const unmistakable: DateFormats['unmistakable'] = (day, today, style) =>
     date(day, daysBetween(day, today) > YEARLESS_DAYS ? 'withYear' : style);
   const timeAt: DateFormats['timeAt'] = (instant, offsetMin) =>
     clock.format(instant + offsetMin * MINUTE_MS).replace(/\s/g, NO_BREAK_SPACE);
@@ -66,6 +68,7 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
   return {
     has12HourClock,
     date,
+    unmistakable,
     dayOfMonth: (day) => whole.format(new Date(day).getUTCDate()),
     day: (day, today) => {
       if (day === today) return i18n.t('common.today');

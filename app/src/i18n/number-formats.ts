@@ -33,7 +33,7 @@ export function distanceIn(system: Settings['units'], km: number): number {
   return system === 'metric' ? km : km / KM_PER_MILE;
 }
 
-function unbroken(parts: ValuePart[]): string {
+export function unbroken(parts: ValuePart[]): string {
   return parts.flatMap(({ value, unit }) => [value, unit]).join(NO_BREAK_SPACE);
 }
 

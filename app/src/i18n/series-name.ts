@@ -6,8 +6,8 @@ import { i18n } from './i18n';
 /** The source, and whatever sets the series apart from RMSSD taken in sleep. */
 export function seriesName(series: Series): string {
   const notes = compact([
-    series.measure === 'sdnn' && i18n.t('trends.series.sdnn'),
-    series.waking && i18n.t('trends.series.waking'),
+    series.measure === 'sdnn' && i18n.t('origins.measures.sdnn'),
+    series.waking && i18n.t('origins.waking'),
   ]);
   return notes.length > 0 ? `${originName(series)} (${notes.join(', ')})` : originName(series);
 }

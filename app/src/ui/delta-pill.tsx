@@ -14,12 +14,12 @@ interface Props {
 /** The arrow says up or down, and the colour says better or worse. */
 export function DeltaPill({ change, better, amount }: Props): ReactNode {
   const { t } = useTranslation();
-  if (change === 0) return <Pill label={t('trends.delta.same')} />;
+  if (change === 0) return <Pill label={t('common.delta.same')} />;
   const direction = change > 0 ? 'higher' : 'lower';
   const judged = direction === better ? 'better' : 'worse';
   const label = amount(Math.abs(change));
   return (
-    <View accessible role="img" aria-label={t(`trends.delta.${direction}`, { amount: label })}>
+    <View accessible role="img" aria-label={t(`common.delta.${direction}`, { amount: label })}>
       <Pill label={label} mark={change > 0 ? 'up' : 'down'} tone={better ? judged : 'neutral'} />
     </View>
   );

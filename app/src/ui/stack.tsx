@@ -24,6 +24,6 @@ export function Inline({ wrap, spread, style, ...rest }: InlineProps): ReactNode
 
 const styles = StyleSheet.create({
   inline: { flexDirection: 'row', alignItems: 'center' },
-  wrap: { flexWrap: 'wrap' },
+  wrap: { flexWrap: 'wrap', maxWidth: '100%' },
   spread: { justifyContent: 'space-between' },
 });

@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 interface Layout {
-  /** A small phone, or a larger one with large text. */
+  /** A small phone, a column of a small tablet, or anything larger under large text. */
   isNarrow: boolean;
   /** A tablet: the side rail, two columns, a list beside its detail. */
   isWide: boolean;
@@ -10,11 +10,16 @@ interface Layout {
   fontScale: number;
 }
 
+/** What the rail and the gaps take from a tablet's two columns. */
+const TABLET_CHROME = 70;
+
 export function useLayout(): Layout {
   const { width, fontScale } = useWindowDimensions();
+  const isWide = width >= 768;
+  const columnWidth = isWide ? (width - TABLET_CHROME) / 2 : width;
   return {
-    isNarrow: width / fontScale < 360,
-    isWide: width >= 768,
+    isNarrow: columnWidth / fontScale < 370,
+    isWide,
     isExtraWide: width >= 1024,
     fontScale,
   };

@@ -12,7 +12,7 @@ export function useStoreQuery<T>(
   key: QueryKey,
   topics: readonly string[],
   read: (sql: Sql) => Promise<T>,
-  options?: { enabled?: boolean; structuralSharing?: boolean },
+  options?: Pick<UseQueryOptions<T>, 'enabled' | 'structuralSharing' | 'placeholderData'>,
 ): UseQueryResult<T> {
   const { userId, store } = useAccount();
   return useQuery({
@@ -20,7 +20,6 @@ export function useStoreQuery<T>(
     queryFn: () => store.read(read),
     meta: { topics },
     staleTime: Infinity,
-    ...options,
     ...options,
   });
 }

@@ -22,6 +22,20 @@ export async function historyStart(
   return row?.date ?? null;
 }
 
+/** The latest date before this one with a live record in the collection. */
+export async function lastDateBefore(
+  sql: Sql,
+  collection: Collection,
+  date: LocalDate,
+): Promise<LocalDate | null> {
+  const [row] = await sql.all<{ date: LocalDate | null }>(
+    'select max(date) as date from records where collection = ? and deleted = 0 and date < ?',
+    collection,
+    date,
+  );
+  return row?.date ?? null;
+}
+
 export type RecordedMetric = Exclude<SourceMetric, 'sleepStages'>;
 
 /** The metrics that have ever had a value. */

@@ -1,14 +1,44 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNewestRecords } from '@/data/hooks/use-records';
+import type { TabScreenProps } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/tab-header';
+import { EmptyState } from '@/ui/empty-state';
+import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
+import { WorkoutBrowser } from './workout-browser';
 
-export function WorkoutsScreen(): ReactNode {
+export function WorkoutsScreen({ navigation }: TabScreenProps<'Workouts'>): ReactNode {
   const { t } = useTranslation();
+  const query = useNewestRecords('workouts');
+  const connect = {
+    label: t('today.empty.action'),
+    onPress: () => navigation.navigate('ConnectSources'),
+  };
   return (
     <Screen
       width="wide"
-      header={<TabHeader title={t('tabs.Workouts')} eyebrow={t('common.appName')} />}
-    />
+      scroll={!query.data?.length}
+      header={<TabHeader title={t('tabs.Workouts')} eyebrow={t('workouts.eyebrow')} />}
+    >
+      <Loaded query={query}>
+        {(copies) =>
+          copies.length > 0 ? (
+            <WorkoutBrowser
+              copies={copies}
+              hasOlder={query.hasNextPage}
+              onNeedOlder={() => void query.fetchNextPage()}
+            />
+          ) : (
+            <EmptyState
+              icon="activity"
+              title={t('workouts.none')}
+              message={t('workouts.noneHelp')}
+              action={connect}
+            />
+          )
+        }
+      </Loaded>
+    </Screen>
   );
 }

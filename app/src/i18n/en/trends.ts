@@ -8,8 +8,6 @@ export const trends = {
     load: 'Load',
     calories: 'Calories',
   },
-  delta: { higher: '{{amount}} higher', lower: '{{amount}} lower', same: 'No change' },
-  series: { sdnn: 'SDNN', waking: 'on waking' },
   range: 'Range',
   days: '{{count}} days',
   year: '1 year',

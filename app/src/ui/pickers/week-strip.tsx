@@ -6,15 +6,13 @@ import {
   type DateRange,
   type LocalDate,
 } from '@dawnline/core/time/days';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { format } from '@/i18n/format';
-import { Button } from '../button';
 import { Card } from '../card';
-import { IconButton } from '../icon-button';
 import { Inline } from '../stack';
-import { DateSheet } from './date-sheet';
+import { DateStepper } from './date-stepper';
 import { PickCell } from './pick-cell';
 
 /** The strip turns in pages of seven days, the last of which ends today. */
@@ -32,38 +30,38 @@ interface Props {
   onChange: (date: LocalDate) => void;
 }
 
-export function WeekStrip({ value, today, max = today, marked, onChange }: Props): ReactNode {
+export function WeekPager({
+  value,
+  today,
+  min,
+  max = today,
+  onChange,
+}: Omit<Props, 'marked'> & { min?: LocalDate }): ReactNode {
   const { t } = useTranslation();
-  const [isPicking, setPicking] = useState(false);
   const week = weekAround(value, max);
-  const dates = format.dateRange(week, today);
+  const weekBefore = addDays(value, -7);
+  const earlier = min && weekBefore < min ? min : weekBefore;
+  return (
+    <DateStepper
+      value={value}
+      today={today}
+      min={min}
+      max={max}
+      text={format.dateRange(week, today)}
+      calendarTitle={t('pickers.chooseDay')}
+      previous={{ label: t('pickers.previousWeek'), to: earlier < week.from ? earlier : null }}
+      next={{ label: t('pickers.nextWeek'), to: week.to < max ? addDays(value, 7) : null }}
+      onChange={onChange}
+    />
+  );
+}
+
+export function WeekStrip({ value, today, max = today, marked, onChange }: Props): ReactNode {
   return (
     <Card style={styles.card}>
-      <Inline spread gap={0}>
-        <IconButton
-          variant="plain"
-          icon="chevron-left"
-          label={t('pickers.previousWeek')}
-          onPress={() => onChange(addDays(value, -7))}
-        />
-        <Button
-          small
-          variant="plain"
-          icon="calendar"
-          label={dates}
-          accessibleName={`${t('pickers.chooseDay')}, ${dates}`}
-          onPress={() => setPicking(true)}
-        />
-        <IconButton
-          variant="plain"
-          icon="chevron-right"
-          label={t('pickers.nextWeek')}
-          disabled={week.to >= max}
-          onPress={() => onChange(addDays(value, 7))}
-        />
-      </Inline>
+      <WeekPager value={value} today={today} max={max} onChange={onChange} />
       <Inline gap={0}>
-        {datesIn(week).map((date) => (
+        {datesIn(weekAround(value, max)).map((date) => (
           <PickCell
             key={date}
             columns={7}
@@ -78,15 +76,6 @@ export function WeekStrip({ value, today, max = today, marked, onChange }: Props
           />
         ))}
       </Inline>
-      <DateSheet
-        visible={isPicking}
-        title={t('pickers.chooseDay')}
-        value={value}
-        today={today}
-        max={max}
-        onPick={onChange}
-        onClose={() => setPicking(false)}
-      />
     </Card>
   );
 }

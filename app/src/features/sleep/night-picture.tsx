@@ -1,0 +1,80 @@
+import type { Night } from '@dawnline/core/sleep/nights';
+import sumBy from 'lodash/sumBy.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { format } from '@/i18n/format';
+import { Bar } from '@/ui/bar';
+import { STAGE_COLORS } from '@/ui/palette';
+import { Pill } from '@/ui/pill';
+import { Inline } from '@/ui/stack';
+import { Text } from '@/ui/text';
+import { Value } from '@/ui/value';
+import { creditOf, dotted } from '../origins/origin-labels';
+import { Hypnogram } from './hypnogram';
+import { StageStrip } from './stage-strip';
+import type { NightView } from './use-night';
+import { useTimeline } from './use-timeline';
+
+/** The sleep that fills a bar from end to end. */
+export const LONG_NIGHT_MIN = 600;
+
+type Props = Pick<NightView, 'shares' | 'usualAsleepMin'> & { night: Night };
+
+function WithoutTimeline({ night, shares, usualAsleepMin }: Props): ReactNode {
+  const { t } = useTranslation();
+  const hasTotals = shares.length > 0;
+  return (
+    <>
+      {hasTotals ? (
+        <StageStrip shares={shares} height={36} />
+      ) : (
+        <Bar
+          height={14}
+          color={STAGE_COLORS.unstaged}
+          fraction={night.asleepMin / LONG_NIGHT_MIN}
+          marker={usualAsleepMin === null ? undefined : usualAsleepMin / LONG_NIGHT_MIN}
+        />
+      )}
+      <Text variant="caption" color="muted">
+        {t(hasTotals ? 'sleep.totalsOnly' : 'sleep.durationOnly', { source: creditOf(night.main) })}
+      </Text>
+    </>
+  );
+}
+
+/** The time asleep over the fullest picture that the source allows. Scrubbing takes over the figure. */
+export function NightPicture(props: Props): ReactNode {
+  const { night, usualAsleepMin } = props;
+  const { t } = useTranslation();
+  const timeline = useTimeline(night.main);
+  const chosen = timeline?.chosen;
+  const context = dotted(
+    usualAsleepMin === null
+      ? t('sleep.noUsual')
+      : t('sleep.usual', { duration: format.duration(usualAsleepMin) }),
+    night.naps.length > 0 &&
+      t('sleep.withNaps', { duration: format.duration(sumBy(night.naps, 'asleepMin')) }),
+  );
+  return (
+    <>
+      <View>
+        <Inline wrap gap={5} style={styles.figure}>
+          <Value size="hero" parts={format.durationParts(chosen?.minutes ?? night.asleepMin)} />
+          <Text variant={chosen ? 'smallStrong' : 'small'} color={chosen ? 'ink' : 'muted'}>
+            {chosen?.name ?? t('sleep.asleep')}
+          </Text>
+        </Inline>
+        <Inline spread>
+          <Text variant="caption" color="muted" style={styles.context}>
+            {chosen?.times ?? context}
+          </Text>
+          <Pill label={creditOf(night.main)} />
+        </Inline>
+      </View>
+      {timeline ? <Hypnogram timeline={timeline} /> : <WithoutTimeline {...props} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ figure: { alignItems: 'baseline' }, context: { flex: 1 } });

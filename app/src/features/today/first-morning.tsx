@@ -1,0 +1,45 @@
+import { MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Button } from '@/ui/button';
+import { HeroCard } from '@/ui/hero-card';
+import { Mark } from '@/ui/mark';
+import { Stack } from '@/ui/stack';
+import { Text } from '@/ui/text';
+
+/** Today, before there is any data. */
+export function FirstMorning(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <HeroCard style={styles.card}>
+      <Mark width={132} />
+      <Stack style={styles.words}>
+        <Text variant="value" align="center" heading={2}>
+          {t('today.empty.title')}
+        </Text>
+        <Text color="muted" align="center">
+          {t('today.empty.message', { nights: MIN_BASELINE_VALUES })}
+        </Text>
+      </Stack>
+      <Button
+        icon="link"
+        label={t('today.empty.action')}
+        onPress={() => navigation.navigate('ConnectSources')}
+      />
+    </HeroCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 24,
+    paddingVertical: 28,
+  },
+  words: { maxWidth: 330 },
+});

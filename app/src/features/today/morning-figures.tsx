@@ -1,0 +1,57 @@
+import compact from 'lodash/compact.js';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionLabel } from '@/ui/section-label';
+import { Columns } from '@/ui/split-view';
+import { useLayout } from '@/ui/use-layout';
+import { GarminCredit } from '../origins/garmin-credit';
+import { TopPattern } from '../patterns/top-pattern';
+import { LastNightCard } from './last-night-card';
+import { LatestWorkout } from './latest-workout';
+import { LoadRow } from './load-row';
+import { NightRow } from './night-row';
+import { RecoveryCard } from './recovery-card';
+import { NIGHT_METRICS } from './today-state';
+import type { Morning } from './use-morning';
+
+export function MorningFigures({ summary, provided, training, workouts }: Morning): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const latestWorkout = training.workouts.at(-1);
+  const nightOrigins = compact([
+    summary.sleep?.main,
+    summary.hrvReadings[0]?.series,
+    summary.rhrReadings[0]?.series,
+  ]);
+
+  const essentials = (
+    <>
+      <RecoveryCard summary={summary} provided={provided} />
+      <SectionLabel>{t('today.lastNight')}</SectionLabel>
+      {NIGHT_METRICS.map((metric) => (
+        <NightRow
+          key={metric}
+          metric={metric}
+          summary={summary}
+          isProvided={provided.includes(metric)}
+        />
+      ))}
+      <LoadRow training={training} workouts={workouts} />
+      <GarminCredit origins={[...nightOrigins, ...training.workouts]} />
+    </>
+  );
+  if (!isWide) return essentials;
+
+  return (
+    <Columns
+      start={essentials}
+      end={
+        <>
+          <LastNightCard date={summary.date} />
+          <TopPattern />
+          {latestWorkout && <LatestWorkout workout={latestWorkout} />}
+        </>
+      }
+    />
+  );
+}
