@@ -10,6 +10,8 @@ import { healthConnectWriter } from './health-connect/writer';
 import { healthKitWriter } from './healthkit/writer';
 import { joinFiles, type FileWriter } from './writers';
 
+export const APPLE_WATCH = { id: 'com.apple.health.watch', isWatch: true };
+
 /** A night's readings differ from its value by these, and so average to it. */
 const HRV_SWINGS = [-6, -1, 3, 4];
 const HEART_RATE_READINGS = 20;
@@ -51,7 +53,7 @@ function dayFiles(watch: FileWriter, day: DemoDay, now: Instant): HealthFile[] {
 }
 
 function appleWatchFiles(days: DemoDay[], timeZone: string, now: Instant): HealthFile[] {
-  const watch = healthKitWriter({ id: 'com.apple.health.watch', isWatch: true, timeZone });
+  const watch = healthKitWriter({ ...APPLE_WATCH, timeZone });
   const phone = healthKitWriter({ id: 'com.apple.health.phone', timeZone });
   // Intervals that alternate by a fixed step have that step as their RMSSD.
   const beats: FileWriter['rmssd'] = (at, ms) =>

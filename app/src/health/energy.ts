@@ -4,6 +4,7 @@ import {
   addDays,
   datesIn,
   dayNumber,
+  type DateRange,
   type LocalDate,
 } from '@dawnline/core/time/days';
 import { lengthOf, type Span } from '@dawnline/core/time/spans';
@@ -28,15 +29,27 @@ interface Run extends Span {
   days: Day[];
 }
 
-function dayOf(date: LocalDate, { timeZone, storedOffsets }: Calendar): Day {
-  const start = instantInZone(date, 0, timeZone);
-  const offsetHere = offsetInZone(start, timeZone);
-  const offsetMin = storedOffsets?.get(date) ?? offsetHere;
-  if (offsetMin === offsetHere) {
-    return { date, offsetMin, start, end: instantInZone(addDays(date, 1), 0, timeZone) };
-  }
-  const startThere = dayNumber(date) * DAY_MS - offsetMin * MINUTE_MS;
-  return { date, offsetMin, start: startThere, end: startThere + DAY_MS };
+/** A date ends at midnight where it was stored. A gap before a stored date goes with that date. */
+function endOf(date: LocalDate, { timeZone, storedOffsets }: Calendar): Omit<Day, 'start'> {
+  const next = addDays(date, 1);
+  const offsetHere = (on: LocalDate): number =>
+    offsetInZone((dayNumber(on) + 0.5) * DAY_MS, timeZone);
+  const known = storedOffsets?.has(date) ? date : next;
+  const stored = storedOffsets?.get(known);
+  return stored == null || stored === offsetHere(known)
+    ? { date, offsetMin: offsetHere(date), end: instantInZone(next, 0, timeZone) }
+    : { date, offsetMin: stored, end: midnightOf({ date: next, offsetMin: stored }) };
+}
+
+/** Each starts where the last ended, so a day of travel neither loses hours nor counts them twice. */
+function daysOf(dates: DateRange, calendar: Calendar): Day[] {
+  let start = endOf(addDays(dates.from, -1), calendar).end;
+  return datesIn(dates).flatMap((date) => {
+    const day = { ...endOf(date, calendar), start };
+    if (day.end <= start) return [];
+    start = day.end;
+    return [day];
+  });
 }
 
 /** Days that follow on and are equally long take one query. A clock change starts another. */
@@ -54,15 +67,20 @@ function runsOf(days: Day[]): Run[] {
   return runs;
 }
 
-function energySample({ writer, kcal }: EnergyTotal, { date, start, end, offsetMin }: Day): Sample {
+function midnightOf({ date, offsetMin }: Pick<Day, 'date' | 'offsetMin'>): number {
+  return dayNumber(date) * DAY_MS - offsetMin * MINUTE_MS;
+}
+
+function energySample({ writer, kcal }: EnergyTotal, day: Day): Sample {
+  const { date, offsetMin } = day;
   return {
     kind: 'vitals',
     id: `${writer}:energy:${date}`,
     // A total does not say which device measured it.
     source: 'healthStore',
     writer,
-    start,
-    end,
+    start: midnightOf(day),
+    end: midnightOf(day) + DAY_MS,
     startZone: offsetMin,
     endZone: offsetMin,
     type: 'active_energy_kcal',
@@ -79,7 +97,7 @@ export async function readEnergyDays(
 ): Promise<WindowRead | null> {
   const from = addDays(dateInZone(span.start - 1, calendar.timeZone), 1);
   const to = dateInZone(span.end - 1, calendar.timeZone);
-  const days = datesIn({ from, to }).map((date) => dayOf(date, calendar));
+  const days = daysOf({ from, to }, calendar);
   const samples: Sample[] = [];
   for (const run of runsOf(days)) {
     const totals = await source.readEnergy(run, run.dayMs / MINUTE_MS);
@@ -89,12 +107,13 @@ export async function readEnergyDays(
       if (day) samples.push(energySample(total, day));
     }
   }
+  const midnights = days.map(midnightOf);
   return {
     ...batchOf(
       samples,
       ({ id }) => id,
       (sample) => sample,
     ),
-    covered: { start: days[0]?.start ?? 0, end: (days.at(-1)?.start ?? 0) + 1 },
+    covered: { start: midnights[0] ?? 0, end: (midnights.at(-1) ?? 0) + 1 },
   };
 }

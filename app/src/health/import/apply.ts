@@ -68,6 +68,7 @@ export async function applyWindow(
   read: WindowRead,
 ): Promise<boolean> {
   const { samples, skippedIds, covered } = read;
+  if (samples.length + skippedIds.length === 0) return false;
   const start = Math.max(covered.start, minBy(samples, 'start')?.start ?? covered.end);
   const present = new Set([...samples.map(({ id }) => id), ...skippedIds]);
   const held = await samplesStartingIn(tx, stream, { start, end: covered.end });

@@ -22,7 +22,7 @@ export function commit(
           ? await applyWindow(tx, reader, stream, read)
           : await applyChanges(tx, reader, stream, read);
       if (isNew) state.lastChangeAt = now();
-      noteMetrics(state, stream, read.samples);
+      noteMetrics(state, stream, read.samples, now());
     }
     await saveState(tx, context, state);
   });

@@ -5,6 +5,7 @@ import {
   sourceMetricSchema,
   type SourceMetric,
 } from '@dawnline/core/sources/providers';
+import type { Instant } from '@dawnline/core/time/zones';
 import maxBy from 'lodash/maxBy.js';
 import union from 'lodash/union.js';
 import type { Sample } from '../samples';
@@ -45,12 +46,17 @@ function metricsIn(stream: Stream, samples: Sample[]): SourceMetric[] {
 }
 
 /** Notes what these samples show the store and the watch to give. */
-export function noteMetrics(state: HealthState, stream: Stream, samples: Sample[]): void {
+export function noteMetrics(
+  state: HealthState,
+  stream: Stream,
+  samples: Sample[],
+  now: Instant,
+): void {
   const fromWatch = samples.filter(({ source }) => source === 'watch');
   state.storeMetrics = union(state.storeMetrics, metricsIn(stream, samples));
   state.watchMetrics = union(state.watchMetrics, metricsIn(stream, fromWatch));
-  const latest = maxBy(fromWatch, 'end');
-  if (latest) state.lastWatchReadingAt = Math.max(latest.end, state.lastWatchReadingAt ?? 0);
+  const latest = Math.min(maxBy(fromWatch, 'end')?.end ?? 0, now);
+  if (latest > 0) state.lastWatchReadingAt = Math.max(latest, state.lastWatchReadingAt ?? 0);
 }
 
 /** What the user lets the app read, whether or not anything is recorded. */

@@ -37,8 +37,8 @@ export async function readAsStored(
     sql.all<{ date: string; offsetMin: number | null }>(
       `select date, body ->> 'offsetMin' as offsetMin from records
        where metric = 'energy' and source = 'healthStore' and date between ? and ?`,
-      localDateAt(span.start - DAY_MS, 0),
-      localDateAt(span.end + DAY_MS, 0),
+      localDateAt(span.start - 2 * DAY_MS, 0),
+      localDateAt(span.end + 2 * DAY_MS, 0),
     ),
   );
   const storedOffsets = new Map(days.map(({ date, offsetMin }) => [date, offsetMin]));

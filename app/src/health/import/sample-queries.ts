@@ -1,31 +1,48 @@
+import { DAY_MS } from '@dawnline/core/time/days';
 import type { Span } from '@dawnline/core/time/spans';
+import groupBy from 'lodash/groupBy.js';
+import mapValues from 'lodash/mapValues.js';
 import type { Sql } from '@/data/database/database';
 import type { SqlValue } from '@/data/database/sqlite';
 import type { Batch, Sample } from '../samples';
 import type { Stream } from '../source';
 
-const IN_LIST = 'id in (select value from json_each(?))';
+const IN_LIST = 'in (select value from json_each(?))';
 
-async function select(
+function dayOf(instant: number): number {
+  return Math.floor(instant / DAY_MS);
+}
+
+async function samplesOfDays(
   sql: Sql,
   stream: Stream,
-  where: string,
+  days: string,
   ...params: SqlValue[]
 ): Promise<Sample[]> {
-  const rows = await sql.all<{ body: string }>(
-    `select body from health_samples where stream = ? and ${where}`,
+  const rows = await sql.all<{ samples: string }>(
+    `select samples from health_days where stream = ? and day ${days}`,
     stream,
     ...params,
   );
-  return rows.map(({ body }) => JSON.parse(body) as Sample);
+  return rows.flatMap(({ samples }) => JSON.parse(samples) as Sample[]);
 }
 
-export function samplesStartingIn(sql: Sql, stream: Stream, span: Span): Promise<Sample[]> {
-  return select(sql, stream, 'start >= ? and start < ?', span.start, span.end);
+export async function samplesStartingIn(sql: Sql, stream: Stream, span: Span): Promise<Sample[]> {
+  const near = await samplesOfDays(
+    sql,
+    stream,
+    'between ? and ?',
+    dayOf(span.start),
+    dayOf(span.end),
+  );
+  return near.filter(({ start }) => start >= span.start && start < span.end);
 }
 
-export function samplesById(sql: Sql, stream: Stream, ids: string[]): Promise<Sample[]> {
-  return select(sql, stream, IN_LIST, JSON.stringify(ids));
+export async function samplesById(sql: Sql, stream: Stream, ids: string[]): Promise<Sample[]> {
+  const theirDays = `in (select day from health_ids where stream = ? and id ${IN_LIST})`;
+  const near = await samplesOfDays(sql, stream, theirDays, stream, JSON.stringify(ids));
+  const wanted = new Set(ids);
+  return near.filter(({ id }) => wanted.has(id));
 }
 
 export async function replaceSamples(
@@ -34,12 +51,22 @@ export async function replaceSamples(
   outgoing: Sample[],
   incoming: Sample[],
 ): Promise<void> {
-  const outgoingIds = JSON.stringify(outgoing.map(({ id }) => id));
-  await sql.run(`delete from health_samples where stream = ? and ${IN_LIST}`, stream, outgoingIds);
-  await sql.run(
-    "insert or replace into health_samples select ?, value ->> 'id', value ->> 'start', value from json_each(?)",
-    stream,
-    JSON.stringify(incoming),
+  const run = (statement: string, json: unknown): Promise<unknown> =>
+    sql.run(statement, stream, JSON.stringify(json));
+  const gone = new Set(outgoing.map(({ id }) => id));
+  const days = [...new Set([...outgoing, ...incoming].map(({ start }) => dayOf(start)))];
+  const held = await samplesOfDays(sql, stream, IN_LIST, JSON.stringify(days));
+  const byDay = groupBy([...held.filter(({ id }) => !gone.has(id)), ...incoming], ({ start }) =>
+    dayOf(start),
+  );
+
+  await run(`delete from health_days where stream = ? and day ${IN_LIST}`, days);
+  await run('insert into health_days select ?, key, value from json_each(?)', byDay);
+  await run(`delete from health_ids where stream = ? and id ${IN_LIST}`, [...gone]);
+  await run(
+    `insert or ignore into health_ids
+     select ?, ids.value, days.key from json_each(?) as days, json_each(days.value) as ids`,
+    mapValues(byDay, (samples) => samples.map(({ id }) => id)),
   );
 }
 
@@ -58,5 +85,5 @@ export async function countSkipped(sql: Sql): Promise<number> {
 }
 
 export function forgetSamples(sql: Sql): Promise<void> {
-  return sql.script('delete from health_samples; delete from health_skipped');
+  return sql.script('delete from health_days; delete from health_ids; delete from health_skipped');
 }

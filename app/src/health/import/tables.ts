@@ -1,13 +1,19 @@
 export const HEALTH_TABLES = `
-  -- What this device has read. A store reports a deletion as a bare id, and these say what it was.
-  create table health_samples (
+  -- The samples that this device has read, by the UTC day on which they start.
+  create table health_days (
+    stream text not null,
+    day integer not null,
+    samples text not null,
+    primary key (stream, day)
+  );
+
+  -- A store reports a deletion as a bare id. This finds the sample's day.
+  create table health_ids (
     stream text not null,
     id text not null,
-    start integer not null,
-    body text not null,
+    day integer not null,
     primary key (stream, id)
-  );
-  create index health_samples_by_time on health_samples (stream, start);
+  ) without rowid;
 
   create table health_skipped (id text primary key);
 `;
