@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '@/ui/section-label';
 import { Columns } from '@/ui/split-view';
 import { useLayout } from '@/ui/use-layout';
+import { BriefingCard } from '../briefing/briefing-card';
 import { GarminCredit } from '../origins/garmin-credit';
 import { TopPattern } from '../patterns/top-pattern';
 import { LastNightCard } from './last-night-card';
@@ -27,6 +28,7 @@ export function MorningFigures({ summary, provided, training, workouts }: Mornin
   const essentials = (
     <>
       <RecoveryCard summary={summary} provided={provided} />
+      {!isWide && <BriefingCard />}
       <SectionLabel>{t('today.lastNight')}</SectionLabel>
       {NIGHT_METRICS.map((metric) => (
         <NightRow
@@ -47,6 +49,7 @@ export function MorningFigures({ summary, provided, training, workouts }: Mornin
       start={essentials}
       end={
         <>
+          <BriefingCard />
           <LastNightCard date={summary.date} />
           <TopPattern />
           {latestWorkout && <LatestWorkout workout={latestWorkout} />}

@@ -6,6 +6,7 @@ import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { ScreenSkeleton } from '@/ui/skeleton';
 import { RefusedChanges } from '../sync/refused-changes';
+import { ReconnectBanner } from '../wearables/reconnect-banner';
 import { ConnectionNotice } from './connection-notice';
 import { FirstMorning } from './first-morning';
 import { MorningFigures } from './morning-figures';
@@ -27,6 +28,7 @@ export function TodayScreen(): ReactNode {
     <Screen width="wide" header={<TodayHeader {...refresh} />} {...refresh}>
       <ConnectionNotice />
       <RefusedChanges />
+      <ReconnectBanner />
       <Loaded query={morning}>
         {(data) => (data ? <MorningFigures {...data} /> : withoutData)}
       </Loaded>
