@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { asTypedNumber, parseTypedNumber, typedNumberSchema } from './typed-number';
+import {
+  asTypedNumber,
+  parseTypedNumber,
+  possibleMeanings,
+  typedNumberSchema,
+} from './typed-number';
 
 const grams = { min: 0, max: 500, units: ['g', 'gram'] };
 const kcal = { min: 0, max: 5000, whole: true, units: ['kcal'] };
@@ -111,6 +116,11 @@ it('reads back the text that a field starts with', () => {
       expect(parseTypedNumber(asTypedNumber(value), grams)).toEqual({ ok: true, value });
     }),
   );
+});
+
+it('spells out both meanings of an ambiguous number', () => {
+  expect(possibleMeanings('1,200 g')).toEqual(['1.2', '1200']);
+  expect(possibleMeanings('1.125')).toEqual(['1.1250', '1125']);
 });
 
 it('gives a form the reason as its message, and a blank field its default', () => {

@@ -38,6 +38,12 @@ function isSpellingOf(typed: string, unit: string): boolean {
   return long === short || (short.length > 1 && (long === `${short}s` || long === `${short}es`));
 }
 
+/** What an ambiguous text could mean, each written so that it reads only one way. */
+export function possibleMeanings(text: string): string[] {
+  const [, , numeral = ''] = SIGN_NUMERAL_UNIT.exec(tidy(text)) ?? [];
+  return readingsOf(numeral.trim()).map(asTypedNumber);
+}
+
 /** Reads a number as people type it anywhere, whatever the device's locale. */
 export function parseTypedNumber(text: string, rule: NumberRule): TypedNumber {
   const refuse = (reason: NumberProblem): TypedNumber => ({ ok: false, reason });

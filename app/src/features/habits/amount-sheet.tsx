@@ -51,7 +51,6 @@ export function AmountSheet({
       {(submit) => (
         <NumberField
           autoFocus
-          selectTextOnFocus
           control={form.control}
           name="amount"
           label={t('habits.amount.label')}

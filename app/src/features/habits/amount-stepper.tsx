@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { format } from '@/i18n/format';
+import { Icon } from '@/ui/icon';
 import { IconButton } from '@/ui/icon-button';
 import { Inline } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -37,9 +38,13 @@ export function AmountStepper({ habit, day, entry }: HabitDay): ReactNode {
         onPress={() => setTyping(true)}
         style={styles.amount}
       >
-        <Text variant="heading" tabular color={amount ? 'ink' : 'muted'}>
-          {amount ?? t('habits.row.noAmount')}
-        </Text>
+        {amount ? (
+          <Text variant="heading" tabular>
+            {amount}
+          </Text>
+        ) : (
+          <Icon name="edit-3" size={15} color="muted" />
+        )}
       </Touchable>
       <IconButton
         variant="plain"

@@ -4,7 +4,8 @@ import type { Habit } from '@dawnline/core/records/habit';
 import differenceBy from 'lodash/differenceBy.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Chip, ChipRow } from '@/ui/chip';
+import { IconTile } from '@/ui/icon';
+import { Row, RowGroup } from '@/ui/row';
 import { SectionLabel } from '@/ui/section-label';
 import { useQuickEdit } from '../log/use-quick-edit';
 import { useHabitWrites } from './use-habit-writes';
@@ -24,16 +25,22 @@ export function HabitSuggestions({ habits }: { habits: readonly Habit[] }): Reac
   return (
     <>
       <SectionLabel>{t('habits.suggestions')}</SectionLabel>
-      <ChipRow wrap>
+      <RowGroup>
         {differenceBy(starters, habits, ({ name }) => nameKey(name)).map((starter) => (
-          <Chip
+          <Row
             key={starter.name}
-            icon="plus"
-            label={starter.name}
+            title={starter.name}
+            subtitle={
+              starter.unit
+                ? t('habits.countedIn', { unit: starter.unit })
+                : t('habits.editor.boolean')
+            }
+            label={t('habits.start', { name: starter.name })}
+            trailing={<IconTile name="plus" tone="ember" size={32} />}
             onPress={() => edit(create(starter))}
           />
         ))}
-      </ChipRow>
+      </RowGroup>
     </>
   );
 }

@@ -10,7 +10,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import { format } from '@/i18n/format';
 import { TextField } from '@/ui/text-field';
-import { useNumberProblem } from './use-number-problem';
+import { numberProblemMessage } from './number-problem';
 
 interface Props<Form extends FieldValues> extends ComponentProps<typeof TextField> {
   control: Control<Form, unknown, FieldValues>;
@@ -22,7 +22,9 @@ function BoundField<Form extends FieldValues>({
   name,
   wordError,
   ...input
-}: Props<Form> & { wordError: (error: FieldError) => string | undefined }): ReactNode {
+}: Props<Form> & {
+  wordError: (error: FieldError, typed: string) => string | undefined;
+}): ReactNode {
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -34,7 +36,7 @@ function BoundField<Form extends FieldValues>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      error={error && wordError(error)}
+      error={error && wordError(error, value)}
     />
   );
 }
@@ -58,12 +60,14 @@ export function NumberField<Form extends FieldValues>({
   rule,
   ...field
 }: Props<Form> & { rule: NumberRule }): ReactNode {
-  const wordProblem = useNumberProblem();
   return (
     <BoundField
+      selectTextOnFocus
       inputMode={rule.whole ? 'numeric' : 'decimal'}
       {...field}
-      wordError={({ message }) => wordProblem(message as NumberProblem, rule)}
+      wordError={({ message }, typed) =>
+        numberProblemMessage(message as NumberProblem, rule, typed)
+      }
     />
   );
 }

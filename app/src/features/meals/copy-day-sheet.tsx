@@ -15,6 +15,7 @@ import { useLoggingClock } from '../log/use-logging-clock';
 import { FieldRow } from './field-row';
 import { MealChoice } from './meal-choice';
 import { useAddMeals } from './use-add-meals';
+import { useLatestMeals } from './use-latest-meals';
 
 interface Props {
   day: LogDay;
@@ -22,13 +23,15 @@ interface Props {
   onClose: () => void;
 }
 
-/** Offers a past day's meals for today, and the day before's for today or an empty day. */
+/** Offers a past day's meals for today, and the last logged day's for today or an empty day. */
 export function CopyDaySheet({ day, hasMeals, onClose }: Props): ReactNode {
   const { t } = useTranslation();
   const clock = useLoggingClock();
   const addMeals = useAddMeals();
+  const dayBefore =
+    useLatestMeals().find(({ date }) => date < day.date)?.date ?? addDays(day.date, -1);
   const isSource = hasMeals && day.date !== day.today;
-  const [from, setFrom] = useState(isSource ? day.date : addDays(day.date, -1));
+  const [from, setFrom] = useState(isSource ? day.date : dayBefore);
   const [to, setTo] = useState(isSource ? day.today : day.date);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const { data: meals = [], isSuccess } = useRecords('meals', { from, to: from });

@@ -1,4 +1,3 @@
-import type { LocalDate } from '@dawnline/core/time/days';
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/ui/button';
 import { Sheet } from '@/ui/sheet';
 import { Inline } from '@/ui/stack';
+import type { LogDay } from '../log/use-log-day';
 import { RecentMeals } from './recent-meals';
 import { useLatestMeals } from './use-latest-meals';
 
 const RECENT_IN_SHEET = 20;
 
-export function MealActions({ date }: { date: LocalDate }): ReactNode {
+export function MealActions({ day: { date, today } }: { day: LogDay }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const hasHistory = useLatestMeals().length > 0;
@@ -35,7 +35,7 @@ export function MealActions({ date }: { date: LocalDate }): ReactNode {
         <Button
           icon="plus"
           label={t('log.meals.add')}
-          onPress={() => navigation.navigate('MealEditor', { date })}
+          onPress={() => navigation.navigate('MealEditor', date === today ? {} : { date })}
         />
       </View>
       <Sheet visible={showsRecent} title={t('log.recent.title')} onClose={close}>

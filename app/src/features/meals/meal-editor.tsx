@@ -9,7 +9,7 @@ import { BackHeader } from '@/navigation/back-header';
 import { Button } from '@/ui/button';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
-import { Stack } from '@/ui/stack';
+import { Columns } from '@/ui/split-view';
 import { DiscardDialog } from '../log/discard-dialog';
 import { SaveFailure } from '../log/save-failure';
 import { useLoggingToday } from '../log/use-logging-clock';
@@ -30,7 +30,7 @@ export function MealEditor({ meal, initial }: Props): ReactNode {
   const navigation = useNavigation();
   const today = useLoggingToday();
   const { save, remove, isSaving, error, writtenOn } = useMealWrites(meal);
-  const { control, handleSubmit, formState } = useForm({
+  const { control, handleSubmit, setFocus, formState } = useForm({
     resolver: zodResolver(mealFormSchema),
     defaultValues: initial,
     mode: 'onChange',
@@ -48,7 +48,6 @@ export function MealEditor({ meal, initial }: Props): ReactNode {
 
   return (
     <Screen
-      width="form"
       header={
         <BackHeader
           close
@@ -76,14 +75,16 @@ export function MealEditor({ meal, initial }: Props): ReactNode {
         </>
       }
     >
-      <Stack gap={14}>
-        {photoKey.value ? (
-          <PhotoPreview photoKey={photoKey.value} onRemove={() => photoKey.onChange(null)} />
-        ) : (
-          <PhotoWell intake={intake} />
-        )}
-        <MealInputs control={control} isNew={!meal} />
-      </Stack>
+      <Columns
+        start={
+          photoKey.value ? (
+            <PhotoPreview photoKey={photoKey.value} onRemove={() => photoKey.onChange(null)} />
+          ) : (
+            <PhotoWell intake={intake} />
+          )
+        }
+        end={<MealInputs control={control} isNew={!meal} focus={setFocus} />}
+      />
       {exit && (
         <DiscardDialog onDiscard={() => navigation.dispatch(exit)} onKeep={() => setExit(null)} />
       )}

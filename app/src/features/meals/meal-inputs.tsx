@@ -5,8 +5,11 @@ import { MEAL_LIMITS, mealSchema } from '@dawnline/core/records/meal';
 import { useState, type ReactNode } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { TextInputProps } from 'react-native';
+import { useSettings } from '@/data/hooks/use-session';
 import { DateField, TimeField } from '@/ui/pickers/picker-fields';
 import { Segmented } from '@/ui/segmented';
+import { Stack } from '@/ui/stack';
 import { NumberField, WordsField } from '../log/form-fields';
 import { useLoggingToday } from '../log/use-logging-clock';
 import { FieldRow } from './field-row';
@@ -16,18 +19,24 @@ const MEAL_TYPES = mealSchema.shape.mealType.options;
 interface Props {
   control: Control<MealForm, unknown, MealFields>;
   isNew: boolean;
+  focus: (field: keyof MealForm) => void;
 }
 
-export function MealInputs({ control, isNew }: Props): ReactNode {
+export function MealInputs({ control, isNew, focus }: Props): ReactNode {
   const { t } = useTranslation();
+  const { dayStartsAt } = useSettings();
   const today = useLoggingToday();
   const { field: mealType } = useController({ control, name: 'mealType' });
   const { field: date } = useController({ control, name: 'date' });
   const { field: time } = useController({ control, name: 'time' });
   const [isTypeGuessed, setTypeGuessed] = useState(isNew);
+  const leadsTo = (
+    next: keyof MealForm | undefined,
+  ): Pick<TextInputProps, 'enterKeyHint' | 'onSubmitEditing'> =>
+    next ? { enterKeyHint: 'next', onSubmitEditing: () => focus(next) } : { enterKeyHint: 'done' };
 
   return (
-    <>
+    <Stack gap={14}>
       <WordsField
         control={control}
         name="name"
@@ -35,6 +44,7 @@ export function MealInputs({ control, isNew }: Props): ReactNode {
         placeholder={t('log.editor.namePlaceholder')}
         limit={MEAL_LIMITS.nameLength}
         whenEmpty={t('log.editor.nameMissing')}
+        {...leadsTo('kcal')}
       />
       <NumberField
         control={control}
@@ -42,9 +52,10 @@ export function MealInputs({ control, isNew }: Props): ReactNode {
         label={t('log.nutrients.kcal')}
         unit={t('units.kcal')}
         rule={NUTRIENT_RULES.kcal}
+        {...leadsTo('proteinG')}
       />
       <FieldRow minWidth={84}>
-        {MACROS.map((macro) => (
+        {MACROS.map((macro, index) => (
           <NumberField
             key={macro}
             control={control}
@@ -52,6 +63,7 @@ export function MealInputs({ control, isNew }: Props): ReactNode {
             label={t(`log.nutrients.${macro}`)}
             unit={t('units.g')}
             rule={NUTRIENT_RULES[macro]}
+            {...leadsTo(MACROS[index + 1])}
           />
         ))}
       </FieldRow>
@@ -65,6 +77,7 @@ export function MealInputs({ control, isNew }: Props): ReactNode {
         <TimeField
           label={t('log.editor.time')}
           value={time.value}
+          hint={time.value < dayStartsAt ? t('log.editor.afterMidnight') : undefined}
           onChange={(picked) => {
             time.onChange(picked);
             if (isTypeGuessed) mealType.onChange(guessMealType(picked));
@@ -88,6 +101,6 @@ export function MealInputs({ control, isNew }: Props): ReactNode {
         placeholder={t('log.editor.optional')}
         limit={MEAL_LIMITS.notesLength}
       />
-    </>
+    </Stack>
   );
 }

@@ -7,20 +7,23 @@ import { format } from '@/i18n/format';
 import { RowCard } from '@/ui/row';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { Value } from '@/ui/value';
 import { MealThumbnail } from './meal-thumbnail';
 
 export function MealRow({ meal }: { meal: Meal }): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   const navigation = useNavigation();
   return (
     <RowCard
       title={meal.name}
+      titleLines={2}
       subtitle={t('log.meals.when', {
         type: t(`log.mealTypes.${meal.mealType}`),
         time: format.timeAt(meal.eatenAt, meal.offsetMin),
       })}
-      leading={<MealThumbnail meal={meal} size={50} />}
+      leading={<MealThumbnail meal={meal} size={isNarrow ? 40 : 50} />}
       trailing={
         <Stack gap={0} style={styles.figures}>
           <Value size="heading" parts={format.quantityParts(meal.kcal, 'kcal')} />

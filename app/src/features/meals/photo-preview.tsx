@@ -9,6 +9,7 @@ import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { GAP, GUTTER, RADIUS } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
 
 interface Props {
   photoKey: string;
@@ -18,9 +19,10 @@ interface Props {
 export function PhotoPreview({ photoKey, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const { inset } = useColors();
+  const { isWide } = useLayout();
   const uri = usePhoto(photoKey);
   return (
-    <View style={[styles.frame, { backgroundColor: inset }]}>
+    <View style={[styles.frame, { aspectRatio: isWide ? 1 : 16 / 9, backgroundColor: inset }]}>
       {uri ? (
         <Image
           source={{ uri }}
@@ -45,7 +47,6 @@ export function PhotoPreview({ photoKey, onRemove }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   frame: {
-    aspectRatio: 16 / 9,
     justifyContent: 'center',
     borderRadius: RADIUS.card,
     overflow: 'hidden',

@@ -6,12 +6,14 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS, TARGET } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
 import { CameraSheet } from './camera-sheet';
 import type { PhotoIntake } from './use-photo-intake';
 
 export function PhotoWell({ intake }: { intake: PhotoIntake }): ReactNode {
   const { t } = useTranslation();
   const { inset, outline, muted } = useColors();
+  const { isWide } = useLayout();
   const [showsCamera, setShowsCamera] = useState(false);
 
   function openCamera(): void {
@@ -20,7 +22,14 @@ export function PhotoWell({ intake }: { intake: PhotoIntake }): ReactNode {
   }
 
   return (
-    <Stack gap={4} style={[styles.well, { backgroundColor: inset, borderColor: outline }]}>
+    <Stack
+      gap={4}
+      style={[
+        styles.well,
+        isWide && styles.square,
+        { backgroundColor: inset, borderColor: outline },
+      ]}
+    >
       {intake.error ? (
         <Text variant="smallStrong" color="worse" align="center" role="alert">
           {t('log.photo.unreadable')}
@@ -63,5 +72,6 @@ const styles = StyleSheet.create({
     borderStyle: 'dashed',
     borderRadius: RADIUS.card,
   },
+  square: { aspectRatio: 1, justifyContent: 'center' },
   sources: { minHeight: TARGET, justifyContent: 'center' },
 });

@@ -1,5 +1,6 @@
 export const log = {
   title: 'Log',
+  offlineDate: '{{date}} · offline',
   sections: { label: 'What to log', meals: 'Meals', habits: 'Habits' },
   unsent: {
     title: 'Saved on this device',
@@ -17,7 +18,7 @@ export const log = {
   numbers: {
     empty: 'Enter a number.',
     notANumber: 'Enter one number, in digits.',
-    ambiguous: 'This could be thousands or a decimal. Write it like 1200 or 1.2.',
+    ambiguous: 'Do you mean {{decimal}} or {{thousands}}?',
     wrongUnit: 'Enter this in {{unit}}.',
     notWhole: 'Enter a whole number.',
     outOfRange: 'Enter {{min}} to {{max}}.',
@@ -70,6 +71,7 @@ export const log = {
     type: 'Meal type',
     date: 'Day',
     time: 'Time',
+    afterMidnight: 'After that day’s midnight',
     notes: 'Notes',
     optional: 'Optional',
     save: 'Save meal',
