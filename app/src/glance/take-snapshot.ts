@@ -3,6 +3,7 @@ import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import { addDays } from '@dawnline/core/time/days';
 import { instantInZone } from '@dawnline/core/time/zones';
 import { MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
+import { whyNoScore } from '@/features/today/today-state';
 import { format } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { BAND_COLORS, LIGHT, heroPalette } from '@/ui/palette';
@@ -22,7 +23,8 @@ function filledRing(ring: Omit<Ring, 'line'>): Ring {
   return { ...ring, line: t('glance.line', ring) };
 }
 
-function ringOf({ recovery, baselineNights: nights, hrv }: DailySummary): Ring {
+function ringOf(summary: DailySummary): Ring {
+  const { recovery, baselineNights: nights } = summary;
   if (recovery !== null) {
     const band = recoveryBand(recovery);
     return filledRing({
@@ -32,7 +34,9 @@ function ringOf({ recovery, baselineNights: nights, hrv }: DailySummary): Ring {
       status: t(`bands.${band}`),
     });
   }
-  if (hrv === null) return emptyRing(t('glance.noScore'));
+  if (nights === 0 || whyNoScore(summary, ['hrv']) === 'missingToday') {
+    return emptyRing(t('glance.noScore'));
+  }
   return filledRing({
     score: t('glance.nights', { nights, needed: MIN_BASELINE_VALUES }),
     fraction: nights / MIN_BASELINE_VALUES,
