@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { enqueue } from '@dawnline/server/jobs/queue';
-import { startWorker } from '@dawnline/server/jobs/start-worker';
+import { startWorker, type Worker } from '@dawnline/server/jobs/start-worker';
 import { sweepJob } from '@dawnline/server/wearables/engine/scheduling';
 import Fastify from 'fastify';
 import { loadAccounts } from '../../dev/stand-ins/wearables/accounts';
@@ -12,7 +12,7 @@ import { startTestServer } from './test-server';
 import { waitUntil } from './wait-until';
 
 /** Far ahead of the database's clock, so that a job queued for later waits until a test moves on. */
-export const WORLD_START = Date.parse('2061-06-18T19:00:00Z');
+const WORLD_START = Date.parse('2061-06-18T19:00:00Z');
 
 export type WearableWorld = Awaited<ReturnType<typeof startWearableWorld>>;
 
@@ -39,7 +39,7 @@ export async function startWearableWorld(env: Record<string, string> = {}) {
   const outside = Fastify({ serverFactory: (handler) => socket.on('request', handler) });
   await standIn.routes(outside, { url, apiUrl: server.url });
   await outside.ready();
-  let worker = await startWorker(server.services);
+  let worker: Worker | null = await startWorker(server.services);
 
   async function idle(): Promise<void> {
     const unfinished = `select from graphile_worker.jobs
@@ -64,13 +64,16 @@ export async function startWearableWorld(env: Record<string, string> = {}) {
     idle,
     sweepAfter,
     pass: (ms: number) => sweepAfter(ms).then(idle),
+    hasWorker: () => worker !== null,
     async withoutWorker(work: () => Promise<void>): Promise<void> {
-      await worker.stop();
+      await worker?.stop();
+      worker = null;
       await work().finally(async () => (worker = await startWorker(server.services)));
     },
     /** Leaves no grant that a later test's clock would bring due. */
     async reset(): Promise<void> {
       delete hooks.intercept;
+      await idle();
       await server.query(`delete from users; delete from wearable_pauses; delete from rate_limits;
         delete from graphile_worker._private_jobs`);
       calls.length = 0;
@@ -79,7 +82,7 @@ export async function startWearableWorld(env: Record<string, string> = {}) {
     },
     async close(): Promise<void> {
       socket.close().closeAllConnections();
-      await worker.stop();
+      await worker?.stop();
       await server.close();
     },
   };

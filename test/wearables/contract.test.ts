@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { demoDay } from '../../dev/demo/day';
 import { revoke } from '../../dev/stand-ins/wearables/service';
 import { WEARER_ZONE, newWearer, type Wearer } from '../support/wearer';
-import { isRefresh, worldForFile } from './setting';
+import { isRefresh, withSettings, worldForFile } from './setting';
 
 const WITH_TIMELINES = ['oura', 'polar', 'garmin', 'withings'];
 const WITH_REFRESH = without(WEARABLE_PROVIDERS, 'polar', 'intervals');
@@ -106,14 +106,12 @@ describe.each(WEARABLE_PROVIDERS)('%s', (provider) => {
     ['down', 'unreachable'],
     ['hanging', 'unreachable'],
   ] as const)('stays connected while %s, and catches up by itself', async (fault, reason) => {
-    const { settings } = world.server.services;
     const account = await me.connect(me.accountAt(provider, { lagDays: 1 }));
     const stored = await me.everything(provider);
-    const timeoutMs = settings.WEARABLE_TIMEOUT_MS;
-    if (fault === 'hanging') settings.WEARABLE_TIMEOUT_MS = 20;
+    const restore = withSettings(world, fault === 'hanging' ? { WEARABLE_TIMEOUT_MS: 20 } : {});
     Object.assign(account, { fault, lagDays: 0 });
     await me.sync();
-    settings.WEARABLE_TIMEOUT_MS = timeoutMs;
+    restore();
     expect(await me.connection(provider)).toMatchObject({ ...AT_REST, reason });
     expect(await me.everything(provider)).toEqual(stored);
 

@@ -68,8 +68,9 @@ export function openSession(services: ServerServices, setUp: SetUp, holder: Toke
 
   async function call(request: Call): Promise<Reply> {
     if (request.anonymous) return attempt(request, false);
+    const isExpiring = now() >= (tokens.refreshAt ?? Infinity);
     try {
-      return await attempt(request, now() >= (tokens.refreshAt ?? Infinity));
+      return await attempt(request, isExpiring && !wearable.oauth.refreshesLate);
     } catch (error) {
       if (asFault(error).reason !== 'accessRevoked' || !tokens.refreshToken) throw error;
       return attempt(request, true);

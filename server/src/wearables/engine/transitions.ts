@@ -53,6 +53,7 @@ export function afterRead(before: SyncState, read: Read, situation: Situation): 
       notice: reading.notice ?? state.notice,
       notBefore: now + minIntervalMs,
       fault: null,
+      endedAt: null,
       // Every retry begins with the newest dates, so they alone do not end the backing off.
       failures: isNewest && isReading ? state.failures : 0,
     },
@@ -60,7 +61,11 @@ export function afterRead(before: SyncState, read: Read, situation: Situation): 
   };
 }
 
-export function afterEnd(state: SyncState, fault: ConnectionReason, { now, wearable }: Situation): Next {
+export function afterEnd(
+  state: SyncState,
+  fault: ConnectionReason,
+  { now, wearable }: Situation,
+): Next {
   const endedAt = state.endedAt ?? now;
   const asksAgain =
     fault === 'refreshRefused' &&

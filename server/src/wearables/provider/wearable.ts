@@ -116,6 +116,8 @@ interface OAuth<Extra extends string> {
   clientAuth: 'basic' | 'body';
   /** It has been known to refuse a refresh and take the same token later. */
   refusalsCanBeFalse?: boolean;
+  /** Refresh only after a 401, which shows that the new token can be used at once. */
+  refreshesLate?: boolean;
   /** Added to every token request. */
   tokenForm?: Record<string, string>;
   /** Finds the standard token reply inside the provider's own. */

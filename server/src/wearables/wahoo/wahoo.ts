@@ -48,6 +48,8 @@ export const wahoo: Wearable = {
     scope: SCOPE,
     pkce: false,
     clientAuth: 'body',
+    // Tokens that are never used count towards a cap of ten, which a long outage would reach.
+    refreshesLate: true,
     faultOf: ({ text }) =>
       /too many unrevoked/i.test(text) ? new ProviderFault('tooManyTokens') : null,
     async identify({ config, call }, tokenReply) {

@@ -1,0 +1,145 @@
+import { recordSchemas } from '@dawnline/core/records/collections';
+import { WEARABLE_PROVIDERS, type WearableProvider } from '@dawnline/core/sources/providers';
+import type { Reading } from '@dawnline/server/wearables/provider/reading';
+import { WEARABLES } from '@dawnline/server/wearables/registry';
+import fc from 'fast-check';
+import set from 'lodash/set.js';
+import { expect, it, vi } from 'vitest';
+import { contextWith } from '../support/map-context';
+import { newWearer } from '../support/wearer';
+import { worldForFile } from './setting';
+
+const world = await worldForFile({ WEARABLE_HISTORY_DAYS: '3' });
+
+const oddValue = fc.oneof(
+  fc.jsonValue({ maxDepth: 1 }),
+  fc.constantFrom(
+    undefined,
+    null,
+    0,
+    -1,
+    0.5,
+    1e15,
+    1e308,
+    -1e308,
+    Infinity,
+    '',
+    'NaN',
+    '\0',
+    '__proto__',
+    'x'.repeat(400),
+  ),
+  fc.constantFrom(
+    '0001-01-01T00:00:00+23:59',
+    '2099-12-31T00:00:00-18:00',
+    '2026-02-30',
+    '9999-12-31T23:59',
+    'P9999Y',
+    'Etc/Unknown',
+  ),
+);
+
+function pathsIn(value: unknown, path: string[] = []): string[][] {
+  const inner = typeof value === 'object' && value ? Object.entries(value) : [];
+  return inner
+    .slice(0, Array.isArray(value) ? 4 : 16)
+    .flatMap(([key, child]) => [[...path, key], ...pathsIn(child, [...path, key])]);
+}
+
+function damaged<T extends object>(sound: T): fc.Arbitrary<T> {
+  const damage = fc.tuple(fc.constantFrom(...pathsIn(sound)), oddValue);
+  return fc
+    .array(damage, { minLength: 1, maxLength: 6 })
+    .map((changes) =>
+      changes.reduce(
+        (copy, [path, value]) => set(copy, path, structuredClone(value)),
+        structuredClone(sound),
+      ),
+    );
+}
+
+function expectStorable(reading: Reading) {
+  const stamp = { updatedAt: 1, updatedBy: 'server', deleted: false };
+  const refusals = (['sleep', 'vitals', 'workouts'] as const).flatMap((collection) =>
+    reading[collection].flatMap(
+      (draft) => recordSchemas[collection].safeParse({ ...draft, ...stamp }).error ?? [],
+    ),
+  );
+  expect(refusals).toEqual([]);
+}
+
+/** Each mapper with the sound items that a real read hands it. */
+async function soundItemsOf(provider: WearableProvider) {
+  const { feeds, pushes, webhook } = WEARABLES[provider];
+  const spies = (pushes ? [webhook!] : feeds).map((owner) => ({
+    map: owner.map,
+    spy: vi.spyOn(owner, 'map'),
+  }));
+  const me = await newWearer(world);
+  await me.connect(me.accountAt(provider, { days: 3 }));
+  const mappers = spies.map(({ map, spy }) => ({
+    map,
+    items: spy.mock.calls.flatMap(([items]) => items),
+  }));
+  vi.restoreAllMocks();
+  return mappers;
+}
+
+const DELIVERIES: Partial<
+  Record<WearableProvider, (first: unknown[], second: unknown[]) => object[]>
+> = {
+  garmin: (events) =>
+    (events as { type: string; record: object }[]).map(({ type, record }) => ({
+      [type]: [{ userId: 'u', ...record }],
+    })),
+  suunto: (samples, [workout]) => [
+    { type: 'SUUNTO_247_SLEEP_CREATED', username: 'u', samples },
+    { type: 'WORKOUT_CREATED', username: 'u', workout },
+  ],
+  wahoo: ([, workout]) => [
+    {
+      event_type: 'workout_summary',
+      user: { id: 1 },
+      workout_summary: { updated_at: '', workout },
+    },
+  ],
+  intervals: (records, [activity]) => [
+    {
+      events: ['WELLNESS_UPDATED', 'ACTIVITY_UPDATED', 'APP_SCOPE_CHANGED'].map((type) => ({
+        athlete_id: 'i1',
+        type,
+        records,
+        activity,
+        scope: '',
+      })),
+    },
+  ],
+};
+
+it.each(WEARABLE_PROVIDERS)(
+  'maps damaged %s data to storable records or to none',
+  async (provider) => {
+    const mappers = await soundItemsOf(provider);
+    for (const { map, items } of mappers) {
+      fc.assert(
+        fc.property(damaged(items), (odd) => expectStorable(map(odd, contextWith()))),
+        { numRuns: 100 },
+      );
+    }
+
+    const deliveries = DELIVERIES[provider]?.(mappers[0]!.items, mappers[1]?.items ?? []);
+    if (!deliveries) return;
+    const { split, map } = WEARABLES[provider].webhook!;
+    const mapDelivery = (body: object) =>
+      map(
+        split(body).map(({ event }) => event),
+        contextWith(),
+      );
+    fc.assert(
+      fc.property(fc.oneof(...deliveries.map(damaged)), (body) =>
+        expectStorable(mapDelivery(body)),
+      ),
+      { numRuns: 300 },
+    );
+  },
+);
