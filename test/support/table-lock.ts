@@ -19,7 +19,7 @@ export async function lockTable(databaseUrl: string, table: string, { reads = fa
       waitUntil(
         async () => (await overOthers(`select ${OTHERS} and wait_event_type = 'Lock'`)) >= count,
       ),
-    cutOtherConnections: () => overOthers(`select pg_terminate_backend(pid) ${OTHERS}`),
+    cutOtherConnections: () => overOthers(`select pg_terminate_backend(pid, 10000) ${OTHERS}`),
     release: () => client.end(),
   };
 }
