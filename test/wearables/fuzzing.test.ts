@@ -1,15 +1,21 @@
 import { recordSchemas } from '@dawnline/core/records/collections';
 import { WEARABLE_PROVIDERS, type WearableProvider } from '@dawnline/core/sources/providers';
 import type { Reading } from '@dawnline/server/wearables/provider/reading';
+import type { Call, Session } from '@dawnline/server/wearables/provider/wearable';
 import { WEARABLES } from '@dawnline/server/wearables/registry';
 import fc from 'fast-check';
+import mapValues from 'lodash/mapValues.js';
 import set from 'lodash/set.js';
-import { expect, it, vi } from 'vitest';
+import { expect, it } from 'vitest';
+import { loadAccounts } from '../../dev/stand-ins/wearables/accounts';
+import { historyOf } from '../../dev/stand-ins/wearables/days';
+import { KEYS } from '../../dev/stand-ins/wearables/service';
+import { SUMMARY_TYPES } from '../../dev/stand-ins/wearables/services/garmin-summaries';
+import { SERVICES } from '../../dev/stand-ins/wearables/wearables';
 import { contextWith } from '../support/map-context';
-import { newWearer } from '../support/wearer';
-import { worldForFile } from './setting';
 
-const world = await worldForFile({ WEARABLE_HISTORY_DAYS: '3' });
+const DATES = { from: '2026-03-12', to: '2026-03-14' };
+const NOW = Date.parse(`${DATES.to}T22:00Z`);
 
 const oddValue = fc.oneof(
   fc.jsonValue({ maxDepth: 1 }),
@@ -68,21 +74,34 @@ function expectStorable(reading: Reading) {
   expect(refusals).toEqual([]);
 }
 
-/** Each mapper with the sound items that a real read hands it. */
+/** Each mapper, with three days of sound items from the stand-in service. */
 async function soundItemsOf(provider: WearableProvider) {
   const { feeds, pushes, webhook } = WEARABLES[provider];
-  const spies = (pushes ? [webhook!] : feeds).map((owner) => ({
-    map: owner.map,
-    spy: vi.spyOn(owner, 'map'),
-  }));
-  const me = await newWearer(world);
-  await me.connect(me.accountAt(provider, { days: 3 }));
-  const mappers = spies.map(({ map, spy }) => ({
-    map,
-    items: spy.mock.calls.flatMap(([items]) => items),
-  }));
-  vi.restoreAllMocks();
-  return mappers;
+  const account = { ...loadAccounts(undefined).open(provider, '1'), days: 3 };
+  const history = historyOf(account, NOW);
+  if (pushes) {
+    const items = SUMMARY_TYPES.flatMap(({ name, list }) =>
+      list(history, {})
+        .slice(-1)
+        .map((record) => ({ type: name, record })),
+    );
+    return [{ map: webhook!.map, items }];
+  }
+  const call = async ({ url, query, form }: Call) => {
+    const { answer } = SERVICES[provider].endpoints.find(({ route }) => route.endsWith(url))!;
+    const fields = mapValues({ ...query, ...form }, String);
+    const headers = { 'ocp-apim-subscription-key': KEYS.SUBSCRIPTION_KEY };
+    return answer({ account, history, fields, headers, now: NOW, apiUrl: '' });
+  };
+  const session = { config: { API_URL: '' }, call } as Session;
+  return Promise.all(
+    feeds.map(async (feed) => {
+      const items: unknown[] = [];
+      for await (const body of feed.fetch(session, DATES, contextWith()))
+        items.push(...feed.items.parse(body));
+      return { map: feed.map, items: items.slice(0, 4) };
+    }),
+  );
 }
 
 const DELIVERIES: Partial<

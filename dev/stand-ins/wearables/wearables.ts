@@ -20,7 +20,7 @@ import { wahoo } from './services/wahoo';
 import { withings } from './services/withings';
 import type { Intercept } from './stage';
 
-const SERVICES: Record<WearableProvider, PlayedService> = {
+export const SERVICES: Record<WearableProvider, PlayedService> = {
   oura,
   garmin,
   polar,

@@ -1,71 +1,27 @@
-import type { SourceMetric } from '@dawnline/core/sources/providers';
-import type { DateRange } from '@dawnline/core/time/days';
 import type { ServerServices } from '../../services';
 import { asFault } from '../provider/fault';
-import type { MapContext } from '../provider/map-context';
-import { combine, type Reading } from '../provider/reading';
-import type { Feed, Pushes, Session } from '../provider/wearable';
-import { isGranted } from './connection';
-import { sessionUnder, settle, type Lease } from './lease';
+import { settle, type Lease } from './lease';
 import { logFailure, logSkipped } from './logging';
-import { nextWindow } from './planning';
-import { reconcile } from './reconcile';
-import { contextFor, storeReading } from './stored-records';
-import { afterFault, afterRead, type Read } from './transitions';
-
-/** What was read before a failure is stored all the same, and its window stays unread. */
-type Outcome = Read & { failure?: unknown };
-
-async function readFeed(session: Session, feed: Feed, window: DateRange, context: MapContext): Promise<Reading> {
-  const pages: unknown[][] = [];
-  for await (const body of feed.fetch(session, window, context)) pages.push(feed.items.parse(body));
-  return feed.map(pages.flat(), context);
-}
-
-async function readFeeds(session: Session, { grant, situation }: Lease, window: DateRange, context: MapContext): Promise<Outcome> {
-  const { feeds, pace } = situation.wearable;
-  const readings: Reading[] = [];
-  const refused: SourceMetric[] = [];
-  for (const feed of feeds.filter((each) => isGranted(each, grant.state.scopes))) {
-    try {
-      const reading = await readFeed(session, feed, window, context);
-      readings.push(pace.historyAgesOut ? reading : reconcile(reading, feed.metrics, window, context.stored));
-    } catch (failure) {
-      if (asFault(failure).reason !== 'partlyShared') return { window, reading: combine(readings), failure };
-      refused.push(...feed.metrics);
-    }
-  }
-  return { window, reading: combine(readings), refused };
-}
-
-async function askForPushes(session: Session, pushes: Pushes, window: DateRange | null): Promise<Outcome> {
-  const scopes = await pushes.permissions(session);
-  const mayAsk = window && scopes.includes(pushes.historyScope);
-  const promised = mayAsk ? await pushes.requestHistory(session, window, scopes) : [];
-  return { window, reading: combine([]), scopes, promised };
-}
-
-async function read(services: ServerServices, lease: Lease): Promise<Outcome> {
-  const { wearable } = lease.situation;
-  const session = sessionUnder(services, lease);
-  const window = nextWindow(lease.grant.state, wearable);
-  if (wearable.pushes) return askForPushes(session, wearable.pushes, window);
-  if (!window) return { window, reading: combine([]) };
-  return readFeeds(session, lease, window, await contextFor(services.database, lease, window));
-}
+import { readWindow } from './read-window';
+import { storeReading } from './stored-records';
+import { afterFault, afterRead } from './transitions';
 
 /** Reads a grant's next window. Whatever goes wrong, the connection ends up telling of it. */
 export async function readStep(services: ServerServices, lease: Lease): Promise<void> {
   try {
-    const { failure, ...outcome } = await read(services, lease);
+    const { failure, ...outcome } = await readWindow(services, lease);
     if (failure) logFailure(services, lease, failure);
     logSkipped(services, lease, outcome.reading);
     await settle(services, lease, async ({ state }, { writer, situation }) => {
       await storeReading(writer, outcome.reading, state);
-      return failure ? afterFault(state, asFault(failure), situation) : afterRead(state, outcome, situation);
+      return failure
+        ? afterFault(state, asFault(failure), situation)
+        : afterRead(state, outcome, situation);
     });
   } catch (failure) {
-    await settle(services, lease, ({ state }, { situation }) => afterFault(state, asFault(failure), situation));
+    await settle(services, lease, ({ state }, { situation }) =>
+      afterFault(state, asFault(failure), situation),
+    );
     logFailure(services, lease, failure);
   }
 }
