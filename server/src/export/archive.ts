@@ -8,7 +8,7 @@ export interface ArchiveEntry {
   content: AsyncIterable<string | Buffer>;
 }
 
-/** A zip file that is made as fast as it is read, so that only one entry is in memory at a time. */
+/** A zip file that is made as fast as it is read, so only a few entries are in memory at a time. */
 export function streamArchive(entries: readonly ArchiveEntry[], date: Date): Readable {
   const archive = new PassThrough();
   const fail = (error: Error): void => void archive.destroy(error);
