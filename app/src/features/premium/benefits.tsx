@@ -42,4 +42,4 @@ export function Benefits({ tapped }: { tapped?: PremiumFeature }): ReactNode {
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: 14 }, words: { flex: 1 } });
+const styles = StyleSheet.create({ card: { gap: 18 }, words: { flex: 1 } });

@@ -6,7 +6,10 @@ import type { Services } from '@/services';
 import type { Billing } from './billing';
 import { confirmProof, purchaseTrail } from './proofs';
 
-async function confirmLatest(billing: Billing, account: Account): Promise<void> {
+export async function confirmLatest(
+  billing: Pick<Billing, 'getStatus'>,
+  account: Account,
+): Promise<void> {
   const { proof } = await billing.getStatus();
   const trail = await account.store.read(purchaseTrail.read);
   if (proof === undefined || proof === trail?.answeredProof) return;

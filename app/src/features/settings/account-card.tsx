@@ -45,6 +45,8 @@ export function AccountCard(): ReactNode {
   const { t } = useTranslation();
   const { email, createdAt, timeZone } = useUser();
   const hasPremium = useHasPremium();
+  // In two pieces, so that a long address wraps at its @.
+  const [name, domain] = email?.split(/(?=@)/) ?? [t('settings.plan.noEmail')];
   const month = format.date(dateInZone(createdAt, timeZone), 'month');
   return (
     <HeroCard
@@ -57,7 +59,16 @@ export function AccountCard(): ReactNode {
       }
     >
       <Stack gap={2}>
-        <Text variant="headline">{email ?? t('settings.plan.noEmail')}</Text>
+        <Inline wrap gap={0} accessible>
+          <Text variant="headline" style={styles.address}>
+            {name}
+          </Text>
+          {domain !== undefined && (
+            <Text variant="headline" color="muted" style={styles.address}>
+              {domain}
+            </Text>
+          )}
+        </Inline>
         <Text variant="caption" color="muted">
           {t('settings.plan.since', { month })}
         </Text>
@@ -68,6 +79,7 @@ export function AccountCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  address: { flexShrink: 1 },
   plan: { marginTop: 4, paddingTop: 14, borderTopWidth: 1 },
   sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

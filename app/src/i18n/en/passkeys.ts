@@ -3,7 +3,7 @@ export const passkeys = {
   signUp: {
     open: 'New here? Create an account',
     title: 'New to Dawnline?',
-    text: 'A passkey signs you in with your face, fingerprint or screen lock. It needs no password and no email.',
+    text: 'A passkey signs you in with your face, fingerprint or screen lock. You need no password and no email address.',
     existing: 'Already have an account? Continue with email, then add a passkey in Settings.',
     create: 'Create an account with a passkey',
     withEmail: 'Use email instead',

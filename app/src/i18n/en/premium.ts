@@ -6,12 +6,12 @@ export const premium = {
     chat: {
       lead: 'Ask your own data.',
       title: 'Ask AI',
-      text: 'Answers from your records, each with its sources',
+      text: 'Answers that show their sources',
     },
     fullBriefing: {
       lead: 'Wake up to a plan.',
       title: 'The full briefing',
-      text: 'What changed overnight, and what to do about it',
+      text: 'What changed, and what to do today',
     },
     longTrends: {
       lead: 'See the whole year.',

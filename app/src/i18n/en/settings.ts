@@ -48,7 +48,7 @@ export const settings = {
   data: {
     heading: 'Your data',
     sources: 'Connected sources',
-    connected_zero: 'None on this device',
+    connected_zero: 'None connected',
     connected_one: '{{count}} source',
     connected_other: '{{count}} sources',
     needsAttention: 'Check',
@@ -107,7 +107,7 @@ export const settings = {
       },
       wearables: {
         title: 'Wearable services are disconnected',
-        text: 'What they and your health store hold is not touched',
+        text: 'They keep their own copy of your data',
       },
       devices: {
         title: 'Every device is signed out',

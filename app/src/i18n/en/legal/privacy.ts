@@ -38,7 +38,7 @@ export const privacy = {
       heading: 'Removing your data',
       paragraphs: [
         'Disconnecting a source stops the reading, and you choose whether its history stays. A record that you delete disappears everywhere, but a hidden copy stays in your account so that Undo and offline devices work. An unused photo is erased after a week.',
-        'Signing out erases this device’s copy. Deleting your account erases every record and photo on the server at once, hidden copies included. Any backup of the server keeps them until that backup expires.',
+        'Signing out erases this device’s copy. Deleting your account erases every record and photo on the server at once, hidden copies included. If a wearable service cannot be reached just then, its encrypted key is kept for up to two days, only to withdraw Dawnline’s access. Any backup of the server keeps them until that backup expires.',
       ],
     },
     {
