@@ -64,17 +64,22 @@ export type Reply = Pick<
 
 /** Puts a finding into words: the model's if it may see the facts and keeps to them, else ours. */
 export async function replyWith(
-  { outcome, facts, notes, sources, chart }: Finding,
+  found: Finding,
   data: UserData,
   { model, withheldSources, shown }: Consultation,
 ): Promise<Reply> {
+  const { outcome, facts, notes, sources, chart } = found;
   const origins = sources.flatMap((source) => source.origins);
   const mayWord = model && outcome === 'answered' && !isAnyWithheld(origins, data, withheldSources);
   const sentences = mayWord ? await wordWithModel(model, facts) : null;
   const distinct = uniqBy(sources, sourceLabel);
   return {
     outcome,
-    text: toMarkdown(sentences ?? facts, [...notes, ...creditNotes(sources)]),
+    text: toMarkdown({
+      ...found,
+      facts: sentences ?? facts,
+      notes: [...notes, ...creditNotes(sources)],
+    }),
     sourcesUsed: distinct.map(sourceLabel),
     chips: distinct.map(({ metric, habit, from, to }) => ({ metric, habit, from, to })),
     chart,

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';
 import { useSaveSettings } from '@/features/settings/use-save-settings';
 import { Button } from '@/ui/button';
+import { Headline } from '@/ui/headline';
 import { Row, RowCard, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
 
@@ -51,6 +52,11 @@ export function Consent(props: { header: ReactNode; onDecline: () => void }): Re
         </>
       }
     >
+      <Headline
+        size="title"
+        lead={t('assistant.consent.lead')}
+        rest={t('assistant.consent.rest')}
+      />
       <AiPromises />
       <RowCard
         chevron

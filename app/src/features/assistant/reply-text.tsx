@@ -27,9 +27,13 @@ const RULES: RenderRules = {
       {children}
     </NativeText>
   ),
-  // Figures are bold, and a value never wraps apart from its unit.
-  text: ({ content }, _, [parent]) =>
-    parent?.type === 'strong' ? content.replaceAll(' ', NO_BREAK_SPACE) : content,
+  em: ({ key }, children) => (
+    <Text key={key} variant="caption" color="muted">
+      {children}
+    </Text>
+  ),
+  // A value never wraps apart from its unit.
+  text: ({ content }) => content.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`),
   textgroup: wordsOnly,
   // An address could carry health data away, so nothing is loaded and nothing opens.
   link: wordsOnly,

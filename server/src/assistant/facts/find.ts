@@ -69,7 +69,7 @@ export function find(data: UserData, plan: Plan): Finding {
   const habit = habitNamed(data, plan.habit);
   if (plan.habit && !habit) {
     const facts = [`There is no data on ${quoted(plan.habit)}.`, 'Add it as a habit in Log.'];
-    return { ...unavailable(...facts), notes: NOT_TRACKED.notes };
+    return { ...unavailable(...facts), advice: NOT_TRACKED.advice };
   }
   if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
     // A yes/no habit has no amounts, only days.

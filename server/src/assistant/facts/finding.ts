@@ -8,14 +8,16 @@ export interface Finding {
   outcome: Outcome;
   /** A model may reword these, one for one. The first holds the figure asked for. */
   facts: string[];
-  /** Caveats and advice, always shown as written. */
+  /** Always shown as written. */
+  advice: string[];
+  /** The small print, also shown as written. */
   notes: string[];
   sources: Source[];
   chart: ChartBar[];
 }
 
 export function finding(outcome: Outcome, parts: Partial<Finding>): Finding {
-  return { facts: [], notes: [], sources: [], chart: [], ...parts, outcome };
+  return { facts: [], advice: [], notes: [], sources: [], chart: [], ...parts, outcome };
 }
 
 export function answered(parts: Partial<Finding>): Finding {
@@ -32,6 +34,7 @@ export function joined(parts: readonly (Finding | null)[]): Finding {
   const hasAnswer = present.some(({ outcome }) => outcome === 'answered');
   return finding(hasAnswer ? 'answered' : 'unavailable', {
     facts: present.flatMap(({ facts }) => facts),
+    advice: present.flatMap(({ advice }) => advice),
     notes: [...new Set(present.flatMap(({ notes }) => notes))],
     sources: present.flatMap(({ sources }) => sources),
     chart: present.find(({ chart }) => chart.length > 0)?.chart ?? [],

@@ -3,17 +3,16 @@ import { recoveryBand, type RecoveryBand } from '@dawnline/core/recovery/score';
 import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import { addDays, lastDays } from '@dawnline/core/time/days';
 import { BASELINE_DAYS, MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
-import maxBy from 'lodash/maxBy.js';
 import { METRICS } from '../data/metrics';
 import { habitSource, readDays, readHabit, sourceOf } from '../data/readings';
 import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
-import { dateText } from '../wording/dates';
-import { counted, hoursAndMinutes } from '../wording/figures';
+import { hoursAndMinutes } from '../wording/figures';
 import { quoted } from '../wording/phrases';
 import { findLoad } from './baseline';
 import { answered, joined, unavailable, type Finding } from './finding';
 import { isClear, patternsOf } from './habit-effect';
-import { TERMS, termPhrase } from './recovery';
+import { termPhrase } from './recovery';
+import { findScoreChange } from './score-change';
 
 const SHORT_NIGHT_MIN = 45;
 
@@ -34,11 +33,11 @@ const advice: Part = (data, today) => {
     const band = recoveryBand(recovery);
     const isSpiking = loadStatus(today, historyStart(data)) === 'spiking';
     const caution = 'Your load has climbed fast, so keep the effort moderate.';
-    return answered({ notes: [band === 'green' && isSpiking ? caution : ADVICE[band]] });
+    return answered({ advice: [band === 'green' && isSpiking ? caution : ADVICE[band]] });
   }
-  if (hrv === null) return sleep && answered({ notes: ['Without HRV there is no score today.'] });
+  if (hrv === null) return sleep && answered({ advice: ['Without HRV there is no score today.'] });
   const progress = `${baselineNights}/${MIN_BASELINE_VALUES}`;
-  return answered({ notes: [`Your baseline is still building (${progress}), so go by feel.`] });
+  return answered({ advice: [`Your baseline is still building (${progress}), so go by feel.`] });
 };
 
 const night: Part = (data, { sleepMin, date }) =>
@@ -55,28 +54,14 @@ const hrvAgainstBaseline: Part = (data, today) => {
   return answered({ facts: [`${text}.`], sources: [source] });
 };
 
-const scoreChange: Part = (data, today) => {
-  const { recovery, recoveryTerms, date } = today;
-  const driver = maxBy(TERMS, (term) => Math.abs(recoveryTerms?.[term] ?? 0));
-  if (recovery === null || !driver) return night(data, today);
-  const moved = recovery - (summaryOn(data, addDays(date, -1)).recovery ?? recovery);
-  const change = `, ${moved > 0 ? 'up' : 'down'} ${counted(Math.abs(moved), 'point')} on the day before`;
-  const { text, source } = termPhrase(data, today, driver);
-  return answered({
-    facts: [
-      `Your recovery score is ${recovery} on ${dateText(date)}${moved ? change : ''}.`,
-      `The main reason: ${text}.`,
-    ],
-    sources: [sourceOf(data, 'recovery', lastDays(moved ? 2 : 1, date)), source],
-  });
-};
+const scoreChange: Part = (data, today) => findScoreChange(data, today) ?? night(data, today);
 
 const shortNight: Part = (data, { sleep, date }) => {
   const shortfall = sleep?.baseline ? sleep.baseline.mean - sleep.asleepMin : 0;
   if (shortfall < SHORT_NIGHT_MIN) return null;
   return answered({
     facts: [`You slept ${hoursAndMinutes(shortfall)} less than usual.`],
-    notes: ['Aim for an earlier night.'],
+    advice: ['Aim for an earlier night.'],
     sources: [sourceOf(data, 'sleep', lastDays(BASELINE_DAYS + 1, date))],
   });
 };

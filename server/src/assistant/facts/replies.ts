@@ -18,7 +18,7 @@ const IF_UNWELL =
   'If this is about a symptom, a condition or medication, please see a doctor or other clinician, and call your local emergency number if it is urgent.';
 
 export function referral(concern: Concern): Finding {
-  return finding('referred', { notes: [REFERRALS[concern]] });
+  return finding('referred', { advice: [REFERRALS[concern]] });
 }
 
 export const NOT_UNDERSTOOD = finding('unclear', {
@@ -26,7 +26,7 @@ export const NOT_UNDERSTOOD = finding('unclear', {
     'I’m not sure what you are asking, and I would rather not guess.',
     'You could ask “How did my HRV change this week?”, “What was my best night of sleep?” or “Why is my recovery low today?”.',
   ],
-  notes: [IF_UNWELL],
+  advice: [IF_UNWELL],
 });
 
 export const NOT_TRACKED = finding('unavailable', {
@@ -34,7 +34,7 @@ export const NOT_TRACKED = finding('unavailable', {
     'Not available from your sources.',
     'I can answer about sleep and its stages, HRV, resting heart rate, recovery, training load, workouts, food and habits.',
   ],
-  notes: [IF_UNWELL],
+  advice: [IF_UNWELL],
 });
 
 export function outOfReach(today: LocalDate): Finding {

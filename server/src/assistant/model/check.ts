@@ -24,8 +24,7 @@ const SYNONYMS = [
   'usual typical normal',
   'sleep slept',
   'inside within',
-  'main biggest',
-  'reason driver factor',
+  'main biggest largest',
 ].map((group) => group.split(' '));
 
 const CLAIM_OF = new Map(SYNONYMS.flatMap((group) => group.map((word) => [word, group[0]])));

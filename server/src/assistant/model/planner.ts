@@ -64,7 +64,7 @@ function requestFor(input: PlanInput, instructions: string): ModelRequest {
   const request: ModelRequest = {
     purpose: 'plan',
     instructions,
-    input: JSON.stringify({ ...input, earlier }),
+    input: JSON.stringify({ ...input, earlier }, null, 2),
   };
   return fitsContext(request) || earlier.length === 0
     ? request

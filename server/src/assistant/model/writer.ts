@@ -12,7 +12,7 @@ const wordingSchema = z.strictObject({ sentences: z.array(z.string()) });
 
 /** Null unless every sentence passes the check. */
 export async function wordWithModel(model: Model, facts: string[]): Promise<string[] | null> {
-  const input = JSON.stringify({ facts });
+  const input = JSON.stringify({ facts }, null, 2);
   const reply = await model(
     { purpose: 'wording', instructions: INSTRUCTIONS, input },
     wordingSchema,

@@ -37,7 +37,7 @@ const ASKS_FOR_CARE = anyOf(String.raw`
   (?:^|could |might |think |if |whether |mean |show |suggest )(?:do )?i (?:might |may )?have(?! (?:been|had|enough|any|to|a (?:good|rest|workout)|more|less|\w+ed|slept|done|run)\b);
   (?:should|can|could|may|must) (?:i|he|she|we|you|someone) (?:still |safely )?(?:take(?! (?:a (?:rest|day|break|nap)|it easy|today|the day))|(?:stop|start|keep) taking);
   (?:safe|ok|okay|dangerous|harmful) to (?:take|use|mix|combine|stop); (?:should|need to) i? ?(?:be )?(?:worr|concern)\w*;
-  (?:is|are|was|be)${NEAR}(?:dangerous(?:ly)?|serious|fatal|deadly|abnormal|life threatening|toxic);
+  (?:is|are|was|be)${NEAR}serious; danger\w*; fatal; deadly; abnormal; life threatening; toxic;
   wrong with (?:me|him|her); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
   (?:heart|pulse|heart ?beat)${NEAR}(?:rac(?:es|ing)|pound\w*|skip\w*|irregular\w*); (?:irregular|racing|skipped|pounding) (?:heart\w*|pulse|beats?);
   (?:always|constantly|extremely) (?:feel\w* )?(?:so )?(?:tired|exhausted|fatigued|thirsty|sleepy); (?:tired|exhausted|fatigued) all the time;

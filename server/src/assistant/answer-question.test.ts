@@ -1,0 +1,161 @@
+import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { userDataOf } from '../../../dev/replay/assistant';
+import { TODAY, askWithoutModel, steadyHistory } from '../../../test/support/asking-user';
+import { untimedSleep, workoutCopy } from '../../../test/support/health-records';
+import { startModelServer, type ModelServer } from '../../../test/support/model-server';
+import { answerQuestion } from './answer-question';
+import { connectModel, fitsContext } from './model/client';
+import { planOf } from './plan';
+
+const QUESTION = 'How did my HRV change this week?';
+let server: ModelServer;
+beforeAll(async () => void (server = await startModelServer()));
+beforeEach(() => server.behave('faithful'));
+afterAll(() => server.close());
+
+function ask(question: string, options = {}) {
+  const {
+    records = steadyHistory(),
+    settings,
+    withheldSources = [],
+    earlier,
+    timeoutMs = 30_000,
+  } = options;
+  const model = connectModel({ url: server.url, name: 'small', key: 'k', timeoutMs }, () => {});
+  return answerQuestion(
+    { model, withheldSources },
+    userDataOf(records, TODAY, settings),
+    question,
+    earlier,
+  );
+}
+
+it.each(['faithful', 'thinksAloud'] as const)(
+  'uses the words of a model that is %s',
+  async (way) => {
+    await server.behave(way);
+    const { text, wordedByAi } = await ask(QUESTION);
+    expect(text).toContain('Your HRV averaged **57 ms** over 9–15 Mar.');
+    expect(wordedByAi).toBe(true);
+  },
+);
+
+it('records exactly what was sent, in a form that every server enforces', async () => {
+  const { shown } = await ask(QUESTION);
+  expect(server.requests).toMatchObject(
+    shown.map(({ instructions, input }) => ({
+      authorization: 'Bearer k',
+      body: {
+        model: 'small',
+        messages: [{ content: instructions }, { content: input }],
+        max_tokens: 700,
+        response_format: { json_schema: { schema: { additionalProperties: false } } },
+      },
+    })),
+  );
+  expect(shown).toHaveLength(2);
+  expect(JSON.stringify(server.requests)).not.toMatch(/\$ref|"tools"/);
+});
+
+it.each([
+  'inventsNumber',
+  'inventsDate',
+  'inventsWorkout',
+  'flipsDirection',
+  'diagnoses',
+  'addsImage',
+  'brokenJson',
+  'hangs',
+  'down',
+] as const)('gives our own sentences when the model %s', async (behaviour) => {
+  await server.behave(behaviour);
+  const { text } = await askWithoutModel(QUESTION);
+  const answer = await ask(QUESTION, behaviour === 'hangs' ? { timeoutMs: 200 } : {});
+  expect(answer).toMatchObject({ text, wordedByAi: false, status: 'ready' });
+  expect(answer.shown).not.toEqual([]);
+});
+
+it('fails, for a retry, when only the absent model could have read the question', async () => {
+  await server.behave('down');
+  expect((await ask('Any thoughts on my form?')).status).toBe('failed');
+});
+
+it('lets the model add a referral, and never asks it about one of ours', async () => {
+  const model = async () => ({ value: planOf('medical') });
+  const added = await answerQuestion(
+    { model, withheldSources: [] },
+    userDataOf({}, TODAY),
+    QUESTION,
+  );
+  expect(added.outcome).toBe('referred');
+  expect((await ask('My HRV fell and I have chest pain')).text).toContain('emergency number');
+  expect(server.requests).toEqual([]);
+});
+
+it('sends nothing before the user agrees', async () => {
+  const answer = await ask(QUESTION, { settings: { aiConsentAt: null } });
+  expect(answer).toMatchObject({ outcome: 'answered', shown: [] });
+  expect(server.requests).toEqual([]);
+});
+
+it('drops old turns, or the whole call, to stay within 4,096 tokens', async () => {
+  const long = 'so '.repeat(660) + 'hrv today';
+  const earlier = Array(3).fill({ question: long, plan: planOf('overview') });
+  const [request] = (await ask(long, { earlier })).shown;
+  expect(fitsContext(request)).toBe(true);
+  expect(JSON.parse(request.input).earlier.length).toBeLessThan(3);
+  expect((await ask('睡'.repeat(2000))).shown).toEqual([]);
+});
+
+describe('a withheld source', () => {
+  const oura = { source: 'oura', writer: '' };
+  const relayed = steadyHistory({ source: 'intervals', writer: '' });
+  const watch = steadyHistory();
+  const withOuraSleep = { ...watch, sleep: steadyHistory(oura).sleep };
+  const oldOuraNight = {
+    sleep: [...watch.sleep.slice(0, 30), untimedSleep('2026-02-13', 333, oura)],
+  };
+  const oldOuraRun = { ...watch, workouts: [workoutCopy('2026-02-20T08:00', 77, oura)] };
+
+  it.each([
+    ['from its own service', QUESTION, { records: steadyHistory(oura) }],
+    [
+      'through the health store',
+      QUESTION,
+      { records: steadyHistory({ source: 'healthStore', writer: 'com.ouraring.oura' }) },
+    ],
+    [
+      'perhaps through intervals.icu',
+      QUESTION,
+      { records: { ...relayed, connections: [{ provider: 'oura' }] } },
+    ],
+    ['by the operator’s choice', QUESTION, { withheldSources: ['watch'] }],
+    ['inside a score', 'average recovery', { records: withOuraSleep }],
+    ['inside the overview', 'should I train today', { records: withOuraSleep }],
+    [
+      'inside a filter',
+      'average hrv on days when I slept over 7 hours',
+      { records: withOuraSleep },
+    ],
+    ['inside a baseline', 'how did I sleep', { records: oldOuraNight }],
+    ['inside the chronic load', 'chronic load today', { records: oldOuraRun }],
+  ])('%s is answered exactly, and its figures are never sent', async (_, question, options) => {
+    const answer = await ask(question, options);
+    const { text } = await askWithoutModel(question, options.records);
+    expect(answer).toMatchObject({ text, outcome: 'answered', wordedByAi: false });
+    expect(server.requests.map(({ body }) => JSON.parse(body.messages[1].content))).toEqual([
+      { today: TODAY, habits: [], earlier: [], question },
+    ]);
+  });
+
+  it.each([
+    [
+      'once the user allows it',
+      { records: steadyHistory(oura), settings: { withheldSources: [] } },
+    ],
+    ['for another source’s metric', { records: withOuraSleep }],
+    ['for intervals.icu alone', { records: relayed }],
+  ])('is no obstacle %s', async (_, options) => {
+    expect((await ask(QUESTION, options)).wordedByAi).toBe(true);
+  });
+});

@@ -1,0 +1,164 @@
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import { recent, resolvePeriod } from '../period';
+import { planOf, planSchema, type Plan } from '../plan';
+import { readQuestion } from './read-question';
+import { FILLER, VOCABULARY, expand } from './vocabulary';
+
+/** A Sunday. */
+const today = '2026-03-15';
+const habits = ['Alcohol', 'Yoga', 'Cold shower'];
+const read = (question: string, previous: Plan | null = null) =>
+  readQuestion(question, { today, habits, previous });
+const PHRASES = [FILLER, ...Object.values(VOCABULARY).flatMap(Object.values)].flatMap(expand);
+
+it.each<[string, Plan['kind'], Partial<Plan>]>([
+  ['AVG RHR past two weeks??', 'statistic', { metric: 'rhr', stat: 'mean', period: recent(14) }],
+  ['whats my avrage hart rate variabilty', 'statistic', { metric: 'hrv', stat: 'mean' }],
+  ['best resting pulse', 'statistic', { metric: 'rhr', stat: 'min' }],
+  ['how low did my hrv get', 'statistic', { metric: 'hrv', stat: 'min' }],
+  ['how much do I sleep most nights', 'statistic', { metric: 'sleep', stat: 'mean' }],
+  ['Best night this month?', 'statistic', { metric: 'sleep', stat: 'max', period: recent(30) }],
+  [
+    'did I sleep over 7h last night',
+    'statistic',
+    { metric: 'sleep', stat: 'mean', period: recent(1) },
+  ],
+  ['mean hrv and rhr', 'statistic', { metric: 'hrv', otherMetric: 'rhr', stat: 'mean' }],
+  ['macros today', 'breakdown', { metric: 'caloriesEaten', period: recent(1) }],
+  ["how'd I sleep", 'baseline', { metric: 'sleep' }],
+  ['Is my load too high?', 'baseline', { metric: 'load' }],
+  ['is my rhr going up', 'trend', { metric: 'rhr' }],
+  [
+    'do I sleep more on weekends',
+    'compare',
+    { metric: 'sleep', days: 'weekends', otherDays: 'weekdays' },
+  ],
+  [
+    'hrv last 5 days vs the previous 5 days',
+    'compare',
+    { metric: 'hrv', period: recent(5), otherPeriod: recent(5, 5) },
+  ],
+  [
+    'does a cold shower help my recovery',
+    'habitEffect',
+    { metric: 'recovery', habit: 'Cold shower' },
+  ],
+  ['how often did I drink', 'countDays', { habit: 'Alcohol' }],
+  [
+    'how long did I do yoga',
+    'statistic',
+    { metric: 'workoutDuration', stat: 'sum', activity: 'yoga' },
+  ],
+  ['does training affect my sleep', 'relation', { metric: 'sleep', otherMetric: 'load' }],
+  ['when was my last swim', 'listWorkouts', { activity: 'swim', take: { end: 'last', count: 1 } }],
+  ['Should I train hard today?', 'overview', { period: recent(1) }],
+  [
+    'how many nights over seven and a half hours',
+    'countDays',
+    { conditions: [{ metric: 'sleep', op: '>', value: 450, keeps: 'day' }] },
+  ],
+])('reads "%s"', (question, kind, fields) => {
+  expect(read(question)).toEqual(planOf(kind, fields));
+});
+
+it.each([
+  ['in the last twenty-one days', '02-23', '03-15'],
+  ['the day before yesterday', '03-13', '03-13'],
+  ['3 days ago', '03-12', '03-12'],
+  ['since Thursday', '03-12', '03-15'],
+  ['last Sunday', '03-08', '03-08'],
+  ['Friday night', '03-14', '03-14'],
+  ['on March 3rd', '03-03', '03-03'],
+  ['on the 28th', '02-28', '02-28'],
+  ['1-7 mar', '03-01', '03-07'],
+  ['between Feb 27 and 2026-03-02', '02-27', '03-02'],
+  ['in March', '03-01', '03-15'],
+])('dates "%s"', (when, from, to) => {
+  const { period } = read(`average hrv ${when}`);
+  expect(period && resolvePeriod(period, today)).toEqual({
+    from: `2026-${from}`,
+    to: `2026-${to}`,
+  });
+});
+
+it.each([
+  'how many days did I not run',
+  'average hrv except weekends',
+  'second highest hrv',
+  'my wife’s hrv',
+  'average heart rate',
+  'highest weekly sleep',
+  'average and lowest hrv',
+  'how many days did I sleep more than 7',
+  'how many days in a row did I run',
+  'how many times did I wake up last night',
+  'hrv before March 3',
+  'hrv on 3/10',
+  'hrv on 30 February',
+  'hrv tomorrow',
+  'hrv in the last 0 days',
+  'what is hrv',
+  'what is a good hrv',
+  'how can I improve my sleep',
+  'calories at breakfast',
+  'and the week before?',
+  '',
+])('asks back for "%s"', (question) => {
+  expect(read(question).kind).toBe('unclear');
+});
+
+describe('a follow-up', () => {
+  const previous = read('total sleep this week');
+  it.each<[string, Partial<Plan>]>([
+    ['and the week before?', { period: { from: '2026-03-02', to: '2026-03-08' } }],
+    ['and last week', { period: recent(7, 7) }],
+    ['what about the median', { stat: 'median' }],
+    ['what about hrv?', { metric: 'hrv', stat: 'mean' }],
+  ])('"%s" changes only what it names', (question, changed) => {
+    expect(read(question, previous)).toEqual({ ...previous, ...changed });
+  });
+
+  it('is not assumed of a whole question', () => {
+    expect(read('my lowest hrv', previous)).toEqual(read('my lowest hrv'));
+  });
+});
+
+it('gives each phrase one meaning', () => {
+  expect(PHRASES.filter((phrase, index) => PHRASES.indexOf(phrase) < index)).toEqual([]);
+});
+
+describe('on random input', () => {
+  const word = fc.constantFrom(
+    ...PHRASES,
+    'today',
+    'last',
+    '7',
+    '0',
+    '99999',
+    '31 feb',
+    'monday',
+    ',',
+  );
+  const salad = fc.array(word, { maxLength: 7 });
+
+  it('always gives a valid plan', () => {
+    const noise = fc.string({ unit: 'binary', maxLength: 2000, size: 'max' });
+    const question = fc.oneof(
+      { arbitrary: salad.map((words) => words.join(' ')), weight: 20 },
+      noise,
+    );
+    fc.assert(
+      fc.property(question, (text) => planSchema.safeParse(read(text, read('hrv today'))).success),
+      { numRuns: 2000 },
+    );
+  });
+
+  it('never answers past a word that it does not know', () => {
+    fc.assert(
+      fc.property(salad, fc.nat(7), (words, at) => {
+        expect(read(words.toSpliced(at, 0, 'unless').join(' ')).kind).toBe('unclear');
+      }),
+    );
+  });
+});
