@@ -38,7 +38,7 @@ export function standInSurfaces() {
       {
         registerWidgetTaskHandler: (handler) => (redrawAndroid = handler),
         async requestWidgetUpdate({ renderWidget }) {
-          sent.android = await renderWidget({ width: 150 });
+          sent.android = await renderWidget({ width: 150, height: 150 });
         },
       },
       { secrets, now, timeZone: () => LOCAL_ZONE },
@@ -59,7 +59,9 @@ export function standInSurfaces() {
       const { date, props } = sent.timeline.findLast((entry) => entry.date <= now());
       const onIos = (widgetFamily: string) => wordsIn(runIosLayout(props, { date, widgetFamily }));
       const onAndroid = (width: number) =>
-        new Promise((renderWidget) => redrawAndroid({ widgetInfo: { width }, renderWidget }));
+        new Promise((renderWidget) =>
+          redrawAndroid({ widgetInfo: { width, height: 150 }, renderWidget }),
+        );
       const face = faceAt(JSON.parse(sent.watch.at(-1)!), now(), LOCAL_ZONE);
       return {
         small: onIos('systemSmall'),

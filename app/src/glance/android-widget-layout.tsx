@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp.js';
 import type { JSX } from 'react';
 import {
   FlexWidget,
@@ -13,6 +14,8 @@ import type { GlanceFace, GlanceSnapshot } from './snapshot';
 // These are plain functions, since the library calls them outside React and allows no hooks.
 
 const WIDE_FROM = 280;
+/** The sizes below suit a widget this large, and grow with a larger one. */
+const DRAWN_FOR = { square: 145, wide: 290, height: 135 };
 const RING_RADIUS = 45;
 
 function text(words: string, fontSize: number, fontFamily: string, color: string): JSX.Element {
@@ -38,28 +41,32 @@ function ringSvg({ fraction, ringColor }: GlanceFace, track: string): string {
 export function androidWidgetLayout(
   { colors: { background, ink, muted, track }, link }: GlanceSnapshot,
   face: GlanceFace,
-  { width }: Pick<WidgetInfo, 'width'>,
+  { width, height }: Pick<WidgetInfo, 'width' | 'height'>,
 ): JSX.Element {
   const isWide = width >= WIDE_FROM;
-  const ringSize = isWide ? { width: 92, height: 92 } : { width: 54, height: 54 };
-  const heading = text(face.heading.toUpperCase(), 11, FONT.bold, muted);
-  const status = text(face.status, isWide ? 15 : 13, FONT.bold, face.ringColor);
+  const room = Math.min(width / DRAWN_FOR[isWide ? 'wide' : 'square'], height / DRAWN_FOR.height);
+  const size = (square: number, wide = square): number =>
+    Math.round((isWide ? wide : square) * clamp(room, 1, 1.4));
+
+  const ringSize = { width: size(54, 92), height: size(54, 92) };
+  const heading = text(face.heading.toUpperCase(), size(11), FONT.bold, muted);
+  const status = text(face.status, size(13, 15), FONT.bold, face.ringColor);
 
   const ring = (
     <OverlapWidget style={ringSize}>
       <SvgWidget svg={ringSvg(face, track)} style={ringSize} />
       <FlexWidget style={{ ...ringSize, alignItems: 'center', justifyContent: 'center' }}>
-        {text(face.score, isWide ? 30 : 18, FONT.heavy, ink)}
+        {text(face.score, size(18, 30), FONT.heavy, ink)}
       </FlexWidget>
     </OverlapWidget>
   );
 
   const figures = (
-    <FlexWidget style={isWide ? { flexDirection: 'row', flexGap: 14 } : { flexGap: 3 }}>
+    <FlexWidget style={isWide ? { flexDirection: 'row', flexGap: size(14) } : { flexGap: size(3) }}>
       {face.figures.map(({ label, value }) => (
         <FlexWidget key={label}>
-          {text(label, 11, FONT.regular, muted)}
-          {text(value, isWide ? 16 : 13, FONT.heavy, ink)}
+          {text(label, size(11), FONT.regular, muted)}
+          {text(value, size(13, 16), FONT.heavy, ink)}
         </FlexWidget>
       ))}
     </FlexWidget>
@@ -80,18 +87,18 @@ export function androidWidgetLayout(
       }}
     >
       {isWide ? (
-        <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: 16 }}>
+        <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: size(16) }}>
           {ring}
-          <FlexWidget style={{ flexGap: 6 }}>
+          <FlexWidget style={{ flexGap: size(6) }}>
             {heading}
             {status}
             {figures}
           </FlexWidget>
         </FlexWidget>
       ) : (
-        <FlexWidget style={{ flexGap: 7 }}>
+        <FlexWidget style={{ flexGap: size(7) }}>
           {heading}
-          <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: 8 }}>
+          <FlexWidget style={{ flexDirection: 'row', alignItems: 'center', flexGap: size(8) }}>
             {ring}
             {figures}
           </FlexWidget>

@@ -9,24 +9,26 @@ import type { z } from 'zod';
 import { ApiError } from './api-error';
 
 const TIMEOUT_MS = 15_000;
-// A file cannot be split into smaller requests as a batch of records can.
-const FILE_TIMEOUT_MS = 60_000;
-
-interface ApiRequest extends Pick<RequestInit, 'method' | 'body'> {
-  path: string;
-  headers?: Record<string, string>;
-  timeoutMs?: number;
-}
+// For what the device cannot split into smaller requests: a file, or a reply that has begun.
+const TRANSFER_TIMEOUT_MS = 60_000;
 
 type InputOf<R extends Route> = unknown extends RouteInput<R> ? [] : [input: RouteInput<R>];
 
-/** Every failure is an `ApiError`. */
+interface AnyInput {
+  params?: Record<string, string | number>;
+  body?: unknown;
+}
+
+interface Address {
+  url: string;
+  headers: Record<string, string>;
+}
+
 export interface Api {
+  /** Every failure is an `ApiError`. */
   call: <R extends Route>(route: R, ...input: InputOf<R>) => Promise<RouteResponse<R>>;
-  /** For a call with its own time-out or way of reading. The time-out covers `read` too. */
-  request: <T>(request: ApiRequest, read: (response: Response) => Promise<T>) => Promise<T>;
   /** For the platform's own downloaders. */
-  locate: (path: string) => { url: string; headers: Record<string, string> };
+  locate: (route: Route, params?: AnyInput['params']) => Address;
 }
 
 interface Credentials {
@@ -36,61 +38,60 @@ interface Credentials {
 }
 
 /** A proxy or a Wi-Fi sign-in page can answer in the server's place, with anything at all. */
-function parseReply<T>(schema: z.ZodType<T>, text: string, status: number): T {
+async function readJson<T>(response: Response, schema: z.ZodType<T>): Promise<T> {
+  const text = await response.text();
   const parsed = schema.safeParse(attempt((): unknown => JSON.parse(text)));
-  if (!parsed.success) throw new ApiError('unexpected', status, `Unreadable reply (${status})`);
+  if (!parsed.success) throw new ApiError('unexpected', response.status, 'Unreadable reply');
   return parsed.data;
 }
 
+async function readReply(route: Route, response: Response): Promise<unknown> {
+  if (!response.ok) {
+    const { code, message } = await readJson(response, apiErrorSchema);
+    throw new ApiError(code, response.status, message);
+  }
+  return route.responseType
+    ? new Uint8Array(await response.arrayBuffer())
+    : readJson(response, route.response);
+}
+
 export function createApi(apiUrl: string, credentials?: Credentials): Api {
-  const locate: Api['locate'] = (path) => ({
-    url: apiUrl + path,
-    headers: { ...(credentials && { authorization: `Bearer ${credentials.token}` }) },
+  const locate: Api['locate'] = ({ path, body, bodyType = 'application/json' }, params = {}) => ({
+    url:
+      apiUrl + path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
+    headers: {
+      ...(credentials && { authorization: `Bearer ${credentials.token}` }),
+      ...(body && { 'content-type': bodyType }),
+    },
   });
 
-  const request: Api['request'] = async ({ path, timeoutMs = TIMEOUT_MS, ...init }, read) => {
-    const { url, headers } = locate(path);
+  async function call(route: Route, { params, body }: AnyInput = {}): Promise<unknown> {
+    const { url, headers } = locate(route, params);
     const timeout = new AbortController();
-    const timer = setTimeout(() => timeout.abort(), timeoutMs);
+    let timer = setTimeout(
+      () => timeout.abort(),
+      route.bodyType ? TRANSFER_TIMEOUT_MS : TIMEOUT_MS,
+    );
     try {
       const response = await fetch(url, {
-        ...init,
-        headers: { ...headers, ...init.headers },
+        method: route.method,
+        headers,
+        body: route.bodyType ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
         signal: timeout.signal,
       });
-      if (response.ok) return await read(response);
-      const { code, message } = parseReply(apiErrorSchema, await response.text(), response.status);
-      const refusal = new ApiError(code, response.status, message);
-      if (response.status === 401) credentials?.onRefused(refusal);
-      throw refusal;
+      clearTimeout(timer);
+      timer = setTimeout(() => timeout.abort(), TRANSFER_TIMEOUT_MS);
+      return await readReply(route, response);
     } catch (error) {
-      if (error instanceof ApiError) throw error;
-      throw new ApiError(timeout.signal.aborted ? 'timeout' : 'unreachable', null, String(error));
+      if (!(error instanceof ApiError)) {
+        throw new ApiError(timeout.signal.aborted ? 'timeout' : 'unreachable', null, String(error));
+      }
+      if (error.status === 401 && error.code !== 'unexpected') credentials?.onRefused(error);
+      throw error;
     } finally {
       clearTimeout(timer);
     }
-  };
-
-  function call(
-    { method, path, bodyType, response: schema, responseType }: Route,
-    { params = {}, body }: { params?: Record<string, string>; body?: unknown } = {},
-  ): Promise<unknown> {
-    return request(
-      {
-        method,
-        timeoutMs: (bodyType ?? responseType) ? FILE_TIMEOUT_MS : TIMEOUT_MS,
-        path: path.replace(/:(\w+)/g, (_, name: string) => encodeURIComponent(params[name] ?? '')),
-        ...(body !== undefined && {
-          body: bodyType ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
-          headers: { 'content-type': bodyType ?? 'application/json' },
-        }),
-      },
-      async (response) =>
-        responseType
-          ? new Uint8Array(await response.arrayBuffer())
-          : parseReply(schema, await response.text(), response.status),
-    );
   }
 
-  return { call: call as Api['call'], request, locate };
+  return { call: call as Api['call'], locate };
 }

@@ -52,7 +52,9 @@ test('a database that will not open leads to Welcome with the cause, and loses n
   const session = await launch(services);
   expect(session.state.getState()).toMatchObject({ status: 'signedOut', endedBy: 'storageFull' });
 
-  await session.restore();
+  services.foreground.setState(false);
+  services.foreground.setState(true);
+  await waitUntil(() => session.state.getState().status === 'signedIn');
   expect(await session.state.getState().account?.countUnsent()).toBe(1);
 });
 

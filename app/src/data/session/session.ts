@@ -105,14 +105,20 @@ export function createSession(
     };
   }
 
+  function restore(): Promise<void> {
+    return inTurn(async () => {
+      if (state.getState().account) return;
+      await followKeychain().catch((error: unknown) => close(failureCode(error)));
+    });
+  }
+
+  // What kept the account from opening, a locked keychain or a full disk, may have passed.
+  services.foreground.subscribe(() => void restore());
+
   return {
     state,
     publicApi: createApi(services.apiUrl),
-    restore: () =>
-      inTurn(async () => {
-        if (state.getState().account) return;
-        await followKeychain().catch((error: unknown) => close(failureCode(error)));
-      }),
+    restore,
     signIn: (signedIn) =>
       inTurn(async () => {
         await keychain.update((entry) => afterSigningIn(entry, signedIn));

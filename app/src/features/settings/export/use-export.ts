@@ -55,7 +55,7 @@ export function useExport(): Exporting {
       running.current = new AbortController();
       const open = await sharing
         .download({
-          ...api.locate(exportRoutes.downloadExport.path.replace(':part', String(part))),
+          ...api.locate(exportRoutes.downloadExport, { part }),
           fileName,
           signal: running.current.signal,
           onProgress: (bytes) => setProgress(Math.min(NEARLY_DONE, bytes / estimatedBytes)),
