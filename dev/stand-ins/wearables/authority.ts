@@ -37,12 +37,17 @@ export function createAuthority(service: PlayedService, now: () => Instant): Aut
     };
     account.pairs.push(pair);
     const lasting = rotation && { refresh_token: pair.refresh, expires_in: rotation.lifeSeconds };
-    return service.tokenReply({ token_type: 'bearer', access_token: pair.access, ...lasting }, account);
+    return service.tokenReply(
+      { token_type: 'bearer', access_token: pair.access, ...lasting },
+      account,
+    );
   }
 
   function isProven({ asked }: Consent, { redirect_uri, code_verifier = '' }: Fields): boolean {
     const challenge = createHash('sha256').update(code_verifier).digest('base64url');
-    return redirect_uri === asked.redirect_uri && (!needsPkce || challenge === asked.code_challenge);
+    return (
+      redirect_uri === asked.redirect_uri && (!needsPkce || challenge === asked.code_challenge)
+    );
   }
 
   return {

@@ -12,9 +12,14 @@ const STYLE = `
     border: 1px solid; border-radius: 12px; background: Canvas; color: CanvasText; cursor: pointer }
   button[value=allow] { background: CanvasText; color: Canvas }`;
 
-export function consentPage(name: string, choices: Record<string, string>, accountId: string): string {
+export function consentPage(
+  name: string,
+  choices: Record<string, string>,
+  accountId: string,
+): string {
   const ticks = Object.entries(choices).map(
-    ([scope, wording]) => `<label>${wording}<input type="checkbox" name="${scope}" checked></label>`,
+    ([scope, wording]) =>
+      `<label>${wording}<input type="checkbox" name="${scope}" checked></label>`,
   );
   return `<!doctype html>
 <html lang="en">

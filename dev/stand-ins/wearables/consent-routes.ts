@@ -28,14 +28,19 @@ export function addConsentRoutes(server: FastifyInstance, stage: Stage): void {
       }
       if (method !== 'POST') {
         const signedIn = new RegExp(`${provider}Account=(\\d+)`).exec(headers.cookie ?? '')?.[1];
-        return reply.type('text/html').send(consentPage(WEARABLE_NAMES[provider], choices, signedIn ?? newAccountId()));
+        return reply
+          .type('text/html')
+          .send(consentPage(WEARABLE_NAMES[provider], choices, signedIn ?? newAccountId()));
       }
       const { state = '', scope = Object.keys(choices).join(' ') } = query;
       if (body.decision !== 'allow') {
         return reply.redirect(withQuery(callbackUrl, { error: 'access_denied', state }));
       }
       const account = accounts.open(provider, body.account ?? newAccountId());
-      const chosen = { timeZone: body.timeZone || account.timeZone, lagDays: Number(body.lagDays ?? account.lagDays) };
+      const chosen = {
+        timeZone: body.timeZone || account.timeZone,
+        lagDays: Number(body.lagDays ?? account.lagDays),
+      };
       Object.assign(account, controlsSchema.partial().parse(chosen));
       const granted = scope.split(/[ ,]/).filter((name) => name in body || !(name in choices));
       const code = authority.issueCode(account, query, granted);

@@ -9,7 +9,9 @@ interface OfAccount {
 }
 
 export function addControlRoutes(server: FastifyInstance, { provider, accounts }: Stage): void {
-  server.get<OfAccount>('/accounts/:id', ({ params }) => controlsSchema.parse(accounts.open(provider, params.id)));
+  server.get<OfAccount>('/accounts/:id', ({ params }) =>
+    controlsSchema.parse(accounts.open(provider, params.id)),
+  );
 
   server.put<OfAccount>('/accounts/:id', ({ params, body }) => {
     const changed = controlsSchema.partial().parse(body);
@@ -20,6 +22,8 @@ export function addControlRoutes(server: FastifyInstance, { provider, accounts }
   server.post<OfAccount>('/accounts/:id/revoke', ({ params }, reply) => {
     const account = accounts.open(provider, params.id);
     revoke({ account });
-    return signInBrowser(reply, account).header('access-control-allow-credentials', 'true').send({});
+    return signInBrowser(reply, account)
+      .header('access-control-allow-credentials', 'true')
+      .send({});
   });
 }

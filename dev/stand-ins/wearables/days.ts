@@ -1,4 +1,11 @@
-import { MINUTE_MS, addDays, datesIn, lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
+import {
+  MINUTE_MS,
+  addDays,
+  datesIn,
+  lastDays,
+  type DateRange,
+  type LocalDate,
+} from '@dawnline/core/time/days';
 import { clockTimeOfMinute, dateInZone, type Instant } from '@dawnline/core/time/zones';
 import { demoDay, type DemoDay } from '../../demo/day';
 import type { DemoWorkout } from '../../demo/workouts';
@@ -13,7 +20,10 @@ export function newestDateOf({ timeZone, lagDays }: Account, now: Instant): Loca
 /** An account's uploaded history, oldest first, in a service's own shapes. */
 export interface History {
   days: (itemOf: (day: DemoDay) => object | object[], within?: Partial<DateRange>) => object[];
-  workouts: (itemOf: (workout: DemoWorkout, date: LocalDate) => object, within?: Partial<DateRange>) => object[];
+  workouts: (
+    itemOf: (workout: DemoWorkout, date: LocalDate) => object,
+    within?: Partial<DateRange>,
+  ) => object[];
 }
 
 export function historyOf(account: Account, now: Instant): History {
@@ -23,12 +33,17 @@ export function historyOf(account: Account, now: Instant): History {
     datesIn({ from: from > first ? from : first, to: to < last ? to : last })
       .filter((date) => !account.deletedDates.includes(date))
       .flatMap((date) =>
-        account.malformedDates.includes(date) ? MALFORMED_ITEM : itemOf(demoDay(date, account.timeZone)),
+        account.malformedDates.includes(date)
+          ? MALFORMED_ITEM
+          : itemOf(demoDay(date, account.timeZone)),
       );
   return {
     days,
     workouts: (itemOf, within) =>
-      days(({ workout, date }) => (workout && workout.end <= now ? itemOf(workout, date) : []), within),
+      days(
+        ({ workout, date }) => (workout && workout.end <= now ? itemOf(workout, date) : []),
+        within,
+      ),
   };
 }
 

@@ -28,7 +28,12 @@ export function createLanes(concurrency: number): Lanes {
       if (runningIn(lane) >= width) {
         // Idle slots fetch at the same moment, so they can take more than a lane has room for.
         const { key, priority, max_attempts: maxAttempts } = job;
-        await addJob(job.task_identifier, payload, { flags, priority, maxAttempts, jobKey: key ?? undefined });
+        await addJob(job.task_identifier, payload, {
+          flags,
+          priority,
+          maxAttempts,
+          jobKey: key ?? undefined,
+        });
         return;
       }
       running.set(lane, runningIn(lane) + 1);

@@ -37,7 +37,9 @@ export async function startWorker(services: ServerServices): Promise<Worker> {
     logger: queueLogger(log),
     noHandleSignals: true,
     forbiddenFlags: lanes.full,
-    taskList: Object.fromEntries(tasks.map((task) => [task.job.name, lanes.limit(queueTask(services, task))])),
+    taskList: Object.fromEntries(
+      tasks.map((task) => [task.job.name, lanes.limit(queueTask(services, task))]),
+    ),
     parsedCronItems: parseCronItems(
       schedules.map(({ job: { name, maxAttempts }, pattern }) => ({
         task: name,

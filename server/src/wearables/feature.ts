@@ -43,6 +43,8 @@ export const wearablesFeature: Feature = {
   async cleanUp(services) {
     const now = services.now();
     await dropLinks(services, lte(wearableLinks.expiresAt, now));
-    await services.database.delete(wearableInbox).where(lte(wearableInbox.receivedAt, now - INBOX_LIFE_MS));
+    await services.database
+      .delete(wearableInbox)
+      .where(lte(wearableInbox.receivedAt, now - INBOX_LIFE_MS));
   },
 };

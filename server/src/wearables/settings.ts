@@ -42,7 +42,9 @@ export const wearableSettings = {
   WEARABLE_HISTORY_DAYS: countSetting.max(3650).default(365),
   /** How long one call to a service may take. */
   WEARABLE_TIMEOUT_MS: countSetting.default(20_000),
-  ...Object.fromEntries(WEARABLE_PROVIDERS.flatMap((provider) => Object.entries(settingsOf(provider)))),
+  ...Object.fromEntries(
+    WEARABLE_PROVIDERS.flatMap((provider) => Object.entries(settingsOf(provider))),
+  ),
 };
 
 /** A provider, as the operator has set it up. */

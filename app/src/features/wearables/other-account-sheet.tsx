@@ -16,7 +16,11 @@ export function OtherAccountSheet({ link }: { link: Link }): ReactNode {
       footer={
         <>
           <Button label={t('wearables.otherAccount.keep')} onPress={() => choose('keep')} />
-          <Button label={t('wearables.otherAccount.remove')} variant="danger" onPress={() => choose('remove')} />
+          <Button
+            label={t('wearables.otherAccount.remove')}
+            variant="danger"
+            onPress={() => choose('remove')}
+          />
         </>
       }
     >

@@ -21,7 +21,12 @@ function OneEnded({ provider }: { provider: WearableProvider }): ReactNode {
   };
   return (
     <>
-      <Notice {...LOOK} title={t('wearables.banner.title', { name })} message={problem ?? t('wearables.banner.message')} action={reconnect} />
+      <Notice
+        {...LOOK}
+        title={t('wearables.banner.title', { name })}
+        message={problem ?? t('wearables.banner.message')}
+        action={reconnect}
+      />
       <OtherAccountSheet link={link} />
     </>
   );
@@ -37,13 +42,17 @@ export function ReconnectBanner(): ReactNode {
     .map(({ provider }) => provider)
     .filter(isWearableProvider);
 
-  if (ended.length <= 1) return ended.map((provider) => <OneEnded key={provider} provider={provider} />);
+  if (ended.length <= 1)
+    return ended.map((provider) => <OneEnded key={provider} provider={provider} />);
   return (
     <Notice
       {...LOOK}
       title={t('wearables.banner.titleMany', { count: ended.length })}
       message={t('wearables.banner.message')}
-      action={{ label: t('wearables.review'), onPress: () => navigation.navigate('ConnectSources') }}
+      action={{
+        label: t('wearables.review'),
+        onPress: () => navigation.navigate('ConnectSources'),
+      }}
     />
   );
 }

@@ -36,7 +36,9 @@ export function useSubtitle(
   if (sleep ?? workouts) return t('wearables.kept', { history });
   if (!isOnline) return t('common.needsConnection');
 
-  const offered = ([supplies.includes('sleepStages') ? 'sleepStages' : 'sleep', 'hrv', 'workouts'] as const)
+  const offered = (
+    [supplies.includes('sleepStages') ? 'sleepStages' : 'sleep', 'hrv', 'workouts'] as const
+  )
     .filter((metric) => supplies.includes(metric))
     .map((metric) => t(`wearables.supplies.${metric}`));
   return upperFirst(offered.join(', ')) || t('sources.status.notConnected');

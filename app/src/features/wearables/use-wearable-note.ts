@@ -16,14 +16,21 @@ export function useWearableNote(
 
   if (status === 'error') {
     const accessibleName = t('wearables.reconnectName', { name });
-    return { note, busy, remedy: { label: t('wearables.reconnect'), accessibleName, onPress: start } };
+    return {
+      note,
+      busy,
+      remedy: { label: t('wearables.reconnect'), accessibleName, onPress: start },
+    };
   }
   if (reason === 'nothingShared') {
     return { note, busy, remedy: { label: t('wearables.changeSharing'), onPress: start } };
   }
   // A routine sync is over in a moment, and a bar for it would only make the list jump.
   if (progress !== null && (progress > 0 || lastSyncAt === null)) {
-    return { note: t('sources.store.importingShare', { percent: format.percent(progress) }), progress };
+    return {
+      note: t('sources.store.importingShare', { percent: format.percent(progress) }),
+      progress,
+    };
   }
   return { note, busy };
 }

@@ -22,7 +22,12 @@ function RemoveDataRow({ name, remove }: { name: string; remove: () => Promise<v
   const removal = useMutation({ mutationFn: remove, onSuccess: close });
   return (
     <>
-      <RowCard destructive icon="trash-2" title={t('wearables.removal.action')} onPress={() => setAsking(true)} />
+      <RowCard
+        destructive
+        icon="trash-2"
+        title={t('wearables.removal.action')}
+        onPress={() => setAsking(true)}
+      />
       <ConfirmDialog
         destructive
         visible={isAsking}
@@ -33,7 +38,9 @@ function RemoveDataRow({ name, remove }: { name: string; remove: () => Promise<v
         onConfirm={() => removal.mutate()}
         onCancel={close}
       >
-        {removal.isError && <Notice tone="worse" icon="alert-circle" message={errorMessage(removal.error)} />}
+        {removal.isError && (
+          <Notice tone="worse" icon="alert-circle" message={errorMessage(removal.error)} />
+        )}
       </ConfirmDialog>
     </>
   );
@@ -61,14 +68,22 @@ export function WearableActions({ provider, status, isSetUp, link }: Props): Rea
     return (
       <>
         {hasHistory && <RemoveDataRow name={name} remove={() => disconnect('remove')} />}
-        {isSetUp && <Button label={t('sources.connectName', { name })} busy={isBusy} onPress={start} />}
+        {isSetUp && (
+          <Button label={t('sources.connectName', { name })} busy={isBusy} onPress={start} />
+        )}
       </>
     );
   }
   return (
     <>
       {status === 'connected' && isSetUp && (
-        <RowCard chevron icon="sliders" title={t('wearables.changeSharing')} subtitle={t('wearables.changeSharingHint', { name })} onPress={start} />
+        <RowCard
+          chevron
+          icon="sliders"
+          title={t('wearables.changeSharing')}
+          subtitle={t('wearables.changeSharingHint', { name })}
+          onPress={start}
+        />
       )}
       <DisconnectRow name={name} onDisconnect={disconnect} />
     </>

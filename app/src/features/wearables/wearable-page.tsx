@@ -44,7 +44,9 @@ export function WearablePage({ provider }: { provider: WearableProvider }): Reac
           <OtherAccountSheet link={link} />
         </>
       }
-      actions={<WearableActions provider={provider} status={status} isSetUp={isSetUp} link={link} />}
+      actions={
+        <WearableActions provider={provider} status={status} isSetUp={isSetUp} link={link} />
+      }
     />
   );
 }

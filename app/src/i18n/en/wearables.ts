@@ -27,9 +27,12 @@ export const wearables = {
   },
 
   reasons: {
-    accessRevoked: '{{name}} no longer lets Dawnline in. Your history is safe. Reconnect to fill the gap.',
-    refreshRefused: '{{name}} needs you to sign in again. Your history is safe. Reconnect to fill the gap.',
-    deregistered: 'Dawnline was removed in your {{name}} account. Your history is safe. Reconnect to fill the gap.',
+    accessRevoked:
+      '{{name}} no longer lets Dawnline in. Your history is safe. Reconnect to fill the gap.',
+    refreshRefused:
+      '{{name}} needs you to sign in again. Your history is safe. Reconnect to fill the gap.',
+    deregistered:
+      'Dawnline was removed in your {{name}} account. Your history is safe. Reconnect to fill the gap.',
     tooManyTokens,
     throttled: '{{name}} is limiting requests just now. Dawnline will catch up by itself.',
     unreachable: '{{name}} isn’t answering just now. Dawnline will catch up by itself.',
@@ -37,9 +40,11 @@ export const wearables = {
     partlyShared: 'Only part of your {{name}} data is shared, so some metrics are missing.',
     nothingShared: 'None of your {{name}} data is shared, so there is nothing to read.',
     historyNotShared: 'Past data isn’t shared, so only new days will arrive.',
-    membershipLapsed: '{{name}} shares data only with an active membership. Syncing resumes when it is renewed.',
+    membershipLapsed:
+      '{{name}} shares data only with an active membership. Syncing resumes when it is renewed.',
     consentsMissing,
-    stravaHidden: 'Workouts that came from Strava are missing, because Strava doesn’t let {{name}} pass them on.',
+    stravaHidden:
+      'Workouts that came from Strava are missing, because Strava doesn’t let {{name}} pass them on.',
   },
 
   link: {
@@ -63,7 +68,8 @@ export const wearables = {
   removal: {
     action: 'Remove its data',
     title: 'Remove {{name}} data?',
-    message: 'Everything that came from {{name}} is removed from Dawnline on all your devices. Nothing changes in {{name}} itself.',
+    message:
+      'Everything that came from {{name}} is removed from Dawnline on all your devices. Nothing changes in {{name}} itself.',
     confirm: 'Remove',
   },
 } as const;

@@ -35,7 +35,11 @@ function ServiceAccount({ provider, accountId, close }: AccountProps): ReactNode
   });
   const { mutate: change } = useMutation({
     mutationFn: (changed: Partial<Controls>) =>
-      fetch(url, { method: 'PUT', headers: { 'content-type': 'application/json' }, body: JSON.stringify(changed) }),
+      fetch(url, {
+        method: 'PUT',
+        headers: { 'content-type': 'application/json' },
+        body: JSON.stringify(changed),
+      }),
     onSuccess: () => Promise.all([refetch(), sync.refresh()]),
   });
   const { mutate: revoke } = useMutation({
@@ -51,13 +55,32 @@ function ServiceAccount({ provider, accountId, close }: AccountProps): ReactNode
     <RowCard
       title={name}
       subtitle={`Account ${accountId}`}
-      action={<Button small variant="danger" label="Revoke token" accessibleName={`Revoke token of ${name}`} onPress={() => revoke()} />}
+      action={
+        <Button
+          small
+          variant="danger"
+          label="Revoke token"
+          accessibleName={`Revoke token of ${name}`}
+          onPress={() => revoke()}
+        />
+      }
     >
       <ChipRow wrap>
         {Object.entries(CONDITIONS).map(([label, fault]) => (
-          <Chip key={label} label={label} selected={controls.fault === fault} onPress={() => change({ fault })} />
+          <Chip
+            key={label}
+            label={label}
+            selected={controls.fault === fault}
+            onPress={() => change({ fault })}
+          />
         ))}
-        {controls.lagDays > 0 && <Chip icon="upload" label="Upload the missing days" onPress={() => change({ lagDays: 0 })} />}
+        {controls.lagDays > 0 && (
+          <Chip
+            icon="upload"
+            label="Upload the missing days"
+            onPress={() => change({ lagDays: 0 })}
+          />
+        )}
       </ChipRow>
     </RowCard>
   );

@@ -28,13 +28,20 @@ function sleepOf({ date, sleep }: DemoDay): object {
     lightSleepDurationInSeconds: seconds(sleep.lightMin),
     deepSleepDurationInSeconds: seconds(sleep.deepMin),
     sleepLevelsMap: mapValues(groupBy(sleep.stages, 'stage'), (spans) =>
-      spans.map(({ start, end }) => ({ startTimeInSeconds: epochSeconds(start), endTimeInSeconds: epochSeconds(end) })),
+      spans.map(({ start, end }) => ({
+        startTimeInSeconds: epochSeconds(start),
+        endTimeInSeconds: epochSeconds(end),
+      })),
     ),
   };
 }
 
 function hrvOf({ date, sleep, rmssdMs }: DemoDay): object {
-  return { ...period(sleep.start, sleep.startOffsetMin, lengthOf(sleep) / 1000), calendarDate: date, lastNightAvg: rmssdMs };
+  return {
+    ...period(sleep.start, sleep.startOffsetMin, lengthOf(sleep) / 1000),
+    calendarDate: date,
+    lastNightAvg: rmssdMs,
+  };
 }
 
 function dailyOf({ date, sleep: { endOffsetMin }, restingHrBpm, activeKcal }: DemoDay): object {
@@ -47,7 +54,12 @@ function dailyOf({ date, sleep: { endOffsetMin }, restingHrBpm, activeKcal }: De
 }
 
 function activityOf(workout: DemoWorkout, date: string): object {
-  const types: Record<string, string> = { run: 'RUNNING', ride: 'ROAD_BIKING', swim: 'LAP_SWIMMING', strength: 'STRENGTH_TRAINING' };
+  const types: Record<string, string> = {
+    run: 'RUNNING',
+    ride: 'ROAD_BIKING',
+    swim: 'LAP_SWIMMING',
+    strength: 'STRENGTH_TRAINING',
+  };
   return {
     ...period(workout.start, workout.offsetMin, seconds(workout.durationMin)),
     activityId: dayNumber(date),
@@ -70,5 +82,9 @@ export const SUMMARY_TYPES: SummaryType[] = [
   { name: 'sleeps', permission: 'HEALTH_EXPORT', list: ({ days }, range) => days(sleepOf, range) },
   { name: 'hrv', permission: 'HEALTH_EXPORT', list: ({ days }, range) => days(hrvOf, range) },
   { name: 'dailies', permission: 'HEALTH_EXPORT', list: ({ days }, range) => days(dailyOf, range) },
-  { name: 'activities', permission: 'ACTIVITY_EXPORT', list: ({ workouts }, range) => workouts(activityOf, range) },
+  {
+    name: 'activities',
+    permission: 'ACTIVITY_EXPORT',
+    list: ({ workouts }, range) => workouts(activityOf, range),
+  },
 ];

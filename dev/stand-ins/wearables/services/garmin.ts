@@ -1,7 +1,14 @@
 import { DAY_MS, addDays, type LocalDate } from '@dawnline/core/time/days';
 import { localDateAt } from '@dawnline/core/time/zones';
 import { newestDateOf } from '../days';
-import { KEYS, revoke, type Answer, type Endpoint, type PlayedService, type Request } from '../service';
+import {
+  KEYS,
+  revoke,
+  type Answer,
+  type Endpoint,
+  type PlayedService,
+  type Request,
+} from '../service';
 import { SUMMARY_TYPES, type SummaryType } from './garmin-summaries';
 
 const API = '/wellness-api/rest';
@@ -11,7 +18,11 @@ function failure(status: number, errorMessage: string): Answer {
   return { status, body: { errorMessage } };
 }
 
-async function push({ account, history, apiUrl }: Request, type: SummaryType, from: LocalDate): Promise<void> {
+async function push(
+  { account, history, apiUrl }: Request,
+  type: SummaryType,
+  from: LocalDate,
+): Promise<void> {
   const records = type.list(history, { from }).map((record) => ({ userId: account.id, ...record }));
   if (records.length === 0 || !account.scopes.includes(type.permission)) return;
   await fetch(`${apiUrl}/v1/wearables/garmin/webhook/${KEYS.WEBHOOK_SECRET}`, {
@@ -40,7 +51,10 @@ function backfill(type: SummaryType): Endpoint {
       const { account, fields, now } = request;
       const start = Number(fields.summaryStartTimeInSeconds) * 1000;
       if (start < now - HISTORY_MS) {
-        return failure(400, `start is before min start time ${new Date(now - HISTORY_MS).toISOString()}`);
+        return failure(
+          400,
+          `start is before min start time ${new Date(now - HISTORY_MS).toISOString()}`,
+        );
       }
       const asked = [type.name, start, fields.summaryEndTimeInSeconds].join();
       if (account.backfills?.includes(asked)) return failure(409, 'duplicate backfill');
@@ -65,13 +79,25 @@ function pull(type: SummaryType): Endpoint {
 }
 
 export const garmin: PlayedService = {
-  paths: { AUTHORIZE_URL: '/oauth2Confirm', TOKEN_URL: '/di-oauth2-service/oauth/token', API_URL: API, USER_API_URL: API },
-  choices: { HEALTH_EXPORT: 'Sleep and daily health', ACTIVITY_EXPORT: 'Workouts', HISTORICAL_DATA_EXPORT: 'Past data' },
+  paths: {
+    AUTHORIZE_URL: '/oauth2Confirm',
+    TOKEN_URL: '/di-oauth2-service/oauth/token',
+    API_URL: API,
+    USER_API_URL: API,
+  },
+  choices: {
+    HEALTH_EXPORT: 'Sleep and daily health',
+    ACTIVITY_EXPORT: 'Workouts',
+    HISTORICAL_DATA_EXPORT: 'Past data',
+  },
   clientAuth: 'body',
   needsPkce: true,
   rotation: { lifeSeconds: 86_400, oldPairEnds: 'atOnce' },
   tokenReply: (standard) => ({ body: { ...standard, refresh_token_expires_in: 7_776_000 } }),
-  refusals: { unauthorized: failure(401, 'Token is not active'), scope: failure(412, 'Permission is missing') },
+  refusals: {
+    unauthorized: failure(401, 'Token is not active'),
+    scope: failure(412, 'Permission is missing'),
+  },
   endpoints: [
     { route: `GET ${API}/user/id`, answer: ({ account }) => ({ body: { userId: account.id } }) },
     { route: `GET ${API}/user/permissions`, answer: permissions },

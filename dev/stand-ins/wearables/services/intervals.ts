@@ -4,7 +4,12 @@ import type { DemoWorkout } from '../../../demo/workouts';
 import { metres, seconds, wallClock } from '../days';
 import { revoke, type PlayedService } from '../service';
 
-const TYPES: Record<string, string> = { run: 'Run', ride: 'Ride', swim: 'Swim', strength: 'WeightTraining' };
+const TYPES: Record<string, string> = {
+  run: 'Run',
+  ride: 'Ride',
+  swim: 'Swim',
+  strength: 'WeightTraining',
+};
 
 function wellnessOf({ date, sleep, rmssdMs, restingHrBpm }: DemoDay): object {
   return { id: date, hrv: rmssdMs, restingHR: restingHrBpm, sleepSecs: seconds(sleep.asleepMin) };
@@ -31,18 +36,24 @@ export const intervals: PlayedService = {
   paths: { AUTHORIZE_URL: '/oauth/authorize', TOKEN_URL: '/api/oauth/token', API_URL: '/api/v1' },
   choices: { 'WELLNESS:READ': 'Wellness', 'ACTIVITY:READ': 'Workouts' },
   clientAuth: 'body',
-  tokenReply: (standard, { id, scopes }) => ({ body: { ...standard, scope: scopes.join(','), athlete: { id: `i${id}` } } }),
+  tokenReply: (standard, { id, scopes }) => ({
+    body: { ...standard, scope: scopes.join(','), athlete: { id: `i${id}` } },
+  }),
   endpoints: [
     {
       route: 'GET /api/v1/athlete/0/wellness',
       scope: 'WELLNESS:READ',
-      answer: ({ history, fields }) => ({ body: history.days(wellnessOf, { from: fields.oldest, to: fields.newest }) }),
+      answer: ({ history, fields }) => ({
+        body: history.days(wellnessOf, { from: fields.oldest, to: fields.newest }),
+      }),
     },
     {
       route: 'GET /api/v1/athlete/0/activities',
       scope: 'ACTIVITY:READ',
       answer: ({ history, fields }) => ({
-        body: history.workouts(activityOf, { from: fields.oldest, to: fields.newest?.slice(0, 10) }).reverse(),
+        body: history
+          .workouts(activityOf, { from: fields.oldest, to: fields.newest?.slice(0, 10) })
+          .reverse(),
       }),
     },
     { route: 'DELETE /api/v1/disconnect-app', answer: revoke },

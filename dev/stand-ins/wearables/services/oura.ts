@@ -7,7 +7,12 @@ import { revoke, type Endpoint, type PlayedService } from '../service';
 
 const PAGE_SIZE = 25;
 const STAGE_CODES = { deep: '1', light: '2', rem: '3', awake: '4', unstaged: '2' };
-const SPORTS: Record<string, string> = { run: 'running', ride: 'cycling', swim: 'swimming', strength: 'strengthTraining' };
+const SPORTS: Record<string, string> = {
+  run: 'running',
+  ride: 'cycling',
+  swim: 'swimming',
+  strength: 'strengthTraining',
+};
 
 function sleepOf({ date, sleep, rmssdMs, restingHrBpm }: DemoDay): object {
   return {
@@ -23,7 +28,9 @@ function sleepOf({ date, sleep, rmssdMs, restingHrBpm }: DemoDay): object {
     light_sleep_duration: seconds(sleep.lightMin),
     deep_sleep_duration: seconds(sleep.deepMin),
     efficiency: Math.round(sleep.efficiency * 100),
-    sleep_phase_30_sec: sleep.stages.map((span) => STAGE_CODES[span.stage].repeat((2 * lengthOf(span)) / MINUTE_MS)).join(''),
+    sleep_phase_30_sec: sleep.stages
+      .map((span) => STAGE_CODES[span.stage].repeat((2 * lengthOf(span)) / MINUTE_MS))
+      .join(''),
     average_hrv: rmssdMs,
     lowest_heart_rate: restingHrBpm,
   };
@@ -45,7 +52,11 @@ function activityOf({ date, activeKcal }: DemoDay): object {
   return { id: `activity-${date}`, day: date, active_calories: activeKcal };
 }
 
-function collection(name: string, scope: string, list: (history: History, range: Partial<DateRange>) => object[]): Endpoint {
+function collection(
+  name: string,
+  scope: string,
+  list: (history: History, range: Partial<DateRange>) => object[],
+): Endpoint {
   return {
     route: `GET /v2/usercollection/${name}`,
     scope,
@@ -77,7 +88,10 @@ export const oura: PlayedService = {
     scope: { status: 401, body: { detail: 'Token is not authorized for this scope.' } },
   },
   endpoints: [
-    { route: 'GET /v2/usercollection/personal_info', answer: ({ account }) => ({ body: { id: account.id } }) },
+    {
+      route: 'GET /v2/usercollection/personal_info',
+      answer: ({ account }) => ({ body: { id: account.id } }),
+    },
     collection('sleep', 'daily', (history, range) => history.days(sleepOf, range)),
     collection('workout', 'workout', (history, range) => history.workouts(workoutOf, range)),
     collection('daily_activity', 'daily', (history, range) => history.days(activityOf, range)),

@@ -3,17 +3,28 @@ import { dateInZone } from '@dawnline/core/time/zones';
 import type { DemoDay } from '../../../demo/day';
 import type { DemoWorkout } from '../../../demo/workouts';
 import { metres, seconds, wallClock, zonedTime } from '../days';
-import { THROTTLE_SECONDS, revoke, type Answer, type PlayedService, type Request } from '../service';
+import {
+  THROTTLE_SECONDS,
+  revoke,
+  type Answer,
+  type PlayedService,
+  type Request,
+} from '../service';
 
 const KEPT_DAYS = 28;
 const STAGE_CODES = { awake: 0, rem: 1, light: 3, deep: 4, unstaged: 5 };
-const SPORTS: Record<string, string> = { run: 'RUNNING', ride: 'ROAD_BIKING', swim: 'POOL_SWIMMING', strength: 'STRENGTH_TRAINING' };
+const SPORTS: Record<string, string> = {
+  run: 'RUNNING',
+  ride: 'ROAD_BIKING',
+  swim: 'POOL_SWIMMING',
+  strength: 'STRENGTH_TRAINING',
+};
 
 function nightOf({ date, sleep }: DemoDay): object {
-  const changes = sleep.stages.map(({ start, stage }) => [
-    wallClock(start, sleep.startOffsetMin).slice(11, 16),
-    STAGE_CODES[stage],
-  ] as const);
+  const changes = sleep.stages.map(
+    ({ start, stage }) =>
+      [wallClock(start, sleep.startOffsetMin).slice(11, 16), STAGE_CODES[stage]] as const,
+  );
   return {
     date,
     sleep_start_time: zonedTime(sleep.start, sleep.startOffsetMin),
@@ -62,7 +73,9 @@ export const polar: PlayedService = {
   paths: { AUTHORIZE_URL: '/oauth2/authorization', TOKEN_URL: '/v2/oauth2/token', API_URL: '' },
   choices: {},
   clientAuth: 'basic',
-  tokenReply: (standard, { id }) => ({ body: { ...standard, expires_in: 86_400, x_user_id: Number(id) } }),
+  tokenReply: (standard, { id }) => ({
+    body: { ...standard, expires_in: 86_400, x_user_id: Number(id) },
+  }),
   refusals: {
     unauthorized: { status: 401 },
     throttled: {
@@ -75,15 +88,29 @@ export const polar: PlayedService = {
     },
   },
   endpoints: [
-    { route: 'POST /v3/users', answer: ({ account }) => (account.pairs.length > 1 ? { status: 409 } : { body: {} }) },
+    {
+      route: 'POST /v3/users',
+      answer: ({ account }) => (account.pairs.length > 1 ? { status: 409 } : { body: {} }),
+    },
     { route: 'DELETE /v3/users/:id', answer: revoke },
-    { route: 'GET /v3/users/sleep', answer: (call) => listed(call.history.days(nightOf, kept(call)), 'nights') },
-    { route: 'GET /v3/users/nightly-recharge', answer: (call) => listed(call.history.days(rechargeOf, kept(call)), 'recharges') },
-    { route: 'GET /v3/exercises', answer: (call) => listed(call.history.workouts(exerciseOf, kept(call))) },
+    {
+      route: 'GET /v3/users/sleep',
+      answer: (call) => listed(call.history.days(nightOf, kept(call)), 'nights'),
+    },
+    {
+      route: 'GET /v3/users/nightly-recharge',
+      answer: (call) => listed(call.history.days(rechargeOf, kept(call)), 'recharges'),
+    },
+    {
+      route: 'GET /v3/exercises',
+      answer: (call) => listed(call.history.workouts(exerciseOf, kept(call))),
+    },
     {
       route: 'GET /v3/users/activities',
       answer: ({ history, fields: { from = '', to = '' } }) =>
-        daysBetween(from, to) < KEPT_DAYS ? listed(history.days(activityOf, { from, to })) : { status: 400 },
+        daysBetween(from, to) < KEPT_DAYS
+          ? listed(history.days(activityOf, { from, to }))
+          : { status: 400 },
     },
   ],
 };

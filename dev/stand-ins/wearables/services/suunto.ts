@@ -47,34 +47,52 @@ function datesOf(from: string | undefined, to: string | undefined): DateRange {
 
 function behindGateway(answer: Endpoint['answer']): Endpoint['answer'] {
   return (request) =>
-    request.headers['ocp-apim-subscription-key'] === KEYS.SUBSCRIPTION_KEY && request.account.fault !== 'refusingKeys'
+    request.headers['ocp-apim-subscription-key'] === KEYS.SUBSCRIPTION_KEY &&
+    request.account.fault !== 'refusingKeys'
       ? answer(request)
       : { status: 401, body: 'SubscriptionKeyInvalid' };
 }
 
 export const suunto: PlayedService = {
-  paths: { AUTHORIZE_URL: '/oauth/authorize', TOKEN_URL: '/oauth/token', REVOKE_URL: '/oauth/deauthorize', API_URL: '' },
+  paths: {
+    AUTHORIZE_URL: '/oauth/authorize',
+    TOKEN_URL: '/oauth/token',
+    REVOKE_URL: '/oauth/deauthorize',
+    API_URL: '',
+  },
   choices: {},
   clientAuth: 'basic',
   rotation: { lifeSeconds: 86_400, oldPairEnds: 'atOnce' },
   tokenReply: (standard, { id }) => ({ body: { ...standard, scope: 'workout', user: id } }),
   refusals: {
     unauthorized: { status: 401, body: 'Unauthorized' },
-    throttled: { status: 401, body: 'RateLimitExceeded', headers: { 'retry-after': THROTTLE_SECONDS } },
+    throttled: {
+      status: 401,
+      body: 'RateLimitExceeded',
+      headers: { 'retry-after': THROTTLE_SECONDS },
+    },
   },
   endpoints: [
     { route: 'GET /oauth/deauthorize', answer: revoke },
     {
       route: 'GET /247samples/sleep',
       answer: behindGateway(({ history, fields: { from, to } }) =>
-        Number(to) - Number(from) <= LONGEST_SPAN_MS ? { body: history.days(sleepOf, datesOf(from, to)) } : { status: 400 },
+        Number(to) - Number(from) <= LONGEST_SPAN_MS
+          ? { body: history.days(sleepOf, datesOf(from, to)) }
+          : { status: 400 },
       ),
     },
     {
       route: 'GET /v3/workouts',
       answer: behindGateway(({ history, fields: { since, until, offset = 0, limit = 50 } }) => {
         const all = history.workouts(workoutOf, datesOf(since, until));
-        return { body: { error: null, payload: all.slice(Number(offset)).slice(0, Number(limit)), metadata: {} } };
+        return {
+          body: {
+            error: null,
+            payload: all.slice(Number(offset)).slice(0, Number(limit)),
+            metadata: {},
+          },
+        };
       }),
     },
   ],

@@ -1,7 +1,13 @@
 import { DAY_MS, dayNumber } from '@dawnline/core/time/days';
 import type { DemoWorkout } from '../../../demo/workouts';
 import { metres, seconds } from '../days';
-import { THROTTLE_SECONDS, revoke, type Answer, type PlayedService, type Request } from '../service';
+import {
+  THROTTLE_SECONDS,
+  revoke,
+  type Answer,
+  type PlayedService,
+  type Request,
+} from '../service';
 
 const LARGEST_PAGE = 20;
 const TOKEN_CAP = 10;
@@ -49,10 +55,17 @@ export const wahoo: PlayedService = {
       ? { status: 400, body: { error: 'Too many unrevoked access tokens' } }
       : { body: { ...standard, scope: scopes.join(' ') } },
   refusals: {
-    throttled: { status: 429, headers: { 'X-RateLimit-Remaining': '4100, 600, 0', 'X-RateLimit-Reset': THROTTLE_SECONDS } },
+    throttled: {
+      status: 429,
+      headers: { 'X-RateLimit-Remaining': '4100, 600, 0', 'X-RateLimit-Reset': THROTTLE_SECONDS },
+    },
   },
   endpoints: [
-    { route: 'GET /v1/user', scope: 'user_read', answer: ({ account }) => ({ body: { id: Number(account.id) } }) },
+    {
+      route: 'GET /v1/user',
+      scope: 'user_read',
+      answer: ({ account }) => ({ body: { id: Number(account.id) } }),
+    },
     { route: 'GET /v1/workouts', scope: 'workouts_read', answer: list },
     { route: 'DELETE /v1/permissions', answer: revoke },
   ],

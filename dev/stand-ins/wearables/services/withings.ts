@@ -6,7 +6,14 @@ import { epochSeconds } from '@dawnline/server/wearables/provider/fields';
 import { hmacHex } from '@dawnline/server/wearables/provider/signatures';
 import pick from 'lodash/pick.js';
 import { metres, seconds } from '../days';
-import { KEYS, revoke, type Answer, type Fields, type PlayedService, type Request } from '../service';
+import {
+  KEYS,
+  revoke,
+  type Answer,
+  type Fields,
+  type PlayedService,
+  type Request,
+} from '../service';
 
 const PAGE_SIZE = 20;
 const STATES = { awake: 0, light: 1, deep: 2, rem: 3, unstaged: 5 };
@@ -22,7 +29,11 @@ function failure(status: number, error: string): Answer {
 
 function page(key: string, all: object[], fields: Fields): Answer {
   const offset = Number(fields.offset ?? 0) + PAGE_SIZE;
-  return success({ [key]: all.slice(offset - PAGE_SIZE, offset), more: offset < all.length, offset });
+  return success({
+    [key]: all.slice(offset - PAGE_SIZE, offset),
+    more: offset < all.length,
+    offset,
+  });
 }
 
 function asked(values: object, { data_fields = '' }: Fields): object {
@@ -75,19 +86,29 @@ function workouts({ history, account, fields }: Request): Answer {
       hr_average: workout.avgHr,
       hr_max: workout.maxHr,
     };
-    const row = { id: dayNumber(date), category: CATEGORIES[workout.type], timezone: account.timeZone };
+    const row = {
+      id: dayNumber(date),
+      category: CATEGORIES[workout.type],
+      timezone: account.timeZone,
+    };
     return { ...row, ...timesOf(workout), data: asked(data, fields) };
   }, rangeIn(fields));
   return page('series', rows, fields);
 }
 
 function activity({ history, fields }: Request): Answer {
-  const rows = history.days(({ date, activeKcal }) => ({ date, ...asked({ calories: activeKcal }, fields) }), rangeIn(fields));
+  const rows = history.days(
+    ({ date, activeKcal }) => ({ date, ...asked({ calories: activeKcal }, fields) }),
+    rangeIn(fields),
+  );
   return page('activities', rows, fields);
 }
 
-function byAction(actions: Record<string, (request: Request) => Answer>): (request: Request) => Answer {
-  return (request) => actions[request.fields.action ?? '']?.(request) ?? failure(2554, 'Unknown action');
+function byAction(
+  actions: Record<string, (request: Request) => Answer>,
+): (request: Request) => Answer {
+  return (request) =>
+    actions[request.fields.action ?? '']?.(request) ?? failure(2554, 'Unknown action');
 }
 
 function isSigned({ action, client_id, signature }: Fields, proof: string | undefined): boolean {
@@ -101,11 +122,13 @@ export const withings: PlayedService = {
   choices: { 'user.activity': 'Sleep, workouts and activity' },
   clientAuth: 'body',
   rotation: { lifeSeconds: 10_800, oldPairEnds: 'onFirstUse' },
-  tokenReply: (standard, { id, scopes }) => success({ ...standard, userid: Number(id), scope: scopes.join(',') }),
+  tokenReply: (standard, { id, scopes }) =>
+    success({ ...standard, userid: Number(id), scope: scopes.join(',') }),
   besideTokens(fields, accountOf) {
     if (fields.action === 'requesttoken') return null;
     const account = accountOf(fields.userid);
-    if (fields.action !== 'revoke' || !account || !isSigned(fields, fields.nonce)) return BAD_SIGNATURE;
+    if (fields.action !== 'revoke' || !account || !isSigned(fields, fields.nonce))
+      return BAD_SIGNATURE;
     revoke({ account });
     return success({});
   },
@@ -118,13 +141,22 @@ export const withings: PlayedService = {
     refresh: failure(503, 'Invalid Params: invalid refresh_token'),
   },
   endpoints: [
-    { route: 'POST /v2/sleep', scope: 'user.activity', answer: byAction({ getsummary: summaries, get: stages }) },
-    { route: 'POST /v2/measure', scope: 'user.activity', answer: byAction({ getworkouts: workouts, getactivity: activity }) },
+    {
+      route: 'POST /v2/sleep',
+      scope: 'user.activity',
+      answer: byAction({ getsummary: summaries, get: stages }),
+    },
+    {
+      route: 'POST /v2/measure',
+      scope: 'user.activity',
+      answer: byAction({ getworkouts: workouts, getactivity: activity }),
+    },
   ],
   openEndpoints: [
     {
       route: 'POST /v2/signature',
-      answer: (fields) => (isSigned(fields, fields.timestamp) ? success({ nonce: randomUUID() }) : BAD_SIGNATURE),
+      answer: (fields) =>
+        isSigned(fields, fields.timestamp) ? success({ nonce: randomUUID() }) : BAD_SIGNATURE,
     },
   ],
 };

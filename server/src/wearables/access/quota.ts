@@ -9,8 +9,14 @@ import type { SetUp } from '../settings';
 import { wearablePauses } from '../tables';
 
 /** Counts one call against what all users share, across processes, or postpones it. */
-export async function spendQuota(services: ServerServices, { provider, quota }: SetUp): Promise<void> {
-  const [pause] = await services.database.select().from(wearablePauses).where(eq(wearablePauses.provider, provider));
+export async function spendQuota(
+  services: ServerServices,
+  { provider, quota }: SetUp,
+): Promise<void> {
+  const [pause] = await services.database
+    .select()
+    .from(wearablePauses)
+    .where(eq(wearablePauses.provider, provider));
   if (pause && pause.until > services.now()) throw new Postponed(pause.until - services.now());
   try {
     // Shortest first, so that a call which has to wait a minute costs nothing of the day's quota.

@@ -44,14 +44,27 @@ export async function retire(
   { provider, accountId, sealedTokens }: Held,
 ): Promise<void> {
   if (!sealedTokens) return;
-  const payload = { provider, sealedTokens, sealedAccountId: seal(settings, accountId), retries: 0 };
+  const payload = {
+    provider,
+    sealedTokens,
+    sealedAccountId: seal(settings, accountId),
+    retries: 0,
+  };
   await enqueue(executor, revokeJob, payload, { lane: provider });
 }
 
 /** Most providers revoke per account, which would also end a newer connection or someone else's. */
-async function isStillInUse(database: Executor, provider: WearableProvider, accountId: string): Promise<boolean> {
+async function isStillInUse(
+  database: Executor,
+  provider: WearableProvider,
+  accountId: string,
+): Promise<boolean> {
   const holds = (table: typeof wearableGrants | typeof wearableLinks): SQL | undefined =>
-    and(eq(table.provider, provider), eq(table.accountId, accountId), isNotNull(table.sealedTokens));
+    and(
+      eq(table.provider, provider),
+      eq(table.accountId, accountId),
+      isNotNull(table.sealedTokens),
+    );
   if (await database.$count(wearableLinks, holds(wearableLinks))) return true;
   const grants = await database.select().from(wearableGrants).where(holds(wearableGrants));
   return grants.some(({ state }) => state.endedAt === null);
@@ -64,7 +77,9 @@ export const revokeTask = defineTask(revokeJob, async (services, payload) => {
   const accountId = unseal<string>(settings, payload.sealedAccountId);
   if (!setUp || (await isStillInUse(database, provider, accountId))) return;
 
-  const session = openSession(services, setUp, { tokens: unseal<Tokens>(settings, payload.sealedTokens) });
+  const session = openSession(services, setUp, {
+    tokens: unseal<Tokens>(settings, payload.sealedTokens),
+  });
   try {
     await setUp.wearable.oauth.revoke(session, accountId);
   } catch (error) {
@@ -73,7 +88,11 @@ export const revokeTask = defineTask(revokeJob, async (services, payload) => {
     log.warn({ provider, reason, retries }, 'A wearable grant could not be revoked');
     if (retries >= MAX_RETRIES) return;
     // A new job, since a refresh on the way may have replaced the tokens.
-    const retry = { ...payload, sealedTokens: seal(settings, session.tokens()), retries: retries + 1 };
+    const retry = {
+      ...payload,
+      sealedTokens: seal(settings, session.tokens()),
+      retries: retries + 1,
+    };
     const runAt = now() + Math.max(waitMs ?? 0, MINUTE_MS * 2 ** retries);
     await enqueue(database, revokeJob, retry, { lane: provider, runAt });
   }

@@ -52,5 +52,8 @@ export async function requestTokens(
   const { access_token, refresh_token, expires_in } = tokenReplySchema.parse(reply);
   const lifeMs = expires_in && expires_in * 1000;
   const refreshAt = lifeMs && now() + Math.max(lifeMs - EARLY_REFRESH_MS, lifeMs / 2);
-  return { reply, tokens: { accessToken: access_token, refreshToken: refresh_token || null, refreshAt } };
+  return {
+    reply,
+    tokens: { accessToken: access_token, refreshToken: refresh_token || null, refreshAt },
+  };
 }

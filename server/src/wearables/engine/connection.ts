@@ -20,7 +20,11 @@ export function metricsOf({ feeds, pushes }: Wearable, scopes?: string[]): Sourc
     .flatMap(({ metrics }) => metrics);
 }
 
-function sharingNotice(wearable: Wearable, metrics: SourceMetric[], { scopes }: SyncState): Notice | null {
+function sharingNotice(
+  wearable: Wearable,
+  metrics: SourceMetric[],
+  { scopes }: SyncState,
+): Notice | null {
   if (metrics.length === 0) return 'nothingShared';
   if (metrics.length < metricsOf(wearable).length) return 'partlyShared';
   const { pushes } = wearable;

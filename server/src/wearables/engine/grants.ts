@@ -26,7 +26,11 @@ export const stepJob: Job<GrantKey> = {
   maxAttempts: 3,
 };
 
-export function queueStep(executor: Executor, { userId, provider }: GrantKey, when: { runAt?: Instant; priority?: number }): Promise<void> {
+export function queueStep(
+  executor: Executor,
+  { userId, provider }: GrantKey,
+  when: { runAt?: Instant; priority?: number },
+): Promise<void> {
   const options = { key: `${userId}:${provider}`, lane: provider, ...when };
   return enqueue(executor, stepJob, { userId, provider }, options);
 }
@@ -72,7 +76,11 @@ export async function inboxDueAt(executor: Executor, grantId: string): Promise<I
 }
 
 /** Stores a change, tells the app of it, and queues the grant's next step. */
-export async function updateGrant(writer: RecordWriter, before: Grant, change: Partial<Grant>): Promise<Grant> {
+export async function updateGrant(
+  writer: RecordWriter,
+  before: Grant,
+  change: Partial<Grant>,
+): Promise<Grant> {
   const { tx, now } = writer;
   const grant = { ...before, ...change };
   await tx.update(wearableGrants).set(change).where(eq(wearableGrants.id, grant.id));
@@ -80,6 +88,7 @@ export async function updateGrant(writer: RecordWriter, before: Grant, change: P
   // The holder of a lease queues the next step when it lets go.
   if (grant.leaseUntil > now) return grant;
   const dueAt = Math.min(grant.dueAt ?? Infinity, await inboxDueAt(tx, grant.id));
-  if (dueAt <= now + QUEUE_AHEAD_MS) await queueStep(tx, grant, dueAt > now ? { runAt: dueAt } : {});
+  if (dueAt <= now + QUEUE_AHEAD_MS)
+    await queueStep(tx, grant, dueAt > now ? { runAt: dueAt } : {});
   return grant;
 }

@@ -27,7 +27,8 @@ interface Opened {
 /** A row whose data cannot be fetched now waits, and holds up none that needs no call. */
 async function open(rows: Row[], { follow }: Webhook, session: Session): Promise<Opened> {
   const opened: Opened = { events: [], done: [] };
-  const call: Session['call'] = (request) => opened.fault ? Promise.reject(opened.fault) : session.call(request);
+  const call: Session['call'] = (request) =>
+    opened.fault ? Promise.reject(opened.fault) : session.call(request);
   for (const row of rows) {
     try {
       const events: unknown[] = [];
@@ -48,7 +49,12 @@ async function postpone({ tx, now }: RecordWriter, rows: Row[]): Promise<Partial
   await tx
     .update(wearableInbox)
     .set({ dueAt: sql`greatest(${now + MINUTE_MS}, ${2 * now} - ${wearableInbox.receivedAt})` })
-    .where(inArray(wearableInbox.id, rows.map(({ id }) => id)));
+    .where(
+      inArray(
+        wearableInbox.id,
+        rows.map(({ id }) => id),
+      ),
+    );
   return {};
 }
 
@@ -65,7 +71,12 @@ async function apply(services: ServerServices, lease: Lease, rows: Row[]): Promi
     const isDeregistered = reading.access === 'ended';
     await storeReading(writer, reading, grant.state);
     await writer.tx.delete(wearableInbox).where(
-      isDeregistered ? eq(wearableInbox.grantId, grant.id) : inArray(wearableInbox.id, done.map(({ id }) => id)),
+      isDeregistered
+        ? eq(wearableInbox.grantId, grant.id)
+        : inArray(
+            wearableInbox.id,
+            done.map(({ id }) => id),
+          ),
     );
     if (fault) await postpone(writer, rows);
     const next = afterEvents(grant, reading, situation);

@@ -48,7 +48,11 @@ export function takeLease(services: ServerServices, key: GrantKey): Promise<Leas
     }
     const id = randomUUID();
     const begins = work === 'read' && !grant.state.isReading;
-    const change = { ...(begins && readNow(grant.state, situation)), leaseId: id, leaseUntil: leaseEnd(services) };
+    const change = {
+      ...(begins && readNow(grant.state, situation)),
+      leaseId: id,
+      leaseUntil: leaseEnd(services),
+    };
     return { id, work, situation, grant: await updateGrant(writer, grant, change) };
   });
 }
@@ -82,7 +86,9 @@ export function sessionUnder(services: ServerServices, { id, grant }: Lease): Se
   return openSession(services, setUp, {
     tokens: unseal<Tokens>(settings, held),
     async confirm() {
-      const isHeld = await updateIf(eq(wearableGrants.leaseId, id), { leaseUntil: leaseEnd(services) });
+      const isHeld = await updateIf(eq(wearableGrants.leaseId, id), {
+        leaseUntil: leaseEnd(services),
+      });
       if (!isHeld) throw new LeaseLost();
     },
     async save(tokens) {

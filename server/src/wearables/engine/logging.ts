@@ -15,6 +15,11 @@ export function logFailure({ log }: ServerServices, { grant }: Lease, err: unkno
   }
 }
 
-export function logSkipped({ log }: ServerServices, { grant }: Lease, { malformed }: Reading): void {
-  if (malformed > 0) log.warn({ provider: grant.provider, malformed }, 'Wearable items were skipped');
+export function logSkipped(
+  { log }: ServerServices,
+  { grant }: Lease,
+  { malformed }: Reading,
+): void {
+  if (malformed > 0)
+    log.warn({ provider: grant.provider, malformed }, 'Wearable items were skipped');
 }

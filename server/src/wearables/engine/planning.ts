@@ -1,4 +1,10 @@
-import { addDays, daysBetween, lastDays, mergeRanges, type DateRange } from '@dawnline/core/time/days';
+import {
+  addDays,
+  daysBetween,
+  lastDays,
+  mergeRanges,
+  type DateRange,
+} from '@dawnline/core/time/days';
 import { dateInZone, type Instant } from '@dawnline/core/time/zones';
 import difference from 'lodash/difference.js';
 import sumBy from 'lodash/sumBy.js';
@@ -49,7 +55,10 @@ export function planGap(state: SyncState, situation: Situation): SyncState {
 /** What has newly been shared has a history too. */
 export function withAccess(
   state: SyncState,
-  { scopes = state.scopes, refused = state.refused }: Partial<Pick<SyncState, 'scopes' | 'refused'>>,
+  {
+    scopes = state.scopes,
+    refused = state.refused,
+  }: Partial<Pick<SyncState, 'scopes' | 'refused'>>,
   situation: Situation,
 ): SyncState {
   const gained = [...difference(scopes, state.scopes), ...difference(state.refused, refused)];

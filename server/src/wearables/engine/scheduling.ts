@@ -35,13 +35,19 @@ export const sweepTask = defineTask(sweepJob, async ({ database, now }) => {
     .where(lte(wearableInbox.dueAt, now()));
   for (const due of [lte(wearableGrants.dueAt, now()), inArray(wearableGrants.id, withEvents)]) {
     for (const grant of await idleGrants(due)) {
-      await queueStep(database, grant, grant.state.isReading ? {} : { priority: SCHEDULED_PRIORITY });
+      await queueStep(
+        database,
+        grant,
+        grant.state.isReading ? {} : { priority: SCHEDULED_PRIORITY },
+      );
     }
   }
 });
 
 function mayReadNow({ sealedTokens, state }: Grant, now: Instant): boolean {
-  return sealedTokens !== null && state.endedAt === null && !state.isReading && state.notBefore <= now;
+  return (
+    sealedTokens !== null && state.endedAt === null && !state.isReading && state.notBefore <= now
+  );
 }
 
 /** The app asks for fresh data. Each provider is read by a job of its own. */

@@ -32,12 +32,20 @@ function ofThisAccount(drafts: HealthDrafts, { firstDate }: SyncState): HealthDr
   return keepOnly(drafts, ({ date }) => date >= (firstDate ?? ''));
 }
 
-export async function contextFor(executor: Executor, { grant, situation }: Lease, range: DateRange): Promise<MapContext> {
+export async function contextFor(
+  executor: Executor,
+  { grant, situation }: Lease,
+  range: DateRange,
+): Promise<MapContext> {
   const stored = await storedFrom(executor, grant, withMargin(range));
   return mapContext(situation.timeZone, ofThisAccount(stored, grant.state));
 }
 
-export async function storeReading(writer: RecordWriter, reading: Reading, state: SyncState): Promise<void> {
+export async function storeReading(
+  writer: RecordWriter,
+  reading: Reading,
+  state: SyncState,
+): Promise<void> {
   await writer.save(ofThisAccount(reading, state));
   if (reading.removed.length === 0) return;
   for (const collection of HEALTH_COLLECTIONS) await writer.remove(collection, reading.removed);
@@ -46,6 +54,9 @@ export async function storeReading(writer: RecordWriter, reading: Reading, state
 export async function removeHistory(writer: RecordWriter, grant: GrantKey): Promise<void> {
   const stored = await storedFrom(writer.tx, grant);
   for (const collection of HEALTH_COLLECTIONS) {
-    await writer.remove(collection, stored[collection].map(({ id }) => id));
+    await writer.remove(
+      collection,
+      stored[collection].map(({ id }) => id),
+    );
   }
 }

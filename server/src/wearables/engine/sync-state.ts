@@ -48,6 +48,12 @@ export const NEW_STATE: SyncState = {
 };
 
 /** What a grant's history keeps across a disconnect or a reconnect. */
-export function restingState({ scopes, refused, unread, firstDate, lastSyncAt }: SyncState): SyncState {
+export function restingState({
+  scopes,
+  refused,
+  unread,
+  firstDate,
+  lastSyncAt,
+}: SyncState): SyncState {
   return { ...NEW_STATE, scopes, refused, unread, firstDate, lastSyncAt };
 }

@@ -27,13 +27,24 @@ function deliver(
     const grants = await tx
       .select()
       .from(wearableGrants)
-      .where(and(eq(wearableGrants.provider, provider), eq(wearableGrants.accountId, accountId), isNotNull(wearableGrants.sealedTokens)))
+      .where(
+        and(
+          eq(wearableGrants.provider, provider),
+          eq(wearableGrants.accountId, accountId),
+          isNotNull(wearableGrants.sealedTokens),
+        ),
+      )
       .orderBy(wearableGrants.id)
       // So that a disconnect, or a job letting go of its lease, either sees these rows or is seen.
       .for('share');
     for (const grant of grants) {
-      for (const part of chunk(events.map(({ event }) => event), EVENTS_A_ROW)) {
-        await tx.insert(wearableInbox).values({ grantId: grant.id, events: JSON.stringify(part), receivedAt: now(), dueAt: 0 });
+      for (const part of chunk(
+        events.map(({ event }) => event),
+        EVENTS_A_ROW,
+      )) {
+        await tx
+          .insert(wearableInbox)
+          .values({ grantId: grant.id, events: JSON.stringify(part), receivedAt: now(), dueAt: 0 });
       }
       await queueStep(tx, grant, {});
     }
@@ -54,7 +65,9 @@ function addWebhook(server: FastifyInstance, services: ServerServices, setUp: Se
     url: `/v1/wearables/${provider}/webhook${admits ? '/:pathSecret' : ''}`,
     bodyLimit: maxBytes,
     onRequest({ headers, params: { pathSecret } }, _reply, done) {
-      done(admits?.({ headers, pathSecret }, secret, config) === false ? notAuthentic() : undefined);
+      done(
+        admits?.({ headers, pathSecret }, secret, config) === false ? notAuthentic() : undefined,
+      );
     },
     async handler({ headers, body: raw = Buffer.alloc(0) }) {
       const body = parseJson(raw.toString());

@@ -34,7 +34,9 @@ export const webhook: Webhook = {
   // Backfill bodies carry sample maps for many days.
   maxBytes: 100_000_000,
   // Garmin signs nothing, so the secret is in the address that only Garmin knows.
-  secretSchema: z.string().regex(/^[\w-]{32,100}$/, 'Expected 32 to 100 letters, digits or hyphens'),
+  secretSchema: z
+    .string()
+    .regex(/^[\w-]{32,100}$/, 'Expected 32 to 100 letters, digits or hyphens'),
   admits: ({ headers, pathSecret }, secret, config) =>
     isSameSecret(pathSecret, secret) && headers['garmin-client-id'] === config.CLIENT_ID,
 

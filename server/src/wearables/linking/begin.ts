@@ -2,7 +2,11 @@ import { wearableRoutes } from '@dawnline/core/api/wearables';
 import type { WearableProvider } from '@dawnline/core/sources/providers';
 import { HOUR_MS, MINUTE_MS } from '@dawnline/core/time/days';
 import { randomUUID } from 'node:crypto';
-import { calculatePKCECodeChallenge, generateRandomCodeVerifier, generateRandomState } from 'oauth4webapi';
+import {
+  calculatePKCECodeChallenge,
+  generateRandomCodeVerifier,
+  generateRandomState,
+} from 'oauth4webapi';
 import { ApiError } from '../../http/api-error';
 import { implement } from '../../http/endpoint';
 import { spendLimit } from '../../limits/rate-limit';
@@ -50,7 +54,10 @@ export const beginLink = implement(
       redirect_uri: callbackUrl(settings, provider),
       state,
       ...(scope && { scope }),
-      ...(pkce && { code_challenge: await calculatePKCECodeChallenge(verifier), code_challenge_method: 'S256' }),
+      ...(pkce && {
+        code_challenge: await calculatePKCECodeChallenge(verifier),
+        code_challenge_method: 'S256',
+      }),
     };
     return { linkId, state, authorizeUrl: withQuery(setUp.config.AUTHORIZE_URL, query) };
   },

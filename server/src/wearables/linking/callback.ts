@@ -22,7 +22,11 @@ const parameter = z.string().catch('');
 const querySchema = z.object({ state: parameter, code: parameter, error: parameter });
 type Query = z.infer<typeof querySchema>;
 
-async function exchange(services: ServerServices, link: Link, code: string): Promise<Partial<Link>> {
+async function exchange(
+  services: ServerServices,
+  link: Link,
+  code: string,
+): Promise<Partial<Link>> {
   const { settings } = services;
   const setUp = setUpOf(settings, link.provider);
   if (!setUp) throw new ProviderFault('misconfigured');
@@ -42,7 +46,11 @@ async function exchange(services: ServerServices, link: Link, code: string): Pro
  * Swaps the provider's code at once, since it can expire in 30 seconds, but attaches nothing. The
  * browser gets a code of ours, which only the app that began the link can redeem.
  */
-async function holdConsent(services: ServerServices, link: Link, providerCode: string): Promise<Result> {
+async function holdConsent(
+  services: ServerServices,
+  link: Link,
+  providerCode: string,
+): Promise<Result> {
   const { settings, database, now, log } = services;
   try {
     const consent = await exchange(services, link, providerCode);
@@ -65,25 +73,46 @@ async function spendState({ database, now }: ServerServices, { id }: Link): Prom
   const { rowCount } = await database
     .update(wearableLinks)
     .set({ verifier: null })
-    .where(and(eq(wearableLinks.id, id), isNotNull(wearableLinks.verifier), gt(wearableLinks.expiresAt, now())));
+    .where(
+      and(
+        eq(wearableLinks.id, id),
+        isNotNull(wearableLinks.verifier),
+        gt(wearableLinks.expiresAt, now()),
+      ),
+    );
   return rowCount === 1;
 }
 
-async function resultOf(services: ServerServices, link: Link | undefined, { code, error }: Query): Promise<Result> {
+async function resultOf(
+  services: ServerServices,
+  link: Link | undefined,
+  { code, error }: Query,
+): Promise<Result> {
   const isOpen = link !== undefined && (await spendState(services, link));
   if (!code) return { error: ['', 'access_denied'].includes(error) ? 'refused' : 'failed' };
   return isOpen ? holdConsent(services, link, code) : { error: 'expired' };
 }
 
-async function returnAddress(services: ServerServices, provider: WearableProvider, query: Query): Promise<string> {
+async function returnAddress(
+  services: ServerServices,
+  provider: WearableProvider,
+  query: Query,
+): Promise<string> {
   const [link] = await services.database
     .select()
     .from(wearableLinks)
-    .where(and(eq(wearableLinks.stateHash, hashToken(query.state)), eq(wearableLinks.provider, provider)));
+    .where(
+      and(
+        eq(wearableLinks.stateHash, hashToken(query.state)),
+        eq(wearableLinks.provider, provider),
+      ),
+    );
   // intervals.icu reports a refusal without the state.
   const [usualUrl = services.settings.PUBLIC_URL] = services.settings.WEARABLE_RETURN_URLS;
   const result = await resultOf(services, link, query);
-  return link ? withQuery(link.returnUrl, { ...result, state: query.state }) : withQuery(usualUrl, result);
+  return link
+    ? withQuery(link.returnUrl, { ...result, state: query.state })
+    : withQuery(usualUrl, result);
 }
 
 export function addCallbackRoutes(server: FastifyInstance, services: ServerServices): void {
@@ -92,7 +121,11 @@ export function addCallbackRoutes(server: FastifyInstance, services: ServerServi
       const query = querySchema.parse(request.query);
       // Withings checks that the address answers before it lets an operator register it.
       if (request.method === 'HEAD' || !Object.values(query).some(Boolean)) return {};
-      return reply.header('cache-control', 'no-store').redirect(await returnAddress(services, provider, query));
+      // The usual policy would cut a browser's popup off from the page that waits for it.
+      reply.header('cross-origin-opener-policy', 'unsafe-none');
+      return reply
+        .header('cache-control', 'no-store')
+        .redirect(await returnAddress(services, provider, query));
     });
   }
 }

@@ -78,7 +78,10 @@ async function attach(
     .returning();
   for (const grant of grants) {
     // Events that waited for a working token can be followed now.
-    await writer.tx.update(wearableInbox).set({ dueAt: 0 }).where(eq(wearableInbox.grantId, grant.id));
+    await writer.tx
+      .update(wearableInbox)
+      .set({ dueAt: 0 })
+      .where(eq(wearableInbox.grantId, grant.id));
     await updateGrant(writer, grant, fields);
   }
 }

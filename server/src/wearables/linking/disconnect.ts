@@ -18,7 +18,11 @@ export async function letGo(settings: ServerSettings, tx: Executor, grant: Grant
   await tx.delete(wearableInbox).where(eq(wearableInbox.grantId, grant.id));
 }
 
-function disconnect(services: ServerServices, key: GrantKey, history: HistoryChoice): Promise<void> {
+function disconnect(
+  services: ServerServices,
+  key: GrantKey,
+  history: HistoryChoice,
+): Promise<void> {
   return withGrant(services, key, async (grant, { writer }) => {
     if (!grant) return;
     const state = history === 'keep' ? restingState(grant.state) : NEW_STATE;
