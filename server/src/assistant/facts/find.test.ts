@@ -152,8 +152,10 @@ it('carries out any valid plan without a crash or a broken figure', () => {
       oneOf(metric),
       extra,
       (data, k, m, more) => {
-        const { facts, notes } = find(data, planOf(k, { metric: m, ...more }));
-        expect([...facts, ...notes].join(' ')).toMatch(/^(?!.*(NaN|undefined|null|Infinity)).+$/);
+        const { facts, advice, notes } = find(data, planOf(k, { metric: m, ...more }));
+        expect([...facts, ...advice, ...notes].join(' ')).toMatch(
+          /^(?!.*(NaN|undefined|null|Infinity)).+$/,
+        );
       },
     ),
     { numRuns: 1000 },
