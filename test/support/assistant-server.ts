@@ -31,11 +31,14 @@ export async function startAssistantServer() {
     return { ...me, save, pull };
   }
 
+  const dropJobs = () =>
+    server.query(
+      'select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))',
+    );
+
   async function reset() {
     setTime('12:00');
-    await server.query(
-      `select from graphile_worker.complete_jobs(array(select id from graphile_worker.jobs))`,
-    );
+    await dropJobs();
     await model.behave('faithful');
   }
 

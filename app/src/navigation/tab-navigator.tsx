@@ -29,7 +29,14 @@ export function TabNavigator(): ReactNode {
       <Tabs.Screen
         name="AskAi"
         component={AskAiScreen}
-        listeners={{ tabPress: () => unlock('chat') }}
+        listeners={({ navigation }) => ({
+          // The tab switches first, since switching afterwards would close the Paywall.
+          tabPress: (event) => {
+            event.preventDefault();
+            navigation.navigate('AskAi');
+            unlock('chat');
+          },
+        })}
       />
     </Tabs.Navigator>
   );

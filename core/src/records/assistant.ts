@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { MINUTE_MS } from '../time/days';
+import type { Instant } from '../time/zones';
 import { envelopeSchema, idSchema, instantSchema, localDateSchema, textSchema } from './fields';
 
 export const DAY_METRICS = [
@@ -104,4 +106,11 @@ export type ChatMessage = z.infer<typeof chatMessageSchema>;
 /** A question has one answer, however often it is sent. */
 export function answerIdOf(questionId: string): string {
   return `${questionId}:answer`;
+}
+
+const PATIENCE_MS = 5 * MINUTE_MS;
+
+/** Whether a reply may be tried again. One whose worker died would stay pending for hours. */
+export function hasFailed({ status, updatedAt }: Briefing | ChatMessage, now: Instant): boolean {
+  return status === 'failed' || (status === 'pending' && now - updatedAt > PATIENCE_MS);
 }

@@ -1,7 +1,7 @@
 import { assistantRoutes } from '@dawnline/core/api/assistant';
 import { briefingBasis, isBriefingDue } from '@dawnline/core/briefing/timing';
 import { hasPremium } from '@dawnline/core/premium/gates';
-import type { Briefing } from '@dawnline/core/records/assistant';
+import { hasFailed, type Briefing } from '@dawnline/core/records/assistant';
 import { localDateSchema } from '@dawnline/core/records/fields';
 import type { User } from '@dawnline/core/records/user';
 import { lastDays, type LocalDate } from '@dawnline/core/time/days';
@@ -52,15 +52,16 @@ async function requestBriefing(services: ServerServices, user: User): Promise<vo
   if (!summary) return;
   const full = hasPremium(user, now);
   const basis = briefingBasis(summary, settings, full);
-  const isCurrent = async (executor: Executor): Promise<boolean> => {
-    const held = await readBriefing(executor, user.id, date);
-    return held?.basis === basis && held.status !== 'failed';
-  };
-  if (await isCurrent(database)) return;
+  const isCurrent = (held?: Briefing): boolean => held?.basis === basis && !hasFailed(held, now);
+  if (isCurrent(await readBriefing(database, user.id, date))) return;
 
   await writeRecords(services, user.id, async (writer) => {
     // Another device may have got here first.
-    if (await isCurrent(writer.tx)) return;
+    const held = await readBriefing(writer.tx, user.id, date);
+    if (isCurrent(held)) return;
+    // Restarts the clock of one that stalled.
+    if (held?.status === 'pending')
+      await writer.save({ briefings: [{ ...held, status: 'failed' }] });
     await writer.save({
       briefings: [{ ...NO_CONTENT, id: date, date, status: 'pending', full, basis }],
     });

@@ -23,7 +23,7 @@ export function AskAiScreen(): ReactNode {
   const { hasPremium, unlock } = usePremium();
   const { aiConsentAt } = useSettings();
   const { data: messages, isError, refetch, fetchNextPage } = useNewestRecords('messages');
-  const asking = useAsk();
+  const asking = useAsk(messages);
   const [hasDeclined, setDeclined] = useState(false);
   const [isClearing, setClearing] = useState(false);
 
@@ -53,18 +53,13 @@ export function AskAiScreen(): ReactNode {
     return <Consent header={header()} onDecline={() => setDeclined(true)} />;
   }
 
-  const startClearing = (): void => {
-    // Or the last question would come back as one still on its way.
-    if (asking.isSuccess) asking.reset();
-    setClearing(true);
-  };
   const clearButton = messages.length > 0 && (
     <IconButton
       icon="trash-2"
       variant="plain"
       label={t('assistant.clear.open')}
       disabled={asking.isPending}
-      onPress={startClearing}
+      onPress={() => setClearing(true)}
     />
   );
   return (

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';
 import { useSaveSettings } from '@/features/settings/use-save-settings';
 import { Button } from '@/ui/button';
-import { Headline } from '@/ui/headline';
+import { HeroCard } from '@/ui/hero-card';
 import { Row, RowCard, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { Text } from '@/ui/text';
 
 const PROMISES = [
   ['computed', 'check-circle'],
@@ -52,11 +53,9 @@ export function Consent(props: { header: ReactNode; onDecline: () => void }): Re
         </>
       }
     >
-      <Headline
-        size="title"
-        lead={t('assistant.consent.lead')}
-        rest={t('assistant.consent.rest')}
-      />
+      <HeroCard label={t('assistant.consent.label')}>
+        <Text variant="headline">{t('assistant.consent.question')}</Text>
+      </HeroCard>
       <AiPromises />
       <RowCard
         chevron

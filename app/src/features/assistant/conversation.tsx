@@ -1,10 +1,11 @@
 import { QUESTION_LIMITS } from '@dawnline/core/api/assistant';
-import { answerIdOf, type ChatMessage } from '@dawnline/core/records/assistant';
+import { answerIdOf, hasFailed, type ChatMessage } from '@dawnline/core/records/assistant';
 import keyBy from 'lodash/keyBy.js';
 import { Fragment, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { failureCode } from '@/data/api/api-error';
+import { useSyncStatus } from '@/data/hooks/use-session';
 import { errorMessage } from '@/i18n/error-message';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
@@ -22,10 +23,11 @@ interface ResponseProps {
 
 function Response({ question: { id, text }, answer, asking }: ResponseProps): ReactNode {
   const { t } = useTranslation();
+  const { lastSyncedAt } = useSyncStatus();
   const attempt = asking.variables?.id === id ? asking : null;
   if (answer?.status === 'ready') return <AnswerBubble answer={answer} />;
-  const hasFailed = answer ? answer.status === 'failed' : attempt?.isError;
-  if (!hasFailed || attempt?.isPending) return <TypingBubble />;
+  const isStuck = answer ? hasFailed(answer, lastSyncedAt ?? 0) : attempt?.isError;
+  if (!isStuck || attempt?.isPending) return <TypingBubble />;
   const reason = (error: Error): string =>
     failureCode(error) === 'rateLimited'
       ? t('assistant.dailyLimit', { limit: QUESTION_LIMITS.perDay })

@@ -1,5 +1,7 @@
 import { assistantRoutes } from '@dawnline/core/api/assistant';
+import { answerIdOf, type ChatMessage } from '@dawnline/core/records/assistant';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { ApiError } from '@/data/api/api-error';
 import { useAccount } from '@/data/hooks/use-session';
 import type { Account } from '@/data/session/account';
@@ -22,13 +24,21 @@ export async function sendEditsFirst({ store, sync }: Account): Promise<void> {
 }
 
 /** Sending the same question again is safe: the server knows it by its id. */
-export function useAsk(): Asking {
+export function useAsk(messages: ChatMessage[] = []): Asking {
   const account = useAccount();
-  return useMutation({
+  const asking = useMutation({
     mutationFn: async (body: Question) => {
       await sendEditsFirst(account);
       await account.api.call(assistantRoutes.askQuestion, { body });
       await account.sync.run();
     },
   });
+  // Once the server has the question, the synced messages alone say how it stands.
+  const { variables, isPending, isSuccess, reset } = asking;
+  const answer = variables && messages.find(({ id }) => id === answerIdOf(variables.id));
+  const isHandedOver = answer && !isPending && (isSuccess || answer.status === 'ready');
+  useEffect(() => {
+    if (isHandedOver) reset();
+  }, [isHandedOver, reset]);
+  return asking;
 }

@@ -1,6 +1,6 @@
 import { assistantRoutes } from '@dawnline/core/api/assistant';
 import { briefingBasis, isBriefingDue } from '@dawnline/core/briefing/timing';
-import type { Briefing } from '@dawnline/core/records/assistant';
+import { hasFailed, type Briefing } from '@dawnline/core/records/assistant';
 import { lastDays } from '@dawnline/core/time/days';
 import { useQuery } from '@tanstack/react-query';
 import { useOnline, useServices, useToday } from '@/data/hooks/use-device';
@@ -18,18 +18,19 @@ export type BriefingState =
 export function useBriefing(): BriefingState {
   const account = useAccount();
   const { now, timeZone } = useServices();
-  const { isSyncing, lastSyncedAt } = useSyncStatus();
+  const { isSyncing, lastSyncedAt, failure } = useSyncStatus();
   const settings = useSettings();
   const today = useToday();
-  const isOnline = useOnline();
+  const isOnline = useOnline() && failure !== 'unreachable';
   const hasPremium = useHasPremium();
   const stored = useRecord('briefings', today);
   const summary = useSummaries(lastDays(1, today)).data?.[0];
 
   const basis = summary && briefingBasis(summary, settings, hasPremium);
   const briefing = stored.data?.basis === basis ? stored.data : null;
-  const isDue = isBriefingDue(settings, Math.max(now(), lastSyncedAt ?? 0), timeZone());
-  const isExpected = isDue || Boolean(stored.data);
+  const time = Math.max(now(), lastSyncedAt ?? 0);
+  const isExpected = Boolean(briefing) || isBriefingDue(settings, time, timeZone());
+  const isSynced = isOnline && !isSyncing && failure === null;
   const request = useQuery({
     queryKey: [account.userId, 'briefingRequest', today, basis],
     queryFn: async () => {
@@ -38,7 +39,7 @@ export function useBriefing(): BriefingState {
       await account.sync.run();
       return null;
     },
-    enabled: isExpected && isOnline && !isSyncing && stored.isSuccess && !briefing && !!basis,
+    enabled: isExpected && isSynced && stored.isSuccess && !briefing && !!basis,
     staleTime: Infinity,
     gcTime: 0,
   });
@@ -47,8 +48,8 @@ export function useBriefing(): BriefingState {
   if (stored.isPending || !summary) return { status: 'pending' };
   if (!isExpected) return { status: 'early' };
   if (!isOnline) return { status: 'offline' };
-  const hasFailed = briefing ? briefing.status === 'failed' : !request.isPending;
-  return hasFailed && !request.isFetching && !stored.isFetching
+  const isStuck = briefing ? hasFailed(briefing, time) : !request.isPending || failure !== null;
+  return isStuck && !request.isFetching && !stored.isFetching
     ? { status: 'failed', retry: () => void request.refetch() }
     : { status: 'pending' };
 }

@@ -7,8 +7,8 @@ export const assistant = {
     action: 'Unlock with Premium',
   },
   consent: {
-    lead: 'May an AI model',
-    rest: 'help with your answers?',
+    label: 'Before you start',
+    question: 'May an AI model help with your answers?',
     computed: 'Dawnline does the sums',
     computedDetail:
       'An AI model reads your question and words the result. Every figure is checked before you see it.',

@@ -1,5 +1,5 @@
 import { QUESTION_LIMITS, assistantRoutes } from '@dawnline/core/api/assistant';
-import { answerIdOf, type ChatMessage } from '@dawnline/core/records/assistant';
+import { answerIdOf, hasFailed, type ChatMessage } from '@dawnline/core/records/assistant';
 import type { Draft } from '@dawnline/core/records/fields';
 import { DAY_MS } from '@dawnline/core/time/days';
 import { dateInZone } from '@dawnline/core/time/zones';
@@ -14,12 +14,9 @@ import { NO_CONTENT, readMessage } from './messages';
 /** Someone waits on an answer, so it goes ahead of briefings and imports. */
 const ANSWER_PRIORITY = -10;
 
-function isSettled(answer: ChatMessage): boolean {
-  return answer.deleted || answer.status !== 'failed';
-}
-
 export const ask = implement(assistantRoutes.askQuestion, async ({ services, user, body }) => {
   const { database, settings, now } = services;
+  const isSettled = (answer: ChatMessage): boolean => answer.deleted || !hasFailed(answer, now());
   const answerId = answerIdOf(body.id);
   const held = await readMessage(database, user.id, answerId);
   if (held && isSettled(held)) return held;
@@ -48,6 +45,8 @@ export const ask = implement(assistantRoutes.askQuestion, async ({ services, use
   return writeRecords(services, user.id, async (writer) => {
     const rival = await readMessage(writer.tx, user.id, answerId);
     if (rival && isSettled(rival)) return rival;
+    // An unchanged record is not saved, so a stalled one is marked failed to restart its clock.
+    if (rival) await writer.save({ messages: [{ ...rival, status: 'failed' }] });
     await writer.save({ messages: [question, answer] });
     if (answer.status === 'pending') {
       const payload = { ...asked, questionId: body.id };

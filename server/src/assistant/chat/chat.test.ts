@@ -48,6 +48,15 @@ it('retries a failed answer in place', async () => {
   expect((await me.pull()).messages).toHaveLength(2);
 });
 
+it('takes up an answer again when its worker was lost', async () => {
+  const me = await server.newUser();
+  const id = randomUUID();
+  await ask(me, 'hrv today', id);
+  await server.dropJobs();
+  server.setTime('12:06');
+  expect((await answerTo(me, 'hrv today', id)).status).toBe('ready');
+});
+
 it('takes today from the user’s zone', async () => {
   const me = await server.newUser();
   server.setTime('03:00');
