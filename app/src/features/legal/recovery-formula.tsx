@@ -15,8 +15,11 @@ import { HeroCard } from '@/ui/hero-card';
 import { BAND_COLORS } from '@/ui/palette';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { Value } from '@/ui/value';
 import { RULE_FIGURES } from './rule-figures';
+
+const MIN_WORDS_WIDTH = 70;
 
 const TERMS = [
   ['start', format.number(NEUTRAL_SCORE)],
@@ -32,11 +35,12 @@ const BANDS = (['red', 'amber', 'green'] as const).map((band) => {
 
 export function RecoveryFormula(): ReactNode {
   const { t } = useTranslation();
+  const words = { flex: 1, minWidth: MIN_WORDS_WIDTH * useLayout().fontScale };
   return (
     <HeroCard label={t('metrics.recovery')}>
       {TERMS.map(([term, value]) => (
-        <Inline key={term} accessible>
-          <Stack gap={1} style={styles.fill}>
+        <Inline key={term} wrap accessible>
+          <Stack gap={1} style={words}>
             <Text variant="strong">{t(`legal.scores.formula.${term}.name`)}</Text>
             <Text variant="caption" color="muted">
               {t(`legal.scores.formula.${term}.per`, RULE_FIGURES)}
@@ -45,9 +49,9 @@ export function RecoveryFormula(): ReactNode {
           <Value parts={[{ value }]} />
         </Inline>
       ))}
-      <Inline gap={4} style={styles.bands}>
+      <Inline wrap gap={8} style={styles.bands}>
         {BANDS.map(({ band, from, to }) => (
-          <Stack key={band} gap={4} accessible style={styles.fill}>
+          <Stack key={band} gap={4} accessible style={words}>
             <Bar fraction={1} color={BAND_COLORS[band]} />
             <Text variant="captionStrong">{t('legal.scores.band', { from, to })}</Text>
             <Text variant="caption" color="muted">
@@ -61,6 +65,5 @@ export function RecoveryFormula(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  fill: { flex: 1 },
   bands: { alignItems: 'flex-start', marginTop: 8 },
 });

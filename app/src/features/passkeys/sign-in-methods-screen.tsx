@@ -27,7 +27,7 @@ export function SignInMethodsScreen({ navigation }: ScreenProps<'SignInMethods'>
           onPress={() => navigation.navigate('AddEmail')}
         />
       ) : (
-        <RowCard icon="mail" title={email} subtitle={t('passkeys.email.receivesCodes')} />
+        <RowCard icon="mail" title={t('passkeys.email.receivesCodes')} subtitle={email} />
       )}
       <SectionLabel>{t('passkeys.heading')}</SectionLabel>
       {list.data ? (

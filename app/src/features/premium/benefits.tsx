@@ -8,6 +8,7 @@ import { Icon, IconTile, type IconName } from '@/ui/icon';
 import { Mark } from '@/ui/mark';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 
 const BENEFITS: { feature: PremiumFeature; icon: IconName }[] = [
   { feature: 'chat', icon: 'message-square' },
@@ -19,6 +20,7 @@ const BENEFITS: { feature: PremiumFeature; icon: IconName }[] = [
 /** What was tapped comes first. */
 export function Benefits({ tapped }: { tapped?: PremiumFeature }): ReactNode {
   const { t } = useTranslation();
+  const { isNarrow } = useLayout();
   return (
     <Stack>
       <HeroCard label={t('premium.name')} trailing={<Mark width={46} />} style={styles.card}>
@@ -31,7 +33,7 @@ export function Benefits({ tapped }: { tapped?: PremiumFeature }): ReactNode {
                 {t(`premium.features.${feature}.text`)}
               </Text>
             </Stack>
-            <Icon name="check" color="ember" />
+            {!isNarrow && <Icon name="check" color="ember" />}
           </Inline>
         ))}
       </HeroCard>

@@ -1,7 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useServices } from '@/data/hooks/use-device';
 import { BackHeader } from '@/navigation/back-header';
 import type { ScreenProps } from '@/navigation/routes';
@@ -9,6 +8,7 @@ import { Headline } from '@/ui/headline';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { useSnackbar } from '@/ui/snackbar';
+import { Spacer } from '@/ui/spacer';
 import { Stack } from '@/ui/stack';
 import { LegalLinks } from '../welcome/legal-links';
 import { Benefits } from './benefits';
@@ -34,7 +34,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
 
   return (
     <Screen width="form" header={<BackHeader close />}>
-      <Stack gap={18} style={styles.pitch}>
+      <Stack gap={18}>
         <Headline
           size="title"
           lead={t(feature ? `premium.features.${feature}.lead` : 'premium.lead')}
@@ -42,6 +42,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
         />
         <Benefits tapped={feature} />
       </Stack>
+      <Spacer />
       {billing ? (
         <Checkout billing={billing} />
       ) : (
@@ -51,5 +52,3 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ pitch: { flexGrow: 1, paddingBottom: 6 } });

@@ -2,7 +2,6 @@ import { accountRoutes } from '@dawnline/core/api/accounts';
 import { useMutation } from '@tanstack/react-query';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 import { useOnline } from '@/data/hooks/use-device';
 import { useAccount, useSession } from '@/data/hooks/use-session';
 import { BackHeader } from '@/navigation/back-header';
@@ -13,6 +12,7 @@ import { Headline } from '@/ui/headline';
 import { Notice } from '@/ui/notice';
 import { Row, RowGroup } from '@/ui/row';
 import { Screen } from '@/ui/screen';
+import { Spacer } from '@/ui/spacer';
 import { Stack } from '@/ui/stack';
 import { useHasPremium } from '../premium/use-has-premium';
 import { StepProblem } from '../welcome/step-problem';
@@ -38,7 +38,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
 
   return (
     <Screen width="form" header={<BackHeader />}>
-      <Stack gap={18} style={styles.effects}>
+      <Stack gap={18}>
         <Headline size="title" lead={t('lead')} rest={t('rest')} />
         <RowGroup>
           {EFFECTS.map(({ name, icon }) => (
@@ -51,6 +51,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
           ))}
         </RowGroup>
       </Stack>
+      <Spacer />
       {hasPremium && <Notice tone="caution" icon="credit-card" message={t('subscription')} />}
       <StepProblem error={deleting.error} />
       {hasPremium && (
@@ -81,5 +82,3 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ effects: { flexGrow: 1 } });

@@ -38,7 +38,7 @@ export const passkeys = {
     'This passkey is your only way in, so it cannot be removed. Add an email in case you lose it.',
   email: {
     heading: 'Email',
-    receivesCodes: 'Sign-in codes go here',
+    receivesCodes: 'Sign-in codes go to',
     add: 'Add an email',
     addText: 'A way back in if you lose your passkey',
     explanation: 'We will send a code to check that it is yours. You can then sign in with it too.',

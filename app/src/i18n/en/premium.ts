@@ -11,17 +11,17 @@ export const premium = {
     fullBriefing: {
       lead: 'Wake up to a plan.',
       title: 'The full briefing',
-      text: 'What changed, and what to do today',
+      text: 'What changed, and what to do',
     },
     longTrends: {
       lead: 'See the whole year.',
       title: 'Longer trends',
-      text: '90 days and a year of every metric',
+      text: 'Every metric, for up to a year',
     },
     export: {
       lead: 'Take it all with you.',
       title: 'Data export',
-      text: 'Every record as JSON, with your photos',
+      text: 'All your records and photos',
     },
   },
   staysFree: 'Scores, all logging and {{days}} days of trends stay free.',

@@ -40,7 +40,7 @@ export const settings = {
   },
   day: {
     heading: 'Your day',
-    briefingTime: { title: 'Briefing time', text: 'Written at the first sync after this' },
+    briefingTime: { title: 'Briefing time', text: 'Ready at the next sync' },
     dayStartsAt: { title: 'Day starts at', text: 'For new meals and habits' },
     reminder: 'Morning reminder',
     reminderText: 'Shows no health values',

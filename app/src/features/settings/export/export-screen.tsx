@@ -5,51 +5,51 @@ import { EmptyState } from '@/ui/empty-state';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { ScreenSkeleton } from '@/ui/skeleton';
+import { Spacer } from '@/ui/spacer';
 import { usePremium } from '../../premium/use-premium';
 import { AwaitingServer } from '../awaiting-server';
 import { ExportActions } from './export-actions';
 import { ExportContents } from './export-contents';
 import { useExportPlan } from './use-export';
 
-function Unlocked({ header }: { header: ReactNode }): ReactNode {
+function Unlocked(): ReactNode {
   const { t } = useTranslation();
   const query = useExportPlan();
   const plan = query.data;
+  if (!plan) return <AwaitingServer query={query} skeleton={<ScreenSkeleton rows={3} />} />;
   return (
-    <Screen width="form" header={header} footer={plan && <ExportActions parts={plan.parts} />}>
-      {plan ? (
-        <>
-          {plan.unsent > 0 && (
-            <Notice
-              tone="caution"
-              icon="upload-cloud"
-              message={t('settings.export.unsent', { count: plan.unsent })}
-              action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
-            />
-          )}
-          <ExportContents {...plan} />
-          <Notice icon="unlock" message={t('settings.export.caution')} />
-        </>
-      ) : (
-        <AwaitingServer query={query} skeleton={<ScreenSkeleton rows={3} />} />
+    <>
+      {plan.unsent > 0 && (
+        <Notice
+          tone="caution"
+          icon="upload-cloud"
+          message={t('settings.export.unsent', { count: plan.unsent })}
+          action={{ label: t('common.retry'), onPress: () => void query.refetch() }}
+        />
       )}
-    </Screen>
+      <ExportContents {...plan} />
+      <Notice icon="unlock" message={t('settings.export.caution')} />
+      <Spacer />
+      <ExportActions parts={plan.parts} />
+    </>
   );
 }
 
 export function ExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { hasPremium, unlock } = usePremium();
-  const header = <BackHeader title={t('settings.export.title')} />;
-  if (hasPremium) return <Unlocked header={header} />;
   return (
-    <Screen width="form" header={header}>
-      <EmptyState
-        icon="lock"
-        title={t('settings.export.locked')}
-        message={t('settings.export.contents')}
-        action={{ label: t('settings.plan.open'), onPress: () => unlock('export') }}
-      />
+    <Screen width="form" header={<BackHeader title={t('settings.export.title')} />}>
+      {hasPremium ? (
+        <Unlocked />
+      ) : (
+        <EmptyState
+          icon="lock"
+          title={t('settings.export.locked')}
+          message={t('settings.export.contents')}
+          action={{ label: t('settings.plan.open'), onPress: () => unlock('export') }}
+        />
+      )}
     </Screen>
   );
 }

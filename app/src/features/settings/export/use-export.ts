@@ -5,7 +5,7 @@ import { ApiError } from '@/data/api/api-error';
 import { useOnline, useServices } from '@/data/hooks/use-device';
 import { useAccount } from '@/data/hooks/use-session';
 
-export interface SyncedPlan extends ExportPlan {
+interface SyncedPlan extends ExportPlan {
   /** This device's changes that the server still lacks. */
   unsent: number;
 }

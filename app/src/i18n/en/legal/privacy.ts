@@ -9,7 +9,7 @@ export const privacy = {
     {
       heading: 'What is stored',
       paragraphs: [
-        'From the sources you connect: sleep, HRV, resting heart rate, active energy and workouts, with the app or service that recorded each. Dawnline reads no routes or locations, and writes nothing to your health store.',
+        'From the sources you connect: sleep, HRV, resting heart rate, active energy and workouts, with the app or service that recorded each. Anything else that a service sends along, such as where a workout began, is discarded once its message has been read. Nothing is written to your health store.',
         'From you: meals and their photos, habits, settings and your questions, along with the answers and briefings written for you. Location and other hidden details are stripped from photos.',
         'For your account: your email address if you gave one, the public half of each passkey, your time zone, and whether you have Premium. Your face, fingerprint and payment details never reach Dawnline.',
       ],
