@@ -1,3 +1,4 @@
+import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { describeIssue } from '../api/issues';
 import type { Refusal } from '../api/sync';
@@ -13,6 +14,7 @@ export interface ScreenedPush {
   refused: Refusal[];
 }
 
+const compiledSchemas = mapValues(recordSchemas, (schema) => z.compile(schema));
 const claimedIdSchema = z.object({ id: z.string() }).catch({ id: '' });
 
 function wasCleaned(sent: Record<string, unknown>, record: Record<string, unknown>): boolean {
@@ -28,7 +30,7 @@ export function screenPush(changes: Partial<Record<Collection, unknown[]>>): Scr
   for (const collection of COLLECTIONS) {
     const latest = new Map<string, SyncedRecord>();
     for (const sent of changes[collection] ?? []) {
-      const parsed = recordSchemas[collection].safeParse(sent);
+      const parsed = compiledSchemas[collection].safeParse(sent);
       if (!parsed.success) {
         const { id } = claimedIdSchema.parse(sent);
         const message = describeIssue(parsed.error);

@@ -2,7 +2,7 @@ import { describeIssue } from '@dawnline/core/api/issues';
 import { REQUEST_LIMITS, type Route, type RouteResponse } from '@dawnline/core/api/route';
 import { hasPremium } from '@dawnline/core/premium/gates';
 import type { FastifyInstance, FastifyRequest } from 'fastify';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { resumeSession, type Session } from '../accounts/sessions';
 import type { ServerServices } from '../services';
 import { ApiError, unauthorized } from './api-error';
@@ -48,6 +48,7 @@ export function implement<R extends Route>(
   route: R,
   handle: (call: Call<R>) => Answer<R> | Promise<Answer<R>>,
 ): Endpoint {
+  const response = z.compile(route.response);
   const sessions = new WeakMap<FastifyRequest, Session>();
   const register: Endpoint['register'] = (server, services) => {
     if (route.bodyType) {
@@ -73,7 +74,7 @@ export function implement<R extends Route>(
         } as Call<R>);
         reply.header('cache-control', 'no-store').type(route.responseType ?? 'application/json');
         // Parsing drops any field that the contract does not name.
-        return reply.send(route.responseType ? answer : route.response.parse(answer));
+        return reply.send(route.responseType ? answer : response.parse(answer));
       },
     });
   };

@@ -1,9 +1,20 @@
 import type { Changes } from '@dawnline/core/records/collections';
-import { outdatedRanges, SUMMARY_SETTINGS } from '@dawnline/core/summaries/reach';
+import { inputRange, outdatedRanges, SUMMARY_SETTINGS } from '@dawnline/core/summaries/reach';
 import type { DateRange, LocalDate } from '@dawnline/core/time/days';
 import { eq } from 'drizzle-orm';
 import type { Executor } from '../db/database';
 import { dailySummaries } from './tables/summary-tables';
+
+/** Ranges that rest on the same records become one, so that no record is read twice. */
+function joinNeighbours(ranges: readonly DateRange[]): DateRange[] {
+  const joined: DateRange[] = [];
+  for (const range of ranges) {
+    const last = joined.at(-1);
+    if (last && inputRange(range).from <= inputRange(last).to) last.to = range.to;
+    else joined.push({ ...range });
+  }
+  return joined;
+}
 
 /** The summaries to derive again, given records as they were before and after a write. */
 export async function rangesOutdatedBy(
@@ -26,5 +37,5 @@ export async function rangesOutdatedBy(
         .from(dailySummaries)
         .where(eq(dailySummaries.userId, userId))
     : [];
-  return outdatedRanges({ health: health.concat(datesOf(summarized)), meals });
+  return joinNeighbours(outdatedRanges({ health: health.concat(datesOf(summarized)), meals }));
 }

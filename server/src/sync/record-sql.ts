@@ -1,10 +1,11 @@
 // Records move in thousands, and Drizzle's builders spend more on each value than PostgreSQL does.
 // So these statements are derived from the tables, and a batch travels as one parameter.
-import type { Collection } from '@dawnline/core/records/collections';
-import type { SyncedRecord } from '@dawnline/core/sync/changes';
+import type { Changes, Collection } from '@dawnline/core/records/collections';
+import { listChanges, type SyncedRecord } from '@dawnline/core/sync/changes';
 import { getTableColumns, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import mapValues from 'lodash/mapValues.js';
+import { users } from '../accounts/tables';
 import { TABLE_OF } from './collection-table';
 
 type Phrase = (field: string, column: string, type: string) => string;
@@ -36,8 +37,7 @@ export function selectRecords(userId: string, collection: Collection, where: SQL
     where user_id = ${userId} and (${where})`;
 }
 
-/** Numbers the records in order, starting after `lastVersion`. No id may occur twice. */
-export function upsertRecords(
+function upsertRecords(
   userId: string,
   collection: Collection,
   records: readonly SyncedRecord[],
@@ -55,4 +55,22 @@ export function upsertRecords(
     )
     on conflict (user_id, id) do update
     set version = excluded.version, json_bytes = excluded.json_bytes, ${replaced}`;
+}
+
+/** One statement that numbers the records after `lastVersion`. No id may occur twice. */
+export function upsertChanges(
+  userId: string,
+  changes: Changes,
+  lastVersion: number,
+): { statement: SQL; version: number } {
+  let version = lastVersion;
+  const upserts = listChanges(changes).map(([collection, records]) => {
+    const upsert = upsertRecords(userId, collection, records, version);
+    version += records.length;
+    return sql`${sql.identifier(`new_${collection}`)} as (${upsert})`;
+  });
+  const statement = sql`
+    with ${sql.join(upserts, sql`, `)}
+    update ${users} set version = ${version} where id = ${userId}`;
+  return { statement, version };
 }

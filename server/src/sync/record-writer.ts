@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import {
   COLLECTIONS,
   recordSchemas,
@@ -7,24 +8,23 @@ import {
 } from '@dawnline/core/records/collections';
 import type { Envelope } from '@dawnline/core/records/fields';
 import type { User } from '@dawnline/core/records/user';
+import { deriveSummaries } from '@dawnline/core/summaries/derive';
 import { addChange, indexById, listChanges, type SyncedRecord } from '@dawnline/core/sync/changes';
 import { SERVER_WRITER } from '@dawnline/core/sync/ownership';
 import type { Instant } from '@dawnline/core/time/zones';
-import { eq } from 'drizzle-orm';
 import isEqual from 'lodash/isEqual.js';
-import { users } from '../accounts/tables';
+import pick from 'lodash/pick.js';
 import { lockUser } from '../accounts/users';
 import { inTransaction, type Executor } from '../db/database';
 import type { ServerServices } from '../services';
 import { rangesOutdatedBy } from './outdated-dates';
 import { readRecordsById } from './read-records';
-import { upsertRecords } from './record-sql';
-import { renewSummaries } from './summaries';
+import { upsertChanges } from './record-sql';
+import { replaceSummaries } from './summaries';
+import { summaryInputsAfter } from './summary-inputs';
 
 /** Writes one user's records inside a transaction that holds their lock. */
 class RecordWriter {
-  private readonly touched: Changes[] = [];
-
   constructor(
     readonly tx: Executor,
     readonly user: User,
@@ -73,21 +73,23 @@ class RecordWriter {
     return stored;
   }
 
-  /** Stores stamped records as they are. The dates of the rows they replace are outdated too. */
+  /** Stores stamped records as they are, and renews the summaries of their old and new dates. */
   async put(changes: Changes, replaced: Changes): Promise<void> {
-    for (const [collection, records] of listChanges(changes)) {
-      const lastVersion = this.version;
-      this.version += records.length;
-      await this.tx.execute(upsertRecords(this.user.id, collection, records, lastVersion));
-      this.touched.push({ [collection]: records }, { [collection]: replaced[collection] });
-    }
-  }
-
-  async finish(): Promise<void> {
-    const { tx, user, version, touched, now } = this;
-    if (touched.length === 0) return;
-    await renewSummaries(tx, user.id, await rangesOutdatedBy(tx, user.id, touched), now);
-    await tx.update(users).set({ version }).where(eq(users.id, user.id));
+    const collections = listChanges(changes).map(([collection]) => collection);
+    if (collections.length === 0) return;
+    const { tx, user, now } = this;
+    const ranges = await rangesOutdatedBy(tx, user.id, [changes, pick(replaced, collections)]);
+    const inputs = await summaryInputsAfter(tx, user.id, changes, ranges);
+    const { statement, version } = upsertChanges(user.id, changes, this.version);
+    this.version = version;
+    // Once the statement is on its way, this process derives while PostgreSQL writes.
+    const [, summaries] = await Promise.all([
+      tx.execute(statement),
+      setImmediate().then(() =>
+        inputs.flatMap(({ records, ...request }) => deriveSummaries(records, { ...request, now })),
+      ),
+    ]);
+    await replaceSummaries(tx, user.id, summaries);
   }
 
   private stampAfter(held: Envelope | undefined): Pick<Envelope, 'updatedAt' | 'updatedBy'> {
@@ -110,10 +112,7 @@ export function writeRecords<T>(
   return inUserTurn(userId, () =>
     inTransaction(database, async (tx) => {
       const { version, ...user } = await lockUser(tx, userId);
-      const writer = new RecordWriter(tx, user, version, now());
-      const result = await work(writer);
-      await writer.finish();
-      return result;
+      return work(new RecordWriter(tx, user, version, now()));
     }),
   );
 }
