@@ -58,6 +58,17 @@ describe('a disconnect', () => {
     expect(await me.connection('withings')).toMatchObject({ status: 'connected', reason: null });
   });
 
+  it('that removes the data leaves no measurement in the tombstones', async () => {
+    const account = await me.connect(me.accountAt('suunto'));
+    account.deletedDates = [me.daysAgo(2)];
+    await me.sync();
+    await me.disconnect('suunto', 'remove');
+    const { sleep, vitals, workouts } = (await me.pull(false)).changes;
+    expect(sleep).toMatchObject(Array(6).fill({ deleted: true, start: null, deepMin: null }));
+    expect(vitals).toMatchObject(Array(12).fill({ deleted: true, value: 0 }));
+    expect(new Set(workouts!.map(({ avgHr }) => avgHr))).toEqual(new Set([null]));
+  });
+
   it('keeps clear of Wahoo’s cap of ten tokens', async () => {
     const account = me.accountAt('wahoo', { days: 0 });
     for (let round = 0; round < 11; round++) {

@@ -131,7 +131,7 @@ describe('Garmin', () => {
     const { id: userId } = await connectEmpty(me);
     await push({ userPermissionsChange: [{ userId, permissions: [] }] });
     expect(await me.connection('garmin')).toMatchObject({
-      status: 'connected',
+      status: 'denied',
       reason: 'nothingShared',
       metrics: [],
     });

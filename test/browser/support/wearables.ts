@@ -1,4 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import type { Controls } from '../../../dev/stand-ins/wearables/controls';
+import { addressOf } from './journeys';
 
 interface Answers {
   decision?: 'Allow' | 'Deny';
@@ -34,4 +36,13 @@ export async function answerConsent(button: Locator, answers: Answers = {}) {
 export async function connectWearable(page: Page, name: string, answers?: Answers) {
   await answerConsent(page.getByRole('button', { name: `Connect ${name}`, exact: true }), answers);
   await expect(sourceCard(page, name)).toContainText('· synced');
+}
+
+/** Changes the account that this browser is signed in to at a stand-in service. */
+export async function controlAccount(page: Page, provider: string, data: Partial<Controls>) {
+  const signedIn = (await page.context().cookies()).find(
+    ({ name }) => name === `${provider}Account`,
+  );
+  const path = `/wearables/${provider}/accounts/${signedIn!.value}`;
+  await page.request.put(addressOf(page, 'standIns') + path, { data });
 }

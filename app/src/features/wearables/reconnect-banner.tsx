@@ -7,7 +7,7 @@ import { Notice } from '@/ui/notice';
 import { OtherAccountSheet } from './other-account-sheet';
 import { useLink } from './use-link';
 
-const LOOK = { tone: 'caution', icon: 'refresh-cw' } as const;
+const LOOK = { tone: 'caution', icon: 'alert-circle' } as const;
 
 function OneEnded({ provider }: { provider: WearableProvider }): ReactNode {
   const { t } = useTranslation();

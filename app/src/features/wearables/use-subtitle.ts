@@ -27,9 +27,10 @@ export function useSubtitle(
     const date = dateInZone(connection.accessEndedAt, timeZone());
     return t('wearables.ended', { date: format.date(date, 'short') });
   }
+  if (connection?.status === 'denied') return t('wearables.nothingShared');
   if (connection?.status === 'connected') {
     if (connection.progress !== null && isOnline) return t('wearables.syncing');
-    return connection.lastSyncAt && connection.metrics.length > 0
+    return connection.lastSyncAt
       ? t('sources.synced', { nights: history, when: format.moment(connection.lastSyncAt, today) })
       : t('wearables.notSynced');
   }

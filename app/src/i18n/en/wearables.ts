@@ -16,6 +16,7 @@ export const wearables = {
   workouts_one: '{{count, number}} workout',
   workouts_other: '{{count, number}} workouts',
   syncing: 'Syncing…',
+  nothingShared: 'Nothing shared',
   notSynced: 'Not synced yet',
   kept: '{{history}} kept',
   ended: 'Access ended on {{date}}',
@@ -58,7 +59,7 @@ export const wearables = {
   },
 
   otherAccount: {
-    title: 'This is a different {{name}} account',
+    title: 'A different {{name}} account',
     message:
       'Dawnline holds history from another {{name}} account. Keep it and add this account’s days after it, or replace it with this account’s history.',
     keep: 'Keep the earlier history',

@@ -53,8 +53,8 @@ function ServiceAccount({ provider, accountId, close }: AccountProps): ReactNode
   if (!controls) return null;
   return (
     <RowCard
-      title={name}
-      subtitle={`Account ${accountId}`}
+      title={`${name} account`}
+      subtitle={accountId}
       action={
         <Button
           small
@@ -103,6 +103,7 @@ export function WearablesSection({ close }: SectionProps): ReactNode {
     <>
       <Text color="muted">
         A service appears here once it is connected in Connect Sources. Each change starts a sync.
+        After a throttled call the server waits out the service’s 45 seconds.
       </Text>
       {isSignedIn && <ServiceAccounts close={close} />}
     </>

@@ -69,7 +69,7 @@ export function connectionOf({
   if (!sealedTokens) return notConnected;
   return {
     ...notConnected,
-    status: 'connected',
+    status: metrics.length > 0 ? 'connected' : 'denied',
     metrics,
     progress: progressOf(state),
     reason: state.fault ?? sharingNotice(wearable, metrics, state) ?? state.notice,

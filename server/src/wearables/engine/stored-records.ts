@@ -47,16 +47,11 @@ export async function storeReading(
   state: SyncState,
 ): Promise<void> {
   await writer.save(ofThisAccount(reading, state));
-  if (reading.removed.length === 0) return;
-  for (const collection of HEALTH_COLLECTIONS) await writer.remove(collection, reading.removed);
+  await removeRecords(writer, reading.removed);
 }
 
-export async function removeHistory(writer: RecordWriter, grant: GrantKey): Promise<void> {
-  const stored = await storedFrom(writer.tx, grant);
-  for (const collection of HEALTH_COLLECTIONS) {
-    await writer.remove(
-      collection,
-      stored[collection].map(({ id }) => id),
-    );
-  }
+/** A wearable record's id names its kind, so no two collections share one. */
+export async function removeRecords(writer: RecordWriter, ids: string[]): Promise<void> {
+  if (ids.length === 0) return;
+  for (const collection of HEALTH_COLLECTIONS) await writer.remove(collection, ids);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { externalIdSchema } from '../provider/fields';
 import type { Session, Wearable } from '../provider/wearable';
-import { SUMMARY_TYPES, requestHistory } from './history';
+import { HISTORY_DAYS, SUMMARY_TYPES, requestHistory } from './history';
 import { webhook } from './webhook';
 
 const permissionListSchema = z.array(z.string());
@@ -36,8 +36,8 @@ export const garmin: Wearable<'USER_API_URL'> = {
       call({ method: 'DELETE', url: `${config.USER_API_URL}/user/registration` }),
   },
   pace: {
-    historyDays: 30,
-    windowDays: 30,
+    historyDays: HISTORY_DAYS,
+    windowDays: HISTORY_DAYS,
     // Pushes use no token, so this check is also what keeps an idle refresh token alive.
     scheduleHours: 24,
     minIntervalSeconds: 60,

@@ -1,5 +1,5 @@
 import type { SourceMetric } from '@dawnline/core/sources/providers';
-import { MINUTE_MS, type DateRange } from '@dawnline/core/time/days';
+import { DAY_MS, HOUR_MS, MINUTE_MS, type DateRange } from '@dawnline/core/time/days';
 import type { Instant } from '@dawnline/core/time/zones';
 import { ProviderFault } from '../provider/fault';
 import { epochSeconds } from '../provider/fields';
@@ -13,6 +13,7 @@ export const SUMMARY_TYPES: Record<string, Required<Supply>> = {
   activities: { scope: 'ACTIVITY_EXPORT', metrics: ['workouts'] },
 };
 
+export const HISTORY_DAYS = 30;
 const ACCEPTED = 202;
 
 /**
@@ -44,11 +45,13 @@ export async function requestHistory(
   range: DateRange,
   scopes: string[],
 ): Promise<SourceMetric[]> {
+  const earliest = session.now() - HISTORY_DAYS * DAY_MS + HOUR_MS;
+  const start = Math.max(utcSpan(range).start, earliest);
   const promised: SourceMetric[] = [];
   let isPortalIncomplete = false;
   for (const [type, { scope, metrics }] of Object.entries(SUMMARY_TYPES)) {
     if (!scopes.includes(scope)) continue;
-    const { status, text } = await askAsFarAsAllowed(session, type, utcSpan(range).start);
+    const { status, text } = await askAsFarAsAllowed(session, type, start);
     if (status === ACCEPTED) promised.push(...metrics.slice(0, 1));
     isPortalIncomplete ||= /not enabled/i.test(text);
   }

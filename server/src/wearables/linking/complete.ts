@@ -9,11 +9,12 @@ import type { RecordWriter } from '../../sync/record-writer';
 import { updateGrant, withGrant, type GrantKey, type Locked } from '../engine/grants';
 import { NO_LEASE } from '../engine/lease';
 import { planGap, withAccess } from '../engine/planning';
-import { removeHistory, storedFrom } from '../engine/stored-records';
+import { storedFrom } from '../engine/stored-records';
 import { NEW_STATE, restingState, type SyncState } from '../engine/sync-state';
 import { readNow } from '../engine/transitions';
 import { wearableGrants, wearableInbox, wearableLinks, type Grant } from '../tables';
 import { letGo } from './disconnect';
+import { eraseHistory } from './erase-history';
 
 interface Consent {
   accountId: string;
@@ -59,7 +60,7 @@ async function stateForOtherAccount(
   if (!lastDate) return NEW_STATE;
   if (!history) return null;
   if (history === 'keep') return { ...NEW_STATE, firstDate: addDays(lastDate, 1) };
-  await removeHistory(writer, earlier);
+  await eraseHistory(writer, earlier);
   return NEW_STATE;
 }
 

@@ -8,9 +8,9 @@ import type { ServerSettings } from '../../settings';
 import { retire } from '../access/revocation';
 import { grantsOf, updateGrant, withGrant, type GrantKey } from '../engine/grants';
 import { NO_LEASE } from '../engine/lease';
-import { removeHistory } from '../engine/stored-records';
 import { NEW_STATE, restingState } from '../engine/sync-state';
 import { wearableGrants, wearableInbox, wearableLinks, type Grant } from '../tables';
+import { eraseHistory } from './erase-history';
 
 /** Revokes a grant's tokens, and drops the events that were waiting for it. */
 export async function letGo(settings: ServerSettings, tx: Executor, grant: Grant): Promise<void> {
@@ -29,7 +29,7 @@ function disconnect(
     await letGo(services.settings, writer.tx, grant);
     await updateGrant(writer, grant, { state, sealedTokens: null, dueAt: null, ...NO_LEASE });
     if (history === 'keep') return;
-    await removeHistory(writer, grant);
+    await eraseHistory(writer, grant);
     await writer.tx.delete(wearableGrants).where(eq(wearableGrants.id, grant.id));
   });
 }
