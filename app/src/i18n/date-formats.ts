@@ -5,6 +5,7 @@ import {
   type ClockTime,
   type Instant,
 } from '@dawnline/core/time/zones';
+import type { Span } from '@dawnline/core/time/spans';
 import memoize from 'lodash/memoize.js';
 import { i18n } from './i18n';
 import { NO_BREAK_SPACE, type ValuePart } from './number-formats';
@@ -41,6 +42,7 @@ export interface DateFormats {
   timeAt: (instant: Instant, offsetMin: number) => string;
   /** The same, with a trailing AM or PM as its unit. */
   timeParts: (instant: Instant, offsetMin: number) => ValuePart[];
+  timeSpan: (span: Span, offsetAt: (instant: Instant) => number) => string;
   /** In the device's zone: the time if it was today, else the date. */
   moment: (instant: Instant, today: LocalDate) => string;
 }
@@ -77,7 +79,7 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
         : unmistakable(day, today, 'medium');
     },
     dateRange: ({ from, to }, today = to) => {
-      const end = unmistakable(to, today, 'short');
+      const end = date(to, daysBetween(from, today) > YEARLESS_DAYS ? 'withYear' : 'short');
       return from === to ? end : `${unmistakable(from, to, 'short')} – ${end}`;
     },
     clock: (time) => timeAt(0, minuteOfClockTime(time)),
@@ -87,6 +89,8 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
       const [, value = time, unit] = /^(.*\d)\s(\D+)$/.exec(time) ?? [];
       return [{ value, unit }];
     },
+    timeSpan: ({ start, end }, offsetAt) =>
+      `${timeAt(start, offsetAt(start))} – ${timeAt(end, offsetAt(end))}`,
     moment: (instant, today) => {
       const offsetMin = -new Date(instant).getTimezoneOffset();
       const day = localDateAt(instant, offsetMin);

@@ -27,6 +27,9 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 // Not a native modal, which on iOS would cover the snackbar.
 const FROM_BELOW = { animation: 'slide_from_bottom', animationDuration: 280 } as const;
 
+// A swipe across a chart scrubs it, so only one from the screen's edge goes back.
+const SCRUBBED = { fullScreenGestureEnabled: false };
+
 export function RootNavigator(): ReactNode {
   const userId = useSessionState(({ user }) => user?.id);
   const hasAccepted = useSessionState(({ user }) => Boolean(user?.disclaimerAcceptedAt));
@@ -43,7 +46,7 @@ export function RootNavigator(): ReactNode {
             <Stack.Screen name="Tabs" component={TabNavigator} />
             <Stack.Screen name="ConnectSources" component={ConnectSourcesScreen} />
             <Stack.Screen name="SourceDetail" component={SourceDetailScreen} />
-            <Stack.Screen name="Sleep" component={SleepScreen} />
+            <Stack.Screen name="Sleep" component={SleepScreen} options={SCRUBBED} />
             <Stack.Screen name="WorkoutDetail" component={WorkoutDetailScreen} />
             <Stack.Screen name="MealEditor" component={MealEditorScreen} options={FROM_BELOW} />
             <Stack.Screen name="Paywall" component={PaywallScreen} options={FROM_BELOW} />

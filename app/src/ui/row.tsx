@@ -24,6 +24,8 @@ export interface RowProps {
   onPress?: () => void;
   chevron?: boolean;
   destructive?: boolean;
+  /** Its detail is open beside the list. */
+  selected?: boolean;
   /** What a screen reader says for a pressable row, where its text would not do. */
   label?: string;
 }
@@ -61,7 +63,12 @@ export function Row(props: RowProps): ReactNode {
   return (
     <Inline style={styles.row}>
       {onPress ? (
-        <Touchable aria-label={props.label} onPress={onPress} style={styles.content}>
+        <Touchable
+          aria-label={props.label}
+          chosen={props.selected}
+          onPress={onPress}
+          style={styles.content}
+        >
           {content}
         </Touchable>
       ) : (
@@ -73,15 +80,13 @@ export function Row(props: RowProps): ReactNode {
 }
 
 interface RowCardProps extends RowProps {
-  /** Its detail is open beside the list. */
-  selected?: boolean;
   children?: ReactNode;
 }
 
-export function RowCard({ selected, children, ...row }: RowCardProps): ReactNode {
+export function RowCard({ children, ...row }: RowCardProps): ReactNode {
   const { ink } = useColors();
   return (
-    <Card label={row.title} style={[styles.card, selected && { borderColor: ink }]}>
+    <Card label={row.title} style={[styles.card, row.selected && { borderColor: ink }]}>
       <Row {...row} />
       {Children.toArray(children).length > 0 && <Stack style={styles.below}>{children}</Stack>}
     </Card>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
@@ -21,8 +21,24 @@ interface Props extends SheetProps {
   children: ReactNode;
 }
 
-function Handle(): ReactNode {
-  return <View style={[styles.handle, { backgroundColor: useColors().hairline }]} />;
+const SWIPE_TO_CLOSE = 40;
+
+/** Lies over the title, and closes the sheet on a swipe down. */
+function Handle({ onClose }: Pick<SheetProps, 'onClose'>): ReactNode {
+  const { hairline } = useColors();
+  const grabbedAt = useRef(0);
+  return (
+    <View
+      onStartShouldSetResponder={() => true}
+      onResponderGrant={({ nativeEvent }) => void (grabbedAt.current = nativeEvent.pageY)}
+      onResponderMove={({ nativeEvent }) => {
+        if (nativeEvent.pageY - grabbedAt.current > SWIPE_TO_CLOSE) onClose();
+      }}
+      style={styles.grip}
+    >
+      <View style={[styles.handle, { backgroundColor: hairline }]} />
+    </View>
+  );
 }
 
 export function Sheet({ visible, title, onClose, footer, children }: Props): ReactNode {
@@ -35,7 +51,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
       onClose={onClose}
       centredWidth={isWide ? 460 : undefined}
     >
-      {!isWide && <Handle />}
+      {!isWide && <Handle onClose={onClose} />}
       <Inline style={styles.top}>
         <Text variant="headline" heading={2} style={styles.title}>
           {title}
@@ -55,14 +71,16 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
 }
 
 const styles = StyleSheet.create({
-  handle: {
+  grip: {
     position: 'absolute',
-    top: 8,
-    alignSelf: 'center',
-    width: 38,
-    height: 4,
-    borderRadius: RADIUS.pill,
+    left: 60,
+    right: 60,
+    height: 60,
+    zIndex: 1,
+    alignItems: 'center',
+    touchAction: 'none',
   },
+  handle: { marginTop: 8, width: 38, height: 4, borderRadius: RADIUS.pill },
   top: { paddingTop: 16, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 8 },
   title: { flex: 1 },
   padded: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },

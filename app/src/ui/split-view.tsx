@@ -3,13 +3,22 @@ import { StyleSheet, View } from 'react-native';
 import { Stack } from './stack';
 import { useLayout } from './use-layout';
 
+const COLUMN_GAP = 18;
+
+interface ColumnsProps {
+  start: ReactNode;
+  end: ReactNode;
+  /** The second column's width against the first's. */
+  endShare?: number;
+}
+
 /** Side by side on a tablet, one after the other on a phone. */
-export function Columns({ start, end }: { start: ReactNode; end: ReactNode }): ReactNode {
+export function Columns({ start, end, endShare = 1 }: ColumnsProps): ReactNode {
   const { isWide } = useLayout();
   return (
     <Stack style={isWide && styles.sideBySide}>
       <Stack style={isWide && styles.fill}>{start}</Stack>
-      <Stack style={isWide && styles.fill}>{end}</Stack>
+      <Stack style={isWide && { flex: endShare }}>{end}</Stack>
     </Stack>
   );
 }
@@ -26,6 +35,6 @@ export function SplitView({ list, detail }: { list: ReactNode; detail: ReactNode
 }
 
 const styles = StyleSheet.create({
-  sideBySide: { flexDirection: 'row', gap: 18 },
+  sideBySide: { flexDirection: 'row', columnGap: COLUMN_GAP },
   fill: { flex: 1 },
 });

@@ -8,7 +8,8 @@ export const TARGET = 44;
 export const RADIUS = { hero: 26, card: 20, button: 16, tile: 13, sheet: 28, pill: 999 };
 
 export const SHADOW = {
-  hero: '0 8px 20px rgba(17, 17, 19, 0.14)',
+  // Falls only downward, since a list would clip it at the sides.
+  hero: '0 14px 14px -12px rgba(17, 17, 19, 0.3)',
   raised: '0 1px 3px rgba(17, 17, 19, 0.14)',
 };
 

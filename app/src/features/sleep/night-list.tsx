@@ -14,11 +14,12 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { Value } from '@/ui/value';
 import type { NightChoice } from './night-detail';
-import { LONG_NIGHT_MIN } from './night-picture';
 import { stageShares } from './stage-shares';
 import { StageStrip } from './stage-strip';
 
 const ROW_HEIGHT = 72;
+/** The sleep that fills a row from end to end. */
+const LONG_NIGHT_MIN = 600;
 
 interface RowProps {
   summary: DailySummary;

@@ -4,8 +4,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { format } from '@/i18n/format';
-import { Bar } from '@/ui/bar';
-import { STAGE_COLORS } from '@/ui/palette';
 import { Pill } from '@/ui/pill';
 import { Inline } from '@/ui/stack';
 import { Text } from '@/ui/text';
@@ -15,27 +13,16 @@ import { Hypnogram } from './hypnogram';
 import { StageStrip } from './stage-strip';
 import type { NightView } from './use-night';
 import { useTimeline } from './use-timeline';
+import { WeekBars } from './week-bars';
 
-/** The sleep that fills a bar from end to end. */
-export const LONG_NIGHT_MIN = 600;
+type Props = Pick<NightView, 'shares' | 'usualAsleepMin' | 'week'> & { night: Night };
 
-type Props = Pick<NightView, 'shares' | 'usualAsleepMin'> & { night: Night };
-
-function WithoutTimeline({ night, shares, usualAsleepMin }: Props): ReactNode {
+function WithoutTimeline({ night, shares, week }: Props): ReactNode {
   const { t } = useTranslation();
   const hasTotals = shares.length > 0;
   return (
     <>
-      {hasTotals ? (
-        <StageStrip shares={shares} height={36} />
-      ) : (
-        <Bar
-          height={14}
-          color={STAGE_COLORS.unstaged}
-          fraction={night.asleepMin / LONG_NIGHT_MIN}
-          marker={usualAsleepMin === null ? undefined : usualAsleepMin / LONG_NIGHT_MIN}
-        />
-      )}
+      {hasTotals ? <StageStrip shares={shares} height={36} /> : <WeekBars week={week} />}
       <Text variant="caption" color="muted">
         {t(hasTotals ? 'sleep.totalsOnly' : 'sleep.durationOnly', { source: creditOf(night.main) })}
       </Text>

@@ -1,3 +1,4 @@
+import { isTimed, type Sleep } from '@dawnline/core/sleep/detail';
 import type { Night } from '@dawnline/core/sleep/nights';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,12 @@ import { SectionLabel } from '@/ui/section-label';
 import { Value } from '@/ui/value';
 import { CopyList } from '../origins/copy-list';
 import { creditOf, dotted } from '../origins/origin-labels';
-import { sleepTimes } from './sleep-words';
+import { sleepClock } from './sleep-clock';
+
+/** Null for a sleep that has only a duration. */
+function sleepTimes(sleep: Sleep, deviceZone: string): string | null {
+  return isTimed(sleep) ? format.timeSpan(sleep, sleepClock(sleep, deviceZone).offsetAt) : null;
+}
 
 /** The naps that add to a night, and which source's record of it counts. */
 export function NightRecords({ night: { main, naps, setAside } }: { night: Night }): ReactNode {

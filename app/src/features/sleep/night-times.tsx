@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';
 import { format } from '@/i18n/format';
+import { RowCard } from '@/ui/row';
 import { StatTiles, type Stat } from '@/ui/stat-tiles';
 import { Text } from '@/ui/text';
 import { sleepClock } from './sleep-clock';
@@ -26,6 +27,9 @@ export function NightTimes({ sleep }: { sleep: Sleep }): ReactNode {
         sleep.efficiency === null ? null : format.quantityParts(sleep.efficiency * 100, 'percent'),
     },
   ];
+  if (stats.every(({ parts }) => !parts)) {
+    return <RowCard icon="clock" title={t('sleep.times')} subtitle={t('sleep.notGiven')} />;
+  }
   return (
     <>
       <StatTiles stats={stats} />

@@ -41,7 +41,11 @@ export function SleepScreen({ navigation, route }: ScreenProps<'Sleep'>): ReactN
       onChange: (day: LocalDate) => navigation.setParams({ date: day }),
     };
     const detail = <NightDetail {...choice} view={view} />;
-    return isWide ? <Columns start={<NightList {...choice} />} end={detail} /> : detail;
+    return isWide ? (
+      <Columns start={<NightList {...choice} />} end={detail} endShare={1.6} />
+    ) : (
+      detail
+    );
   };
 
   return (

@@ -39,9 +39,7 @@ function StageLine({ stage, minutes, fraction, usual }: StageShare): ReactNode {
 export function StageList({ shares }: { shares: readonly StageShare[] }): ReactNode {
   const { t } = useTranslation();
   if (shares.length === 0) {
-    return (
-      <RowCard icon="bar-chart-2" title={t('sleep.stages')} subtitle={t('common.notAvailable')} />
-    );
+    return <RowCard icon="bar-chart-2" title={t('sleep.stages')} subtitle={t('sleep.notGiven')} />;
   }
   const key = shares.some(({ usual }) => usual) && (
     <Text variant="caption" color="muted">

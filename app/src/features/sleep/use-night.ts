@@ -1,4 +1,5 @@
 import { NIGHT_MARGIN_DAYS, resolveNights, type Night } from '@dawnline/core/sleep/nights';
+import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import { addDays, lastDays, type LocalDate } from '@dawnline/core/time/days';
 import type { Instant } from '@dawnline/core/time/zones';
 import { BASELINE_DAYS } from '@dawnline/core/vitals/baseline';
@@ -16,6 +17,8 @@ export interface NightView {
   /** Of the main sleep. Empty where its source gave no stages. */
   shares: StageShare[];
   usualAsleepMin: number | null;
+  /** The seven dates that end with this one. */
+  week: DailySummary[];
   /** The dates of the first sleep on record, and of the last before this date. */
   first: LocalDate | null;
   earlier: LocalDate | null;
@@ -30,6 +33,7 @@ async function readNight(sql: Sql, date: LocalDate, now: Instant): Promise<Night
     night,
     shares: night ? stageShares(night.main, prior) : [],
     usualAsleepMin: summaries.at(-1)?.sleep?.baseline?.mean ?? null,
+    week: summaries.slice(-7),
     first: await historyStart(sql, ['sleep']),
     earlier: await lastDateBefore(sql, 'sleep', date),
   };

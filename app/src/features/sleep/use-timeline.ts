@@ -10,7 +10,6 @@ import type { Tick } from '@/ui/charts/axes';
 import type { Scrub } from '@/ui/charts/scrubber';
 import { dotted } from '../origins/origin-labels';
 import { axisInstants, sleepClock } from './sleep-clock';
-import { spanTimes } from './sleep-words';
 
 export interface Timeline extends Span {
   /** Bedtime to wake time, in words. */
@@ -40,7 +39,7 @@ export function useTimeline(sleep: Sleep | undefined): Timeline | null {
     (isStaged && stage !== 'unstaged') || spans.some((span) => span.stage === stage);
 
   const describe = (span: StageSpan): Timeline['chosen'] => {
-    const [name, times] = [nameOf(span.stage), spanTimes(span, clock)];
+    const [name, times] = [nameOf(span.stage), format.timeSpan(span, clock.offsetAt)];
     return { name, times, minutes: lengthOf(span) / MINUTE_MS, brief: dotted(name, times) };
   };
   const span = spans[index ?? -1];
@@ -49,7 +48,7 @@ export function useTimeline(sleep: Sleep | undefined): Timeline | null {
   return {
     start: sleep.start,
     end: sleep.end,
-    hours: spanTimes(sleep, clock),
+    hours: format.timeSpan(sleep, clock.offsetAt),
     spans,
     lanes: sleepStageSchema.options
       .filter(hasLane)

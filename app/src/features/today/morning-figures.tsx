@@ -1,8 +1,9 @@
-import compact from 'lodash/compact.js';
+import uniq from 'lodash/uniq.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '@/ui/section-label';
 import { Columns } from '@/ui/split-view';
+import { Text } from '@/ui/text';
 import { useLayout } from '@/ui/use-layout';
 import { BriefingCard } from '../briefing/briefing-card';
 import { GarminCredit } from '../origins/garmin-credit';
@@ -12,6 +13,7 @@ import { LatestWorkout } from './latest-workout';
 import { LoadRow } from './load-row';
 import { NightRow } from './night-row';
 import { RecoveryCard } from './recovery-card';
+import { shownReading } from './shown-reading';
 import { NIGHT_METRICS } from './today-state';
 import type { Morning } from './use-morning';
 
@@ -19,27 +21,30 @@ export function MorningFigures({ summary, provided, training, workouts }: Mornin
   const { t } = useTranslation();
   const { isWide } = useLayout();
   const latestWorkout = training.workouts.at(-1);
-  const nightOrigins = compact([
-    summary.sleep?.main,
-    summary.hrvReadings[0]?.series,
-    summary.rhrReadings[0]?.series,
-  ]);
+  const readings = NIGHT_METRICS.flatMap((metric) => shownReading(summary, metric) ?? []);
+  const sources = uniq(readings.map(({ source }) => source));
+  const onlySource = sources.length === 1 && (
+    <Text variant="caption" color="muted">
+      {sources[0]}
+    </Text>
+  );
 
   const essentials = (
     <>
       <RecoveryCard summary={summary} provided={provided} />
       {!isWide && <BriefingCard />}
-      <SectionLabel>{t('today.lastNight')}</SectionLabel>
+      <SectionLabel trailing={onlySource}>{t('today.lastNight')}</SectionLabel>
       {NIGHT_METRICS.map((metric) => (
         <NightRow
           key={metric}
           metric={metric}
-          summary={summary}
+          reading={shownReading(summary, metric)}
+          namesSource={!onlySource}
           isProvided={provided.includes(metric)}
         />
       ))}
       <LoadRow training={training} workouts={workouts} />
-      <GarminCredit origins={[...nightOrigins, ...training.workouts]} />
+      <GarminCredit origins={[...readings.map(({ origin }) => origin), ...training.workouts]} />
     </>
   );
   if (!isWide) return essentials;

@@ -1,4 +1,5 @@
 import { minuteOfDayAt, offsetInZone, type Instant } from '@dawnline/core/time/zones';
+import upperFirst from 'lodash/upperFirst.js';
 import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices, useToday } from '@/data/hooks/use-device';
@@ -6,6 +7,7 @@ import { useSyncStatus } from '@/data/hooks/use-session';
 import { format } from '@/i18n/format';
 import { TabHeader } from '@/navigation/tab-header';
 import { IconButton } from '@/ui/icon-button';
+import { useLayout } from '@/ui/use-layout';
 import { dotted } from '../origins/origin-labels';
 
 function partOfDay(now: Instant, timeZone: string): 'morning' | 'afternoon' | 'evening' {
@@ -22,6 +24,8 @@ interface Props {
 export function TodayHeader({ refreshing, onRefresh }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { isNarrow, isWide } = useLayout();
+  const isTight = isNarrow && !isWide;
   const { now, timeZone, foreground } = useServices();
   const { lastSyncedAt } = useSyncStatus();
   const greeting = useSyncExternalStore(foreground.subscribe, () => partOfDay(now(), timeZone()));
@@ -30,7 +34,9 @@ export function TodayHeader({ refreshing, onRefresh }: Props): ReactNode {
   return (
     <TabHeader
       title={t('tabs.Today')}
-      eyebrow={dotted(t(`today.greeting.${greeting}`), synced)}
+      eyebrow={
+        isTight && synced ? upperFirst(synced) : dotted(t(`today.greeting.${greeting}`), synced)
+      }
       actions={
         <IconButton
           variant="plain"

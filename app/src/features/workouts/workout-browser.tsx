@@ -45,7 +45,7 @@ export function WorkoutBrowser({ copies, hasOlder, onNeedOlder }: Props): ReactN
               ) : (
                 <WorkoutRow
                   workout={item.workout}
-                  selected={isWide && item.id === chosen?.id}
+                  selected={isWide ? item.id === chosen?.id : undefined}
                   onPress={() => open(item.id)}
                 />
               )}

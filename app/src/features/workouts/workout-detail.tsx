@@ -10,7 +10,6 @@ import { LabelledBar } from '@/ui/bar';
 import { HeroCard } from '@/ui/hero-card';
 import { IconTile } from '@/ui/icon';
 import { Pill } from '@/ui/pill';
-import { RowCard } from '@/ui/row';
 import { Inline } from '@/ui/stack';
 import { StatTiles } from '@/ui/stat-tiles';
 import { Text } from '@/ui/text';
@@ -22,7 +21,7 @@ import { creditOf, dotted } from '../origins/origin-labels';
 import { WORKOUT_ICONS, activeTimeParts, workoutStats } from './workout-looks';
 
 function timesOf({ start, end, offsetMin }: WorkoutCopy): string {
-  return `${format.timeAt(start, offsetMin)} – ${format.timeAt(end, offsetMin)}`;
+  return format.timeSpan({ start, end }, () => offsetMin);
 }
 
 export function WorkoutDetail({ workout }: { workout: MergedWorkout }): ReactNode {
@@ -50,9 +49,14 @@ export function WorkoutDetail({ workout }: { workout: MergedWorkout }): ReactNod
             <Text variant="headline" heading={2}>
               {t(`workouts.types.${type}`)}
             </Text>
-            <Text variant="small" color="muted">
-              {dotted(format.day(date, today), timesOf(workout))}
-            </Text>
+            <Inline wrap style={styles.when}>
+              <Text variant="small" color="muted">
+                {format.day(date, today)}
+              </Text>
+              <Text variant="small" color="muted">
+                {timesOf(workout)}
+              </Text>
+            </Inline>
           </View>
         </Inline>
         <Inline spread wrap gap={6}>
@@ -69,11 +73,9 @@ export function WorkoutDetail({ workout }: { workout: MergedWorkout }): ReactNod
         )}
       </HeroCard>
       <StatTiles stats={workoutStats(workout, units)} minTileWidth={130} />
-      <RowCard
-        title={t('metrics.load')}
-        subtitle={loadWorking}
-        trailing={<Value parts={format.quantityParts(load, 'load')} />}
-      />
+      <Text variant="caption" color="muted">
+        {loadWorking}
+      </Text>
       <CopyList
         copies={workout.copies}
         describe={(copy) => dotted(t(`workouts.types.${copy.type}`), timesOf(copy))}
@@ -84,4 +86,4 @@ export function WorkoutDetail({ workout }: { workout: MergedWorkout }): ReactNod
   );
 }
 
-const styles = StyleSheet.create({ hero: { gap: 16 }, name: { flex: 1 } });
+const styles = StyleSheet.create({ hero: { gap: 16 }, name: { flex: 1 }, when: { rowGap: 0 } });

@@ -1,4 +1,4 @@
-import type { WorkoutCopy } from '@dawnline/core/load/merge-workouts';
+import type { MergedWorkout, WorkoutCopy } from '@dawnline/core/load/merge-workouts';
 import type { Settings } from '@dawnline/core/records/settings';
 import type { WorkoutType } from '@dawnline/core/records/workout';
 import { format } from '@/i18n/format';
@@ -31,6 +31,7 @@ export const WORKOUT_ICONS: Record<WorkoutType, IconName> = {
 };
 
 const ON_FOOT: readonly WorkoutType[] = ['run', 'treadmill', 'walk', 'hike'];
+const IN_PLACE: readonly WorkoutType[] = ['strength', 'hiit', 'cardio', 'yoga', 'climb', 'racket'];
 
 /** Beside a distance, a bare "45 m" would read as metres. */
 export function activeTimeParts(minutes: number): ValuePart[] {
@@ -55,9 +56,18 @@ function tempo({ type, durationMin }: WorkoutCopy, km: number, units: Settings['
   return { label: i18n.t('workouts.stats.pace'), parts: [{ value, unit }] };
 }
 
+function distanceStats(workout: WorkoutCopy, units: Settings['units']): Stat[] {
+  const { type, distanceKm } = workout;
+  const label = i18n.t('workouts.stats.distance');
+  if (!distanceKm) return IN_PLACE.includes(type) ? [] : [{ label, parts: null }];
+  return [
+    { label, parts: format.distanceParts(distanceKm, units) },
+    tempo(workout, distanceKm, units),
+  ];
+}
+
 /** Sources write 0 for what they did not measure, so 0 shows as missing. */
-export function workoutStats(workout: WorkoutCopy, units: Settings['units']): Stat[] {
-  const { distanceKm } = workout;
+export function workoutStats(workout: MergedWorkout, units: Settings['units']): Stat[] {
   const measured = (field: 'avgHr' | 'maxHr' | 'kcal', unit: 'bpm' | 'kcal'): Stat => {
     const value = workout[field];
     return {
@@ -66,13 +76,10 @@ export function workoutStats(workout: WorkoutCopy, units: Settings['units']): St
     };
   };
   return [
-    {
-      label: i18n.t('workouts.stats.distance'),
-      parts: distanceKm ? format.distanceParts(distanceKm, units) : null,
-    },
-    ...(distanceKm ? [tempo(workout, distanceKm, units)] : []),
+    ...distanceStats(workout, units),
     measured('avgHr', 'bpm'),
     measured('maxHr', 'bpm'),
     measured('kcal', 'kcal'),
+    { label: i18n.t('metrics.load'), parts: [{ value: format.number(workout.load) }] },
   ];
 }

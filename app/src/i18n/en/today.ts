@@ -9,9 +9,12 @@ export const today = {
   sleepStages: 'Sleep stages',
   empty: {
     title: 'Connect a source or wear your device overnight',
-    message:
-      'Sleep, HRV and resting HR appear after your first night. Your recovery score follows once {{nights}} nights have set your baseline.',
+    message: 'Your recovery score appears here once {{nights}} nights have set your baseline.',
     action: 'Connect Sources',
+    coming: 'After your first night',
+    sleep: 'How long you slept, stage by stage',
+    hrv: 'Higher than your usual points to good recovery',
+    rhr: 'Lower than your usual points the same way',
   },
   recovery: {
     outOf: 'of 100',
@@ -45,6 +48,7 @@ export const today = {
   },
   row: {
     baseline: 'Baseline {{value}}',
+    noBaseline: 'No baseline yet',
     missing: {
       sleep: 'None recorded last night',
       hrv: 'No reading last night',

@@ -42,8 +42,8 @@ export const workouts = {
   },
   intensity: 'Intensity',
   ofMaxHr: '{{percent}} of your max HR',
-  loadWithHr: '{{minutes}} × {{average}} ÷ your max HR setting of {{max}}',
-  loadWithoutHr: '{{minutes}} × {{intensity}}, as no heart rate was recorded',
+  loadWithHr: 'Load is {{minutes}} × {{average}} ÷ your max HR setting of {{max}}.',
+  loadWithoutHr: 'Load is {{minutes}} × {{intensity}}, as no heart rate was recorded.',
   sourcesHelp: 'A workout recorded more than once counts once, from its fullest copy.',
   types: {
     run: 'Run',

@@ -1,11 +1,7 @@
 import type { ReactNode } from 'react';
-import {
-  StyleSheet,
-  View,
-  type GestureResponderEvent,
-  type NativeSyntheticEvent,
-} from 'react-native';
+import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { hapticTick } from '../haptics';
+import { keyHandler } from '../key-handler';
 import { nearestStop, stopAfterKey, type ScrubStop } from './scrub-stops';
 
 export interface Scrub {
@@ -41,12 +37,6 @@ export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }:
     return next !== undefined;
   };
   const release = (): void => onChange(null);
-  // React Native has this prop, but its TypeScript types do not yet.
-  const keyboard = {
-    onKeyDown: (event: NativeSyntheticEvent<{ key: string }>): void => {
-      if (press(event.nativeEvent.key)) event.preventDefault();
-    },
-  };
 
   return (
     <View
@@ -70,7 +60,7 @@ export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }:
       onPointerMove={({ nativeEvent }) => moveTo(nativeEvent.offsetX)}
       onPointerLeave={release}
       onBlur={release}
-      {...keyboard}
+      {...keyHandler(press)}
       style={[StyleSheet.absoluteFill, styles.surface]}
     />
   );
