@@ -15,3 +15,12 @@ test('processes that start together apply each migration once', async () => {
   await Promise.all(started.map(closeServices));
   expect(applied.rows).toHaveLength(journal.entries.length);
 });
+
+test('a database that is not there stops the start, naming DATABASE_URL', async () => {
+  const { url, drop } = await createTestDatabase();
+  await drop();
+  const settings = readSettings({ ...REQUIRED_SETTINGS, DATABASE_URL: url });
+  await expect(openServices(settings)).rejects.toThrow(
+    /^PostgreSQL cannot be reached at DATABASE_URL .*$/,
+  );
+});

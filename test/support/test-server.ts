@@ -24,6 +24,7 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 interface Options {
   env?: Record<string, string>;
   services?: Partial<ServerServices>;
+  database?: Awaited<ReturnType<typeof createTestDatabase>>;
 }
 
 export async function createTestDatabase() {
@@ -33,7 +34,7 @@ export async function createTestDatabase() {
 
 /** The real API on a loopback port and its own database. Mail and log lines are kept in lists. */
 export async function startTestServer(options: Options = {}) {
-  const database = await createTestDatabase();
+  const database = options.database ?? (await createTestDatabase());
   const mails: Mail[] = [];
   const logLines: string[] = [];
   const settings = readSettings({
@@ -51,7 +52,7 @@ export async function startTestServer(options: Options = {}) {
     ...options.services,
   };
   const server = await buildServer(services);
-  const url = await server.listen({ host: '127.0.0.1', port: Number(options.env?.PORT ?? 0) });
+  const url = await server.listen({ host: '127.0.0.1', port: 0 });
   const stranger = apiCaller(url);
 
   const lastCode = (email: string): string =>

@@ -18,6 +18,7 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     loggerInstance,
     trustProxy: settings.TRUSTED_PROXIES,
     requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: sendRefusal,
   });
   server.setErrorHandler(sendRefusal);

@@ -1,10 +1,10 @@
-import { parseCronItems, run, type Task as QueueTask } from 'graphile-worker';
+import { parseCronItems, type Task as QueueTask } from 'graphile-worker';
 import { findUser } from '../accounts/users';
 import { describeError } from '../log';
 import type { ServerServices } from '../services';
 import { createLanes } from './lanes';
+import { startLastingRunner } from './lasting-runner';
 import { ownerOf } from './queue';
-import { queueLogger } from './queue-logger';
 import type { Task } from './task';
 
 export interface Worker {
@@ -26,15 +26,14 @@ function queueTask(services: ServerServices, task: Task): QueueTask {
   };
 }
 
-export async function startWorker(services: ServerServices): Promise<Worker> {
+export function startWorker(services: ServerServices): Promise<Worker> {
   const { settings, database, features, log } = services;
   const tasks = features.flatMap((feature) => feature.tasks ?? []);
   const schedules = features.flatMap((feature) => feature.cron ?? []);
   const lanes = createLanes(settings.WORKER_CONCURRENCY);
-  return run({
+  return startLastingRunner(log, {
     pgPool: database.$client,
     concurrency: settings.WORKER_CONCURRENCY,
-    logger: queueLogger(log),
     noHandleSignals: true,
     forbiddenFlags: lanes.full,
     taskList: Object.fromEntries(
