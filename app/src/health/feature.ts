@@ -1,5 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import noop from 'lodash/noop.js';
+import over from 'lodash/over.js';
 import pLimit from 'p-limit';
 import type { DataServices } from '@/data/data-services';
 import type { Account, AccountFeature } from '@/data/session/account';
@@ -7,7 +8,7 @@ import { createImporter, type Importer } from './import/importer';
 import { HEALTH_TOPIC, healthState, readableStreams } from './import/state';
 import type { HealthSource, Stream } from './source';
 
-interface HealthServices extends Pick<DataServices, 'now' | 'timeZone'> {
+interface HealthServices extends Pick<DataServices, 'now' | 'timeZone' | 'foreground'> {
   health: HealthSource;
 }
 
@@ -62,9 +63,18 @@ function observeStore({ store, sync }: Account, health: HealthSource): () => voi
   };
 }
 
+/** A return to the app starts a refresh, but that would wait behind a sync with a slow server. */
+function readOnReturn(account: Account, services: HealthServices): () => void {
+  return services.foreground.subscribe((isBack) => {
+    if (isBack && account.sync.status.getState().isSyncing)
+      read(importerOf(account, services)).catch(noop);
+  });
+}
+
 export function healthFeature(services: HealthServices): AccountFeature {
   return {
-    start: (account) => observeStore(account, services.health),
+    start: (account) =>
+      over(observeStore(account, services.health), readOnReturn(account, services)),
     beforeRefresh: (account) => read(importerOf(account, services)),
   };
 }

@@ -12,7 +12,7 @@ export const STORE_TABLES = `
     primary key (collection, id)
   );
   create index records_by_time on records (collection, date, instant) where deleted = 0;
-  create index records_by_metric on records (metric, source, date, instant)
+  create index records_by_metric on records (metric, source, date, instant, id)
     where metric is not null;
 
   -- Records with an edit that the server has not acknowledged. Each edit takes a new position.

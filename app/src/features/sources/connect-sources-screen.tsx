@@ -1,22 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecords } from '@/data/hooks/use-records';
-import { WearableRows } from '@/features/wearables/wearable-rows';
 import { BackHeader } from '@/navigation/back-header';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/button';
 import { Screen } from '@/ui/screen';
-import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
-import { DeviceRows } from './device-rows';
-import { useHealthStore } from './use-health-store';
+import { SourceList } from './source-list';
 
 export function ConnectSourcesScreen({
   navigation,
   route,
 }: ScreenProps<'ConnectSources'>): ReactNode {
   const { t } = useTranslation();
-  const health = useHealthStore();
   const hasSource = useRecords('connections').data?.some(({ status }) => status === 'connected');
   const isOnboarding = route.params?.onboarding === true;
   return (
@@ -33,10 +29,7 @@ export function ConnectSourcesScreen({
       }
     >
       {isOnboarding && <Text color="muted">{t('sources.intro')}</Text>}
-      <SectionLabel>{t('sources.onDevice')}</SectionLabel>
-      <DeviceRows health={health} />
-      <SectionLabel>{t('sources.services')}</SectionLabel>
-      <WearableRows />
+      <SourceList />
     </Screen>
   );
 }

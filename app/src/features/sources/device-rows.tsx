@@ -1,11 +1,12 @@
+import isEmpty from 'lodash/isEmpty.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/data/hooks/use-device';
-import { standingOf } from '@/health/import/connections';
+import { importProgress } from '@/health/import/state';
 import { format } from '@/i18n/format';
 import { Skeleton } from '@/ui/skeleton';
 import { SourceRow } from './source-row';
-import type { HealthStoreView } from './use-health-store';
+import { useHealthStore, type HealthStoreView } from './use-health-store';
 import { useSourceHistory } from './use-source-history';
 import { useStoreNote } from './use-store-note';
 
@@ -33,29 +34,25 @@ function StoreRow({ health }: Props): ReactNode {
       subtitle={subtitle}
       status={health.status}
       onConnect={health.connect}
+      hasHistory={!isEmpty(history)}
       busy={health.isConnecting}
       {...note}
     />
   );
 }
 
-function WatchRow({ health: { name, watchName, state, status } }: Props): ReactNode {
+function WatchRow({ health: { name, watchName, watchStatus, state } }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const isAllRead = state?.status === 'connected' && importProgress(state) === null;
   const subtitle = state?.lastWatchReadingAt
     ? t('sources.watch.lastReading', { name, when: format.moment(state.lastWatchReadingAt, today) })
-    : t(status === 'connected' ? 'sources.watch.waiting' : 'sources.watch.through', { name });
-  return (
-    <SourceRow
-      provider="watch"
-      name={watchName}
-      subtitle={subtitle}
-      status={standingOf('watch', state).status}
-    />
-  );
+    : t(isAllRead ? 'sources.watch.waiting' : 'sources.watch.through', { name });
+  return <SourceRow provider="watch" name={watchName} subtitle={subtitle} status={watchStatus} />;
 }
 
-export function DeviceRows({ health }: Props): ReactNode {
+export function DeviceRows(): ReactNode {
+  const health = useHealthStore();
   if (health.isLoading) return <Skeleton height={142} />;
   return (
     <>

@@ -1,55 +1,31 @@
-import { isWearableProvider, type SourceMetric } from '@dawnline/core/sources/providers';
+import { WEARABLE_NAMES } from '@dawnline/core/sources/makers';
+import { isWearableProvider } from '@dawnline/core/sources/providers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useServices } from '@/data/hooks/use-device';
 import { WearablePage } from '@/features/wearables/wearable-page';
-import { readableMetrics, standingOf, type DeviceProvider } from '@/health/import/connections';
+import { BackHeader } from '@/navigation/back-header';
 import type { ScreenProps } from '@/navigation/routes';
-import { Notice } from '@/ui/notice';
-import { SourcePage } from './source-page';
-import { StoreActions } from './store-actions';
-import { StoreNotices } from './store-notices';
-import { useHealthStore } from './use-health-store';
-
-function DevicePage({ provider }: { provider: DeviceProvider }): ReactNode {
-  const { t } = useTranslation();
-  const health = useHealthStore();
-  const { name, state } = health;
-  const { status, metrics } = standingOf(provider, state);
-  const isWatch = provider === 'watch';
-
-  function whyNotGiven(metric: SourceMetric): string {
-    if (!state || !readableMetrics(state).includes(metric))
-      return t(`sources.${health.store}.unshared`);
-    return isWatch && metric === 'energy'
-      ? t('sources.watch.energy', { name })
-      : t('sources.detail.nothingYet');
-  }
-
-  return (
-    <SourcePage
-      provider={provider}
-      name={isWatch ? health.watchName : name}
-      isLoading={health.isLoading}
-      status={isWatch ? status : health.status}
-      lastSyncAt={state?.lastReadAt ?? null}
-      metrics={metrics}
-      whyNotGiven={whyNotGiven}
-      notices={
-        <>
-          {isWatch && <Notice icon="info" message={t('sources.watch.about', { name })} />}
-          <StoreNotices health={health} />
-        </>
-      }
-      actions={<StoreActions health={health} />}
-    />
-  );
-}
+import { Screen } from '@/ui/screen';
+import { Columns } from '@/ui/split-view';
+import { useLayout } from '@/ui/use-layout';
+import { DevicePage } from './device-page';
+import { SourceList } from './source-list';
 
 export function SourceDetailScreen({ route }: ScreenProps<'SourceDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const { isWide } = useLayout();
+  const { health } = useServices();
   const { provider } = route.params;
-  return isWearableProvider(provider) ? (
-    <WearablePage provider={provider} />
-  ) : (
-    <DevicePage provider={provider} />
+  const [name, page] = isWearableProvider(provider)
+    ? [WEARABLE_NAMES[provider], <WearablePage key={provider} provider={provider} />]
+    : [
+        t(`sources.${health.store}.${provider === 'watch' ? 'watch' : 'name'}`),
+        <DevicePage key={provider} provider={provider} />,
+      ];
+  return (
+    <Screen width="wide" header={<BackHeader title={name} />}>
+      {isWide ? <Columns start={<SourceList />} end={page} /> : page}
+    </Screen>
   );
 }

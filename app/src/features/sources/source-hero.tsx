@@ -28,7 +28,7 @@ export function SourceHero({ provider, status, lastSyncAt, history }: Props): Re
   const figures = [
     [t('sources.detail.nights'), format.number(history.sleep?.days ?? 0)],
     [t('sources.detail.workouts'), format.number(history.workouts?.records ?? 0)],
-    ...(lastSyncAt ? [[t('sources.detail.lastSync'), format.moment(lastSyncAt, today)]] : []),
+    [t('sources.detail.lastSync'), lastSyncAt ? format.moment(lastSyncAt, today) : '–'],
   ];
   return (
     <HeroCard>
@@ -36,7 +36,7 @@ export function SourceHero({ provider, status, lastSyncAt, history }: Props): Re
         <IconTile name={SOURCE_ICONS[provider]} size={44} />
         <StatusPill status={status} />
       </Inline>
-      <Inline wrap style={styles.figures}>
+      <Inline spread wrap style={styles.figures}>
         {figures.map(([label, figure]) => (
           <Stack key={label} gap={2} accessible>
             <Text variant="label" color="muted">
@@ -57,4 +57,4 @@ export function SourceHero({ provider, status, lastSyncAt, history }: Props): Re
   );
 }
 
-const styles = StyleSheet.create({ figures: { columnGap: 32, marginTop: 6 } });
+const styles = StyleSheet.create({ figures: { columnGap: 18, marginTop: 6 } });

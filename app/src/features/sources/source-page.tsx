@@ -5,14 +5,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount, useSettings } from '@/data/hooks/use-session';
 import { errorMessage } from '@/i18n/error-message';
-import { BackHeader } from '@/navigation/back-header';
 import { ErrorState } from '@/ui/empty-state';
 import { RowGroup } from '@/ui/row';
-import { Screen } from '@/ui/screen';
 import { SectionLabel } from '@/ui/section-label';
 import { ScreenSkeleton } from '@/ui/skeleton';
 import { useSnackbar } from '@/ui/snackbar';
-import { Columns } from '@/ui/split-view';
 import { SwitchRow } from '@/ui/switch-row';
 import { SourceHero } from './source-hero';
 import { SourceMetrics } from './source-metrics';
@@ -21,7 +18,6 @@ import { useSourceHistory } from './use-source-history';
 
 interface Props {
   provider: Provider;
-  name: string;
   isLoading: boolean;
   status: SourceStatus;
   lastSyncAt: Instant | null;
@@ -52,7 +48,7 @@ function PreferredSwitch({ provider }: { provider: Provider }): ReactNode {
   );
 }
 
-function Body({
+export function SourcePage({
   provider,
   isLoading,
   status,
@@ -65,41 +61,20 @@ function Body({
   const { t } = useTranslation();
   const { data: history, isError, refetch } = useSourceHistory(provider);
   if (isError) return <ErrorState onRetry={() => void refetch()} />;
-  if (isLoading || !history) return <ScreenSkeleton />;
+  if (isLoading || !history) return <ScreenSkeleton hero />;
   return (
-    <Columns
-      start={
+    <>
+      <SourceHero provider={provider} status={status} lastSyncAt={lastSyncAt} history={history} />
+      {notices}
+      {(status === 'connected' || metrics.length > 0) && (
         <>
-          <SourceHero
-            provider={provider}
-            status={status}
-            lastSyncAt={lastSyncAt}
-            history={history}
-          />
-          {notices}
-          {(status === 'connected' || metrics.length > 0) && (
-            <>
-              <SectionLabel>{t('sources.detail.gives')}</SectionLabel>
-              <SourceMetrics given={metrics} history={history} whyNotGiven={whyNotGiven} />
-            </>
-          )}
+          <SectionLabel>{t('sources.detail.gives')}</SectionLabel>
+          <SourceMetrics given={metrics} history={history} whyNotGiven={whyNotGiven} />
         </>
-      }
-      end={
-        <>
-          <SectionLabel>{t('sources.detail.options')}</SectionLabel>
-          <PreferredSwitch provider={provider} />
-          {actions}
-        </>
-      }
-    />
-  );
-}
-
-export function SourcePage(props: Props): ReactNode {
-  return (
-    <Screen width="wide" header={<BackHeader title={props.name} />}>
-      <Body {...props} />
-    </Screen>
+      )}
+      <SectionLabel>{t('sources.detail.options')}</SectionLabel>
+      <PreferredSwitch provider={provider} />
+      {actions}
+    </>
   );
 }

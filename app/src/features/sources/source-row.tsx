@@ -1,11 +1,15 @@
 import type { Provider } from '@dawnline/core/sources/providers';
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useRoute } from '@react-navigation/native';
+import isMatch from 'lodash/isMatch.js';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { ProgressBar } from '@/ui/bar';
 import { Button, type Action } from '@/ui/button';
 import { RowCard } from '@/ui/row';
+import { Inline } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { SOURCE_ICONS } from './source-icons';
 import { StatusPill, type SourceStatus } from './status-pill';
 
@@ -58,9 +62,13 @@ export function SourceRow({
 }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { params = {} } = useRoute();
+  const { isNarrow } = useLayout();
   const connect = status === 'notConnected' ? onConnect : undefined;
+  const pill = trailing ?? (!connect && <StatusPill status={status} />);
   return (
     <RowCard
+      selected={isMatch(params, { provider })}
       icon={SOURCE_ICONS[provider]}
       title={name}
       subtitle={subtitle}
@@ -69,7 +77,7 @@ export function SourceRow({
           ? () => !below.busy && connect()
           : () => navigation.navigate('SourceDetail', { provider })
       }
-      trailing={trailing ?? (!connect && <StatusPill status={status} />)}
+      trailing={pill && <Inline style={isNarrow && styles.ownLine}>{pill}</Inline>}
       action={
         connect && (
           <Button
@@ -87,3 +95,5 @@ export function SourceRow({
     </RowCard>
   );
 }
+
+const styles = StyleSheet.create({ ownLine: { width: '100%', marginTop: 4 } });

@@ -5,6 +5,7 @@ import { useServices } from '@/data/hooks/use-device';
 import { useAccount } from '@/data/hooks/use-session';
 import { useStoreQuery } from '@/data/hooks/use-store-query';
 import { connectHealthStore } from '@/health/feature';
+import { standingOf } from '@/health/import/connections';
 import { HEALTH_TOPIC, healthState, type HealthState } from '@/health/import/state';
 import type { HealthStore } from '@/health/source';
 import { errorMessage } from '@/i18n/error-message';
@@ -19,6 +20,7 @@ export interface HealthStoreView {
   /** Null while not connected. */
   state: HealthState | null;
   status: SourceStatus;
+  watchStatus: SourceStatus;
   isConnecting: boolean;
   connect: () => void;
   openSettings: () => void;
@@ -54,6 +56,7 @@ export function useHealthStore(): HealthStoreView {
     isLoading: stored.isPending,
     state,
     status: availability === 'ready' ? standing : availability,
+    watchStatus: availability === 'ready' ? standingOf('watch', state).status : 'notConnected',
     isConnecting: connect.isPending,
     connect: () => connect.mutate(),
     openSettings: () => void health.openSettings().catch(onError),

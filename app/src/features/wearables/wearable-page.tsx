@@ -27,7 +27,6 @@ export function WearablePage({ provider }: { provider: WearableProvider }): Reac
   return (
     <SourcePage
       provider={provider}
-      name={name}
       isLoading={isPending}
       status={status}
       lastSyncAt={connection?.lastSyncAt ?? null}

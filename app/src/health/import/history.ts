@@ -6,15 +6,9 @@ import { oldestWanted, unfinished, type HealthState } from './state';
 /** With the margin for a night under way, this fits the 30 days that Android always allows. */
 const WINDOW_MS = 28 * DAY_MS;
 
-/** Reads the next older window of every stream that has one. False when none had. */
-export async function readOlderWindow(
-  context: ImportContext,
-  state: HealthState,
-): Promise<boolean> {
-  const streams = unfinished(state);
-  if (streams.length === 0) return false;
+async function nextWindows(context: ImportContext, state: HealthState): Promise<StreamRead[]> {
   const reads: StreamRead[] = [];
-  for (const { stream, place } of streams) {
+  for (const { stream, place } of unfinished(state)) {
     const start = Math.max(
       oldestWanted(state, stream),
       Math.min(place.reached, place.readAt) - WINDOW_MS,
@@ -23,6 +17,18 @@ export async function readOlderWindow(
     if (read) reads.push([stream, read]);
     state.places[stream] = read ? { ...place, reached: start } : { ...place, isRefused: true };
   }
+  return reads;
+}
+
+/** Goes back to the next window that holds anything, and saves it. False when none was left. */
+export async function readOlderWindow(
+  context: ImportContext,
+  state: HealthState,
+): Promise<boolean> {
+  if (unfinished(state).length === 0) return false;
+  const reads: StreamRead[] = [];
+  do reads.push(...(await nextWindows(context, state)));
+  while (unfinished(state).length > 0 && reads.every(([, { samples }]) => samples.length === 0));
   await commit(context, state, reads);
   return true;
 }

@@ -44,7 +44,7 @@ export const sources = {
   },
 
   store: {
-    offers: 'Sleep, HRV, resting HR, workouts',
+    offers: 'Sleep stages, HRV, workouts',
     outdated: 'Install or update Health Connect, then come back to Dawnline.',
     update: 'Open Google Play',
     openSettings: 'Open settings',
@@ -63,7 +63,7 @@ export const sources = {
 
   watch: {
     through: 'Through {{name}}',
-    lastReading: 'Through {{name}} · last reading {{when}}',
+    lastReading: 'Through {{name}}\nLast reading {{when}}',
     waiting: 'No readings in {{name}} yet',
     about: 'Your watch’s readings reach Dawnline through {{name}}, so access is managed there.',
     energy: 'Counted under {{name}}',
@@ -73,7 +73,6 @@ export const sources = {
     nights: 'Nights',
     workouts: 'Workouts',
     lastSync: 'Last sync',
-    never: 'Never',
     since: 'History since {{date}}',
     noHistory: 'Nothing has come from here yet',
     gives: 'What it gives',
