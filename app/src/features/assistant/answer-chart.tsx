@@ -60,7 +60,8 @@ export function AnswerChart({ bars }: { bars: ChartBar[] }): ReactNode {
                 width={width}
                 height={height}
                 rx={Math.min(7, width / 3)}
-                fill={marked ? colors.emberLine : colors.hairline}
+                fill={marked ? colors.emberLine : colors.outline}
+                opacity={marked ? 1 : 0.45}
               />
             );
           })

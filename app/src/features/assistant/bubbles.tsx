@@ -1,10 +1,9 @@
 import type { ChatMessage } from '@dawnline/core/records/assistant';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '@/ui/card';
 import { Notice } from '@/ui/notice';
-import { Skeleton } from '@/ui/skeleton';
 import { Inline } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
@@ -13,7 +12,6 @@ import { AnswerChart } from './answer-chart';
 import { Provenance } from './provenance';
 import { ReplyText } from './reply-text';
 
-const DOT = 9;
 const TAIL = 6;
 
 export function QuestionBubble({ text }: { text: string }): ReactNode {
@@ -45,15 +43,12 @@ export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
 }
 
 export function TypingBubble(): ReactNode {
+  const { muted } = useColors();
   const { t } = useTranslation();
   return (
     <Card style={styles.answer}>
-      <Inline gap={5} accessible role="progressbar" aria-label={t('assistant.typing')}>
-        {[0, 1, 2].map((dot) => (
-          <View key={dot} style={styles.dot}>
-            <Skeleton height={DOT} />
-          </View>
-        ))}
+      <Inline accessible role="progressbar" aria-label={t('assistant.typing')}>
+        <ActivityIndicator aria-hidden color={muted} />
         <Text variant="small" color="muted" style={styles.typing}>
           {t('assistant.typing')}
         </Text>
@@ -79,6 +74,5 @@ const styles = StyleSheet.create({
   },
   answer: { alignSelf: 'flex-start', maxWidth: '95%', borderBottomLeftRadius: TAIL },
   full: { width: 560 },
-  dot: { width: DOT },
-  typing: { marginLeft: 5, flexShrink: 1 },
+  typing: { flexShrink: 1 },
 });

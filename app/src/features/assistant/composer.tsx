@@ -11,6 +11,7 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { FONT, RADIUS, TARGET } from '@/ui/tokens';
+import { useLayout } from '@/ui/use-layout';
 import { useSuggestions } from './use-suggestions';
 
 interface Props {
@@ -23,6 +24,7 @@ interface Props {
 export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isWide } = useLayout();
   const isOnline = useOnline();
   const suggestions = difference(useSuggestions(), justAsked);
   const [draft, setDraft] = useState('');
@@ -47,7 +49,7 @@ export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
         />
       )}
       {isOnline && draft === '' && (
-        <ChipRow>
+        <ChipRow wrap={isWide}>
           {suggestions.map((text) => (
             <Chip key={text} label={text} onPress={() => !isBusy && onAsk(text)} />
           ))}

@@ -1,14 +1,15 @@
 import { QUESTION_LIMITS } from '@dawnline/core/api/assistant';
 import { answerIdOf, hasFailed, type ChatMessage } from '@dawnline/core/records/assistant';
 import keyBy from 'lodash/keyBy.js';
-import { Fragment, useRef, useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, type LayoutChangeEvent } from 'react-native';
 import { failureCode } from '@/data/api/api-error';
 import { useSyncStatus } from '@/data/hooks/use-session';
 import { errorMessage } from '@/i18n/error-message';
 import { Button } from '@/ui/button';
 import { EmptyState } from '@/ui/empty-state';
+import { Stack } from '@/ui/stack';
 import { GAP } from '@/ui/tokens';
 import { AnswerBubble, FailureBubble, QuestionBubble, TypingBubble } from './bubbles';
 import type { Asking, Question } from './use-ask';
@@ -50,6 +51,7 @@ interface Props {
 export function Conversation({ messages, asking, loadMore }: Props): ReactNode {
   const { t } = useTranslation();
   const scroller = useRef<ScrollView>(null);
+  const lastTurnTop = useRef(0);
   const [paging, setPaging] = useState({ count: QUESTIONS_PER_PAGE, whileLastWas: '' });
   const byId = keyBy(messages, 'id');
   const unsynced = asking.variables && !byId[asking.variables.id] ? [asking.variables] : [];
@@ -57,8 +59,14 @@ export function Conversation({ messages, asking, loadMore }: Props): ReactNode {
   const lastId = questions.at(-1)?.id ?? '';
 
   // Someone who is reading earlier messages is left where they are, until they ask again.
-  const followEnd = (): void => {
-    if (paging.whileLastWas !== lastId) scroller.current?.scrollToEnd({ animated: false });
+  const showLastTurn = (): void => {
+    if (paging.whileLastWas !== lastId)
+      scroller.current?.scrollTo({ y: lastTurnTop.current, animated: false });
+  };
+  const placeTurn = (id: string, { nativeEvent }: LayoutChangeEvent): void => {
+    if (id !== lastId) return;
+    lastTurnTop.current = nativeEvent.layout.y;
+    showLastTurn();
   };
   const showEarlier = (): void => {
     setPaging({ count: paging.count + QUESTIONS_PER_PAGE, whileLastWas: lastId });
@@ -73,8 +81,8 @@ export function Conversation({ messages, asking, loadMore }: Props): ReactNode {
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
-      onContentSizeChange={followEnd}
-      onLayout={followEnd}
+      onContentSizeChange={showLastTurn}
+      onLayout={showLastTurn}
     >
       {questions.length === 0 && (
         <EmptyState
@@ -87,10 +95,10 @@ export function Conversation({ messages, asking, loadMore }: Props): ReactNode {
         <Button variant="plain" label={t('assistant.earlier')} onPress={showEarlier} />
       )}
       {questions.slice(-paging.count).map((question) => (
-        <Fragment key={question.id}>
+        <Stack key={question.id} onLayout={(event) => placeTurn(question.id, event)}>
           <QuestionBubble text={question.text} />
           <Response question={question} answer={byId[answerIdOf(question.id)]} asking={asking} />
-        </Fragment>
+        </Stack>
       ))}
     </ScrollView>
   );
