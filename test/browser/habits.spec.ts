@@ -35,6 +35,7 @@ test('habits are made, logged, archived and restored, and their names stay uniqu
 
   await tap(page, 'Edit Alcohol');
   await tap(page, 'Archive');
+  await expect(alcohol).toBeHidden();
   await tap(page, 'Edit Caffeine');
   await fillIn(page, { Name: 'alcohol' });
   await tap(page, 'Save habit');

@@ -1,6 +1,5 @@
 import type { DateRange, LocalDate } from '@dawnline/core/time/days';
 import max from 'lodash/max.js';
-import type { Sql } from '@/data/database/database';
 import { useStoreQuery } from '@/data/hooks/use-store-query';
 import { newestRecords } from '@/data/store/record-queries';
 import { weekAround } from '@/ui/pickers/week-strip';
@@ -14,14 +13,16 @@ export interface LogDay {
   lastDate: LocalDate;
   /** The dates on the week strip. */
   week: DateRange;
+  /** Whether any day has a meal. */
+  hasMealHistory: boolean;
   show: (date: LocalDate) => void;
 }
 
-const LOGGED = ['meals', 'habitEntries'] as const;
-
-async function newestDates(sql: Sql): Promise<LocalDate[]> {
-  const newest = await Promise.all(LOGGED.map((name) => newestRecords(sql, name, { limit: 1 })));
-  return newest.flat().map(({ date }) => date);
+function useNewestDate(collection: 'meals' | 'habitEntries'): LocalDate | undefined {
+  const { data } = useStoreQuery(['newestOne', collection], [collection], (sql) =>
+    newestRecords(sql, collection, { limit: 1 }),
+  );
+  return data?.[0]?.date;
 }
 
 /** With no date chosen, Log follows today as it changes. */
@@ -30,14 +31,16 @@ export function useLogDay(
   choose: (date: LocalDate | undefined) => void,
 ): LogDay {
   const today = useLoggingToday();
-  const { data: newest = [] } = useStoreQuery(['newestLogged'], LOGGED, newestDates);
-  const lastDate = max([today, ...newest]) ?? today;
+  const newestMeal = useNewestDate('meals');
+  const newestEntry = useNewestDate('habitEntries');
+  const lastDate = max([today, newestMeal, newestEntry]) ?? today;
   const date = chosen && chosen <= lastDate ? chosen : today;
   return {
     date,
     today,
     lastDate,
     week: weekAround(date, lastDate),
+    hasMealHistory: newestMeal !== undefined,
     show: (next) => choose(next === today ? undefined : next),
   };
 }

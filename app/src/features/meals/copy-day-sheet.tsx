@@ -31,7 +31,8 @@ export function CopyDaySheet({ day, hasMeals, onClose }: Props): ReactNode {
   const dayBefore =
     useLatestMeals().find(({ date }) => date < day.date)?.date ?? addDays(day.date, -1);
   const isSource = hasMeals && day.date !== day.today;
-  const [from, setFrom] = useState(isSource ? day.date : dayBefore);
+  const [pickedFrom, setFrom] = useState(isSource ? day.date : null);
+  const from = pickedFrom ?? dayBefore;
   const [to, setTo] = useState(isSource ? day.today : day.date);
   const [leftOut, setLeftOut] = useState<string[]>([]);
   const { data: meals = [], isSuccess } = useRecords('meals', { from, to: from });

@@ -13,10 +13,9 @@ import { MealRow } from './meal-row';
 interface Props {
   day: LogDay;
   meals: readonly Meal[];
-  canCopy: boolean;
 }
 
-export function DayMeals({ day, meals, canCopy }: Props): ReactNode {
+export function DayMeals({ day, meals }: Props): ReactNode {
   const { t } = useTranslation();
   const [isCopying, setCopying] = useState(false);
   const copyButton = (
@@ -33,7 +32,9 @@ export function DayMeals({ day, meals, canCopy }: Props): ReactNode {
 
   return (
     <>
-      <SectionLabel trailing={canCopy && copyButton}>{t('log.meals.heading')}</SectionLabel>
+      <SectionLabel trailing={day.hasMealHistory && copyButton}>
+        {t('log.meals.heading')}
+      </SectionLabel>
       {meals.map((meal) => (
         <MealRow key={meal.id} meal={meal} />
       ))}

@@ -7,20 +7,18 @@ import { Sheet } from '@/ui/sheet';
 import { Inline } from '@/ui/stack';
 import type { LogDay } from '../log/use-log-day';
 import { RecentMeals } from './recent-meals';
-import { useLatestMeals } from './use-latest-meals';
 
 const RECENT_IN_SHEET = 20;
 
-export function MealActions({ day: { date, today } }: { day: LogDay }): ReactNode {
+export function MealActions({ day: { date, today, hasMealHistory } }: { day: LogDay }): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const hasHistory = useLatestMeals().length > 0;
   const [showsRecent, setShowsRecent] = useState(false);
   const close = (): void => setShowsRecent(false);
 
   return (
     <Inline wrap>
-      {hasHistory && (
+      {hasMealHistory && (
         <View style={styles.lesser}>
           <Button
             variant="secondary"

@@ -13,14 +13,12 @@ import type { LogDay } from '../log/use-log-day';
 import { DayMeals } from './day-meals';
 import { DayTotals } from './day-totals';
 import { RecentMeals } from './recent-meals';
-import { useLatestMeals } from './use-latest-meals';
 
 const RECENT_BESIDE_LIST = 4;
 
 export function MealsPanel({ day }: { day: LogDay }): ReactNode {
   const { t } = useTranslation();
   const { isWide } = useLayout();
-  const hasHistory = useLatestMeals().length > 0;
   const week = useRecords('meals', day.week);
   const meals = week.data?.filter(({ date }) => date === day.date);
   if (week.isError) return <ErrorState onRetry={() => void week.refetch()} />;
@@ -31,7 +29,7 @@ export function MealsPanel({ day }: { day: LogDay }): ReactNode {
         <>
           <DayStrip day={day} records={week.data} />
           <DayTotals totals={totalNutrients(meals ?? [])} />
-          {isWide && hasHistory && (
+          {isWide && day.hasMealHistory && (
             <>
               <SectionLabel>{t('log.recent.title')}</SectionLabel>
               <RecentMeals date={day.date} limit={RECENT_BESIDE_LIST} />
@@ -41,11 +39,7 @@ export function MealsPanel({ day }: { day: LogDay }): ReactNode {
       }
       end={
         <>
-          {meals ? (
-            <DayMeals day={day} meals={meals} canCopy={hasHistory} />
-          ) : (
-            <ScreenSkeleton hero={false} rows={3} />
-          )}
+          {meals ? <DayMeals day={day} meals={meals} /> : <ScreenSkeleton hero={false} rows={3} />}
           <UnsentNotice />
         </>
       }

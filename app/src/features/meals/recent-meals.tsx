@@ -8,6 +8,7 @@ import { useServices } from '@/data/hooks/use-device';
 import { format } from '@/i18n/format';
 import { IconTile } from '@/ui/icon';
 import { RowGroup } from '@/ui/row';
+import { ScreenSkeleton } from '@/ui/skeleton';
 import { useLoggingClock } from '../log/use-logging-clock';
 import { MealChoice } from './meal-choice';
 import { useAddMeals } from './use-add-meals';
@@ -33,6 +34,7 @@ export function RecentMeals({ date, limit, onLogged }: Props): ReactNode {
     onLogged?.();
   }
 
+  if (meals.length === 0) return <ScreenSkeleton hero={false} rows={3} />;
   return (
     <RowGroup>
       {meals.slice(0, limit).map((meal) => (
