@@ -31,11 +31,11 @@ function describePlan(user: User, now: Instant): string {
 }
 
 function endOfDay(lastDay: string, { timeZone }: User, now: Instant): Instant {
-  const end = localDateSchema
+  const expiry = localDateSchema
     .transform((date) => instantInZone(addDays(date, 1), 0, timeZone))
     .pipe(instantSchema.gt(now))
     .safeParse(lastDay);
-  if (end.success) return end.data;
+  if (expiry.success) return expiry.data;
   throw new StartError('LAST_DAY must be a date (YYYY-MM-DD) from today up to the year 2098.');
 }
 
@@ -43,36 +43,43 @@ function refuseFolder({ message }: Error): never {
   throw new StartError(`The export could not be written (${message}).`);
 }
 
+async function grant(
+  { database, now }: ServerServices,
+  user: User,
+  lastDay?: string,
+): Promise<string> {
+  const expiresAt = lastDay === undefined ? null : endOfDay(lastDay, user, now());
+  return describePlan(await grantPremium(database, user.id, expiresAt), now());
+}
+
+async function end({ database, now }: ServerServices, user: User): Promise<string> {
+  return describePlan(await endPremium(database, user.id, now()), now());
+}
+
+async function writeExport(services: ServerServices, user: User, folder = '.'): Promise<string> {
+  await mkdir(folder, { recursive: true }).catch(refuseFolder);
+  const paths: string[] = [];
+  for (const { part, fileName } of (await planExport(services, user)).parts) {
+    const path = resolve(folder, `${user.id}-${fileName}`);
+    const zip = await streamExport(services, user, part);
+    await pipeline(zip, createWriteStream(path, { mode: 0o600 })).catch(refuseFolder);
+    paths.push(path);
+  }
+  return paths.join('\n');
+}
+
 export const COMMANDS: Command[] = [
   {
     name: 'grant-premium',
     argument: 'LAST_DAY',
     summary: 'Give Premium for good, or through a date in the user’s time zone',
-    run: async ({ database, now }, user, lastDay) => {
-      const expiresAt = lastDay === undefined ? null : endOfDay(lastDay, user, now());
-      return describePlan(await grantPremium(database, user.id, expiresAt), now());
-    },
+    run: grant,
   },
-  {
-    name: 'end-premium',
-    summary: 'End Premium now, deleting nothing',
-    run: async ({ database, now }, user) =>
-      describePlan(await endPremium(database, user.id, now()), now()),
-  },
+  { name: 'end-premium', summary: 'End Premium now, deleting nothing', run: end },
   {
     name: 'export',
     argument: 'FOLDER',
     summary: 'Write the account’s export, by default to the current folder',
-    run: async (services, user, folder = '.') => {
-      await mkdir(folder, { recursive: true }).catch(refuseFolder);
-      const paths: string[] = [];
-      for (const { part, fileName } of (await planExport(services, user)).parts) {
-        const path = resolve(folder, `${user.id}-${fileName}`);
-        const zip = await streamExport(services, user, part);
-        await pipeline(zip, createWriteStream(path, { mode: 0o600 })).catch(refuseFolder);
-        paths.push(path);
-      }
-      return paths.join('\n');
-    },
+    run: writeExport,
   },
 ];
