@@ -1,16 +1,14 @@
-import { settingDrafts } from '@dawnline/core/records/settings';
 import type { Provider, SourceMetric } from '@dawnline/core/sources/providers';
 import type { Instant } from '@dawnline/core/time/zones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAccount, useSettings } from '@/data/hooks/use-session';
-import { errorMessage } from '@/i18n/error-message';
+import { useSettings } from '@/data/hooks/use-session';
 import { ErrorState } from '@/ui/empty-state';
 import { RowGroup } from '@/ui/row';
 import { SectionLabel } from '@/ui/section-label';
 import { ScreenSkeleton } from '@/ui/skeleton';
-import { useSnackbar } from '@/ui/snackbar';
 import { SwitchRow } from '@/ui/switch-row';
+import { useSaveSettings } from '../settings/use-save-settings';
 import { SourceHero } from './source-hero';
 import { SourceMetrics } from './source-metrics';
 import type { SourceStatus } from './status-pill';
@@ -29,12 +27,8 @@ interface Props {
 
 function PreferredSwitch({ provider }: { provider: Provider }): ReactNode {
   const { t } = useTranslation();
-  const { store } = useAccount();
-  const snackbar = useSnackbar();
-  const prefer = (isOn: boolean): void =>
-    void store
-      .save({ settings: settingDrafts({ preferredSource: isOn ? provider : null }) })
-      .catch((error: unknown) => snackbar.show(errorMessage(error)));
+  const save = useSaveSettings();
+  const prefer = (isOn: boolean): void => save({ preferredSource: isOn ? provider : null });
   return (
     <RowGroup>
       <SwitchRow
