@@ -54,6 +54,13 @@ describe('a day that the service no longer lists', () => {
   });
 });
 
+it('finds nights that a ring uploads weeks late', async () => {
+  const account = await me.connect(me.accountAt('oura', { days: 25, lagDays: 22 }));
+  account.lagDays = 0;
+  await me.sync();
+  expect((await me.records('oura')).sleep).toHaveLength(25);
+});
+
 it('shows progress from the request until the last window is stored, newest dates first', async () => {
   withSettings(world, { WEARABLE_HISTORY_DAYS: 240 });
   const seen: unknown[] = [];

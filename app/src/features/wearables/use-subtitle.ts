@@ -7,6 +7,8 @@ import { useOnline, useServices, useToday } from '@/data/hooks/use-device';
 import { useSourceHistory } from '@/features/sources/use-source-history';
 import { format } from '@/i18n/format';
 
+const BLANK_LINE = '\u00a0';
+
 /** The line under a service's name: what it offers, what it has given, or when its access ended. */
 export function useSubtitle(
   provider: WearableProvider,
@@ -17,12 +19,13 @@ export function useSubtitle(
   const { timeZone } = useServices();
   const today = useToday();
   const isOnline = useOnline();
-  const { sleep, workouts } = useSourceHistory(provider).data ?? {};
+  const { data: { sleep, workouts } = {}, isPending } = useSourceHistory(provider);
   const history =
     sleep || (!workouts && connection?.metrics.includes('sleep'))
       ? t('sources.nights', { count: sleep?.days ?? 0 })
       : t('wearables.workouts', { count: workouts?.records ?? 0 });
 
+  if (connection && isPending) return BLANK_LINE;
   if (connection?.accessEndedAt) {
     const date = dateInZone(connection.accessEndedAt, timeZone());
     return t('wearables.ended', { date: format.date(date, 'short') });

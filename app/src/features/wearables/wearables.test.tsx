@@ -47,7 +47,7 @@ it('offers no Connect for a service that is not set up, and says when the networ
   expect(screen.getByRole('button', { name: 'Connect Wahoo' })).toBeVisible();
 
   await act(async () => online.setState(false));
-  expect(screen.getAllByText('Needs connection')).toHaveLength(7);
+  expect(await screen.findAllByText('Needs connection')).toHaveLength(7);
 });
 
 it('asks for Reconnect only of dead grants, and explains a passing fault', async () => {

@@ -6,6 +6,7 @@ import {
   type DateRange,
 } from '@dawnline/core/time/days';
 import { dateInZone, type Instant } from '@dawnline/core/time/zones';
+import clamp from 'lodash/clamp.js';
 import difference from 'lodash/difference.js';
 import sumBy from 'lodash/sumBy.js';
 import type { Wearable } from '../provider/wearable';
@@ -13,6 +14,8 @@ import type { SyncState } from './sync-state';
 
 /** Read again each time, for late uploads, edits and deletions. */
 const TRAILING_DAYS = 14;
+/** A wearable that has gone quiet may be holding days that it will upload all at once. */
+const MAX_QUIET_DAYS = 60;
 
 /** What a change of state depends on. */
 export interface Situation {
@@ -48,7 +51,9 @@ export function planHistory(state: SyncState, situation: Situation): SyncState {
 /** Everything since the last full read, however long ago that was. */
 export function planGap(state: SyncState, situation: Situation): SyncState {
   if (state.lastSyncAt === null) return planHistory(state, situation);
-  const { from } = lastDays(TRAILING_DAYS, dateInZone(state.lastSyncAt, situation.timeZone));
+  const lastRead = dateInZone(state.lastSyncAt, situation.timeZone);
+  const quietDays = state.newestDate ? daysBetween(state.newestDate, lastRead) + 1 : Infinity;
+  const { from } = lastDays(clamp(quietDays, TRAILING_DAYS, MAX_QUIET_DAYS), lastRead);
   return withUnread(state, { ...reachOf(situation), from }, situation);
 }
 

@@ -14,6 +14,8 @@ export interface SyncState {
   daysRead: number;
   /** Earlier dates hold the history of another account of this provider, and are left alone. */
   firstDate: LocalDate | null;
+  /** The date of the newest night or workout that has been read. */
+  newestDate: LocalDate | null;
   /** A read is queued or running. */
   isReading: boolean;
   /** History that a pushing provider has agreed to send, and how long we look out for it. */
@@ -37,6 +39,7 @@ export const NEW_STATE: SyncState = {
   unread: [],
   daysRead: 0,
   firstDate: null,
+  newestDate: null,
   isReading: false,
   promised: null,
   lastSyncAt: null,
@@ -48,12 +51,7 @@ export const NEW_STATE: SyncState = {
 };
 
 /** What a grant's history keeps across a disconnect or a reconnect. */
-export function restingState({
-  scopes,
-  refused,
-  unread,
-  firstDate,
-  lastSyncAt,
-}: SyncState): SyncState {
-  return { ...NEW_STATE, scopes, refused, unread, firstDate, lastSyncAt };
+export function restingState(state: SyncState): SyncState {
+  const { scopes, refused, unread, firstDate, newestDate, lastSyncAt } = state;
+  return { ...NEW_STATE, scopes, refused, unread, firstDate, newestDate, lastSyncAt };
 }

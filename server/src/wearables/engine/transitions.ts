@@ -3,6 +3,7 @@ import type { SourceMetric } from '@dawnline/core/sources/providers';
 import { DAY_MS, HOUR_MS, MINUTE_MS, type DateRange } from '@dawnline/core/time/days';
 import type { Instant } from '@dawnline/core/time/zones';
 import difference from 'lodash/difference.js';
+import max from 'lodash/max.js';
 import { Postponed, type ProviderFault } from '../provider/fault';
 import type { Reading } from '../provider/reading';
 import { planGap, reachOf, withAccess, withoutWindow, type Situation } from './planning';
@@ -42,6 +43,7 @@ export function afterRead(before: SyncState, read: Read, situation: Situation): 
   const state = isNewest
     ? withAccess({ ...advanced, lastSyncAt: now, notice: null }, read, situation)
     : advanced;
+  const dates = [...reading.sleep, ...reading.workouts].map(({ date }) => date);
   const isReading = state.unread.length > 0;
   const awaited = metrics.length > 0 ? { metrics, until: now + PUSH_WAIT_MS } : state.promised;
   const promised = awaited && awaited.until > now ? awaited : null;
@@ -50,6 +52,7 @@ export function afterRead(before: SyncState, read: Read, situation: Situation): 
       ...state,
       isReading,
       promised,
+      newestDate: max([state.newestDate, ...dates]) ?? null,
       notice: reading.notice ?? state.notice,
       notBefore: now + minIntervalMs,
       fault: null,
