@@ -18,7 +18,11 @@ export async function startServerProcess(
   const child = spawn(process.execPath, args, {
     cwd,
     // Of our own environment, only what the PostgreSQL driver reads.
-    env: { ...pickBy(process.env, (_value, name) => /^(PG|USER$)/.test(name)), ...env },
+    env: {
+      ...pickBy(process.env, (_value, name) => /^(PG|USER$)/.test(name)),
+      NODE_ENV: 'production',
+      ...env,
+    },
     stdio: ['ignore', 'pipe', 'inherit'],
   });
   const exited = once(child, 'close').then(([code]) => code as number | null);
