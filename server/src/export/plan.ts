@@ -9,7 +9,7 @@ import { TABLE_OF } from '../sync/collection-table';
 import { photoParts } from './parts';
 
 /** About what the records shrink to in the zip, the summaries' share included. */
-const COMPRESSED_SHARE = 0.2;
+const COMPRESSED_SHARE = 0.125;
 
 export async function planExport(
   { database, now }: ServerServices,
