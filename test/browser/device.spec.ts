@@ -1,7 +1,8 @@
 import { accountRoutes } from '@dawnline/core/api/accounts';
 import { syncRoutes } from '@dawnline/core/api/sync';
+import { press } from './support/buttons';
 import { addressOf, openDevPanel, openSignedIn } from './support/journeys';
-import { fillIn, tap } from './support/log';
+import { fillIn } from './support/log';
 import { expect, test } from './support/test';
 
 const SURFACES = ['iOS widgets', 'Android widget', 'Apple Watch'];
@@ -22,16 +23,16 @@ test('the widgets show Today’s score; a refused token clears them and loses no
         page.getByRole('img', { name: new RegExp(`${surface}: .*${words}`) }),
       ).toBeAttached();
     }
-    await tap(page, 'Close');
+    await press(page, 'Close');
   }
   await expectSurfacesToShow(`Recovery, ${score} ·`);
 
   const pushes = `**${syncRoutes.push.path}`;
   await page.route(pushes, (route) => route.abort());
   await page.getByRole('tab', { name: 'Log' }).click();
-  await tap(page, 'Add meal');
+  await press(page, 'Add meal');
   await fillIn(page, { Name: 'Unsent soup', Calories: '300' });
-  await tap(page, 'Save meal');
+  await press(page, 'Save meal');
   await page.getByRole('group', { name: 'Unsent soup' }).waitFor();
   await page.request.post(addressOf(page, 'api') + accountRoutes.signOut.path, {
     headers: { authorization: (await pull).headers().authorization },

@@ -1,12 +1,13 @@
 import type { Page } from '@playwright/test';
 import { plainImage } from '../support/plain-image';
+import { press } from './support/buttons';
 import { addressOf, expectAccessible, openSignedIn } from './support/journeys';
-import { dayTotal, fillIn, tap } from './support/log';
+import { dayTotal, fillIn } from './support/log';
 import { expect, test } from './support/test';
 
 async function pickFromLibrary(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
-  await tap(page, 'Library');
+  await press(page, 'Library');
   await (await chooser).setFiles({ name: 'lunch.png', mimeType: 'image/png', buffer });
 }
 
@@ -19,11 +20,11 @@ test('check 5: a meal and its photo, added offline, survive a reload and reach a
   newDevice,
 }) => {
   const email = await openSignedIn(page, { path: '/log' });
-  await tap(page, 'Add meal');
+  await press(page, 'Add meal');
   await context.setOffline(true);
   await fillIn(page, { Name: 'Salmon bowl', Calories: '600', Protein: '40' });
   await pickFromLibrary(page, await plainImage(2000, 500).png().toBuffer());
-  await tap(page, 'Save meal');
+  await press(page, 'Save meal');
   await expect(dayTotal(page, '600')).toBeVisible();
   await expect(page.getByText('40 / 120 g')).toBeVisible();
 
@@ -54,7 +55,7 @@ test('check 6: 6000 kcal blocks saving with an inline error, and "12,5" is 12.5 
 }) => {
   await openSignedIn(page, { path: '/meal' });
   await fillIn(page, { Name: 'Feast', Calories: '6000', Protein: '1,250' });
-  await tap(page, 'Save meal');
+  await press(page, 'Save meal');
   await expect(page.getByRole('alert')).toHaveText([
     'Enter 0 to 5,000 kcal.',
     'Do you mean 1.25 or 1250?',
@@ -66,7 +67,7 @@ test('check 6: 6000 kcal blocks saving with an inline error, and "12,5" is 12.5 
   await page.keyboard.press('Enter');
   await expect(page.getByRole('textbox', { name: 'Protein' })).toBeFocused();
   await fillIn(page, { Protein: '12,5' });
-  await tap(page, 'Save meal');
+  await press(page, 'Save meal');
   await expect(dayTotal(page, '1,200')).toBeVisible();
   await expect(page.getByText('12.5 / 120 g')).toBeVisible();
 });
@@ -76,47 +77,47 @@ test('a meal is photographed, copied, repeated, edited, deleted and brought back
   context,
 }) => {
   await openSignedIn(page, { path: '/log' });
-  await tap(page, 'Previous week');
-  await tap(page, 'Add meal');
+  await press(page, 'Previous week');
+  await press(page, 'Add meal');
   await fillIn(page, { Name: 'Oats', Calories: '400' });
-  await tap(page, 'Close');
-  await tap(page, 'Keep editing');
+  await press(page, 'Close');
+  await press(page, 'Keep editing');
 
   await pickFromLibrary(page, Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toHaveText('That photo could not be used. Try another.');
-  await tap(page, 'Camera');
+  await press(page, 'Camera');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
-  await tap(page, 'Close');
+  await press(page, 'Close');
   await context.grantPermissions(['camera']);
-  await tap(page, 'Camera');
+  await press(page, 'Camera');
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
-  await tap(page, 'Take photo');
+  await press(page, 'Take photo');
   await page.getByAltText('Photo of the meal').waitFor();
-  await tap(page, 'Save meal');
+  await press(page, 'Save meal');
 
-  await tap(page, 'Copy a day');
-  await tap(page, 'Copy 1 meal');
+  await press(page, 'Copy a day');
+  await press(page, 'Copy 1 meal');
   await expect(page.getByRole('button', { name: 'Next week' })).toBeDisabled();
-  await tap(page, 'Recent meals');
-  await tap(page, /^Log Oats again/);
+  await press(page, 'Recent meals');
+  await press(page, /^Log Oats again/);
   await expect(dayTotal(page, '800')).toBeVisible();
-  await tap(page, 'Undo');
+  await press(page, 'Undo');
   await expect(dayTotal(page, '400')).toBeVisible();
 
-  await tap(page, /Oats/);
+  await press(page, /Oats/);
   await fillIn(page, { Calories: '450' });
-  await tap(page, 'Save meal');
+  await press(page, 'Save meal');
   await expect(dayTotal(page, '450')).toBeVisible();
-  await tap(page, /Oats/);
+  await press(page, /Oats/);
   await expect(page.getByRole('textbox', { name: 'Calories' })).toHaveValue('450');
   await fillIn(page, { Calories: '999' });
-  await tap(page, 'Close');
-  await tap(page, 'Discard');
+  await press(page, 'Close');
+  await press(page, 'Discard');
 
-  await tap(page, /Oats/);
-  await tap(page, 'Delete meal');
+  await press(page, /Oats/);
+  await press(page, 'Delete meal');
   await expect(page.getByText('Nothing logged yet')).toBeVisible();
-  await tap(page, 'Undo');
+  await press(page, 'Undo');
   await expect(dayTotal(page, '450')).toBeVisible();
   await expect(photoOf(page, 'Oats')).toBeVisible();
 });

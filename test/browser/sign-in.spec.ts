@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { press } from './support/buttons';
 import {
   addressOf,
   expectAccessible,
@@ -6,12 +7,11 @@ import {
   newEmail,
   openSignedIn,
 } from './support/journeys';
-import { tap } from './support/log';
 import { expect, test } from './support/test';
 
 async function sendCodeTo(page: Page, typed: string) {
   await page.getByRole('textbox', { name: 'Email' }).fill(typed);
-  await tap(page, 'Send code');
+  await press(page, 'Send code');
 }
 
 test('check 1: a new user who skips sources is prompted to connect one', async ({ page }) => {
@@ -20,18 +20,18 @@ test('check 1: a new user who skips sources is prompted to connect one', async (
   await expect(page.getByRole('heading', { name: /Know how you woke/ })).toBeVisible();
   await expectAccessible(page);
 
-  await tap(page, 'Continue with email');
+  await press(page, 'Continue with email');
   await sendCodeTo(page, ` ${email.toUpperCase()} `);
   await page.getByLabel('Sign-in code').fill(`Valid 10 minutes: ${await mailedCode(page, email)}`);
   await expect(page.getByText('Not medical advice')).toBeVisible();
-  await tap(page, 'I understand');
-  await tap(page, 'Skip');
+  await press(page, 'I understand');
+  await press(page, 'Skip');
 
   await expect(page.getByText('Connect a source or wear your device overnight')).toBeVisible();
   await expectAccessible(page);
-  await tap(page, 'Connect Sources');
+  await press(page, 'Connect Sources');
   await expect(page.getByRole('heading', { name: 'Connect Sources' })).toBeVisible();
-  await tap(page, 'Back');
+  await press(page, 'Back');
   await expect(page.getByRole('tab', { name: 'Today', selected: true })).toBeVisible();
 });
 
@@ -50,7 +50,7 @@ test('each way that email sign-in can fail is explained', async ({ page, context
   await sendCodeTo(page, email);
   const code = page.getByLabel('Sign-in code');
   await code.fill('123');
-  await tap(page, 'Sign in');
+  await press(page, 'Sign in');
   await expect(alert).toHaveText('Enter all 6 digits.');
 
   await code.fill((await mailedCode(page, email)) === '000000' ? '111 111' : '000 000');
@@ -60,14 +60,14 @@ test('each way that email sign-in can fail is explained', async ({ page, context
 
   for (let resent = 0; resent < 4; resent++) {
     const mailed = page.waitForResponse('**/v1/sign-in/email');
-    await tap(page, 'Send a new code');
+    await press(page, 'Send a new code');
     await mailed;
     await expect(page.getByText('A new code is on its way')).toBeVisible();
   }
-  await tap(page, 'Send a new code');
+  await press(page, 'Send a new code');
   await expect(alert).toContainText('Too many tries');
 
-  await tap(page, 'Back');
+  await press(page, 'Back');
   await expect(page.getByRole('textbox', { name: 'Email' })).toHaveValue(email);
 });
 
@@ -83,7 +83,7 @@ test('a revoked token returns to Welcome, and signing in again skips onboarding'
   await page.reload();
   await expect(page.getByText('You were signed out')).toBeVisible();
 
-  await tap(page, 'Continue with email');
+  await press(page, 'Continue with email');
   await sendCodeTo(page, email);
   await page.getByLabel('Sign-in code').fill(await mailedCode(page, email));
   await expect(page.getByText(/^Building baseline/)).toBeVisible();

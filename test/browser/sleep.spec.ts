@@ -1,5 +1,5 @@
+import { press } from './support/buttons';
 import { expectAccessible, openSignedIn } from './support/journeys';
-import { tap } from './support/log';
 import { everyKindOfNight } from './support/odd-records';
 import { uploadRecords } from './support/records';
 import { expect, test } from './support/test';
@@ -9,11 +9,11 @@ test('Sleep shows each kind of night, back through the whole history', async ({ 
   const stages = page.getByRole('list', { name: 'Stages' }).getByRole('listitem');
   const screen = page.getByRole('main');
   await uploadRecords(page, await openSignedIn(page), { sleep: everyKindOfNight() });
-  await tap(page, 'Sync now');
+  await press(page, 'Sync now');
   await tile('Sleep').click();
 
   await test.step('a timeline with a nap and a second source', async () => {
-    await tap(page, /^Go to/);
+    await press(page, /^Go to/);
     await expect(screen).toContainText(/6\sh\s45\sm\s*asleep.*with 25\sm of naps/);
     await expect(tile('Bedtime')).toContainText('22:30');
     await expect(tile('Efficiency')).toContainText('95');
@@ -40,17 +40,17 @@ test('Sleep shows each kind of night, back through the whole history', async ({ 
   });
 
   await test.step('totals only, then a duration only', async () => {
-    await tap(page, 'Previous night');
+    await press(page, 'Previous night');
     await expect(page.getByText('Oura gave stage totals for this night')).toBeVisible();
     await expect(stages.nth(1)).toHaveText(/REM20%1\sh\s30/);
-    await tap(page, 'Previous night');
+    await press(page, 'Previous night');
     await expect(page.getByText('Oura gave no sleep stages')).toBeVisible();
     await expect(screen).toContainText(/Bedtime and wake timeNot available from your sources/);
   });
 
   await test.step('across a gap to a night in another zone', async () => {
-    await tap(page, 'Previous night');
-    await tap(page, 'Go to 5 Mar 2024');
+    await press(page, 'Previous night');
+    await press(page, 'Go to 5 Mar 2024');
     await expect(tile('Bedtime')).toContainText('23:15');
     await expect(tile('Wake')).toContainText('06:25');
     await expect(screen).toContainText('(UTC+9)');
@@ -58,10 +58,10 @@ test('Sleep shows each kind of night, back through the whole history', async ({ 
   });
 
   await test.step('the calendar', async () => {
-    await tap(page, /^Choose a night/);
+    await press(page, /^Choose a night/);
     await expect(page.getByRole('button', { name: / 4 March 2024/ })).toBeDisabled();
-    await tap(page, 'Next year');
-    await tap(page, / 9 March 2025/);
+    await press(page, 'Next year');
+    await press(page, / 9 March 2025/);
     await expect(page).toHaveURL(/date=2025-03-09/);
     await expect(page.getByText('No sleep recorded')).toBeVisible();
   });

@@ -1,5 +1,6 @@
+import { press } from './support/buttons';
 import { expectAccessible, openSignedIn } from './support/journeys';
-import { fillIn, tap } from './support/log';
+import { fillIn } from './support/log';
 import { buyPremium } from './support/premium';
 import { expect, test } from './support/test';
 
@@ -12,12 +13,12 @@ function daysAgo(days, options) {
 test('check 7: a habit ticked on three days is marked on those dates', async ({ page }) => {
   const ticked = [5, 2, 0];
   await openSignedIn(page, { days: 30, path: '/log?section=habits' });
-  await tap(page, 'Edit Alcohol');
-  await tap(page, 'Archive');
+  await press(page, 'Edit Alcohol');
+  await press(page, 'Archive');
   await expect(page.getByRole('button', { name: 'Show archived habits' })).toBeVisible();
-  await tap(page, 'New habit');
+  await press(page, 'New habit');
   await fillIn(page, { Name: 'Alcohol' });
-  await tap(page, 'Save habit');
+  await press(page, 'Save habit');
   const alcohol = page.getByRole('checkbox', { name: 'Alcohol' });
   for (const days of ticked) {
     await page.getByLabel(new RegExp(` ${daysAgo(days, { month: 'long' })}$`)).click();
@@ -27,7 +28,7 @@ test('check 7: a habit ticked on three days is marked on those dates', async ({ 
   }
 
   await page.getByRole('tab', { name: 'Trends' }).click();
-  await tap(page, 'Alcohol');
+  await press(page, 'Alcohol');
   const chart = page.getByRole('slider', { name: /^HRV/ });
   const dates = ticked.map((days) => daysAgo(days, { month: 'short' }));
   await expect(chart).toHaveAccessibleName(new RegExp(`Alcohol on ${dates.join(', ')}\\.$`));
@@ -42,7 +43,7 @@ test('check 7: a habit ticked on three days is marked on those dates', async ({ 
   await expectAccessible(page);
 
   await chart.press('End');
-  await tap(page, /^Open the night of/);
+  await press(page, /^Open the night of/);
   await expect(page.getByRole('group', { name: 'Bedtime' })).toBeVisible();
 });
 
@@ -55,7 +56,7 @@ test('check 8: 90 days asks for Premium, and opens after the purchase', async ({
   await expect(page.getByRole('button', { name: /^After Alcohol.*HRV lower/ })).toBeVisible();
 
   await page.getByRole('radio', { name: '1 year' }).click();
-  await tap(page, 'Sleep');
+  await press(page, 'Sleep');
   await expect(page.getByRole('slider', { name: /^Sleep stages/ })).toBeVisible();
   await expect(page.getByRole('img', { name: /^Recovery on each day/ })).toBeVisible();
   await expectAccessible(page);

@@ -1,6 +1,6 @@
 import { settingDrafts } from '@dawnline/core/records/settings';
+import { press } from './support/buttons';
 import { expectAccessible, openSignedIn } from './support/journeys';
-import { tap } from './support/log';
 import { manyWorkouts } from './support/odd-records';
 import { uploadRecords } from './support/records';
 import { expect, test } from './support/test';
@@ -12,7 +12,7 @@ test('Workouts counts each effort once, and reaches the oldest', async ({ page }
     workouts: manyWorkouts(),
     settings: settingDrafts({ units: 'imperial' }),
   });
-  await tap(page, 'Sync now');
+  await press(page, 'Sync now');
   await expect(card('Training load')).toContainText(/Spiking100\sacute25\schronic/);
   await card('Training load').click();
 
@@ -37,7 +37,7 @@ test('Workouts counts each effort once, and reaches the oldest', async ({ page }
     ]);
     await expect(screen).toContainText(/Garmin Forerunner 265 via.*Kept.*Apple Watch.*Set aside/);
     await expectAccessible(page);
-    await tap(page, 'Back');
+    await press(page, 'Back');
   });
 
   await test.step('on a tablet the detail opens beside the list', async () => {

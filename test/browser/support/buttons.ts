@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 export function press(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).click();
+  return page.getByRole('button', { name, exact: true }).last().click();
 }
 
 export function pressInDialog(page: Page, name: string) {

@@ -1,9 +1,5 @@
 import type { Page } from '@playwright/test';
 
-export function tap(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
 export async function fillIn(page: Page, fields: Record<string, string>) {
   for (const [name, text] of Object.entries(fields)) {
     await page.getByRole('textbox', { name }).fill(text);
