@@ -25,7 +25,7 @@ export function TabHeader({ title, eyebrow, actions }: Props): ReactNode {
   return (
     <Inline gap={4}>
       <View style={styles.words}>
-        <Text variant="caption" color="muted">
+        <Text variant="caption" color="muted" maxFontSizeMultiplier={1.5}>
           {eyebrow}
         </Text>
         <Text variant="title" heading={1}>

@@ -117,7 +117,7 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: 12,
   },
-  middle: { flex: 1, rowGap: 2, columnGap: 8 },
+  middle: { flex: 1, justifyContent: 'flex-end', rowGap: 2, columnGap: 8 },
   words: { flexGrow: 1, flexShrink: 1 },
   card: { padding: 0, gap: 0 },
   below: { paddingHorizontal: PADDING, paddingBottom: PADDING },

@@ -4,6 +4,7 @@ import { Switch } from 'react-native-paper';
 import { LIGHT } from './palette';
 import { Row, type RowProps } from './row';
 import { useColors } from './theme';
+import { RADIUS } from './tokens';
 
 interface Props extends Pick<RowProps, 'title' | 'subtitle' | 'icon'> {
   value: boolean;
@@ -21,14 +22,22 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNo
       <Row
         {...row}
         action={
-          <Switch
-            {...THUMB}
-            aria-label={row.title}
-            value={value}
-            onValueChange={onChange}
-            disabled={disabled}
-            trackColor={{ true: emberLine, false: outline }}
-          />
+          <View
+            style={[
+              styles.track,
+              { backgroundColor: value ? emberLine : outline },
+              disabled && styles.disabled,
+            ]}
+          >
+            <Switch
+              {...THUMB}
+              aria-label={row.title}
+              value={value}
+              onValueChange={onChange}
+              disabled={disabled}
+              trackColor={{ true: emberLine, false: outline }}
+            />
+          </View>
         }
       />
       {/* A switch alone is a small target, so its words toggle it too. */}
@@ -44,5 +53,8 @@ export function SwitchRow({ value, onChange, disabled, ...row }: Props): ReactNo
 }
 
 const styles = StyleSheet.create({
+  // Rounds Material's thin track out into a pill.
+  track: { padding: 3, borderRadius: RADIUS.pill },
+  disabled: { opacity: 0.35 },
   words: { position: 'absolute', top: 0, bottom: 0, left: 0, right: 80 },
 });
