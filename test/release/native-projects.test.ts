@@ -54,6 +54,11 @@ describe('the Xcode project', () => {
     expect(await entitlementsOf(name)).toMatchObject(APP_GROUP);
   });
 
+  test('gives the watch app the phone app’s version, as the App Store requires', async () => {
+    const { CFBundleShortVersionString: version } = await readPlist('Dawnline/Info.plist');
+    expect(settingsOf('DawnlineWatch').MARKETING_VERSION).toBe(version);
+  });
+
   test('runs on tablets, and may read HealthKit and use the server’s passkeys', async () => {
     expect(settingsOf('Dawnline').TARGETED_DEVICE_FAMILY).toBe('1,2');
     expect(await entitlementsOf('Dawnline')).toMatchObject({

@@ -107,5 +107,3 @@ export function startMemoryApi(now: () => number = () => Date.now()) {
     close: () => server.close(),
   };
 }
-
-export type MemoryApi = ReturnType<typeof startMemoryApi>;

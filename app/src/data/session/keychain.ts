@@ -16,9 +16,9 @@ const keychainSchema = z.object({
   toErase: z.array(z.string()),
 });
 
-export type KeychainEntry = z.infer<typeof keychainSchema>;
+type KeychainEntry = z.infer<typeof keychainSchema>;
 
-export interface Keychain {
+interface Keychain {
   read: () => Promise<KeychainEntry>;
   update: (change: (entry: KeychainEntry) => KeychainEntry) => Promise<KeychainEntry>;
 }

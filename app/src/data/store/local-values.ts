@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import type { Sql } from '../database/database';
 
 /** A value that belongs to one account on one device, and never syncs. */
-export interface LocalValue<T> {
+interface LocalValue<T> {
   read: (sql: Sql) => Promise<T | null>;
   write: (sql: Sql, value: T) => Promise<unknown>;
   clear: (sql: Sql) => Promise<unknown>;

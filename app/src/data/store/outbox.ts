@@ -17,7 +17,7 @@ export interface OutboxEntry {
   record: SyncedRecord;
 }
 
-export interface BatchLimits {
+interface BatchLimits {
   records: number;
   bytes: number;
 }
