@@ -63,12 +63,13 @@ export function SourceRow({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { params = {} } = useRoute();
+  const isBesideItsPage = isMatch(params, { provider });
   const { isNarrow } = useLayout();
   const connect = status === 'notConnected' ? onConnect : undefined;
   const pill = trailing ?? (!connect && <StatusPill status={status} />);
   return (
     <RowCard
-      selected={isMatch(params, { provider })}
+      selected={isBesideItsPage}
       icon={SOURCE_ICONS[provider]}
       title={name}
       subtitle={subtitle}
@@ -91,7 +92,9 @@ export function SourceRow({
         )
       }
     >
-      {(below.note ?? below.progress ?? below.remedy) != null && <SourceNote {...below} />}
+      {!isBesideItsPage && (below.note ?? below.progress ?? below.remedy) != null && (
+        <SourceNote {...below} />
+      )}
     </RowCard>
   );
 }
