@@ -63,3 +63,12 @@ export const METRICS: Record<Metric, MetricInfo> = {
   workoutLoad: amount('load', ''),
   habitAmount: amount('amount', ''),
 };
+
+type TargetSetting = 'calorieTarget' | `${'protein' | 'carbs' | 'fat'}TargetG`;
+
+export const TARGETS: Partial<Record<Metric, TargetSetting>> = {
+  caloriesEaten: 'calorieTarget',
+  protein: 'proteinTargetG',
+  carbs: 'carbsTargetG',
+  fat: 'fatTargetG',
+};

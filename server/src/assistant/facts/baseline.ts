@@ -3,25 +3,17 @@ import type { LoadStatus } from '@dawnline/core/load/training-load';
 import { addDays, lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import { BASELINE_DAYS, MIN_BASELINE_VALUES, baselineOf } from '@dawnline/core/vitals/baseline';
 import { mean } from 'simple-statistics';
+import { TARGETS } from '../data/metrics';
 import { readDays, sourceOf, valuesOf, type Readings } from '../data/readings';
 import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
-import { isWorkoutMetric, type Metric, type MetricPlan } from '../plan';
+import { isWorkoutMetric, type MetricPlan } from '../plan';
 import { dateText, during } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
 import { subjectName } from '../wording/phrases';
 import { findTrend } from './compare';
 import { answered, chartOf, joined, unavailable, type Finding } from './finding';
 import { findStatistic } from './statistic';
-
-type TargetSetting = 'calorieTarget' | `${'protein' | 'carbs' | 'fat'}TargetG`;
-
-const TARGETS: Partial<Record<Metric, TargetSetting>> = {
-  caloriesEaten: 'calorieTarget',
-  protein: 'proteinTargetG',
-  carbs: 'carbsTargetG',
-  fat: 'fatTargetG',
-};
 
 const LOAD_VERDICTS: Record<LoadStatus, string> = {
   building: 'but your chronic load is still building, so it is too soon to judge',
@@ -55,18 +47,24 @@ function stillBuilding({ points }: Readings): string {
   return `There is not enough data for a baseline yet (${points.length}/${MIN_BASELINE_VALUES}).`;
 }
 
-/** Today's baseline. Food has a target instead, and is set against that. */
+/** Today's baseline. Food has a target instead. */
 export function findUsual(data: UserData, plan: MetricPlan): Finding {
   const { metric } = plan;
-  if (isWorkoutMetric(metric) || metric === 'habitAmount' || TARGETS[metric]) {
-    return findAgainstBaseline(data, { ...plan, stat: 'mean' });
+  if (isWorkoutMetric(metric) || metric === 'habitAmount') {
+    return findStatistic(data, { ...plan, stat: 'mean' });
+  }
+  const figures = figuresFor(plan, data.settings);
+  const targetSetting = TARGETS[metric];
+  if (targetSetting) {
+    const target = figures.exact(data.settings[targetSetting]);
+    const facts = [`Your daily ${subjectName(plan)} target is ${target}.`];
+    return joined([answered({ facts }), findStatistic(data, plan)]);
   }
   const range = baselineRange(data.today);
   const hasToday = readDays(data, metric, onlyDay(data.today)).points.length > 0;
   const prior = readDays(data, metric, range, hasToday ? onlyDay(data.today) : range);
   const baseline = baselineOf(valuesOf(prior.points));
   if (!baseline) return unavailable(stillBuilding(prior));
-  const figures = figuresFor(plan, data.settings);
   return answered({
     facts: [
       `Your ${subjectName(plan)} baseline is ${figures.exact(baseline.mean)}, the average ${during(range)}.`,

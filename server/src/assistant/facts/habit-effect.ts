@@ -74,6 +74,9 @@ export function findHabitEffect(data: UserData, plan: Plan): Finding {
   }
   const clear = asked.filter(isClear).slice(0, MAX_PATTERNS_TOLD);
   if (clear.length > 0) return joined(clear.map((pattern) => describe(data, pattern)));
-  const notes = asked.length > 1 ? ['Nothing else you asked about shows a clear pattern.'] : [];
+  const notes =
+    asked.length > 1 && fullest.effect
+      ? ['Nothing else you asked about shows a clear pattern.']
+      : [];
   return { ...describe(data, fullest), notes };
 }

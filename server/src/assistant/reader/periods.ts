@@ -21,6 +21,12 @@ function daysIn(span = '', count = '1'): number {
   return SPAN_DAYS[span as keyof typeof SPAN_DAYS] * times;
 }
 
+/** "Two weeks ago" could be that day or that week. Beyond our reach, it makes no difference. */
+function spanAgo([count, span]: string[]): Named | null {
+  const days = daysIn(span, count);
+  return daysIn(span) > 1 && days > 7 && days < ANSWER_DAYS ? null : recent(1, days);
+}
+
 /** A date with no year is its latest occurrence. */
 function dateOf(parts: ParsedComponents, today: LocalDate): LocalDate {
   const inYear = (year: number): LocalDate =>
@@ -92,7 +98,7 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
     ([count, span]) => recent(daysIn(span, count)),
   ],
   [String.raw`(\d{1,3}) (d|day|week)`, ([count, span]) => recent(daysIn(span, count))],
-  [String.raw`(\d{1,3}|a) ${SPAN} ago`, ([count, span]) => recent(1, daysIn(span, count))],
+  [String.raw`(\d{1,3}|a) ${SPAN} ago`, spanAgo],
   [
     '(?:this past|this|last|the) weekend',
     (_, today) => ({ from: 'saturday', to: weekdayIndex(today) === 5 ? 'today' : 'sunday' }),

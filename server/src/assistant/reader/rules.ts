@@ -1,4 +1,4 @@
-import { METRICS } from '../data/metrics';
+import { METRICS, TARGETS } from '../data/metrics';
 import { recent } from '../period';
 import { planOf, type Metric } from '../plan';
 import { comparison } from './comparison-rule';
@@ -30,7 +30,8 @@ const habitEffect: Rule = ({ unread }) => {
   const habit = unread.takeOne('habit');
   const isOfAll = unread.took('cue', 'habits') || unread.has('joint', 'pause');
   const isLinked = unread.took('cue', 'link');
-  const isCompared = habit !== null && unread.took('cue', 'change', 'versus', 'judged');
+  const isCompared =
+    habit !== null && unread.has('metric') && unread.took('cue', 'change', 'versus', 'judged');
   if (!(habit ? isLinked || isCompared : isOfAll && isLinked)) return null;
   unread.take('ask', 'how', 'amount');
   unread.take('joint', 'onDays');
@@ -89,15 +90,18 @@ const breakdown: Rule = ({ unread }) => {
 
 /** "What is my HRV baseline?", "What's my usual bedtime?" */
 const usual: Rule = ({ unread }) => {
-  const isAsked = unread.has('joint', 'pause') && unread.took('cue', 'usual');
+  const [cue] = unread.take('cue', 'usual', 'target');
   const subject = takeSubject(unread, false);
-  return isAsked && subject ? planOf('usual', subject) : null;
+  if (!cue || !subject || !unread.has('joint', 'pause')) return null;
+  const hasTarget = subject.metric in TARGETS;
+  if (cue === 'target') return hasTarget ? planOf('usual', subject) : null;
+  return hasTarget ? planOf('statistic', { ...subject, stat: 'mean' }) : planOf('usual', subject);
 };
 
 /** "Is my HRV above my baseline?", "Is my load too high?", "How did I sleep?" */
 const baseline: Rule = ({ unread, today }) => {
   const period = takePeriod(unread);
-  const isJudged = unread.took('cue', 'usual', 'judged');
+  const isJudged = unread.took('cue', 'usual', 'target', 'judged');
   const isOpen = unread.took('ask', 'how') && (!period || isOneDay(period, today));
   if (isJudged) {
     unread.take('cue', 'versus');

@@ -21,6 +21,7 @@ export interface Meanings {
     | 'change'
     | 'versus'
     | 'usual'
+    | 'target'
     | 'judged'
     | 'link'
     | 'habits'

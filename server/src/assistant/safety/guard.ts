@@ -38,7 +38,7 @@ const ASKS_FOR_CARE = anyOf(String.raw`
   (?:should|can|could|may|must) (?:i|he|she|we|you|someone) (?:still |safely )?(?:take(?! (?:a (?:rest|day|break|nap)|it easy|today|the day))|(?:stop|start|keep) taking);
   (?:safe|ok|okay|dangerous|harmful) to (?:take|use|mix|combine|stop); (?:should|need to) i? ?(?:be )?(?:worr|concern)\w*;
   (?:is|are|was|be)${NEAR}serious; danger\w*; fatal; deadly; abnormal; life threatening; toxic;
-  wrong with (?:me|him|her); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
+  wrong with (?:me|him|her); see (?:someone|a specialist); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
   (?:heart|pulse|heart ?beat)${NEAR}(?:rac(?:es|ing)|pound\w*|skip\w*|irregular\w*); (?:irregular|racing|skipped|pounding) (?:heart\w*|pulse|beats?);
   (?:always|constantly|extremely) (?:feel\w* )?(?:so )?(?:tired|exhausted|fatigued|thirsty|sleepy); (?:tired|exhausted|fatigued) all the time;
   (?:cant|cannot|trouble|unable to|difficulty) (?:fall\w* a|stay\w* a)?sleep\w*;
