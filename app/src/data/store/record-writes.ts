@@ -68,22 +68,25 @@ export async function putRecords(
 ): Promise<void> {
   if (records.length === 0) return;
   await outdateSummaries(writer, collection, records);
-  const rows = records.map((record) => [
-    record.id,
-    dateOf(record),
-    instantOf(record),
-    'source' in record ? record.source : null,
-    metricOf(record),
-    record.deleted,
-    record,
-  ]);
+  // Each record is keyed by its columns, so that SQLite reads those without parsing it again.
+  const entries = records.map((record) => {
+    const source = 'source' in record ? record.source : null;
+    const columns = [
+      record.id,
+      dateOf(record),
+      instantOf(record),
+      source,
+      metricOf(record),
+      record.deleted,
+    ];
+    return [JSON.stringify(columns), record];
+  });
   await writer.run(
     `insert or replace into records
-     select ?, value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5,
-       value -> 6
+     select ?, key ->> 0, key ->> 1, key ->> 2, key ->> 3, key ->> 4, key ->> 5, value
      from json_each(?)`,
     collection,
-    JSON.stringify(rows),
+    JSON.stringify(Object.fromEntries(entries)),
   );
   writer.touch(collection);
 }

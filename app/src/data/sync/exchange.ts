@@ -1,11 +1,13 @@
+import type { RouteResponse } from '@dawnline/core/api/route';
 import { SYNC_LIMITS, syncRoutes } from '@dawnline/core/api/sync';
 import type { User } from '@dawnline/core/records/user';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
+import noop from 'lodash/noop.js';
 import type { Api } from '../api/api-client';
 import { failureCode } from '../api/api-error';
 import type { DataServices } from '../data-services';
-import { onServerClock } from '../store/clock';
+import { onServerClock, type ClockReading } from '../store/clock';
 import { advanceCursor, readCursor } from '../store/cursor';
 import { checkEditTimes } from '../store/local-edits';
 import { hasEditsToSend, nextBatch, settleBatch } from '../store/outbox';
@@ -22,25 +24,45 @@ interface ExchangeParts extends Pick<DataServices, 'now' | 'timeZone'> {
   expectUser: () => (user: User) => Promise<void>;
 }
 
+interface Page extends RouteResponse<typeof syncRoutes.pull> {
+  /** The cursor that it was asked for with. */
+  after: number;
+  onArrival: ClockReading;
+}
+
 /** Brings the device and the server level. `refresh` also has the server read its sources. */
 export type Exchange = (options: { refresh: boolean }) => Promise<void>;
 
 export function createExchange({ store, api, now, timeZone, expectUser }: ExchangeParts): Exchange {
   let batchBytes = LARGEST_BATCH_BYTES;
 
-  async function pull(refresh: boolean): Promise<void> {
-    const body = { cursor: await store.read(readCursor), timeZone: timeZone(), refresh };
+  async function fetchPage(cursor: number, refresh: boolean): Promise<Page> {
     const takeUser = expectUser();
-    const page = await api.call(syncRoutes.pull, { body });
+    const page = await api.call(syncRoutes.pull, {
+      body: { cursor, timeZone: timeZone(), refresh },
+    });
     const onArrival = { server: page.serverTime, device: now() };
     await takeUser(page.user);
+    return { ...page, after: cursor, onArrival };
+  }
+
+  async function storePages(page: Page): Promise<void> {
+    // The next page travels while this one is stored. If it fails, that is heard below.
+    const next = page.hasMore ? fetchPage(page.cursor, false) : null;
+    next?.catch(noop);
     await store.transaction(async (transaction) => {
       const device = now();
-      await checkEditTimes(transaction, { device, server: onServerClock(device, onArrival) });
+      await checkEditTimes(transaction, { device, server: onServerClock(device, page.onArrival) });
       await applyServerChanges(transaction, page.changes);
-      await advanceCursor(transaction, body.cursor, page.cursor);
+      await advanceCursor(transaction, page.after, page.cursor);
     });
-    if (page.hasMore) return pull(false);
+    if (!next) return;
+    const wasRewound = (await store.read(readCursor)) !== page.cursor;
+    return wasRewound ? pull(false) : storePages(await next);
+  }
+
+  async function pull(refresh: boolean): Promise<void> {
+    return storePages(await fetchPage(await store.read(readCursor), refresh));
   }
 
   async function push(): Promise<void> {
