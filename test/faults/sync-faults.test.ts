@@ -1,4 +1,5 @@
-import { syncRoutes } from '@dawnline/core/api/sync';
+import { SYNC_LIMITS, syncRoutes } from '@dawnline/core/api/sync';
+import { writeRecords } from '@dawnline/server/sync/record-writer';
 import { readSummaries } from '@dawnline/server/sync/summaries';
 import range from 'lodash/range.js';
 import { afterAll, beforeAll, expect, onTestFinished, test } from 'vitest';
@@ -106,4 +107,22 @@ test.each([
   await expectOnServer(storedMeanwhile);
   lostPath = '';
   await expectRecovery();
+});
+
+test('a first sync that loses its third page keeps two, and resumes there', async () => {
+  const me = await server.signIn();
+  const notes = '語'.repeat(1000);
+  const count = Math.ceil((2 * SYNC_LIMITS.pullBytes) / Buffer.byteLength(notes));
+  await writeRecords(server.services, me.user.id, (writer) =>
+    writer.save({ meals: range(count).map((n) => loggedMeal({ id: `m${n}`, kcal: 1, notes })) }),
+  );
+  let requests = 0;
+  const link = await startLossyLink(server.url, () => ++requests === 3);
+  onTestFinished(link.close);
+  const tablet = await openManualDevice(link.url, me);
+  onTestFinished(tablet.close);
+
+  expect([await tablet.syncOnce(), await tablet.syncOnce()]).toEqual(['unreachable', null]);
+  expect(requests).toBe(4);
+  expect(await tablet.store.summaries(DAY)).toMatchObject([{ kcalIn: count }]);
 });
