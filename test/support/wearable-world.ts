@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
+import { FEATURES } from '@dawnline/server/features';
 import { enqueue } from '@dawnline/server/jobs/queue';
 import { startWorker, type Worker } from '@dawnline/server/jobs/start-worker';
 import { sweepJob } from '@dawnline/server/wearables/engine/scheduling';
@@ -34,7 +35,9 @@ export async function startWearableWorld(env: Record<string, string> = {}) {
   await once(socket, 'listening');
   const url = `http://127.0.0.1:${(socket.address() as AddressInfo).port}`;
   const allEnv = { ...standIn.settings({ url, apiUrl: '' }), WEARABLE_HISTORY_DAYS: '40', ...env };
-  const server = await startTestServer({ env: allEnv, services: { now } });
+  // Schedules follow the real clock, so tests run the sweep themselves.
+  const features = FEATURES.map((feature) => ({ ...feature, cron: [] }));
+  const server = await startTestServer({ env: allEnv, services: { now, features } });
   server.services.settings.PUBLIC_URL = server.url;
   const outside = Fastify({ serverFactory: (handler) => socket.on('request', handler) });
   await standIn.routes(outside, { url, apiUrl: server.url });

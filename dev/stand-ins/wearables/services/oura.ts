@@ -3,7 +3,7 @@ import { lengthOf } from '@dawnline/core/time/spans';
 import type { DemoDay } from '../../../demo/day';
 import type { DemoWorkout } from '../../../demo/workouts';
 import { metres, seconds, zonedTime, type History } from '../days';
-import { revoke, type Endpoint, type PlayedService } from '../service';
+import { revoke, type Endpoint, type OpenEndpoint, type PlayedService } from '../service';
 
 const PAGE_SIZE = 25;
 const STAGE_CODES = { deep: '1', light: '2', rem: '3', awake: '4', unstaged: '2' };
@@ -69,6 +69,15 @@ function collection(
   };
 }
 
+const revocation: OpenEndpoint = {
+  route: 'POST /oauth/v2/ext/oauth-revoke',
+  answer({ token }, accountOf) {
+    const account = accountOf(token);
+    if (account?.pairs.some(({ refresh }) => refresh === token)) revoke({ account });
+    return {};
+  },
+};
+
 export const oura: PlayedService = {
   paths: {
     AUTHORIZE_URL: '/oauth/authorize',
@@ -96,14 +105,5 @@ export const oura: PlayedService = {
     collection('workout', 'workout', (history, range) => history.workouts(workoutOf, range)),
     collection('daily_activity', 'daily', (history, range) => history.days(activityOf, range)),
   ],
-  openEndpoints: [
-    {
-      route: 'POST /oauth/v2/ext/oauth-revoke',
-      answer({ token }, accountOf) {
-        const account = accountOf(token);
-        if (account?.pairs.some(({ refresh }) => refresh === token)) revoke({ account });
-        return {};
-      },
-    },
-  ],
+  openEndpoints: [revocation],
 };

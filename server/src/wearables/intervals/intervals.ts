@@ -1,12 +1,37 @@
 import { z } from 'zod';
 import { withMargin } from '../provider/ranges';
-import type { Wearable } from '../provider/wearable';
+import type { Feed, Wearable } from '../provider/wearable';
 import { mapActivities, mapWellness } from './mappers';
 import { SCOPE, athleteIdSchema, readScopesIn } from './access';
 import { webhook } from './webhook';
 
 const athleteSchema = z.object({ athlete: z.object({ id: athleteIdSchema }) });
 const items = z.array(z.unknown());
+
+const wellness: Feed = {
+  resources: ['wellness'],
+  scope: 'WELLNESS:READ',
+  metrics: ['sleep', 'hrv', 'rhr'],
+  async *fetch({ config, call }, { from, to }) {
+    const query = { oldest: from, newest: to };
+    yield (await call({ url: `${config.API_URL}/athlete/0/wellness`, query })).body;
+  },
+  items,
+  map: mapWellness,
+};
+
+const activities: Feed = {
+  resources: ['activities'],
+  scope: 'ACTIVITY:READ',
+  metrics: ['workouts'],
+  async *fetch({ config, call }, range) {
+    const { from, to } = withMargin(range);
+    const query = { oldest: from, newest: `${to}T23:59:59` };
+    yield (await call({ url: `${config.API_URL}/athlete/0/activities`, query })).body;
+  },
+  items,
+  map: mapActivities,
+};
 
 export const intervals: Wearable = {
   defaults: {
@@ -33,30 +58,6 @@ export const intervals: Wearable = {
     quota: '10/1,2500/900,5000/86400',
     throttles: 'app',
   },
-  feeds: [
-    {
-      resources: ['wellness'],
-      scope: 'WELLNESS:READ',
-      metrics: ['sleep', 'hrv', 'rhr'],
-      async *fetch({ config, call }, { from, to }) {
-        const query = { oldest: from, newest: to };
-        yield (await call({ url: `${config.API_URL}/athlete/0/wellness`, query })).body;
-      },
-      items,
-      map: mapWellness,
-    },
-    {
-      resources: ['activities'],
-      scope: 'ACTIVITY:READ',
-      metrics: ['workouts'],
-      async *fetch({ config, call }, range) {
-        const { from, to } = withMargin(range);
-        const query = { oldest: from, newest: `${to}T23:59:59` };
-        yield (await call({ url: `${config.API_URL}/athlete/0/activities`, query })).body;
-      },
-      items,
-      map: mapActivities,
-    },
-  ],
+  feeds: [wellness, activities],
   webhook,
 };

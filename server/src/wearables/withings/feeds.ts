@@ -39,28 +39,30 @@ async function* pages(
   } while (offset);
 }
 
-export const feeds: Feed[] = [
-  {
-    resources: ['getsummary', 'get'],
-    scope: 'user.activity',
-    metrics: ['sleep', 'sleepStages', 'hrv', 'rhr'],
-    async *fetch(session, range, context) {
-      const request = { action: 'getsummary', data_fields: SUMMARY_FIELDS };
-      for await (const page of pages(session, '/v2/sleep', request, range)) {
-        yield page;
-        for (const { start, end } of nightsNeedingTimeline(items.parse(page), range, context)) {
-          const night = { startdate: epochSeconds(start), enddate: epochSeconds(end) };
-          const { body } = await session.call({
-            url: `${session.config.API_URL}/v2/sleep`,
-            form: { action: 'get', data_fields: 'rmssd', ...night },
-          });
-          yield body;
-        }
+const sleep: Feed = {
+  resources: ['getsummary', 'get'],
+  scope: 'user.activity',
+  metrics: ['sleep', 'sleepStages', 'hrv', 'rhr'],
+  async *fetch(session, range, context) {
+    const request = { action: 'getsummary', data_fields: SUMMARY_FIELDS };
+    for await (const page of pages(session, '/v2/sleep', request, range)) {
+      yield page;
+      for (const { start, end } of nightsNeedingTimeline(items.parse(page), range, context)) {
+        const night = { startdate: epochSeconds(start), enddate: epochSeconds(end) };
+        const { body } = await session.call({
+          url: `${session.config.API_URL}/v2/sleep`,
+          form: { action: 'get', data_fields: 'rmssd', ...night },
+        });
+        yield body;
       }
-    },
-    items,
-    map: mapSleep,
+    }
   },
+  items,
+  map: mapSleep,
+};
+
+export const feeds: Feed[] = [
+  sleep,
   {
     resources: ['getworkouts'],
     scope: 'user.activity',
