@@ -22,6 +22,8 @@ interface Props extends SheetProps {
 }
 
 const SWIPE_TO_CLOSE = 40;
+/** Stops a browser from taking the swipe as a scroll. */
+const KEEPS_DRAGS = { touchAction: 'none' };
 
 /** Lies over the title, and closes the sheet on a swipe down. */
 function Handle({ onClose }: Pick<SheetProps, 'onClose'>): ReactNode {
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
     height: 60,
     zIndex: 1,
     alignItems: 'center',
-    touchAction: 'none',
+    ...KEEPS_DRAGS,
   },
   handle: { marginTop: 8, width: 38, height: 4, borderRadius: RADIUS.pill },
   top: { paddingTop: 16, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 8 },

@@ -5,7 +5,6 @@ import { StyleSheet, View } from 'react-native';
 import { useToday } from '@/data/hooks/use-device';
 import { useSettings } from '@/data/hooks/use-session';
 import { format } from '@/i18n/format';
-import { unbroken } from '@/i18n/number-formats';
 import { LabelledBar } from '@/ui/bar';
 import { HeroCard } from '@/ui/hero-card';
 import { IconTile } from '@/ui/icon';
@@ -14,6 +13,7 @@ import { Inline } from '@/ui/stack';
 import { StatTiles } from '@/ui/stat-tiles';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
+import { useLayout } from '@/ui/use-layout';
 import { Value } from '@/ui/value';
 import { CopyList } from '../origins/copy-list';
 import { GarminCredit } from '../origins/garmin-credit';
@@ -27,6 +27,7 @@ function timesOf({ start, end, offsetMin }: WorkoutCopy): string {
 export function WorkoutDetail({ workout }: { workout: MergedWorkout }): ReactNode {
   const { t } = useTranslation();
   const { emberLine } = useColors();
+  const { isNarrow } = useLayout();
   const today = useToday();
   const { units, maxHr } = useSettings();
   const { type, date, durationMin, avgHr, load } = workout;
@@ -72,7 +73,7 @@ export function WorkoutDetail({ workout }: { workout: MergedWorkout }): ReactNod
           />
         )}
       </HeroCard>
-      <StatTiles stats={workoutStats(workout, units)} minTileWidth={130} />
+      <StatTiles stats={workoutStats(workout, units)} minTileWidth={isNarrow ? 130 : 150} />
       <Text variant="caption" color="muted">
         {loadWorking}
       </Text>

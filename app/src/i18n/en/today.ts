@@ -9,7 +9,7 @@ export const today = {
   sleepStages: 'Sleep stages',
   empty: {
     title: 'Connect a source or wear your device overnight',
-    message: 'Your recovery score appears here once {{nights}} nights have set your baseline.',
+    message: 'Your recovery score appears here once {{nights}}\u00a0nights have set your baseline.',
     action: 'Connect Sources',
     coming: 'After your first night',
     sleep: 'How long you slept, stage by stage',

@@ -19,6 +19,8 @@ interface Props extends Scrub {
   toDomain: (pixel: number) => number;
 }
 
+/** In a browser, a sideways drag scrubs and an upward one still scrolls. */
+const KEEPS_SIDEWAYS_DRAGS = { touchAction: 'pan-y' };
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Lies over a chart and follows a finger, a pointer, the arrow keys or a screen reader's swipes. */
@@ -67,5 +69,5 @@ export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }:
 }
 
 const styles = StyleSheet.create({
-  surface: { borderRadius: 8, touchAction: 'pan-y', userSelect: 'none' },
+  surface: { borderRadius: 8, ...KEEPS_SIDEWAYS_DRAGS, userSelect: 'none' },
 });
