@@ -6,7 +6,7 @@ import { dailyVital, untimedSleep, workoutCopy } from './health-records';
 /** A Sunday. */
 export const TODAY = '2026-03-15';
 export const WATCH = { source: 'watch', writer: 'com.apple.health' };
-export const NO_MODEL = { model: null, withheldSources: [] };
+const NO_MODEL = { model: null, withheldSources: [] };
 
 /** Counting back from today, HRV is 60, 59, 58… ms and sleep is 400, 405, 410… min. */
 export function steadyHistory(origin = WATCH, days = 40) {

@@ -43,7 +43,7 @@ export async function startAssistantServer() {
   }
 
   const close = () => Promise.all([server.close(), model.close()]);
-  return { ...server, model, setTime, newUser, reset, close };
+  return { ...server, model, setTime, newUser, dropJobs, reset, close };
 }
 
 export type AssistantServer = Awaited<ReturnType<typeof startAssistantServer>>;

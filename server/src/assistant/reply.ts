@@ -21,7 +21,7 @@ export interface Assistant {
 }
 
 /** The assistant as one reply may use it, with a record of all that the model was shown. */
-export interface Consultation extends Assistant {
+interface Consultation extends Assistant {
   shown: ModelRequest[];
 }
 

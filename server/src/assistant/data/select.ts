@@ -22,7 +22,7 @@ import {
 import { habitNamed, within, type UserData } from './user-data';
 
 /** What a plan's filters leave of its period. */
-export interface Selection {
+interface Selection {
   range: DateRange;
   dates: LocalDate[];
   workouts: MergedWorkout[];

@@ -15,7 +15,7 @@ import { answered, joined, unavailable, type Finding } from './finding';
 
 const MAX_PATTERNS_TOLD = 3;
 
-export type Pattern = Omit<HabitPattern, 'metric'> & { metric: DayMetric; habit: Draft<Habit> };
+type Pattern = Omit<HabitPattern, 'metric'> & { metric: DayMetric; habit: Draft<Habit> };
 
 /** The same verdicts that Trends gives for 30 days. */
 export function patternsOf({ habits, habitEntries, summaries, today }: UserData): Pattern[] {

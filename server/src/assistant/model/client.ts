@@ -1,7 +1,7 @@
 import type { ModelRequest } from '@dawnline/core/records/assistant';
 import { z } from 'zod';
 
-export interface ModelEndpoint {
+interface ModelEndpoint {
   /** The base address of an OpenAI-compatible API, such as `http://localhost:11434/v1`. */
   url: string;
   name: string;

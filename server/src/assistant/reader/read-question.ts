@@ -6,7 +6,7 @@ import { RULES } from './rules';
 import { isOneDay, periodOf } from './scope';
 import { Unread, is, type Token } from './tokens';
 
-export interface ReaderContext {
+interface ReaderContext {
   today: LocalDate;
   habits: readonly string[];
   previous: Plan | null;

@@ -10,7 +10,7 @@ export function isOtherUnit(unit: Meanings['unit']): unit is NonNullable<Plan['u
   return unit in OTHER_UNITS;
 }
 
-export function storedUnit(unit: Meanings['unit']): Unit {
+function storedUnit(unit: Meanings['unit']): Unit {
   return isOtherUnit(unit) ? OTHER_UNITS[unit].replaces : unit;
 }
 
