@@ -42,7 +42,7 @@ export interface OpenEndpoint {
   answer: (fields: Fields, accountOf: (idOrToken?: string) => Account | undefined) => Answer;
 }
 
-export interface Refusals {
+interface Refusals {
   unauthorized: Answer;
   scope: Answer;
   throttled: Answer;

@@ -13,7 +13,7 @@ export interface Consent {
   code: string;
 }
 
-export type NoConsent = LinkFailure | 'cancelled';
+type NoConsent = LinkFailure | 'cancelled';
 
 /** Shows a service's consent page. The server makes its address, and holds the PKCE verifier. */
 export async function askConsent(

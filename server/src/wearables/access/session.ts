@@ -11,7 +11,7 @@ import { requestTokens } from './token-requests';
 const MAX_CALLS = 300;
 
 /** Whoever has the sole use of a grant's tokens. */
-export interface TokenHolder {
+interface TokenHolder {
   tokens: Tokens;
   /** Runs before every request, and throws once the tokens are no longer the holder's. */
   confirm?: () => Promise<void>;

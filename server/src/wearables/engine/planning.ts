@@ -44,7 +44,7 @@ function withUnread(state: SyncState, added: DateRange, situation: Situation): S
   return { ...state, unread };
 }
 
-export function planHistory(state: SyncState, situation: Situation): SyncState {
+function planHistory(state: SyncState, situation: Situation): SyncState {
   return withUnread(state, reachOf(situation), situation);
 }
 

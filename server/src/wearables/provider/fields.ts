@@ -3,7 +3,7 @@ import { isTimeZone, offsetInZone, type Instant } from '@dawnline/core/time/zone
 import { z } from 'zod';
 
 /** An amount for which 0 is a real value. */
-export const amountSchema = z
+const amountSchema = z
   .number()
   .nonnegative()
   .nullish()
