@@ -1,6 +1,5 @@
 import type { Span } from '@dawnline/core/time/spans';
 import type * as Library from 'react-native-health-connect';
-import type { RecordResult, RecordType } from 'react-native-health-connect';
 import type { NativeRecord } from './map';
 
 /** What the reader uses of `react-native-health-connect`. */
@@ -17,7 +16,8 @@ export type HealthConnect = Pick<
   | 'requestPermission'
 >;
 
-export type RecordOfType<Type extends RecordType> = RecordResult<Type> & NativeRecord;
+export type RecordOfType<Type extends Library.RecordType> = Library.RecordResult<Type> &
+  NativeRecord;
 
 export function between({ start, end }: Span): Library.ReadRecordsOptions['timeRangeFilter'] {
   return {
@@ -39,7 +39,7 @@ export async function grantedTypes(library: HealthConnect): Promise<Set<string>>
 }
 
 /** Every page of the records that start in the span. */
-export async function readAll<Type extends RecordType>(
+export async function readAll<Type extends Library.RecordType>(
   library: HealthConnect,
   type: Type,
   span: Span,

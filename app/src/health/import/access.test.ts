@@ -55,7 +55,8 @@ describe.each(STORES)('%s', (kind) => {
   });
 
   test('trap 20: limited history gives the recent weeks, and the rest once it is allowed', async () => {
-    const phone = await phoneWith(kind, [night(200), night(40), night(27), night(0)]);
+    const phone = await phoneWith(kind, [night(200), night(40), night(26), night(0)]);
+    phone.phone.state.setState({ firstGrantAt: NOW + 1000 });
     phone.phone.showSheet = async (types) => types.filter((type) => type !== HISTORY_PERMISSION);
     await phone.connect();
     expect(await phone.sleep()).toHaveLength(2);

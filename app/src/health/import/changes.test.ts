@@ -36,7 +36,7 @@ describe.each(STORES)('%s', (kind) => {
     const stopLocking = phone.store.subscribe(() => phone.phone.state.setState({ isLocked: true }));
     await phone.importer.readHistory();
     expect(datesOf(await phone.sleep())).toEqual([TODAY]);
-    expect(importProgress(await phone.state())).toBeCloseTo(28 / 730);
+    expect(importProgress(await phone.state())).toBeCloseTo(27 / 730);
 
     stopLocking();
     phone.phone.state.setState({ isLocked: false });
@@ -47,13 +47,13 @@ describe.each(STORES)('%s', (kind) => {
       [-700, -100, 0].map((days) => addDays(TODAY, days)),
     );
     expect(reads.mock.calls.find(([stream]) => stream === 'sleep')?.[1].end).toBe(
-      NOW - 28 * DAY_MS,
+      NOW - 27 * DAY_MS,
     );
     expect(importProgress(await phone.state())).toBeNull();
   });
 
   test('trap 16: a night across the edge of an import window is written once, and whole', async () => {
-    const edge = NOW - 28 * DAY_MS;
+    const edge = NOW - 27 * DAY_MS;
     const pieces = stagesFrom(edge - 3 * HOUR_MS, { light: 120, deep: 120, rem: 120 });
     const phone = await connectedPhone(
       kind,

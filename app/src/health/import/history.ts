@@ -3,8 +3,8 @@ import { commit, type StreamRead } from './commit';
 import { readAsStored, type ImportContext } from './context';
 import { oldestWanted, unfinished, type HealthState } from './state';
 
-/** With the margin for a night under way, this fits the 30 days that Android always allows. */
-const WINDOW_MS = 28 * DAY_MS;
+/** With the margin for a night under way, a day short of the 30 that Android always allows. */
+const WINDOW_MS = 27 * DAY_MS;
 
 async function nextWindows(context: ImportContext, state: HealthState): Promise<StreamRead[]> {
   const reads: StreamRead[] = [];

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@dawnline/core/time/days';
 import type { Span } from '@dawnline/core/time/spans';
+import chunk from 'lodash/chunk.js';
 import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import type { Sql } from '@/data/database/database';
@@ -8,6 +9,7 @@ import type { Batch, Sample } from '../samples';
 import type { Stream } from '../source';
 
 const IN_LIST = 'in (select value from json_each(?))';
+const ROWS_AT_ONCE = 300;
 
 function dayOf(instant: number): number {
   return Math.floor(instant / DAY_MS);
@@ -39,8 +41,9 @@ export async function samplesStartingIn(sql: Sql, stream: Stream, span: Span): P
 }
 
 export async function samplesById(sql: Sql, stream: Stream, ids: string[]): Promise<Sample[]> {
-  const theirDays = `in (select day from health_ids where stream = ? and id ${IN_LIST})`;
-  const near = await samplesOfDays(sql, stream, theirDays, stream, JSON.stringify(ids));
+  const theirDays = `in (select day from json_each(?) cross join health_ids
+                         on health_ids.stream = ? and health_ids.id = value)`;
+  const near = await samplesOfDays(sql, stream, theirDays, JSON.stringify(ids), stream);
   const wanted = new Set(ids);
   return near.filter(({ id }) => wanted.has(id));
 }
@@ -61,7 +64,13 @@ export async function replaceSamples(
   );
 
   await run(`delete from health_days where stream = ? and day ${IN_LIST}`, days);
-  await run('insert into health_days select ?, key, value from json_each(?)', byDay);
+  // Bound as text, which spares SQLite from parsing every sample.
+  for (const rows of chunk(Object.entries(byDay), ROWS_AT_ONCE)) {
+    await sql.run(
+      `insert into health_days values ${rows.map(() => '(?, ?, ?)').join()}`,
+      ...rows.flatMap(([day, samples]) => [stream, day, JSON.stringify(samples)]),
+    );
+  }
   await run(`delete from health_ids where stream = ? and id ${IN_LIST}`, [...gone]);
   await run(
     `insert or ignore into health_ids
