@@ -7,6 +7,7 @@ import { render, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
 import { NightRow } from '@/features/today/night-row';
 import { RecoveryCard } from '@/features/today/recovery-card';
+import { shownReading } from '@/features/today/shown-reading';
 import { UiProvider } from '@/ui/ui-provider';
 import {
   LOCAL_ZONE,
@@ -47,8 +48,8 @@ function renderToday(summary) {
     <UiProvider appearance="light">
       <NavigationContainer>
         <RecoveryCard summary={summary} provided={['hrv', 'sleep']} />
-        <NightRow metric="hrv" summary={summary} isProvided />
-        <NightRow metric="sleep" summary={summary} isProvided />
+        <NightRow metric="hrv" reading={shownReading(summary, 'hrv')} namesSource isProvided />
+        <NightRow metric="sleep" reading={shownReading(summary, 'sleep')} namesSource isProvided />
       </NavigationContainer>
     </UiProvider>,
   );
