@@ -1,7 +1,7 @@
 import { rankBy } from '../ranking';
 import { PATTERN_METRICS, type HabitPattern } from './habit-patterns';
 
-export function isFound({ verdict }: HabitPattern): boolean {
+export function isFound({ verdict }: Pick<HabitPattern, 'verdict'>): boolean {
   return verdict === 'higher' || verdict === 'lower';
 }
 

@@ -3,6 +3,7 @@ import type { Draft } from '../records/fields';
 import type { SleepSession } from '../records/sleep';
 import { sourceRank } from '../sources/providers';
 import type { Span } from '../time/spans';
+import type { StageTotals } from './timeline';
 
 export type Sleep = Draft<SleepSession>;
 export type TimedSleep = Sleep & Span;
@@ -11,8 +12,17 @@ export function isTimed(sleep: Sleep): sleep is TimedSleep {
   return sleep.start !== null && sleep.end !== null;
 }
 
-function stagedMinutes({ deepMin, remMin, lightMin }: Sleep): number {
+function stagedMinutes({ deepMin, remMin, lightMin }: StageTotals): number {
   return (deepMin ?? 0) + (remMin ?? 0) + (lightMin ?? 0);
+}
+
+export function hasStages(sleep: StageTotals): boolean {
+  return stagedMinutes(sleep) > 0;
+}
+
+/** What a stage's share is taken of. It includes time awake. */
+export function minutesInAllStages(sleep: StageTotals): number {
+  return stagedMinutes(sleep) + (sleep.unstagedMin ?? 0) + (sleep.awakeMin ?? 0);
 }
 
 function stageKinds({ deepMin, remMin, lightMin }: Sleep): number {
@@ -23,7 +33,7 @@ const STAGE_DETAILS = ['timeline', 'totals', 'none'] as const;
 
 /** A timeline of unstaged sleep tells nothing about stages, so it counts as none. */
 export function stageDetailOf(sleep: Sleep): (typeof STAGE_DETAILS)[number] {
-  if (stagedMinutes(sleep) === 0) return 'none';
+  if (!hasStages(sleep)) return 'none';
   return sleep.stages?.length ? 'timeline' : 'totals';
 }
 

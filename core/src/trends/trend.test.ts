@@ -7,10 +7,10 @@ import { trendInputRange, trendOf } from './trend';
 
 const TODAY = '2026-03-10';
 
-function trend(metric, days, records, firstWorkoutDate = null) {
+function trend(metric, days, records, loadStart = null) {
   const range = lastDays(days, TODAY);
   const request = { range: trendInputRange(range), settings: DEFAULT_SETTINGS, now: 0 };
-  return trendOf(metric, { summaries: deriveSummaries(records, request), range, firstWorkoutDate });
+  return trendOf(metric, { summaries: deriveSummaries(records, request), range, loadStart });
 }
 
 it('averages 2,000 kcal on 15 of 30 days as 2,000', () => {
@@ -40,7 +40,7 @@ it('marks a change of source, and averages one series only', () => {
   expect(figures).toMatchObject({ average: 44, previousAverage: 40, series: { source: 'oura' } });
 });
 
-it('shows no load before the first workout', () => {
+it('shows no load before the history starts', () => {
   const workouts = [workoutCopy('2026-03-09T10:00', 50)];
   const values = trend('load', 7, { workouts }, '2026-03-09').points.map(({ value }) => value);
   expect(values).toEqual([null, null, null, null, null, 30, 30]);

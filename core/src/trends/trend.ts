@@ -2,6 +2,7 @@ import mean from 'lodash/mean.js';
 import { originKey, type Origin } from '../sources/providers';
 import type { DailySummary } from '../summaries/daily-summary';
 import { leadingSeries, readingOf } from '../summaries/one-series';
+import { originsOn } from '../summaries/origins';
 import {
   addDays,
   dayNumber,
@@ -23,7 +24,8 @@ export interface TrendPoint {
   value: number | null;
   /** Of the 30 days before, in the value's own series. */
   baseline: Baseline | null;
-  origin: Origin | Series | null;
+  /** Of a night's figure, the main one first. */
+  origins: (Origin | Series)[];
   /** The previous value came from another source or measure, so the two do not compare. */
   sourceChanged: boolean;
 }
@@ -44,7 +46,7 @@ export interface TrendInput {
   summaries: readonly DailySummary[];
   range: DateRange;
   /** Load before this date is unknown, not 0. */
-  firstWorkoutDate: LocalDate | null;
+  loadStart: LocalDate | null;
 }
 
 function previousPeriod({ from, to }: DateRange): DateRange {
@@ -55,22 +57,14 @@ export function trendInputRange({ from, to }: DateRange): DateRange {
   return { from: addDays(from, -Math.max(BASELINE_DAYS, daysBetween(from, to) + 1)), to };
 }
 
-const FIELDS = {
-  hrv: 'hrv',
-  rhr: 'rhr',
-  sleep: 'sleepMin',
-  recovery: 'recovery',
-  load: 'acuteLoad',
-  calories: 'kcalIn',
-} as const satisfies Record<TrendMetric, keyof DailySummary>;
-
-function originOn(summary: DailySummary, metric: TrendMetric): TrendPoint['origin'] {
-  if (metric === 'sleep') return summary.sleep?.origins[0] ?? null;
-  if (metric === 'rhr') return summary.rhrReadings[0]?.series ?? null;
-  return metric === 'hrv' || metric === 'recovery'
-    ? (summary.hrvReadings[0]?.series ?? null)
-    : null;
-}
+const VALUES: Record<TrendMetric, (summary: DailySummary) => number | null> = {
+  hrv: ({ hrv }) => hrv,
+  rhr: ({ rhr }) => rhr,
+  sleep: ({ sleep }) => sleep?.asleepMin ?? null,
+  recovery: ({ recovery }) => recovery,
+  load: ({ acuteLoad }) => acuteLoad,
+  calories: ({ kcalIn }) => kcalIn,
+};
 
 function keyOf(origin: Origin | Series): string {
   return 'measure' in origin ? seriesKey(origin) : originKey(origin);
@@ -81,17 +75,14 @@ function meanOf(values: number[]): number | null {
 }
 
 /** One metric over a range. A day without a value is a gap, in the line and in the averages. */
-export function trendOf(
-  metric: TrendMetric,
-  { summaries, range, firstWorkoutDate }: TrendInput,
-): Trend {
+export function trendOf(metric: TrendMetric, { summaries, range, loadStart }: TrendInput): Trend {
   const vital = metric === 'hrv' || metric === 'rhr' ? metric : null;
   const within = (period: DateRange): DailySummary[] =>
     summaries.filter(({ date }) => isInRange(date, period));
   const valueOn = (summary: DailySummary): number | null =>
-    metric === 'load' && (firstWorkoutDate === null || summary.date < firstWorkoutDate)
+    metric === 'load' && (loadStart === null || summary.date < loadStart)
       ? null
-      : summary[FIELDS[metric]];
+      : VALUES[metric](summary);
   const valuesByDay = new Map<number, number>();
   for (const summary of summaries) {
     const value = valueOn(summary);
@@ -102,15 +93,15 @@ export function trendOf(
   const points = within(range).map((summary): TrendPoint => {
     const value = valueOn(summary);
     if (value === null)
-      return { summary, value, baseline: null, origin: null, sourceChanged: false };
+      return { summary, value, baseline: null, origins: [], sourceChanged: false };
     const baseline = vital
       ? (summary[`${vital}Readings`][0]?.baseline ?? null)
       : baselineOf(priorValues(valuesByDay, dayNumber(summary.date)));
-    const origin = originOn(summary, metric);
-    const key = origin ? keyOf(origin) : undefined;
+    const origins = metric === 'load' || metric === 'calories' ? [] : originsOn(summary, metric);
+    const key = origins[0] && keyOf(origins[0]);
     const sourceChanged = lastKey !== undefined && key !== lastKey;
     lastKey = key;
-    return { summary, value, baseline, origin, sourceChanged };
+    return { summary, value, baseline, origins, sourceChanged };
   });
 
   const series = vital && leadingSeries(within(range), vital);

@@ -1,8 +1,8 @@
 import { sleepStageSchema, type SleepStage } from '@dawnline/core/records/sleep';
+import { hasStages, minutesInAllStages } from '@dawnline/core/sleep/detail';
 import type { StageTotals } from '@dawnline/core/sleep/timeline';
 import { originKey, type Origin } from '@dawnline/core/sources/providers';
 import { baselineOf } from '@dawnline/core/vitals/baseline';
-import sumBy from 'lodash/sumBy.js';
 
 type Totals = StageTotals & Origin;
 
@@ -15,17 +15,13 @@ export interface StageShare {
   usual: { minutes: number; fraction: number } | null;
 }
 
-function hasStages({ remMin, lightMin, deepMin }: Totals): boolean {
-  return [remMin, lightMin, deepMin].some(Boolean);
-}
-
 /** Devices stage sleep differently, so the usual comes only from this sleep's own source. */
 export function stageShares(sleep: Totals, priorNights: readonly Totals[] = []): StageShare[] {
   if (!hasStages(sleep)) return [];
   const alike = priorNights.filter(
     (prior) => originKey(prior) === originKey(sleep) && hasStages(prior),
   );
-  const total = sumBy(sleepStageSchema.options, (stage) => sleep[`${stage}Min`] ?? 0);
+  const total = minutesInAllStages(sleep);
   return sleepStageSchema.options.flatMap((stage) => {
     const minutes = sleep[`${stage}Min`];
     if (minutes === null || (stage === 'unstaged' && Math.round(minutes) === 0)) return [];

@@ -54,7 +54,7 @@ export function baselineWords(trend: Trend, point: TrendPoint | undefined): stri
 /** What the average was taken from, and what it is compared with. */
 export function averageCaption(trend: Trend): string {
   const { metric, series, points, daysAveraged, previousAverage } = trend;
-  const sources = uniq(points.flatMap(({ origin }) => (origin ? originName(origin) : [])));
+  const sources = uniq(points.flatMap(({ origins }) => origins.map(originName)));
   return dotted(
     series ? seriesName(series) : sources.join(', '),
     i18n.t('trends.coverage', { count: daysAveraged, total: points.length }),
@@ -70,7 +70,10 @@ export function dayCaption(
   overlays: Overlays,
   companions: Companion[],
 ): string {
-  const { origin, summary } = point;
+  const {
+    origins: [origin],
+    summary,
+  } = point;
   const figure = (
     name: Companion['name'] | 'dailyLoad',
     value: number | null | undefined,

@@ -39,7 +39,8 @@ export function TrendsScreen({ route, navigation }: TabScreenProps<'Trends'>): R
 
   const range = lastDays(days, today);
   const trend =
-    journal && trendOf(metric, { summaries: journal.summaries, range, firstWorkoutDate });
+    journal &&
+    trendOf(metric, { summaries: journal.summaries, range, loadStart: firstWorkoutDate });
   const habit = journal?.habits.find(({ id }) => id === habitId);
   const marked = journal?.entries.filter(
     (entry) => entry.habitId === habitId && isMarked(entry) && isInRange(entry.date, range),

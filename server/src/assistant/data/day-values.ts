@@ -1,6 +1,6 @@
+import { minutesInAllStages } from '@dawnline/core/sleep/detail';
 import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import { minuteOfDayAt } from '@dawnline/core/time/zones';
-import sum from 'lodash/sum.js';
 import type { DayMetric } from '../plan';
 
 type Read = (summary: DailySummary) => number | null | undefined;
@@ -15,9 +15,9 @@ function shareOf(stage: Stage): Read {
   return ({ sleep }) => {
     const minutes = sleep?.main[`${stage}Min`];
     if (!sleep || minutes == null) return null;
-    const { awakeMin, remMin, lightMin, deepMin, unstagedMin } = sleep.main;
+    const { awakeMin, remMin, lightMin, deepMin } = sleep.main;
     const stages = [awakeMin, remMin, lightMin, deepMin];
-    return stages.includes(null) ? null : (100 * minutes) / sum([...stages, unstagedMin]);
+    return stages.includes(null) ? null : (100 * minutes) / minutesInAllStages(sleep.main);
   };
 }
 

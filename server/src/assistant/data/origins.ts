@@ -1,6 +1,7 @@
 import { ACUTE_DAYS, CHRONIC_DAYS } from '@dawnline/core/load/training-load';
 import { makerOf } from '@dawnline/core/sources/makers';
 import type { Origin, Provider } from '@dawnline/core/sources/providers';
+import { originsOn } from '@dawnline/core/summaries/origins';
 import { addDays, type DateRange } from '@dawnline/core/time/days';
 import type { DayMetric } from '../plan';
 import { dataRange, within, type UserData } from './user-data';
@@ -17,9 +18,8 @@ export function originsOf(
   switch (metric) {
     case 'hrv':
     case 'rhr':
-      return days.flatMap((day) => day[`${metric}Readings`][0]?.series ?? []);
     case 'recovery':
-      return (['hrv', 'rhr', 'sleep'] as const).flatMap((term) => originsOf(data, term, range));
+      return days.flatMap((day) => originsOn(day, metric));
     case 'workouts':
     case 'load':
       return within(data.workouts, range);
@@ -35,7 +35,7 @@ export function originsOf(
     case 'fat':
       return [];
     default:
-      return days.flatMap(({ sleep }) => sleep?.origins ?? []);
+      return days.flatMap((day) => originsOn(day, 'sleep'));
   }
 }
 

@@ -1,8 +1,11 @@
+import { isFound } from '@dawnline/core/patterns/clearest';
 import { MIN_GROUP_NIGHTS, habitPatterns } from '@dawnline/core/patterns/habit-patterns';
 import type { HabitPattern } from '@dawnline/core/patterns/habit-patterns';
 import type { Draft } from '@dawnline/core/records/fields';
 import type { Habit } from '@dawnline/core/records/habit';
 import { addDays, lastDays } from '@dawnline/core/time/days';
+import sortBy from 'lodash/sortBy.js';
+import uniq from 'lodash/uniq.js';
 import { METRICS } from '../data/metrics';
 import { habitSource, readDays } from '../data/readings';
 import { habitNamed, type UserData } from '../data/user-data';
@@ -27,10 +30,6 @@ export function patternsOf({ habits, habitEntries, summaries, today }: UserData)
   });
 }
 
-export function isClear({ verdict }: Pattern): boolean {
-  return verdict === 'higher' || verdict === 'lower';
-}
-
 function describe(data: UserData, pattern: Pattern): Finding {
   const { habit, metric, range, effect, threshold, nightsWith, nightsWithout } = pattern;
   const { name } = METRICS[metric];
@@ -43,16 +42,17 @@ function describe(data: UserData, pattern: Pattern): Finding {
       `You have ${nightsWith} ${withIt} and ${nightsWithout} ${withoutIt}, and it takes ${MIN_GROUP_NIGHTS} of each.`,
     );
   }
-  const { exact } = figuresFor({ metric }, data.settings);
+  const { exact, brief } = figuresFor({ metric }, data.settings);
+  const likely = uniq(sortBy(effect.interval.map(Math.abs)).map(brief)).join(' to ');
   const eves = lastDays(ANSWER_DAYS, addDays(range.to, -1));
   return answered({
     facts: [
       `Your ${name} averaged ${exact(effect.meanWith)} on the ${counted(nightsWith, 'night')} ${withIt} and ${exact(effect.meanWithout)} on the ${counted(nightsWithout, 'night')} ${withoutIt}, ${during(range)}.`,
-      isClear(pattern)
-        ? `So your ${name} tends to be ${pattern.verdict} after it.`
+      isFound(pattern)
+        ? `So your ${name} tends to be ${pattern.verdict} after it, likely by ${likely}.`
         : 'That is no clear pattern, since a gap of this size could be chance.',
     ],
-    notes: isClear(pattern) ? ['A pattern does not show that the habit is the cause.'] : [],
+    notes: isFound(pattern) ? ['A pattern does not show that the habit is the cause.'] : [],
     sources: [readDays(data, metric, range).source, habitSource(habit, eves)],
   });
 }
@@ -72,7 +72,7 @@ export function findHabitEffect(data: UserData, plan: Plan): Finding {
       'Habits are compared with HRV, resting heart rate, sleep and recovery only.',
     );
   }
-  const clear = asked.filter(isClear).slice(0, MAX_PATTERNS_TOLD);
+  const clear = asked.filter(isFound).slice(0, MAX_PATTERNS_TOLD);
   if (clear.length > 0) return joined(clear.map((pattern) => describe(data, pattern)));
   const notes =
     asked.length > 1 && fullest.effect

@@ -1,4 +1,5 @@
 import { loadStatus } from '@dawnline/core/load/training-load';
+import { isFound } from '@dawnline/core/patterns/clearest';
 import { recoveryBand, type RecoveryBand } from '@dawnline/core/recovery/score';
 import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import { addDays, lastDays } from '@dawnline/core/time/days';
@@ -10,7 +11,7 @@ import { hoursAndMinutes } from '../wording/figures';
 import { quoted } from '../wording/phrases';
 import { findLoad } from './baseline';
 import { answered, joined, unavailable, type Finding } from './finding';
-import { isClear, patternsOf } from './habit-effect';
+import { patternsOf } from './habit-effect';
 import { termPhrase } from './recovery';
 import { findScoreChange } from './score-change';
 
@@ -71,7 +72,7 @@ const tellingHabit: Part = (data, { date, sleep }) => {
   const eve = onlyDay(addDays(date, -1));
   if (!sleep || !data.habitEntries.some((entry) => entry.date === eve.to)) return null;
   const pattern = patternsOf(data)
-    .filter(isClear)
+    .filter(isFound)
     .find(({ habit, threshold }) =>
       readHabit(data, habit, eve).points.some(({ value }) => value > (threshold ?? 0)),
     );
