@@ -1,4 +1,4 @@
-import { cp, readFile, rm } from 'node:fs/promises';
+import { cp, readFile, readdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
@@ -74,6 +74,8 @@ describe('the Xcode project', () => {
     expect(asked.sort()).toEqual([
       'NSCameraUsageDescription',
       'NSHealthShareUsageDescription',
+      // Never shown, but the App Store refuses an upload that links HealthKit without it.
+      'NSHealthUpdateUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
     expect(info.UIBackgroundModes).toContain('processing');
@@ -111,6 +113,14 @@ describe('the Android project', () => {
     expect(await read('android/gradle.properties')).toContain('android.minSdkVersion=26');
     expect(JSON.stringify(manifest)).toContain(rationale);
     expect(await read(`${MAIN}/java/app/dawnline/MainActivity.kt`)).toContain(rationale);
+  });
+
+  test('gives Notifee its icon, and the repository that `expo run:android` would not find', async () => {
+    const properties = await read('android/gradle.properties');
+    const [{ url }] = JSON.parse(/^android\.extraMavenRepos=(.*)$/m.exec(properties)![1]!);
+    expect(await readdir(join(COPY, 'android/app', url, 'app/notifee'))).toContain('core');
+    const icons = await readdir(join(COPY, MAIN, 'res/mipmap-xxhdpi'));
+    expect(icons).toContain('ic_launcher_monochrome.webp');
   });
 
   test('has the widget that the app updates, and no backup', () => {

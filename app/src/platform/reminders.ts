@@ -8,6 +8,8 @@ import type { Reminders } from '@/features/briefing/reminders';
 import { i18n } from '@/i18n/i18n';
 
 const ID = 'morning-briefing';
+/** Prebuild makes it. The status bar draws only a shape, so the full icon would be a blank disc. */
+const STATUS_BAR_ICON = 'ic_launcher_monochrome';
 
 export const reminders: Reminders = {
   async requestPermission() {
@@ -21,7 +23,7 @@ export const reminders: Reminders = {
         id: ID,
         title: i18n.t('briefing.reminder.title'),
         body: i18n.t('briefing.reminder.body'),
-        android: { channelId, pressAction: { id: 'default' } },
+        android: { channelId, smallIcon: STATUS_BAR_ICON, pressAction: { id: 'default' } },
       },
       {
         type: TriggerType.TIMESTAMP,

@@ -16,11 +16,13 @@ export const sharing: Sharing = {
   download: async ({ url, headers, fileName, signal, onProgress }) => {
     discard();
     folder().create();
-    const { uri } = await File.downloadFileAsync(url, new File(folder(), fileName), {
+    const file = new File(folder(), fileName);
+    // A plain download ends when an iPhone locks, and on Android after 10 s without a byte.
+    await File.createDownloadTask(url, file, {
       headers,
       signal,
       onProgress: ({ bytesWritten }) => onProgress(bytesWritten),
-    });
-    return () => shareAsync(uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
+    }).downloadAsync();
+    return () => shareAsync(file.uri, { mimeType: 'application/zip', UTI: 'public.zip-archive' });
   },
 };
