@@ -16,7 +16,10 @@ interface Props {
   children: ReactNode;
 }
 
-/** A panel over a scrim. The system's modal holds the focus and answers Back and Escape. */
+/**
+ * A panel over a scrim. The system's modal holds the focus and answers Back and Escape.
+ * Never put one inside another: when both close at once, iOS leaves the outer one up, frozen.
+ */
 export function Overlay({ visible, label, onClose, centredWidth, children }: Props): ReactNode {
   // The screen's colours, also when it opens from inside a hero card.
   const colors = useTheme().dark ? DARK : LIGHT;
@@ -32,6 +35,7 @@ export function Overlay({ visible, label, onClose, centredWidth, children }: Pro
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
       aria-label={label}
       onRequestClose={onClose}
     >

@@ -5,8 +5,8 @@ import { Button } from '@/ui/button';
 import { hapticSaved } from '@/ui/haptics';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
-import { DiscardDialog } from '../log/discard-dialog';
 import { SaveFailure } from '../log/save-failure';
+import { DiscardChoice } from './discard-choice';
 
 interface Props<Form extends FieldValues, Fields> {
   title: string;
@@ -29,6 +29,7 @@ export function FormSheet<Form extends FieldValues, Fields>(props: Props<Form, F
     onSuccess: onClose,
   });
   const submit = (): void => {
+    setAsking(false);
     if (!saving.isPending) void form.handleSubmit((fields) => saving.mutate(fields))();
   };
 
@@ -38,15 +39,18 @@ export function FormSheet<Form extends FieldValues, Fields>(props: Props<Form, F
       title={title}
       onClose={isDirty ? () => setAsking(true) : onClose}
       footer={
-        <>
-          <SaveFailure error={saving.error} />
-          <Button label={saveLabel} busy={saving.isPending} onPress={submit} />
-          {otherAction}
-        </>
+        isAsking ? (
+          <DiscardChoice onDiscard={onClose} onKeep={() => setAsking(false)} />
+        ) : (
+          <>
+            <SaveFailure error={saving.error} />
+            <Button label={saveLabel} busy={saving.isPending} onPress={submit} />
+            {otherAction}
+          </>
+        )
       }
     >
       <Stack gap={14}>{children(submit)}</Stack>
-      {isAsking && <DiscardDialog onDiscard={onClose} onKeep={() => setAsking(false)} />}
     </Sheet>
   );
 }
