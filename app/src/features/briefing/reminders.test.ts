@@ -33,3 +33,13 @@ it('follows the setting and the local clock, and ends with the sign-in', async (
   stop();
   await vi.waitFor(() => expect(next).toBeNull());
 });
+
+it('fails no sync when the system refuses it', async () => {
+  const refuse = () => Promise.reject(new Error('Notifications are not allowed'));
+  const reminders = { requestPermission: async () => false, schedule: refuse, cancel: refuse };
+  const feature = briefingReminder({ now: Date.now, timeZone: () => 'UTC', reminders });
+  const account = { store: await openStore(connectSqlite(), { deviceId: 'phone', now: Date.now }) };
+  await account.store.save({ settings: settingDrafts({ briefingReminder: true }) });
+  feature.start(account);
+  await expect(feature.beforeRefresh(account)).resolves.toBeUndefined();
+});

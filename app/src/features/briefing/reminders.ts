@@ -35,26 +35,25 @@ export function briefingReminder({
 }: Pick<DataServices, 'now' | 'timeZone'> & { reminders: Reminders }): AccountFeature {
   const inTurn = pLimit(1);
   let open: Account | null = null;
+  // iOS can refuse while notifications are off. That must fail no sync: the next one tries again.
   const update = (): Promise<void> =>
     inTurn(async () => {
       const settings = await open?.store.read(readSettings);
       await (settings?.briefingReminder
         ? reminders.schedule(nextTime(settings.briefingTime, now(), timeZone()))
         : reminders.cancel());
-    });
-  // If this fails, the next refresh tries again and reports it.
-  const updateSoon = (): void => void update().catch(noop);
+    }).catch(noop);
   return {
     beforeRefresh: update,
     start(account) {
       open = account;
       const unsubscribe = account.store.subscribe((topics) => {
-        if (topics.has('settings')) updateSoon();
+        if (topics.has('settings')) void update();
       });
       return () => {
         unsubscribe();
         open = null;
-        updateSoon();
+        void update();
       };
     },
   };

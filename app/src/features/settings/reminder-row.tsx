@@ -1,4 +1,4 @@
-import { useMutation } from '@tanstack/react-query';
+import { useQuery } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';
@@ -13,17 +13,21 @@ export function ReminderRow(): ReactNode {
   const { reminders, openSettings } = useServices();
   const { briefingReminder } = useSettings();
   const save = useSaveSettings();
-  const permission = useMutation({
-    mutationFn: () => reminders.requestPermission(),
-    onSuccess: (isAllowed) => save({ briefingReminder: isAllowed }),
+  // The setting may have been turned on elsewhere, and each device needs its own permission.
+  const permission = useQuery({
+    queryKey: ['reminderPermission'],
+    queryFn: () => reminders.requestPermission(),
+    enabled: briefingReminder,
   });
+  const turnOn = (): void =>
+    void permission.refetch().then(({ data }) => data && save({ briefingReminder: true }));
   return (
     <>
       <SwitchRow
         title={t('settings.day.reminder')}
         subtitle={t('settings.day.reminderText')}
         value={briefingReminder}
-        onChange={(isOn) => (isOn ? permission.mutate() : save({ briefingReminder: false }))}
+        onChange={(isOn) => (isOn ? turnOn() : save({ briefingReminder: false }))}
       />
       {(permission.data === false || permission.isError) && (
         <Row
