@@ -1,10 +1,11 @@
 import { attachAuthenticator } from './support/authenticator';
 import { press, pressInDialog } from './support/buttons';
-import { expectAccessible, mailedCode, newEmail } from './support/journeys';
+import { expectAccessible, mailedCode, newEmail, openSignedIn } from './support/journeys';
 import { expect, test } from './support/test';
 
 test('a passkey makes an account, signs in once per challenge, and stays until there is an email', async ({
   page,
+  newDevice,
 }) => {
   const authenticator = await attachAuthenticator(page);
   await page.goto('/');
@@ -48,12 +49,24 @@ test('a passkey makes an account, signs in once per challenge, and stays until t
     await expectAccessible(page);
   });
 
-  await test.step('an email frees it', async () => {
-    const email = newEmail();
-    await press(page, /^Add an email/);
-    await page.getByRole('textbox', { name: 'Email' }).fill(email);
+  const address = page.getByRole('textbox', { name: 'Email' });
+  async function prove(email: string) {
+    await address.fill(email);
     await press(page, 'Send code');
     await page.getByRole('textbox', { name: 'Sign-in code' }).fill(await mailedCode(page, email));
+  }
+
+  await test.step('another account’s address is refused where it was typed', async () => {
+    const taken = await openSignedIn(await newDevice());
+    await press(page, /^Add an email/);
+    await prove(taken);
+    await expect(page.getByText('already has its own Dawnline account')).toBeVisible();
+    await expect(address).toHaveValue(taken);
+  });
+
+  await test.step('an email frees it', async () => {
+    const email = newEmail();
+    await prove(email);
     await expect(page.getByRole('group', { name: 'Sign-in codes go to' })).toContainText(email);
     await expect(removeButtons).toHaveCount(1);
   });

@@ -23,15 +23,18 @@ export interface Verification {
 interface Props extends Verification {
   email: string;
   onBack: () => void;
+  /** The address has another account, so no code can help. */
+  onTaken: () => void;
 }
 
-export function CodeStep({ email, verifyLabel, verify, onBack }: Props): ReactNode {
+export function CodeStep({ email, verifyLabel, verify, onBack, onTaken }: Props): ReactNode {
   const { t } = useTranslation();
   const [entry, setEntry] = useState<{ code: string; error?: string }>({ code: '' });
   const resending = useSendCode();
   const verifying = useMutation({
     mutationFn: (code: string) => verify({ email, code }),
     onError: (error) => {
+      if (failureCode(error) === 'emailTaken') onTaken();
       if (failureCode(error) === 'wrongCode') setEntry({ code: '', error: errorMessage(error) });
     },
   });

@@ -15,17 +15,20 @@ import { useSendCode } from './use-send-code';
 
 interface Props {
   email: string;
+  /** Why `email` cannot be used. */
+  refusal?: string;
   explanation: string;
   onSent: (email: string) => void;
 }
 
-export function EmailStep({ email, explanation, onSent }: Props): ReactNode {
+export function EmailStep({ email, refusal, explanation, onSent }: Props): ReactNode {
   const { t } = useTranslation();
   const sending = useSendCode();
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(accountRoutes.requestEmailCode.body),
     defaultValues: { email },
   });
+  const refusalOf = (typed: string): string | undefined => (typed === email ? refusal : undefined);
   const submit = (): void => {
     if (sending.isPending) return;
     void handleSubmit((body) => sending.mutate(body, { onSuccess: () => onSent(body.email) }))();
@@ -49,7 +52,7 @@ export function EmailStep({ email, explanation, onSent }: Props): ReactNode {
               label={t('welcome.email.label')}
               value={field.value}
               onChangeText={field.onChange}
-              error={fieldState.error && t('welcome.email.invalid')}
+              error={fieldState.error ? t('welcome.email.invalid') : refusalOf(field.value)}
               inputMode="email"
               autoComplete="email"
               autoCapitalize="none"

@@ -73,6 +73,8 @@ export const settings = {
     title: 'Export data',
     summary: 'JSON and photos',
     locked: 'Export is part of Premium',
+    lockedText:
+      'Download every record and photo as a zip file. Without Premium, whoever runs your Dawnline service can make one for you.',
     size: 'Estimated size',
     megabytes: 'MB',
     zip: 'Zip file',

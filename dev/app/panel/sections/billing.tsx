@@ -58,6 +58,9 @@ export function BillingSection({ close }: SectionProps): ReactNode {
           />
         ))}
       </ChipRow>
+      <Text variant="caption" color="muted">
+        Reopen the Paywall after removing Billing or bringing it back.
+      </Text>
       {isSignedIn && <Expiry close={close} />}
     </>
   );
