@@ -14,6 +14,7 @@ import { DevPanel } from './panel/dev-panel';
 import { browserPhotoFiles } from './stand-ins/browser-photo-files';
 import { browserReminders } from './stand-ins/browser-reminders';
 import { browserSecrets } from './stand-ins/browser-secrets';
+import { browserSqlite } from './stand-ins/browser-sqlite';
 import { browserSharing } from './stand-ins/browser-sharing';
 import { recordedSurfaces } from './stand-ins/glance-surfaces';
 import { sandboxBilling } from './stand-ins/sandbox-billing';
@@ -33,6 +34,7 @@ export function devServices(): Services {
     health: inBrowser ? browserHealthSource(device) : deviceHealthSource,
     apiUrl,
     Overlay: DevPanel,
+    ...(inBrowser && { sqlite: browserSqlite }),
     secrets: inBrowser ? browserSecrets : secrets,
     photoFiles: inBrowser ? browserPhotoFiles : photoFiles,
     reminders: inBrowser ? browserReminders : reminders,
