@@ -26,7 +26,7 @@ export async function startBackend({ host, ports, databaseUrl }: BackendOptions)
     CORS_ORIGINS: appUrl,
     SECRET_KEY: 'a development key, which guards nothing',
     LOG_LEVEL: 'warn',
-    DATABASE_POOL_SIZE: '5',
+    DATABASE_POOL_SIZE: '8',
     WORKER_CONCURRENCY: '8',
     SIGN_INS_PER_IP_PER_HOUR: '10000',
   };

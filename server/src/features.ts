@@ -4,6 +4,7 @@ import { briefingFeature } from './briefing/feature';
 import { deletionFeature } from './deletion/feature';
 import { exportFeature } from './export/feature';
 import type { Feature } from './feature';
+import { abandonedJobsFeature } from './jobs/abandoned-jobs';
 import { cleanUpFeature } from './jobs/clean-up';
 import { rateLimitFeature } from './limits/rate-limit';
 import { passkeysFeature } from './passkeys/feature';
@@ -25,5 +26,6 @@ export const FEATURES: readonly Feature[] = [
   chatFeature,
   briefingFeature,
   rateLimitFeature,
+  abandonedJobsFeature,
   cleanUpFeature,
 ];

@@ -1,8 +1,10 @@
+import { EventEmitter } from 'node:events';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { run, type Runner, type RunnerOptions } from 'graphile-worker';
+import { run, type Runner, type RunnerOptions, type WorkerEvents } from 'graphile-worker';
 import noop from 'lodash/noop.js';
 import type pg from 'pg';
 import type { Logger } from 'pino';
+import { announceWorker } from './abandoned-jobs';
 import { queueLogger } from './queue-logger';
 
 const RESTART_DELAY_MS = 1000;
@@ -23,9 +25,10 @@ export async function startLastingRunner(
     stranded.clear();
     // Unless outcomes are batched, failing to record one is an unhandled rejection.
     const preset = { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } };
-    const started = await run({ ...options, preset, logger: queueLogger(log) });
-    started.events.on('pool:fatalError', ({ workerPool }) => stranded.add(workerPool.id));
-    return started;
+    const events: WorkerEvents = new EventEmitter();
+    events.on('pool:fatalError', ({ workerPool }) => stranded.add(workerPool.id));
+    announceWorker(events);
+    return run({ ...options, preset, events, logger: queueLogger(log) });
   }
 
   async function runUntilStopped(runner: Runner): Promise<void> {

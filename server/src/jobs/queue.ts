@@ -9,8 +9,6 @@ import type { Job } from './task';
 interface EnqueueOptions {
   /** Replaces a waiting job of the same kind and key. */
   key?: string;
-  /** Jobs in one queue run one at a time. */
-  queue?: string;
   /** Jobs that wait on one outside service. Together they never fill a worker. */
   lane?: string;
   runAt?: Instant;
@@ -29,14 +27,13 @@ export async function enqueue<Payload extends object>(
   executor: Executor,
   job: Job<Payload>,
   payload: NoInfer<Payload>,
-  { key, queue, lane, runAt, priority = 0 }: EnqueueOptions = {},
+  { key, lane, runAt, priority = 0 }: EnqueueOptions = {},
 ): Promise<void> {
   const flags = compact([ownerOf(payload), lane && laneFlag(lane)]);
   await executor.execute(sql`
     select from graphile_worker.add_job(
       ${job.name},
       ${JSON.stringify(payload)},
-      queue_name => ${queue ?? null},
       run_at => ${runAt === undefined ? null : new Date(runAt).toISOString()},
       max_attempts => ${job.maxAttempts},
       job_key => ${key === undefined ? null : `${job.name}:${key}`},
