@@ -4,6 +4,7 @@ import { afterAll, beforeAll, expect, test } from 'vitest';
 import { loggedMeal } from '../../../test/support/log-records';
 import { push } from '../../../test/support/sync-calls';
 import { startTestServer, type TestServer } from '../../../test/support/test-server';
+import { waitUntil } from '../../../test/support/wait-until';
 import { inTransaction } from '../db/database';
 import { buildServer } from './server';
 
@@ -102,4 +103,17 @@ test('a connection that dies as its transaction begins does not stay in the pool
   await expect(inTransaction(database, (tx) => tx.execute(sql`select 1`))).rejects.toThrow();
   expect(database.$client.totalCount).toBe(database.$client.idleCount);
   expect((await api.inject({ url: '/health' })).json()).toEqual({ status: 'ok' });
+});
+
+test('closing answers a request that is under way, and does not wait for its keep-alive', async () => {
+  const closing = await buildServer(server.services);
+  let closed;
+  closing.get('/slow', async () => {
+    closed = closing.close();
+    await waitUntil(() => !closing.server.listening);
+    return 'answered';
+  });
+  const url = await closing.listen({ host: '127.0.0.1', port: 0 });
+  expect(await (await fetch(`${url}/slow`)).text()).toBe('answered');
+  await closed;
 });

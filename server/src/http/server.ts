@@ -33,6 +33,10 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
   server.addHook('preValidation', limitNesting);
+  // A connection that was busy as closing began would hold up the exit until its keep-alive ends.
+  server.addHook('onResponse', async () => {
+    if (!server.server.listening) server.server.closeIdleConnections();
+  });
 
   server.get('/health', { logLevel: 'warn' }, async () => {
     await database.execute(sql`select 1`);
