@@ -1,12 +1,16 @@
 import { localDateSchema } from '@dawnline/core/records/fields';
 import { habitSchema } from '@dawnline/core/records/habit';
 import { mealSchema } from '@dawnline/core/records/meal';
-import { sleepStageSchema } from '@dawnline/core/records/sleep';
 import { vitalSampleSchema } from '@dawnline/core/records/vital';
 import { providerSchema, wearableProviderSchema } from '@dawnline/core/sources/providers';
 import { isTimeZone } from '@dawnline/core/time/zones';
+import isNull from 'lodash/isNull.js';
+import isObject from 'lodash/isObject.js';
+import mapValues from 'lodash/mapValues.js';
+import omitBy from 'lodash/omitBy.js';
 import { z } from 'zod';
 import { healthFileSchema } from '../health/contents';
+import { stageNameSchema } from './stage-names';
 
 const time = z.union(
   [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
@@ -15,23 +19,11 @@ const time = z.union(
 const amount = z.number().min(0).nullable().default(null);
 const origin = { source: providerSchema, writer: z.string().default('') };
 
-function anyCase<T extends z.ZodType<string, string>>(words: T): z.ZodPipe<z.ZodString, T> {
-  return z.string().trim().toLowerCase().pipe(words);
-}
-
 const sleep = z.object({
   ...origin,
   start: time,
   end: time,
-  stages: z
-    .array(
-      z.object({
-        stage: anyCase(z.enum([...sleepStageSchema.options, 'asleep', 'inbed'])),
-        start: time,
-        end: time,
-      }),
-    )
-    .nullish(),
+  stages: z.array(z.object({ stage: stageNameSchema, start: time, end: time })).default([]),
   awakeMin: amount,
   remMin: amount,
   lightMin: amount,
@@ -41,16 +33,16 @@ const sleep = z.object({
 const vital = z.object({
   ...origin,
   type: vitalSampleSchema.shape.type,
-  value: vitalSampleSchema.shape.value,
+  value: vitalSampleSchema.shape.value.default(0),
   recordedAt: time,
 });
 
 const workout = z.object({
   ...origin,
-  externalId: z.string().nullish(),
+  externalId: z.coerce.string().default(''),
   type: z.string().default('other'),
   start: time,
-  durationMin: z.number().positive(),
+  durationMin: z.number().min(0),
   distanceKm: amount,
   avgHr: amount,
   maxHr: amount,
@@ -59,7 +51,7 @@ const workout = z.object({
 
 const meal = z.object({
   eatenAt: time,
-  mealType: anyCase(mealSchema.shape.mealType).default('snack'),
+  mealType: z.string().trim().toLowerCase().pipe(mealSchema.shape.mealType).default('snack'),
   name: mealSchema.shape.name.default('Meal'),
   kcal: mealSchema.shape.kcal,
   proteinG: mealSchema.shape.proteinG.default(0),
@@ -95,3 +87,19 @@ export const replayCaseSchema = z.object({
 });
 
 export type ReplayCase = z.infer<typeof replayCaseSchema>;
+
+/** These keep their nulls, since they go to the real readers and mappers as they are. */
+const RAW_INPUTS = ['healthKit', 'healthConnect', 'body'];
+
+function withoutNulls(given: unknown): unknown {
+  if (Array.isArray(given)) return given.map(withoutNulls);
+  if (!isObject(given)) return given;
+  return mapValues(omitBy(given, isNull), (value, key) =>
+    RAW_INPUTS.includes(key) ? value : withoutNulls(value),
+  );
+}
+
+/** A null field counts as left out. */
+export function readCase(given: unknown): ReplayCase {
+  return replayCaseSchema.parse(withoutNulls(given));
+}

@@ -1,13 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { z } from 'zod';
-import { replayCaseSchema } from './case';
+import { readCase } from './case';
 import { replay } from './replay';
 
 const [file] = process.argv.slice(2);
 
 try {
   if (!file) throw new Error('Usage: npm run -s replay -- case.json');
-  const given = replayCaseSchema.parse(JSON.parse(new TextDecoder().decode(await readFile(file))));
+  const given = readCase(JSON.parse(new TextDecoder().decode(await readFile(file))));
   console.log(JSON.stringify(await replay(given), null, 2));
 } catch (error) {
   console.error(error instanceof z.ZodError ? z.prettifyError(error) : String(error));

@@ -1,11 +1,13 @@
+import type { WorkoutCopy } from '@dawnline/core/load/merge-workouts';
 import { nameKey } from '@dawnline/core/name-key';
 import type { Drafts, HealthDrafts } from '@dawnline/core/records/collections';
 import { habitEntryId } from '@dawnline/core/records/habit';
 import type { StageSpan } from '@dawnline/core/records/sleep';
-import type { Sleep } from '@dawnline/core/sleep/detail';
+import type { TimedSleep } from '@dawnline/core/sleep/detail';
 import { efficiencyOf } from '@dawnline/core/sleep/stitch';
 import { flattenStages, stageTotals, type StageTotals } from '@dawnline/core/sleep/timeline';
 import { MINUTE_MS, type LocalDate } from '@dawnline/core/time/days';
+import { lengthOf } from '@dawnline/core/time/spans';
 import { localDateAt, offsetInZone, type Instant } from '@dawnline/core/time/zones';
 import keyBy from 'lodash/keyBy.js';
 import type { ReplayCase } from './case';
@@ -24,10 +26,10 @@ function momentOf(time: string, zone: string): { at: Instant; offsetMin: number;
 }
 
 function timelineOf({ stages }: GivenSleep): StageSpan[] | null {
-  if (!stages?.length) return null;
+  if (stages.length === 0) return null;
   const spans = stages.flatMap(({ stage, start, end }): StageSpan[] => {
     const span = { start: Date.parse(start), end: Date.parse(end) };
-    return stage === 'inbed' ? [] : [{ stage: stage === 'asleep' ? 'unstaged' : stage, ...span }];
+    return stage === 'inbed' ? [] : [{ stage, ...span }];
   });
   return flattenStages(spans);
 }
@@ -42,7 +44,7 @@ function givenTotals(
   return { ...stageTotals([]), asleepMin: unstagedMin, awakeMin, unstagedMin };
 }
 
-function sleepOf(given: GivenSleep, zone: string): Sleep {
+function sleepOf(given: GivenSleep, zone: string): TimedSleep {
   const [from, to] = [momentOf(given.start, zone), momentOf(given.end, zone)];
   const span = { start: from.at, end: to.at };
   const stages = timelineOf(given);
@@ -66,35 +68,48 @@ export function latestById<T extends { id: string }>(records: T[]): T[] {
   return Object.values(keyBy(records, 'id'));
 }
 
+/** The readers and mappers pass over such a record too, and real exports hold them. */
+function lasting<T>(name: string, records: T[], minutesOf: (record: T) => number): T[] {
+  return records.filter((record, index) => {
+    if (minutesOf(record) <= 0) console.error(`${name}[${index}] is skipped: it has no length`);
+    return minutesOf(record) > 0;
+  });
+}
+
+function workoutOf(given: ReplayCase['workouts'][number], zone: string): WorkoutCopy {
+  const { at: start, ...place } = momentOf(given.start, zone);
+  // Without an id, only a copy that is the same in every field replaces another.
+  const externalId = given.externalId || Object.values(given).join();
+  return {
+    ...given,
+    ...place,
+    id: [given.source, given.writer, externalId].join(':'),
+    externalId,
+    start,
+    end: start + Math.round(given.durationMin * MINUTE_MS),
+    type: workoutTypeNamed(given.type),
+    deviceModel: null,
+  };
+}
+
 export function plainHealthRecords({
   sleep,
   vitals,
   workouts,
   timeZone,
 }: ReplayCase): HealthDrafts {
+  const sessions = sleep.map((given) => sleepOf(given, timeZone));
+  const copies = workouts.map((given) => workoutOf(given, timeZone));
   return {
-    sleep: sleep.map((given) => sleepOf(given, timeZone)).filter(({ asleepMin }) => asleepMin > 0),
+    sleep: lasting('sleep', sessions, (session) =>
+      Math.min(session.asleepMin, lengthOf(session) / MINUTE_MS),
+    ),
     vitals: vitals.map((vital) => {
       const { at, ...place } = momentOf(vital.recordedAt, timeZone);
       const id = [vital.source, vital.writer, vital.type, at, vital.value].join(':');
       return { ...vital, ...place, id, method: 'reading', recordedAt: at };
     }),
-    workouts: workouts.map((workout) => {
-      const { at: start, ...place } = momentOf(workout.start, timeZone);
-      const end = start + Math.round(workout.durationMin * MINUTE_MS);
-      const externalId = workout.externalId ?? `${start}-${end}`;
-      const id = [workout.source, workout.writer, externalId].join(':');
-      return {
-        ...workout,
-        ...place,
-        id,
-        externalId,
-        start,
-        end,
-        type: workoutTypeNamed(workout.type),
-        deviceModel: null,
-      };
-    }),
+    workouts: lasting('workouts', copies, ({ durationMin }) => durationMin),
   };
 }
 
