@@ -31,6 +31,12 @@ describe('merging workouts', () => {
     expect(merge(...legs, parent)).toMatchObject([{ type: 'multisport', durationMin: 125 }]);
   });
 
+  it('never counts a part in place of the same writer’s whole', () => {
+    const whole = at('08:00', 100, { type: 'other', avgHr: 152 });
+    const part = at('08:00', 20, { type: 'swim', avgHr: 152, distanceKm: 1 });
+    expect(merge(part, whole)).toMatchObject([{ durationMin: 100, load: 80 }]);
+  });
+
   it('treats an average HR of 0 as missing, and follows the max HR setting', () => {
     expect(merge(at('10:00', 50, { avgHr: 0 }))).toMatchObject([{ load: 30, avgHr: null }]);
     expect(mergeWorkouts([at('10:00', 50, { avgHr: 150 })], 200)[0].load).toBe(37.5);

@@ -27,9 +27,10 @@ function isSameEffort(a: WorkoutCopy, b: WorkoutCopy): boolean {
   return overlapOf(a, b) * 2 >= Math.min(lengthOf(a), lengthOf(b));
 }
 
+/** Not every writer labels a parent, so one is also known by its length. */
 function isLegOf(leg: WorkoutCopy, parent: WorkoutCopy): boolean {
   return (
-    parent.type === 'multisport' &&
+    (parent.type === 'multisport' || lengthOf(leg) * 2 <= lengthOf(parent)) &&
     leg.type !== 'multisport' &&
     originKey(leg) === originKey(parent) &&
     isSameEffort(leg, parent)
