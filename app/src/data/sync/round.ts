@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import type { DataServices } from '../data-services';
+import { lastClockReading, onServerClock } from '../store/clock';
 import { localValue } from '../store/local-values';
 import type { Store } from '../store/store';
 import type { Exchange } from './exchange';
@@ -29,6 +30,7 @@ export function createRound({ store, exchange, startSteps, now, online }: RoundP
     if (!isOnline) return 'offline';
     const syncedAt = now();
     await store.transaction((transaction) => lastSyncedAt.write(transaction, syncedAt));
-    return { syncedAt, serverIsWorking: await store.read(serverIsWorking) };
+    const serverTime = onServerClock(syncedAt, await store.read(lastClockReading.read));
+    return { syncedAt, serverTime, serverIsWorking: await store.read(serverIsWorking) };
   };
 }

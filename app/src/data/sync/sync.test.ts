@@ -3,7 +3,7 @@ import { afterEach, beforeEach, expect, test, vi } from 'vitest';
 import { ApiError } from '../api/api-error';
 import { createSync, type Round } from './sync';
 
-const DONE = { syncedAt: 5, serverIsWorking: false };
+const DONE = { syncedAt: 5, serverTime: 9, serverIsWorking: false };
 const DOWN = new ApiError('unavailable', 503, '');
 
 beforeEach(() => void vi.useFakeTimers({ now: 0 }));
@@ -19,7 +19,12 @@ test('calls during a round share one more round, a refresh if any asked for it',
   await vi.runAllTimersAsync();
 
   expect(round.mock.calls).toEqual([[{ refresh: false }], [{ refresh: true }]]);
-  expect(sync.status.getState()).toEqual({ isSyncing: false, lastSyncedAt: 5, failure: null });
+  expect(sync.status.getState()).toEqual({
+    isSyncing: false,
+    lastSyncedAt: 5,
+    serverTime: 9,
+    failure: null,
+  });
 });
 
 test('a failure is named and retried ever more slowly, up to five minutes apart', async () => {

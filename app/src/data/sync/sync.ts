@@ -8,6 +8,8 @@ export interface SyncStatus {
   isSyncing: boolean;
   /** Null until this device has had everything from the server once. */
   lastSyncedAt: Instant | null;
+  /** The server's clock at the last sync since launch, or 0. Its stamps are aged by this. */
+  serverTime: Instant;
   /** Why the last sync failed, as `failureCode` names it. */
   failure: string | null;
 }
@@ -22,12 +24,18 @@ export interface Sync {
   stop: () => void;
 }
 
-export type RoundResult = 'offline' | { syncedAt: Instant; serverIsWorking: boolean };
+export type RoundResult =
+  'offline' | { syncedAt: Instant; serverTime: Instant; serverIsWorking: boolean };
 export type Round = (options: { refresh: boolean }) => Promise<RoundResult>;
 
 /** Runs one round at a time, joins the calls that wait, retries failures and polls pending work. */
 export function createSync(round: Round, lastSyncedAt: Instant | null): Sync {
-  const status = createStore<SyncStatus>(() => ({ isSyncing: false, lastSyncedAt, failure: null }));
+  const status = createStore<SyncStatus>(() => ({
+    isSyncing: false,
+    lastSyncedAt,
+    serverTime: 0,
+    failure: null,
+  }));
   const inTurn = pLimit(1);
   let waiting: Promise<void> | null = null;
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -51,7 +59,8 @@ export function createSync(round: Round, lastSyncedAt: Instant | null): Sync {
       const result = await round({ refresh });
       failures = 0;
       if (result === 'offline') return status.setState({ isSyncing: false, failure: null });
-      status.setState({ isSyncing: false, failure: null, lastSyncedAt: result.syncedAt });
+      const { syncedAt, serverTime } = result;
+      status.setState({ isSyncing: false, failure: null, lastSyncedAt: syncedAt, serverTime });
       if (result.serverIsWorking) runAfter(pollDelayMs(polls++));
     } catch (error) {
       owesRefresh ||= refresh;

@@ -24,10 +24,10 @@ interface ResponseProps {
 
 function Response({ question: { id, text }, answer, asking }: ResponseProps): ReactNode {
   const { t } = useTranslation();
-  const { lastSyncedAt } = useSyncStatus();
+  const { serverTime } = useSyncStatus();
   const attempt = asking.variables?.id === id ? asking : null;
   if (answer?.status === 'ready') return <AnswerBubble answer={answer} />;
-  const isStuck = answer ? hasFailed(answer, lastSyncedAt ?? 0) : attempt?.isError;
+  const isStuck = answer ? hasFailed(answer, serverTime) : attempt?.isError;
   if (!isStuck || attempt?.isPending) return <TypingBubble />;
   const reason = (error: Error): string =>
     failureCode(error) === 'rateLimited'

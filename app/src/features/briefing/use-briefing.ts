@@ -18,7 +18,7 @@ type BriefingState =
 export function useBriefing(): BriefingState {
   const account = useAccount();
   const { now, timeZone } = useServices();
-  const { isSyncing, lastSyncedAt, failure } = useSyncStatus();
+  const { isSyncing, lastSyncedAt, serverTime, failure } = useSyncStatus();
   const settings = useSettings();
   const today = useToday();
   const isOnline = useOnline() && failure !== 'unreachable';
@@ -48,7 +48,9 @@ export function useBriefing(): BriefingState {
   if (stored.isPending || !summary) return { status: 'pending' };
   if (!isExpected) return { status: 'early' };
   if (!isOnline) return { status: 'offline' };
-  const isStuck = briefing ? hasFailed(briefing, time) : !request.isPending || failure !== null;
+  const isStuck = briefing
+    ? hasFailed(briefing, serverTime)
+    : !request.isPending || failure !== null;
   return isStuck && !request.isFetching && !stored.isFetching
     ? { status: 'failed', retry: () => void request.refetch() }
     : { status: 'pending' };
