@@ -7,6 +7,7 @@ import {
   countUnsentPhotos,
   forgetPhoto,
   markPhoto,
+  markPhotosUnsent,
   photosToUpload,
   sparePhotos,
 } from './photo-table';
@@ -61,6 +62,7 @@ export function photoSync(files: PhotoFiles): AccountFeature {
         await store.transaction((sql) => forgetPhoto(sql, key));
       }
     },
+    onServerRestored: markPhotosUnsent,
     countUnsent: countUnsentPhotos,
     erase: async (userId) => files.folderOf(userId).erase(),
   };

@@ -24,6 +24,10 @@ export async function markPhoto(sql: Sql, key: string, state: PhotoState): Promi
   await sql.run('insert or replace into photos (key, state) values (?, ?)', key, state);
 }
 
+export async function markPhotosUnsent(sql: Sql): Promise<void> {
+  await sql.run("update photos set state = 'unsent' where state = 'stored'");
+}
+
 export async function forgetPhoto(sql: Sql, key: string): Promise<void> {
   await sql.run('delete from photos where key = ?', key);
 }

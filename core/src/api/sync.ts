@@ -71,6 +71,8 @@ export const syncRoutes = {
       changes: changesSchema,
       cursor: z.int(),
       hasMore: z.boolean(),
+      /** Changes when a backup is restored. Earlier cursors are void, and pushes may be lost. */
+      historyId: z.string(),
     }),
   },
 } as const satisfies Record<string, Route>;

@@ -21,6 +21,8 @@ export const users = pgTable('users', {
   premiumExpiresAt: instant(),
   /** The highest version given to any of this user's records. */
   version: bigint({ mode: 'number' }).notNull().default(0),
+  /** The operator renews it after restoring a backup, which has devices send what was lost. */
+  historyId: uuid().notNull().defaultRandom(),
 });
 
 /** The `userId` column of any table. Its rows go when the user does. */

@@ -7,7 +7,7 @@ import { accountDeleted } from '../http/api-error';
 import { users } from './tables';
 
 /** Selects a `User`. */
-export const userColumns = omit(getTableColumns(users), 'version');
+export const userColumns = omit(getTableColumns(users), 'version', 'historyId');
 
 /** The one row of a query about a user. There is none once the account has been deleted. */
 export function ofLivingUser<T>([row]: T[]): T {

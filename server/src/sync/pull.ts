@@ -28,15 +28,17 @@ export const pull = implement(syncRoutes.pull, async ({ services, user: caller, 
   const located = await inZone(services, caller, body.timeZone);
   if (body.refresh) await refresh(services, located);
 
-  const { version, ...user } = ofLivingUser(
+  const { version, historyId, ...user } = ofLivingUser(
     await database.select().from(users).where(eq(users.id, caller.id)),
   );
   // A cursor from the future was given out before the database was restored from a backup.
   const cursor = body.cursor > version ? 0 : body.cursor;
-  if (cursor === version) return { changes: {}, cursor, hasMore: false, user, serverTime: now() };
+  if (cursor === version) {
+    return { changes: {}, cursor, hasMore: false, historyId, user, serverTime: now() };
+  }
 
   await limitSync(services, user.id);
   const page = await readPage(database, user.id, cursor);
   const hasMore = cursor < page.cursor && page.cursor < version;
-  return { ...page, hasMore, user, serverTime: now() };
+  return { ...page, hasMore, historyId, user, serverTime: now() };
 });

@@ -111,7 +111,7 @@ export function writeRecords<T>(
 ): Promise<T> {
   return inUserTurn(userId, () =>
     inTransaction(database, async (tx) => {
-      const { version, ...user } = await lockUser(tx, userId);
+      const { version, historyId, ...user } = await lockUser(tx, userId);
       return work(new RecordWriter(tx, user, version, now()));
     }),
   );

@@ -71,6 +71,7 @@ export function memoryRecords(now: () => number) {
         serverTime: now(),
         changes: asChanges(page),
         cursor: page.at(-1)?.version ?? cursor,
+        historyId: 'unbroken',
         hasMore: page.length < unseen.length,
       };
     },

@@ -29,6 +29,8 @@ export interface AccountFeature {
   beforeRefresh?: (account: Account) => Promise<void>;
   /** Runs in every sync, once the records are exchanged. A failure is retried with backoff. */
   afterExchange?: (account: Account) => Promise<void>;
+  /** Queues again what the feature has sent, since the server has gone back to a backup. */
+  onServerRestored?: (sql: Sql) => Promise<void>;
   countUnsent?: (sql: Sql) => Promise<number>;
   /** Removes what the feature keeps outside the account's database. */
   erase?: (userId: string) => Promise<void>;
@@ -49,10 +51,13 @@ export async function openAccount(
 ): Promise<Account> {
   const connection = await services.sqlite.openDatabaseAsync(databaseName(userId));
   const store = await openStore(connection, { deviceId, now: services.now });
+  const onServerRestored = async (sql: Sql): Promise<void> => {
+    for (const feature of features) await feature.onServerRestored?.(sql);
+  };
   const round = createRound({
     ...services,
     store,
-    exchange: createExchange({ ...services, store, api, expectUser }),
+    exchange: createExchange({ ...services, store, api, expectUser, onServerRestored }),
     startSteps: (step) => features.map(async (feature) => feature[step]?.(account)),
   });
   const account: Account = {

@@ -7,12 +7,14 @@ import noop from 'lodash/noop.js';
 import type { Api } from '../api/api-client';
 import { failureCode } from '../api/api-error';
 import type { DataServices } from '../data-services';
+import type { Sql } from '../database/database';
 import { onServerClock, type ClockReading } from '../store/clock';
 import { advanceCursor, readCursor } from '../store/cursor';
 import { checkEditTimes } from '../store/local-edits';
 import { hasEditsToSend, nextBatch, settleBatch } from '../store/outbox';
 import { applyServerChanges } from '../store/server-changes';
-import type { Store } from '../store/store';
+import { knownHistoryId, requeueEverything } from '../store/server-history';
+import type { Store, Transaction } from '../store/store';
 
 const LARGEST_BATCH_BYTES = SYNC_LIMITS.pushBytes / 2;
 const SMALLEST_BATCH_BYTES = 30_000;
@@ -22,6 +24,8 @@ interface ExchangeParts extends Pick<DataServices, 'now' | 'timeZone'> {
   api: Api;
   /** Called as a pull is sent. Returns what takes the user in its reply. */
   expectUser: () => (user: User) => Promise<void>;
+  /** Runs in the transaction that queues every record again. */
+  onServerRestored?: (sql: Sql) => Promise<void>;
 }
 
 interface Page extends RouteResponse<typeof syncRoutes.pull> {
@@ -33,7 +37,14 @@ interface Page extends RouteResponse<typeof syncRoutes.pull> {
 /** Brings the device and the server level. `refresh` also has the server read its sources. */
 export type Exchange = (options: { refresh: boolean }) => Promise<void>;
 
-export function createExchange({ store, api, now, timeZone, expectUser }: ExchangeParts): Exchange {
+export function createExchange({
+  store,
+  api,
+  now,
+  timeZone,
+  expectUser,
+  onServerRestored,
+}: ExchangeParts): Exchange {
   let batchBytes = LARGEST_BATCH_BYTES;
 
   async function fetchPage(cursor: number, refresh: boolean): Promise<Page> {
@@ -46,16 +57,30 @@ export function createExchange({ store, api, now, timeZone, expectUser }: Exchan
     return { ...page, after: cursor, onArrival };
   }
 
+  /** Starts over, and says so, if the server has been restored from a backup. */
+  async function followHistory(transaction: Transaction, page: Page): Promise<boolean> {
+    const known = await knownHistoryId.read(transaction);
+    if (known !== page.historyId) await knownHistoryId.write(transaction, page.historyId);
+    const wasRestored = (known !== null && known !== page.historyId) || page.cursor < page.after;
+    if (!wasRestored) return false;
+    await requeueEverything(transaction);
+    await onServerRestored?.(transaction);
+    return true;
+  }
+
   async function storePages(page: Page): Promise<void> {
     // The next page travels while this one is stored. If it fails, that is heard below.
     const next = page.hasMore ? fetchPage(page.cursor, false) : null;
     next?.catch(noop);
-    await store.transaction(async (transaction) => {
+    const startsOver = await store.transaction(async (transaction) => {
+      if (await followHistory(transaction, page)) return true;
       const device = now();
       await checkEditTimes(transaction, { device, server: onServerClock(device, page.onArrival) });
       await applyServerChanges(transaction, page.changes);
       await advanceCursor(transaction, page.after, page.cursor);
+      return false;
     });
+    if (startsOver) return pull(false);
     if (!next) return;
     const wasRewound = (await store.read(readCursor)) !== page.cursor;
     return wasRewound ? pull(false) : storePages(await next);
