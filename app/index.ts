@@ -1,5 +1,6 @@
 import { openSettings } from 'expo-linking';
 import { deviceHealthSource } from '@/health/device-source';
+import { setAppearance } from '@/platform/appearance';
 import { refreshInBackground } from '@/platform/background-refresh';
 import { buildSettings } from '@/platform/build-settings';
 import { deviceServices } from '@/platform/device-services';
@@ -21,6 +22,7 @@ const { refresh } = start({
   reminders,
   glanceSurfaces: glanceSurfaces(device),
   openSettings,
+  setAppearance,
   billing: null,
   sharing,
 });

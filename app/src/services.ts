@@ -1,3 +1,4 @@
+import type { Settings } from '@dawnline/core/records/settings';
 import type { ComponentType } from 'react';
 import type { DataServices } from './data/data-services';
 import type { Reminders } from './features/briefing/reminders';
@@ -15,6 +16,8 @@ export interface Services extends DataServices {
   glanceSurfaces: GlanceSurface[];
   /** Opens Dawnline's page in the system's settings. */
   openSettings: () => Promise<void>;
+  /** For what the system draws over the app: the keyboard, its sheets and its bars. */
+  setAppearance: (appearance: Settings['appearance']) => void;
   /** Null in a build that cannot take purchases. */
   billing: Billing | null;
   sharing: Sharing;

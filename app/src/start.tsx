@@ -18,6 +18,9 @@ export function start(services: Services): RunningApp {
   const session = createSession(services, accountFeatures(services));
   const queryClient = createQueryClient(session);
   const publishGlance = startPublishing(services, session);
+  session.state.subscribe(({ settings: { appearance } }, previous) => {
+    if (appearance !== previous.settings.appearance) services.setAppearance(appearance);
+  });
   void session.restore();
 
   registerRootComponent(function Root(): ReactNode {

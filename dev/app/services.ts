@@ -1,6 +1,8 @@
 import { openSettings } from 'expo-linking';
+import noop from 'lodash/noop.js';
 import { Platform } from 'react-native';
 import { deviceHealthSource } from '@/health/device-source';
+import { setAppearance } from '@/platform/appearance';
 import { deviceServices } from '@/platform/device-services';
 import { glanceSurfaces } from '@/platform/glance-surfaces';
 import { photoFiles } from '@/platform/photo-files';
@@ -40,6 +42,7 @@ export function devServices(): Services {
     reminders: inBrowser ? browserReminders : reminders,
     glanceSurfaces: [...recordedSurfaces(device), ...(inBrowser ? [] : glanceSurfaces(device))],
     openSettings: inBrowser ? explainSettings : openSettings,
+    setAppearance: inBrowser ? noop : setAppearance,
     sharing: inBrowser ? browserSharing : sharing,
     // Read at each use, since the dev panel can take the store away.
     get billing() {
