@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@dawnline/core/time/days';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
 import { nodeServices } from '../../../../dev/device/node-services';
 import { signedInDevice } from '../../../../test/support/devices';
@@ -22,6 +23,12 @@ test('a sync with nothing new is one request', async () => {
   const { sync } = await setUp();
   await sync.refresh();
   expect(api.requests).toMatchObject([{ body: { refresh: true } }]);
+});
+
+test('the status gives the server’s time, whatever the device’s clock says', async () => {
+  const services = { ...nodeServices(api.url), now: () => Date.now() + DAY_MS };
+  const { sync } = await signedInDevice(services, api.signIn());
+  expect(Math.abs(sync.status.getState().serverTime - Date.now())).toBeLessThan(HOUR_MS);
 });
 
 test('a save is sent without being asked', async () => {
