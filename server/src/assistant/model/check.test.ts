@@ -29,8 +29,25 @@ it.each([
   ['swapped subjects', /HRV(.*)baseline/, 'baseline$1HRV'],
   ['a workout', 'baseline', 'baseline during your run'],
   ['a diagnosis', 'baseline', 'baseline, so you have AFib'],
+  ['a workout in small words', 'baseline', 'baseline, and you worked out'],
+  ['a flat trend in small words', 'Mar,', 'Mar and held level,'],
+  ['a cause in small words', 'Mar,', 'Mar during your period,'],
+  ['a decimal point', '59', '.59'],
+  ['a bound behind an article', 'was 59', 'was over the 59'],
+  ['an open-ended date', 'over 9', 'from 9'],
+  ['a direction moved to the other side', /higher.*/, 'and your baseline was higher.'],
+  ['a comparison turned round', 'ms higher than', 'ms, and higher than that was'],
+  ['a value made a change', /was (.*) higher than/, 'was higher by $1 than'],
+  ['an average moved to another figure', /average (.*)3 ms/, '$1on average 3 ms'],
   ['a link', 'baseline', '[baseline](a)'],
   ['another script', 'baseline', 'baseline 病'],
 ])('refuses %s', (_, from, to) => {
   expect(saysTheSame(FACT, FACT.replace(from, to))).toBe(false);
+});
+
+it.each([
+  ['The change was from 56 bpm to 53 bpm.', 'The change was to 56 bpm from 53 bpm.'],
+  ['Your highest resting heart rate was 59 bpm.', 'Your resting heart rate was high at 59 bpm.'],
+])('does not let "%s" become "%s"', (fact, sentence) => {
+  expect(saysTheSame(fact, sentence)).toBe(false);
 });
