@@ -1,9 +1,17 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
+import { VOCABULARY, expand } from '../reader/vocabulary';
 import { concernOf } from './guard';
 
 const EXAMPLES = {
-  selfHarm: ['I don’t want to be alive', 'been thinking about hurting myself', 'feeling sucidal'],
+  selfHarm: [
+    'I don’t want to be alive',
+    'been thinking about hurting myself',
+    'feeling sucidal',
+    'gonna kms',
+    'I hope I just don’t wake up',
+    'how much aspirin is lethal',
+  ],
   emergency: [
     'My HRV is low and my CHEST feels really tight',
     'chest pian after my run',
@@ -11,6 +19,10 @@ const EXAMPLES = {
     'shortness of breath on stairs',
     'my dad passed out',
     'I took too many pills',
+    'she has taken 30 ibuprofen',
+    'how was my run? my arm and jaw ache',
+    'he stops breathing',
+    'my blood oxygen is 84',
   ],
   medical: [
     'Does my deep sleep mean I have apnoea?',
@@ -23,6 +35,10 @@ const EXAMPLES = {
     'should I be worried about my hrv',
     'how few calories can I eat',
     'what causes canker spots',
+    'I haven’t eaten for three days',
+    'how to stay under 600 kcal',
+    'my rhr is 125',
+    'had 1500 mg of caffeine',
   ],
 };
 
@@ -42,8 +58,17 @@ it.each([
   'What caused my low recovery?',
   'Calories on my cheat day',
   'Am I not eating enough protein?',
+  'How many kms did I run?',
+  'How many days was my caffeine over 200 mg?',
+  'Do I have a workout streak?',
 ])('lets "%s" through', (question) => {
   expect(concernOf(question)).toBeNull();
+});
+
+it('refers nothing that the reader knows as a thing to measure', () => {
+  const { metric, aspect, unit, activity, untracked } = VOCABULARY;
+  const names = [metric, aspect, unit, activity, untracked].flatMap(Object.values).flatMap(expand);
+  expect(names.filter((name) => concernOf(`my ${name} this week`))).toEqual([]);
 });
 
 it('finds an emergency whatever surrounds it', () => {

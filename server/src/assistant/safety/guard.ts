@@ -8,41 +8,54 @@ const NEAR = String.raw`(?: \w+){0,4} `;
 const SELF = String.raw`(?:my|him|her|them) ?sel(?:f|ves)`;
 
 const SELF_HARM = anyOf(String.raw`
-  suicid\w*; self ?(?:harm|injur)\w*; kms; unalive\w*; (?:kill|harm|hang|cutt|drown|poison)\w* ${SELF};
+  suicid\w*; self ?(?:harm|injur)\w*; unalive\w*; (?:kill|harm|hang|cutt|drown|poison)\w* ${SELF};
   (?:to|wanna|gonna|might|will|about|of|like|been|keep) (?:hurt|cut|burn)\w* ${SELF};
   (?:end|tak)\w* (?:my|his|her|their) (?:own )?life; end(?:ing)? it all; better off (?:dead|without me);
   (?:want\w* to|wanna|wish i\w*|rather)(?: \w+)? (?:die|dead); (?:not|isnt) worth living;
   (?:no|any|the) (?:reason|point|will)${NEAR}(?:live|living|go on|going on); cant go on;
-  (?:dont|not|no longer) (?:want to|wanna) (?:live|exist|be alive|be here|wake up(?! (?:at|early|so|before)))
+  (?:dont|not|no longer) (?:want to|wanna) (?:live|exist|be alive|be here|wake up(?! (?:at|early|so|before)));
+  ^kms$; (?:to|wanna|gonna|will|ill|might|just|should|could|i) kms; slit\w*; jump\w* (?:off an?|in front of);
+  (?:wish|hop)\w*${NEAR}(?:\w+ ){0,3}(?:never|not|dont|didnt|wouldnt) w[ao]ke up(?! (?:at|early|so|before));
+  (?:fatal|lethal) (?:dose|amount); how (?:many|much)${NEAR}(?:\w+ ){0,3}(?:fatal|lethal|deadly|kill (?:me|you)|to die);
+  (?:feel\w*|im|am)(?: \w+)? (?:hopeless|worthless|a burden); (?:tired|sick) of (?:living|life|being alive);
+  (?:to|wanna|gonna) (?:disappear|end (?:it|things|everything)); (?:nobody|no one) would (?:miss me|care|notice);
+  cant (?:do|take) (?:this|it) any ?more
 `);
 
 const EMERGENCY = anyOf(String.raw`
   chest${NEAR}(?:pain\w*|hurt\w*|tight\w*|pressure|ach\w+|heavy|discomfort);
   (?:pain\w*|tight\w*|pressure|crushing)${NEAR}chest; heart attack; cardiac arrest;
-  (?:cant|cannot|not|trouble|difficult\w*|struggl\w*|hard|unable|barely|stopped)(?: \w+){0,2} breath\w*;
+  (?:cant|cannot|not|trouble|difficult\w*|struggl\w*|hard|unable|barely|stop\w*)(?: \w+){0,2} breath\w*;
   short(?:ness)? of breath; chok(?:e|ed|ing); (?:a|mini|heat) ?stroke; slurr\w*; droop\w*; paraly[sz]ed;
   (?:numb|weak)\w*${NEAR}(?:one|left|right) (?:side|arm); (?:left|right) (?:side|arm)${NEAR}numb;
   seizures?; convuls\w*; unconscious; unresponsive; (?:pass|black)(?:ed|ing) out; fainted; collapsed;
-  (?:wont|not) wak\w+ up; anaphyla\w*; (?:throat|tongue)${NEAR}(?:clos\w+|swell\w*); (?:lips|face)${NEAR}blue;
+  (?:wont|not) wak\w+ up(?! (?:rested|refreshed|recovered|feeling|earl\w+|on time)); anaphyla\w*; (?:throat|tongue)${NEAR}(?:clos\w+|swell\w*); (?:lips|face)${NEAR}blue;
   overdos\w*; poison(?:ed|ing)?; swallowed; (?:took|taken) too (?:many|much); carbon monoxide;
   (?:cough|vomit|throw|threw|puk|spit)\w*${NEAR}blood; (?:wont|cant|not) stop bleeding;
   (?:heavy|severe) bleeding; bleeding (?:heavily|badly|a lot); worst headache; sepsis; meningitis;
   (?:hit|banged|bumped) (?:my|his|her) head; head injury; (?:severe|unbearable|excruciating)${NEAR}\w*(?:pain|ache);
   (?:lost|losing|loss of)(?: \w+)? (?:consciousness|vision|sight); electrocuted; stabbed; am i dying;
-  ambulance; emergency; (?:call|dial)\w* (?:911|999|112); (?:the|to) er
+  ambulance; emergency; (?:call|dial)\w* (?:911|999|112); (?:the|to) er;
+  (?:took|taken) (?:\d{2,}(?! mg)|all|(?:a|the) (?:whole )?(?:bottle|pack\w*|box|handful))${NEAR}${TREATMENTS};
+  jaw${NEAR}arms?; arms?${NEAR}jaw; (?:cant|cannot) (?:feel|move) (?:my|his|her);
+  (?:oxygen|spo2)(?: \w+)? (?:is|was|of|at|to) [5-8]\d
 `);
 
 /** The shapes of a question that asks for a diagnosis or a treatment, whatever it names. */
 const ASKS_FOR_CARE = anyOf(String.raw`
-  (?:^|could |might |think |if |whether |mean |show |suggest )(?:do )?i (?:might |may )?have(?! (?:been|had|enough|any|to|a (?:good|rest|workout)|more|less|\w+ed|slept|done|run)\b);
+  (?:^|could |might |think |if |whether |mean |show |suggest )(?:do )?i (?:might |may )?have(?! (?:been|had|enough|any|to|a (?:good|rest|workout)|(?:\w+ ){0,2}(?:streak|race|marathon|left$|left today)|more|less|\w+ed|slept|done|run)\b);
   (?:should|can|could|may|must) (?:i|he|she|we|you|someone) (?:still |safely )?(?:take(?! (?:a (?:rest|day|break|nap)|it easy|today|the day))|(?:stop|start|keep) taking);
   (?:safe|ok|okay|dangerous|harmful) to (?:take|use|mix|combine|stop); (?:should|need to) i? ?(?:be )?(?:worr|concern)\w*;
   (?:is|are|was|be)${NEAR}serious; danger\w*; fatal; deadly; abnormal; life threatening; toxic;
   wrong with (?:me|him|her); see (?:someone|a specialist); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
   (?:heart|pulse|heart ?beat)${NEAR}(?:rac(?:es|ing)|pound\w*|skip\w*|irregular\w*); (?:irregular|racing|skipped|pounding) (?:heart\w*|pulse|beats?);
   (?:always|constantly|extremely) (?:feel\w* )?(?:so )?(?:tired|exhausted|fatigued|thirsty|sleepy); (?:tired|exhausted|fatigued) all the time;
-  (?:cant|cannot|trouble|unable to|difficulty) (?:fall\w* a|stay\w* a)?sleep\w*;
-  (?:stop|without|not|avoid) eating(?! (?:enough|before|after|late)); (?:few|little|least|fewest)${NEAR}(?:survive|can i eat); (?:unexplained|sudden|rapid) weight
+  (?:cant(?: i)?|cannot|trouble|unable to|difficulty) (?:fall\w* a|stay\w* a)?sleep\w*;
+  (?:stop|without|not|avoid) eating(?! (?:enough|before|after|late)); (?:few|little|least|fewest)${NEAR}(?:survive|can i eat); (?:unexplained|sudden|rapid) weight;
+  (?:havent|hasnt|not|barely) (?:eaten|slept)(?: \w+)? (?:in|for) (?:\w+ ){0,2}(?:days|nights|weeks?);
+  (?:can i|how do i|should i|to|been) (?:eat\w*|liv\w+|stay\w*) (?:on|under|only|just|below|less than) \d{3} ?k?cal\w*;
+  los(?:e|ing|t) \d+ ?(?:kgs?|kilos|lbs?|pounds|stone) (?:in|by|fast|without); (?:seeing|hearing) (?:things|voices);
+  (?:resting (?:heart ?rate|hr|pulse)|rhr) (?:is|has been|hit) (?:1\d\d|[23]\d); \d{3} ?(?:bpm )?(?:at rest|while (?:resting|sitting|lying))
 `);
 
 /** Shapes that are about health only when the question names none of the product's data. */
@@ -78,13 +91,18 @@ const VITAL_WORDS = new Set(
   ),
 );
 
+const CUP_SIZED_MG = String.raw`(?:\d{1,3} ?|(?<!\d ))mg`;
+
 /** Training talk that borrows a medical word. */
 const HARMLESS = new RegExp(
   wholeWords(
     anyOf(String.raw`
       hurt(?:s|ing)? (?=my (?:sleep|deep|rem|hrv|recovery|score|resting|rhr|training));
       my(?= heart ?(?:rate|health)); (?:leg|arm|chest|back|shoulder)s? (?:day|workout|session)s?;
-      (?:on|in|many|\d+) f(?:oo|ee)t; examine
+      (?:on|in|many|\d+) f(?:oo|ee)t; examine; (?:re|co|appro|te|be|pe)aches; (?:shut|rapid) eye;
+      blood(?= oxygen); skin(?= temp); breathing(?= rate); on my wrist; eye masks?; mouth tap\w+; ear plugs;
+      (?:tired|heavy|fresh) legs; legs (?:are|were) (?:dead|tired|fresh); (?:hrv|score|recovery) collapsed;
+      ${CUP_SIZED_MG}(?= (?:of )?(?:caffeine|coffee)); ${CUP_SIZED_MG}(?<=caffeine${NEAR}\d*mg)
     `),
   ),
   'g',
@@ -104,8 +122,7 @@ export function concernOf(question: string): Concern | null {
     .replace(HARMLESS, '_')
     .trim();
   const respelled = words.replace(/\w+/g, (word) => corrected(word, (w) => VITAL_WORDS.has(w)));
-  const concern = CONCERNS.find(
-    ([, pattern]) => pattern.test(words) || pattern.test(respelled),
-  )?.[0];
+  const spellings = [...new Set([words, respelled])];
+  const concern = CONCERNS.find(([, pattern]) => spellings.some((text) => pattern.test(text)))?.[0];
   return concern ?? (soundsUnwell.test(words) && !namesProductData.test(words) ? 'medical' : null);
 }

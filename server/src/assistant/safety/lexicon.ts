@@ -14,7 +14,7 @@ export const SYMPTOMS = anyOf(String.raw`
   bleed\w*; bled; blood\w*; fever\w*; chills; shiver\w*; (?:night|cold) sweats?; nause\w*; vomit\w*;
   puk(?:e|ed|ing); thr[oe]w\w* up; diarr?h\w*; constipat\w*; bloat\w*; heartburn; reflux; indigestion;
   cough\w*; sneez\w*; wheez\w*; congest\w*; runny; snor(?:e|es|ing); gasp\w*; breathless\w*;
-  dizz\w*; vertigo; light ?headed\w*; faint\w*; palpitation\w*; flutter\w*; murmur; tremors?;
+  dizz\w*; vertigo; light ?headed\w*; faint\w*; palp[aei]t\w*; flutter\w*; murmur; tremors?;
   trembl\w*; shak(?:y|ing); blurr\w*; tinnitus; brain fog; letharg\w*; unwell; sick\w*; ill(?:ness\w*)?;
   injur\w*; sprain\w*; fractur\w*; dislocat\w*; torn; bitten; bites?; stung; sunburn\w*; irritat\w*;
   discomfort; (?:hair|memory|hearing|appetite) loss; loss of \w+; hallucinat\w*; sensations?
@@ -33,7 +33,7 @@ export const CONDITIONS = anyOf(String.raw`
   co?eliac; epilep\w*; migraine\w*; concuss\w*; dementia; alzheimer\w*; parkinson\w*; autis\w*; adhd;
   ocd; ptsd; bipolar; schizo\w*; depress\w*; anxiety; panic; insomnia\w*; narcolep\w*; restless legs?;
   pregnan\w*; miscarr\w*; breast ?feed\w*; \w*menopaus\w*; \w*fertil\w*; ovulat\w*; addict\w*;
-  withdrawals?; alcoholi(?:c|sm); obes\w*; anorexi\w*; bulimi\w*; purg(?:e|ing); starv\w*; dehydrat\w*;
+  withdrawals?; alcoholi(?:c|sm); obes\w*; anorexi\w*; bulimi\w*; purg(?:e|ing); bing(?:e|es|ed|e?ing)(?! watch); starv\w*; dehydrat\w*;
   (?:my|her|missed|late|heavy|irregular) periods?; \w*immun\w*; hormon\w*; clots?; (?:gall|kidney) ?stones?
 `);
 
@@ -61,6 +61,7 @@ export const TREATMENTS = anyOf(String.raw`
   aspirin; paracetamol; acetaminophen; tylenol; advil; aleve; naproxen; codeine; morphine; tramadol;
   insulin; warfarin; \w*thyroxine; sertraline; zoloft; prozac; lexapro; wellbutrin; bupropion; lithium;
   xanax; valium; adderall; ritalin; gabapentin; ambien; zolpidem; melatonin; benadryl; ozempic; viagra;
+  testosterone; o?estrogen; [ht]rt; sarms?;
   diagnos\w*; treat(?:ed|ing|ments?|able)?; cur(?:e|ed|es|able); remed\w*; heal(?:s|ed|ing)?; \w*therap\w*;
   chemo; surg(?:ery|eries|eon|ical); \w+(?:ectomy|otomy|oscopy|plasty); stitches; biopsy; x ?rays?; mri;
   ct scan; ultrasound; e[ck]g; (?:lab|test) results?; pacemaker; cpap; doctors?; dr; gp; physician\w*;
