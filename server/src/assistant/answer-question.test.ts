@@ -138,6 +138,12 @@ describe('a withheld source', () => {
       { records: withOuraSleep },
     ],
     ['inside a baseline', 'how did I sleep', { records: oldOuraNight }],
+    [
+      'inside an average',
+      'how many days this week was my load above average',
+      { records: oldOuraRun },
+    ],
+    ['on the day before the period', 'hrv after runs since 21 Feb', { records: oldOuraRun }],
     ['inside the chronic load', 'chronic load today', { records: oldOuraRun }],
   ])('%s is answered exactly, and its figures are never sent', async (_, question, options) => {
     const answer = await ask(question, options);

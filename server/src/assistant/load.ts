@@ -1,3 +1,4 @@
+import type { Drafts } from '@dawnline/core/records/collections';
 import type { HabitEntry } from '@dawnline/core/records/habit';
 import { addDays, lastDays, type LocalDate } from '@dawnline/core/time/days';
 import { sql } from 'drizzle-orm';
@@ -27,6 +28,17 @@ function readFirstEntries(db: Executor, userId: string, habitIds: string[]): Pro
   return readRecordsWhere(db, userId, 'habitEntries', sql`id = any(${firstIds})`);
 }
 
+async function readHabits(db: Executor, userId: string, today: LocalDate): Promise<Drafts> {
+  const habits = await readRecords(db, userId, 'habits');
+  if (habits.length === 0) return {};
+  const habitIds = habits.map(({ id }) => id);
+  const [latest, first] = await Promise.all([
+    readRecords(db, userId, 'habitEntries', lastDays(ANSWER_DAYS + 1, today)),
+    readFirstEntries(db, userId, habitIds),
+  ]);
+  return { habits, habitEntries: unionBy(latest, first, 'id') };
+}
+
 /** The cost does not grow with the user's history. */
 export async function loadUserData(
   { database, now }: ServerServices,
@@ -34,23 +46,14 @@ export async function loadUserData(
   today: LocalDate,
 ): Promise<UserData> {
   const range = dataRange(today);
-  const habits = await readRecords(database, userId, 'habits');
-  const habitIds = habits.map(({ id }) => id);
   // Two copies of one workout can start on either side of midnight.
   const withMargin = { from: addDays(range.from, -1), to: addDays(today, 1) };
-  const records = {
-    habits,
-    habitEntries: unionBy(
-      await readRecords(database, userId, 'habitEntries', lastDays(ANSWER_DAYS + 1, today)),
-      await readFirstEntries(database, userId, habitIds),
-      'id',
-    ),
-    workouts: await readRecords(database, userId, 'workouts', withMargin),
-    connections: await readRecords(database, userId, 'connections'),
-  };
-  return userDataFrom(records, {
-    today,
-    settings: await readUserSettings(database, userId),
-    summaries: await readSummaries(database, userId, range, now()),
-  });
+  const [summaries, settings, workouts, connections, habits] = await Promise.all([
+    readSummaries(database, userId, range, now()),
+    readUserSettings(database, userId),
+    readRecords(database, userId, 'workouts', withMargin),
+    readRecords(database, userId, 'connections'),
+    readHabits(database, userId, today),
+  ]);
+  return userDataFrom({ ...habits, workouts, connections }, { today, settings, summaries });
 }

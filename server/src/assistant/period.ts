@@ -68,3 +68,13 @@ export function dayCount({ from, to }: DateRange): number {
 export function rangeBefore(range: DateRange): DateRange {
   return lastDays(dayCount(range), addDays(range.from, -1));
 }
+
+/** The days that led into the nights of these dates. */
+export function evesOf({ from, to }: DateRange): DateRange {
+  return { from: addDays(from, -1), to: addDays(to, -1) };
+}
+
+/** Less than a week is not scaled up to one. */
+export function perWeek(total: number, range: DateRange): number {
+  return total / Math.max(1, dayCount(range) / WEEKDAYS.length);
+}

@@ -2,6 +2,7 @@ import { DAY_METRICS, WORKOUT_METRICS } from '@dawnline/core/records/assistant';
 import { HABIT_LIMITS } from '@dawnline/core/records/habit';
 import { workoutTypeSchema } from '@dawnline/core/records/workout';
 import { z } from 'zod';
+import { METRICS, TARGETS } from './data/metrics';
 import { WEEKDAYS, periodSchema } from './period';
 
 const metricSchema = z.enum([...DAY_METRICS, ...WORKOUT_METRICS, 'habitAmount']);
@@ -13,10 +14,15 @@ export function isWorkoutMetric(metric: Metric | null): metric is WorkoutMetric 
   return (WORKOUT_METRICS as readonly unknown[]).includes(metric);
 }
 
+export function isNightMetric(metric: Metric | null): boolean {
+  return metric !== null && METRICS[metric].during === 'night';
+}
+
 const conditionSchema = z.strictObject({
   metric: z.enum([...DAY_METRICS, ...WORKOUT_METRICS]),
   op: z.enum(['>', '>=', '<', '<=', '=']),
-  value: z.number().min(0).max(1e6),
+  /** A yardstick stays a word, since plans go to the model and its value may be withheld. */
+  value: z.union([z.number().min(0).max(1e6), z.enum(['average', 'target'])]),
   /** `day` keeps a whole date when any of its workouts passes. */
   keeps: z.enum(['day', 'workout']),
 });
@@ -34,15 +40,24 @@ const dayKindSchema = z.enum([
   'workoutDays',
   'restDays',
   'lastWorkoutDay',
+  'afterWorkouts',
+  'afterRest',
+  'withoutHabit',
   ...WEEKDAYS,
 ]);
 export type DayKind = z.infer<typeof dayKindSchema>;
 
-export function followsWorkouts(days: DayKind | null): boolean {
-  return days === 'workoutDays' || days === 'restDays' || days === 'lastWorkoutDay';
+export function isDayAfter(days: DayKind | null): boolean {
+  return days === 'afterWorkouts' || days === 'afterRest';
 }
 
-const statSchema = z.enum(['mean', 'median', 'min', 'max', 'sum', 'sd', 'latest']);
+export function followsWorkouts(days: DayKind | null): boolean {
+  return (
+    days === 'workoutDays' || days === 'restDays' || days === 'lastWorkoutDay' || isDayAfter(days)
+  );
+}
+
+const statSchema = z.enum(['mean', 'median', 'min', 'max', 'sum', 'sd', 'latest', 'weekly']);
 export type Stat = z.infer<typeof statSchema>;
 
 /** What a question asks for. Every field is required, which all model servers can enforce. */
@@ -53,6 +68,8 @@ export const planSchema = z.strictObject({
     'countDays',
     'countWorkouts',
     'listWorkouts',
+    'streak',
+    'lastDay',
     'trend',
     'compare',
     'baseline',
@@ -60,6 +77,7 @@ export const planSchema = z.strictObject({
     'habitEffect',
     'relation',
     'explainRecovery',
+    'explainMetric',
     'overview',
     'notTracked',
     'medical',
@@ -114,8 +132,10 @@ const FILTERS = ['period', 'days', 'activity', 'conditions'] as const;
 const FIELDS_USED: Partial<Record<Plan['kind'], (keyof Plan)[]>> = {
   statistic: [...FILTERS, 'metric', 'stat', 'habit', 'take', 'otherMetric'],
   breakdown: ['period', 'metric'],
-  countDays: [...FILTERS, 'habit'],
-  countWorkouts: [...FILTERS],
+  countDays: [...FILTERS, 'habit', 'stat'],
+  countWorkouts: [...FILTERS, 'stat'],
+  streak: [...FILTERS, 'habit', 'stat'],
+  lastDay: [...FILTERS, 'habit'],
   listWorkouts: [...FILTERS, 'take'],
   trend: ['period', 'activity', 'metric', 'stat', 'habit'],
   compare: [...FILTERS, 'metric', 'stat', 'habit', 'otherPeriod', 'otherDays'],
@@ -124,8 +144,13 @@ const FIELDS_USED: Partial<Record<Plan['kind'], (keyof Plan)[]>> = {
   habitEffect: ['metric', 'habit'],
   relation: ['period', 'activity', 'metric', 'otherMetric'],
   explainRecovery: ['period'],
+  explainMetric: ['period', 'metric'],
   overview: ['period'],
 };
+
+function hasLimit({ metric, value }: Condition): boolean {
+  return value === 'target' ? metric in TARGETS : value !== 'average' || !isWorkoutMetric(metric);
+}
 
 /** False if part of the plan would be ignored, and so another question answered. */
 export function isCoherent(plan: Plan): boolean {
@@ -133,6 +158,8 @@ export function isCoherent(plan: Plan): boolean {
   const picksWorkouts = activity !== null || conditions.some(isWorkoutCondition);
   const readsWorkouts = !metric || [metric, otherMetric].some(isWorkoutMetric);
   if (picksWorkouts && !readsWorkouts && !followsWorkouts(days)) return false;
+  if (!conditions.every(hasLimit) || (days === 'withoutHabit' && !plan.habit)) return false;
+  if (plan.kind.startsWith('count') && (plan.stat ?? 'weekly') !== 'weekly') return false;
   const used = FIELDS_USED[plan.kind];
   return !used || filledFields(plan).every((field) => ['kind', 'unit', ...used].includes(field));
 }

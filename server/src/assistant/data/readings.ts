@@ -1,4 +1,5 @@
 import type { MergedWorkout } from '@dawnline/core/load/merge-workouts';
+import { exposureOf } from '@dawnline/core/patterns/exposure';
 import type { Chip } from '@dawnline/core/records/assistant';
 import type { Draft } from '@dawnline/core/records/fields';
 import type { Habit } from '@dawnline/core/records/habit';
@@ -101,4 +102,19 @@ export function readHabit(data: UserData, habit: Draft<Habit>, range: DateRange)
   const entries = within(data.habitEntries, range).filter(({ habitId }) => habitId === habit.id);
   const points = pointsOf(sortBy(entries, 'date'), ({ amount, done }) => amount ?? Number(done));
   return { points, source: habitSource(habit, range) };
+}
+
+export function datesWith(data: UserData, habit: Draft<Habit>, range: DateRange): LocalDate[] {
+  return readHabit(data, habit, range).points.flatMap(({ date, value }) => (value > 0 ? date : []));
+}
+
+/** As for patterns, a day says nothing if it is before the first entry or has nothing logged. */
+export function datesWithout(data: UserData, habit: Draft<Habit>, range: DateRange): LocalDate[] {
+  const logged = [...data.habitEntries, ...data.summaries.filter(({ kcalIn }) => kcalIn !== null)];
+  const { byDate } = exposureOf(
+    'boolean',
+    data.habitEntries.filter(({ habitId }) => habitId === habit.id),
+    within(logged, range).map(({ date }) => date),
+  );
+  return [...byDate].flatMap(([date, isWith]) => (isWith ? [] : date));
 }

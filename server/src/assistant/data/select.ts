@@ -1,16 +1,22 @@
 import type { MergedWorkout } from '@dawnline/core/load/merge-workouts';
-import { datesIn, type DateRange, type LocalDate } from '@dawnline/core/time/days';
-import round from 'lodash/round.js';
-import { WEEKDAYS, resolvePeriod, weekdayIndex } from '../period';
+import { addDays, datesIn, type DateRange, type LocalDate } from '@dawnline/core/time/days';
+import intersection from 'lodash/intersection.js';
+import { WEEKDAYS, evesOf, resolvePeriod, weekdayIndex } from '../period';
 import {
   followsWorkouts,
+  isDayAfter,
+  isNightMetric,
   isWorkoutCondition,
   isWorkoutMetric,
   type Condition,
   type MetricPlan,
   type Plan,
 } from '../plan';
+import { testOf } from './conditions';
 import {
+  datesWith,
+  datesWithout,
+  habitSource,
   readDays,
   readHabit,
   sourceOf,
@@ -30,23 +36,10 @@ interface Selection {
   sources: Source[];
 }
 
-function meets({ op, value: limit }: Condition): (point: Point) => boolean {
-  return ({ value }) => {
-    const difference = round(value - limit, 6);
-    if (difference === 0) return op.includes('=');
-    return op.startsWith(difference > 0 ? '>' : '<');
-  };
-}
-
-export function readCondition(data: UserData, { metric }: Condition, range: DateRange): Readings {
-  if (!isWorkoutMetric(metric)) return readDays(data, metric, range);
-  const points = workoutPoints(within(data.workouts, range), metric);
-  return { points, source: sourceOf(data, 'workouts', range) };
-}
-
 function isOfKind(date: LocalDate, kind: Plan['days'], workouts: MergedWorkout[]): boolean {
   switch (kind) {
     case null:
+    case 'withoutHabit':
       return true;
     case 'weekdays':
       return weekdayIndex(date) < 5;
@@ -56,6 +49,10 @@ function isOfKind(date: LocalDate, kind: Plan['days'], workouts: MergedWorkout[]
       return workouts.some((workout) => workout.date === date);
     case 'restDays':
       return workouts.every((workout) => workout.date !== date);
+    case 'afterWorkouts':
+      return isOfKind(addDays(date, -1), 'workoutDays', workouts);
+    case 'afterRest':
+      return isOfKind(addDays(date, -1), 'restDays', workouts);
     case 'lastWorkoutDay':
       return workouts.at(-1)?.date === date;
     default:
@@ -68,30 +65,60 @@ function taken<T>(rows: T[], take: Plan['take']): T[] {
   return take.end === 'first' ? rows.slice(0, take.count) : rows.slice(-take.count);
 }
 
-export function select(data: UserData, plan: Plan): Selection {
-  const range = resolvePeriod(plan.period, data.today);
-  const workouts = within(data.workouts, range).filter(
+interface DayFilter {
+  dates: LocalDate[];
+  sources: Source[];
+}
+
+function workoutsPicked(data: UserData, plan: Plan, range: DateRange): MergedWorkout[] {
+  const tests = plan.conditions
+    .filter(isWorkoutCondition)
+    .map((condition) => ({ ...condition, ...testOf(data, condition, range) }));
+  return within(data.workouts, range).filter(
     (workout) =>
       (plan.activity ?? workout.type) === workout.type &&
-      plan.conditions
-        .filter(isWorkoutCondition)
-        .every((condition) => workoutPoints([workout], condition.metric).some(meets(condition))),
+      tests.every(({ metric, passes }) => workoutPoints([workout], metric).some(passes)),
   );
-  const dayTests = plan.conditions
-    .filter((condition) => !isWorkoutCondition(condition))
-    .map((condition) => ({ ...readCondition(data, condition, range), passes: meets(condition) }));
+}
+
+function kindFilter(data: UserData, plan: Plan, range: DateRange): DayFilter {
+  const trained = isDayAfter(plan.days) ? evesOf(range) : range;
+  const workouts = workoutsPicked(data, plan, trained);
+  return {
+    dates: datesIn(range).filter((date) => isOfKind(date, plan.days, workouts)),
+    sources: followsWorkouts(plan.days) ? [sourceOf(data, 'workouts', trained)] : [],
+  };
+}
+
+function conditionFilter(data: UserData, condition: Condition, range: DateRange): DayFilter {
+  const { points, passes, source, limitSources } = testOf(data, condition, range);
+  const dates = points.filter(passes).map(({ date }) => date);
+  return { dates, sources: [source, ...limitSources] };
+}
+
+/** A habit acts on the night that ends the next day. */
+function habitFilter(data: UserData, plan: Plan, range: DateRange): DayFilter[] {
   const habit = habitNamed(data, plan.habit);
-  if (habit && plan.metric !== 'habitAmount') {
-    dayTests.push({ ...readHabit(data, habit, range), passes: ({ value }) => value > 0 });
-  }
-  const dates = datesIn(range).filter(
-    (date) =>
-      isOfKind(date, plan.days, workouts) &&
-      dayTests.every(({ points, passes }) => points.some((p) => p.date === date && passes(p))),
-  );
-  const sources = dayTests.map(({ source }) => source);
-  if (followsWorkouts(plan.days)) sources.push(sourceOf(data, 'workouts', range));
-  const kept = workouts.filter(({ date }) => dates.includes(date));
+  if (!habit || plan.metric === 'habitAmount') return [];
+  const [logged, lag] = isNightMetric(plan.metric) ? [evesOf(range), 1] : [range, 0];
+  const dates = (plan.days === 'withoutHabit' ? datesWithout : datesWith)(data, habit, logged);
+  return [
+    { dates: dates.map((date) => addDays(date, lag)), sources: [habitSource(habit, logged)] },
+  ];
+}
+
+export function select(data: UserData, plan: Plan): Selection {
+  const range = resolvePeriod(plan.period, data.today);
+  const ofKind = kindFilter(data, plan, range);
+  const filters = [
+    ...plan.conditions
+      .filter((condition) => !isWorkoutCondition(condition))
+      .map((condition) => conditionFilter(data, condition, range)),
+    ...habitFilter(data, plan, range),
+  ];
+  const dates = intersection(ofKind.dates, ...filters.map((filter) => filter.dates));
+  const kept = workoutsPicked(data, plan, range).filter(({ date }) => dates.includes(date));
+  const sources = [...filters, ofKind].flatMap((filter) => filter.sources);
   return { range, dates, workouts: taken(kept, plan.take), sources };
 }
 

@@ -11,7 +11,7 @@ import { dateText, during } from '../wording/dates';
 import { figuresFor, listed } from '../wording/figures';
 import { filterPhrase, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, type Finding } from './finding';
-import { coverageNotes, noData, twinNotes } from './missing';
+import { coverageNotes, noData, scopeNotes } from './missing';
 import { outOfReach } from './replies';
 import { findStatistic, statName, statOf } from './statistic';
 
@@ -51,7 +51,7 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
       `Your ${name} was ${figures.exact(value)}${filterPhrase(plan, data.settings)} ${during(range)}.`,
       `That is ${change ? `${change} than` : 'the same as'} the ${otherStat}${figures.exact(reference)}${otherScope}.`,
     ],
-    notes: [...coverageNotes(plan, measured), ...twinNotes(data, plan)],
+    notes: [...coverageNotes(plan, measured), ...scopeNotes(data, plan)],
     sources: [...measured.sources, ...other.sources],
     chart: chartOf(measured, figures),
   });

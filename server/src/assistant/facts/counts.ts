@@ -1,72 +1,121 @@
+import type { Draft } from '@dawnline/core/records/fields';
+import type { Habit } from '@dawnline/core/records/habit';
+import type { DateRange, LocalDate } from '@dawnline/core/time/days';
 import groupBy from 'lodash/groupBy.js';
+import round from 'lodash/round.js';
+import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { sourceOf, workoutPoints } from '../data/readings';
-import { readCondition, select } from '../data/select';
-import { historyStart, onlyDay, type UserData } from '../data/user-data';
-import { dayCount } from '../period';
+import { testOf } from '../data/conditions';
+import { readHabit, sourceOf, workoutPoints } from '../data/readings';
+import { select } from '../data/select';
+import { habitNamed, historyStart, onlyDay, type UserData } from '../data/user-data';
+import { dayCount, perWeek, resolvePeriod } from '../period';
 import { followsWorkouts, isWorkoutCondition, isWorkoutMetric, planOf, type Plan } from '../plan';
 import { dateText, during } from '../wording/dates';
 import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
-import { activityName, filterPhrase, subjectName } from '../wording/phrases';
-import { answered, chartOf, unavailable, type Finding } from './finding';
-import { noData, twinNotes } from './missing';
+import { activityName, filterPhrase, inHabitUnit, quoted, subjectName } from '../wording/phrases';
+import { answered, chartOf, joined, unavailable, type Finding } from './finding';
+import { noData, scopeNotes } from './missing';
 
 const MAX_DATES_LISTED = 7;
 
 /** A count of 0 would be false where there is nothing to count from. */
 function nothingToCount(data: UserData, plan: Plan): Finding | null {
-  const { range } = select(data, plan);
+  const range = resolvePeriod(plan.period, data.today);
   const blind = plan.conditions.find(
     (condition) =>
-      !isWorkoutMetric(condition.metric) && !readCondition(data, condition, range).points.length,
+      !isWorkoutMetric(condition.metric) && !testOf(data, condition, range).points.length,
   );
   if (blind) return noData(data, { ...planOf('statistic'), period: range, metric: blind.metric });
-  if (historyStart(data) || plan.habit || plan.conditions.length > 0) return null;
+  const isOfDays = plan.habit ?? plan.conditions.some(({ metric }) => !isWorkoutMetric(metric));
+  if (historyStart(data) || isOfDays) return null;
   return unavailable('There is no data on workouts yet. Connect a source to bring them in.');
 }
 
-export function countDays(data: UserData, plan: Plan): Finding {
-  const nothing = nothingToCount(data, plan);
-  if (nothing) return nothing;
+/** The values behind the first test of a day's metric, with those that passed marked. */
+function testedValues(data: UserData, plan: Plan, { range, dates }: MatchingDays): Finding | null {
+  const tested = plan.conditions.find(({ metric }) => !isWorkoutMetric(metric));
+  if (!tested) return null;
+  const { points, limit } = testOf(data, tested, range);
+  const figures = figuresFor(tested, data.settings);
+  const notes =
+    typeof tested.value === 'number' ? [] : [`Your ${tested.value} is ${figures.exact(limit)}.`];
+  if (points.length < dayCount(range)) {
+    notes.push(
+      `Your ${subjectName(tested)} was recorded on ${points.length} of ${dayCount(range)} days.`,
+    );
+  }
+  const chart = chartOf({ points, range }, figures, ({ date }) => dates.includes(date));
+  return answered({ notes, chart });
+}
+
+interface MatchingDays {
+  range: DateRange;
+  dates: LocalDate[];
+  /** As it reads after "days": " with a recorded run". */
+  which: string;
+}
+
+/** Finds the days that pass a plan's filters, and lets `tell` word the facts about them. */
+export function findDays(
+  data: UserData,
+  plan: Plan,
+  tell: (days: MatchingDays) => string[],
+): Finding {
   const { range, dates, workouts, sources } = select(data, plan);
   const { activity, conditions, days, habit } = plan;
   const namesWorkouts = activity !== null || conditions.some(isWorkoutCondition);
   const needsWorkout = !followsWorkouts(days) && (namesWorkouts || !(habit ?? conditions[0]));
-  const matching = needsWorkout ? [...new Set(workouts.map(({ date }) => date))] : dates;
   const what = needsWorkout ? ` with a recorded ${activityName(activity)}` : '';
-  const isListed = matching.length > 0 && matching.length <= MAX_DATES_LISTED;
-  const result = answered({
-    facts: [
-      `You had ${counted(matching.length, 'day')}${what}${filterPhrase(plan, data.settings)} ${during(range)}.`,
-      ...(isListed && range.from < range.to
-        ? [`That was on ${listed(matching.map(dateText))}.`]
-        : []),
-    ],
-    notes: twinNotes(data, plan),
+  const matching = {
+    range,
+    dates: needsWorkout ? [...new Set(workouts.map(({ date }) => date))] : dates,
+    which: what + filterPhrase(plan, data.settings),
+  };
+  const told = answered({
+    facts: tell(matching),
+    notes: scopeNotes(data, plan),
     sources: needsWorkout ? [sourceOf(data, 'workouts', range), ...sources] : sources,
   });
+  return nothingToCount(data, plan) ?? joined([told, testedValues(data, plan, matching)]);
+}
 
-  const tested = conditions.find(({ metric }) => !isWorkoutMetric(metric));
-  if (!tested) return result;
-  const { points } = readCondition(data, tested, range);
-  if (points.length < dayCount(range)) {
-    const known = `${points.length} of ${dayCount(range)} days`;
-    result.notes.push(`Your ${subjectName(tested)} was recorded on ${known}.`);
-  }
-  const figures = figuresFor(tested, data.settings);
-  const chart = chartOf({ points, range }, figures, ({ date }) => matching.includes(date));
-  return { ...result, chart };
+function tally({ stat }: Plan, count: number, noun: string, range: DateRange): string {
+  if (stat !== 'weekly') return counted(count, noun);
+  return `${counted(round(perWeek(count, range), 2), noun)} a week`;
+}
+
+function entryFact(data: UserData, habit: Draft<Habit>, day: DateRange): string {
+  const amount = readHabit(data, habit, day).points[0]?.value;
+  const what = `${quoted(habit.name)} ${during(day)}`;
+  if (!amount) return `You logged no ${what}.`;
+  return `You logged ${habit.kind === 'quantity' ? `${inHabitUnit(amount, habit.unit)} of ` : ''}${what}.`;
+}
+
+export function countDays(data: UserData, plan: Plan): Finding {
+  return findDays(data, plan, ({ range, dates, which }) => {
+    const isOneDay = range.from === range.to;
+    const habit = habitNamed(data, plan.habit);
+    if (isOneDay && habit && !(plan.days ?? plan.activity ?? plan.conditions[0])) {
+      return [entryFact(data, habit, range)];
+    }
+    const isListed = !isOneDay && dates.length > 0 && dates.length <= MAX_DATES_LISTED;
+    return [
+      `You had ${tally(plan, dates.length, 'day', range)}${which} ${during(range)}.`,
+      ...(isListed ? [`That was on ${listed(dates.map(dateText))}.`] : []),
+    ];
+  });
 }
 
 export function countWorkouts(data: UserData, plan: Plan): Finding {
   const { range, workouts, sources } = select(data, plan);
-  const count = counted(workouts.length, activityName(plan.activity));
+  const count = tally(plan, workouts.length, activityName(plan.activity), range);
   const points = workoutPoints(workouts, 'workoutDuration');
   return (
     nothingToCount(data, plan) ??
     answered({
       facts: [`You recorded ${count}${filterPhrase(plan, data.settings)} ${during(range)}.`],
-      notes: twinNotes(data, plan),
+      notes: scopeNotes(data, plan),
       sources: [sourceOf(data, 'workouts', range), ...sources],
       chart: chartOf({ points, range }, figuresFor({ metric: 'workoutDuration' }, data.settings)),
     })
@@ -77,7 +126,7 @@ export function listWorkouts(data: UserData, plan: Plan): Finding {
   const { range, workouts } = select(data, plan);
   const [first] = workouts;
   if (!first) return countWorkouts(data, { ...plan, take: null });
-  const kinds = Object.values(groupBy(workouts, 'type')).map((same) => {
+  const kinds = sortBy(groupBy(workouts, 'type'), (same) => -same.length).map((same) => {
     const km = sumBy(same, ({ distanceKm }) => distanceKm ?? 0);
     const distance = figuresFor({ metric: 'workoutDistance' }, data.settings).brief(km);
     const time = hoursAndMinutes(sumBy(same, 'durationMin'));

@@ -1,9 +1,12 @@
-import { habitNamed, type UserData } from '../data/user-data';
+import minBy from 'lodash/minBy.js';
+import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { isAnswerable, resolvePeriod } from '../period';
 import { isCoherent, type Metric, type MetricPlan, type Plan } from '../plan';
+import { during } from '../wording/dates';
 import { quoted } from '../wording/phrases';
 import { findAgainstBaseline, findUsual } from './baseline';
 import { findComparison, findTrend } from './compare';
+import { explainMetric } from './context';
 import { countDays, countWorkouts, listWorkouts } from './counts';
 import { joined, unavailable, type Finding } from './finding';
 import { findHabitEffect } from './habit-effect';
@@ -12,6 +15,7 @@ import { explainRecovery } from './recovery';
 import { findRelation } from './relation';
 import { NOT_TRACKED, NOT_UNDERSTOOD, outOfReach, referral } from './replies';
 import { findStatistic } from './statistic';
+import { findLastDay, findStreak } from './streaks';
 
 type Finder<P = Plan> = (data: UserData, plan: P) => Finding;
 
@@ -44,6 +48,8 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   countDays,
   countWorkouts,
   listWorkouts,
+  streak: findStreak,
+  lastDay: findLastDay,
   trend: needingMetric(findTrend),
   compare: needingMetric(findComparison),
   baseline: needingMetric(findAgainstBaseline),
@@ -54,11 +60,27 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   ),
   explainRecovery: (data, { period }) =>
     explainRecovery(data, resolvePeriod(period, data.today).to),
+  explainMetric: needingMetric(explainMetric),
   overview: findOverview,
   notTracked: () => NOT_TRACKED,
   medical: () => referral('medical'),
   unclear: () => NOT_UNDERSTOOD,
 };
+
+/** Days before the first record are not rest days, nor part of a weekly average. */
+function fromFirstRecord(data: UserData, plan: Plan, finder: Finder): Finding {
+  const countsEmptyDays = plan.stat === 'weekly' || plan.days === 'restDays';
+  if (!countsEmptyDays || plan.kind === 'compare' || plan.kind === 'trend')
+    return finder(data, plan);
+  const habit = habitNamed(data, plan.habit);
+  const entries = data.habitEntries.filter(({ habitId }) => habitId === habit?.id);
+  const from = habit ? minBy(entries, 'date')?.date : historyStart(data);
+  const range = resolvePeriod(plan.period, data.today);
+  if (!from || from <= range.from) return finder(data, plan);
+  return from > range.to
+    ? unavailable(`There is no data ${during(range)}.`)
+    : finder(data, { ...plan, period: { ...range, from } });
+}
 
 /** Carries out a plan. Every figure that a user ever sees is computed under this function. */
 export function find(data: UserData, plan: Plan): Finding {
@@ -73,7 +95,8 @@ export function find(data: UserData, plan: Plan): Finding {
   }
   if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
     // A yes/no habit has no amounts, only days.
-    return habit ? countDays(data, { ...plan, kind: 'countDays', metric: null }) : NOT_UNDERSTOOD;
+    const ofDays: Plan = { ...plan, kind: 'countDays', metric: null };
+    return habit ? fromFirstRecord(data, ofDays, countDays) : NOT_UNDERSTOOD;
   }
-  return FINDERS[plan.kind](data, plan);
+  return fromFirstRecord(data, plan, FINDERS[plan.kind]);
 }

@@ -3,18 +3,20 @@ import { MIN_GROUP_NIGHTS, habitPatterns } from '@dawnline/core/patterns/habit-p
 import type { HabitPattern } from '@dawnline/core/patterns/habit-patterns';
 import type { Draft } from '@dawnline/core/records/fields';
 import type { Habit } from '@dawnline/core/records/habit';
-import { addDays, lastDays } from '@dawnline/core/time/days';
+import { lastDays } from '@dawnline/core/time/days';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { METRICS } from '../data/metrics';
 import { habitSource, readDays } from '../data/readings';
 import { habitNamed, type UserData } from '../data/user-data';
-import { ANSWER_DAYS } from '../period';
-import type { DayMetric, Plan } from '../plan';
+import { ANSWER_DAYS, evesOf } from '../period';
+import { planOf, type DayMetric, type Metric, type Plan } from '../plan';
 import { during } from '../wording/dates';
 import { counted, figuresFor } from '../wording/figures';
-import { quoted } from '../wording/phrases';
+import { inHabitUnit, quoted } from '../wording/phrases';
+import { findComparison } from './compare';
 import { answered, joined, unavailable, type Finding } from './finding';
+import { findStatistic } from './statistic';
 
 const MAX_PATTERNS_TOLD = 3;
 
@@ -34,7 +36,10 @@ function describe(data: UserData, pattern: Pattern): Finding {
   const { habit, metric, range, effect, threshold, nightsWith, nightsWithout } = pattern;
   const { name } = METRICS[metric];
   const [withIt, withoutIt] = threshold
-    ? [`after more than ${threshold} of ${quoted(habit.name)}`, `after ${threshold} or less`]
+    ? [
+        `after more than ${inHabitUnit(threshold, habit.unit)} of ${quoted(habit.name)}`,
+        `after ${threshold} or less`,
+      ]
     : [`after ${quoted(habit.name)}`, 'without'];
   if (!effect) {
     return unavailable(
@@ -44,7 +49,6 @@ function describe(data: UserData, pattern: Pattern): Finding {
   }
   const { exact, brief } = figuresFor({ metric }, data.settings);
   const likely = uniq(sortBy(effect.interval.map(Math.abs)).map(brief)).join(' to ');
-  const eves = lastDays(ANSWER_DAYS, addDays(range.to, -1));
   return answered({
     facts: [
       `Your ${name} averaged ${exact(effect.meanWith)} on the ${counted(nightsWith, 'night')} ${withIt} and ${exact(effect.meanWithout)} on the ${counted(nightsWithout, 'night')} ${withoutIt}, ${during(range)}.`,
@@ -53,8 +57,27 @@ function describe(data: UserData, pattern: Pattern): Finding {
         : 'That is no clear pattern, since a gap of this size could be chance.',
     ],
     notes: isFound(pattern) ? ['A pattern does not show that the habit is the cause.'] : [],
-    sources: [readDays(data, metric, range).source, habitSource(habit, eves)],
+    sources: [readDays(data, metric, range).source, habitSource(habit, evesOf(range))],
   });
+}
+
+/** For the metrics that patterns are not sought in, such as a stage of sleep. */
+function plainAverages(data: UserData, { name }: Draft<Habit>, metric: Metric): Finding {
+  const plan = planOf('compare', { habit: name, stat: 'mean', otherDays: 'withoutHabit' });
+  const found = findComparison(data, { ...plan, metric });
+  if (found.outcome !== 'answered') return found;
+  return joined([
+    found,
+    answered({ notes: ['Plain averages cannot tell an effect from chance.'] }),
+  ]);
+}
+
+/** An amount is split into more and less, which leaves out the days when none was entered. */
+function afterNone(data: UserData, { habit, metric, threshold, effect }: Pattern): Finding | null {
+  if (!threshold || !effect) return null;
+  const plan = planOf('statistic', { habit: habit.name, days: 'withoutHabit' });
+  const found = findStatistic(data, { ...plan, metric });
+  return found.outcome === 'answered' ? { ...found, chart: [] } : null;
 }
 
 /** With no habit or no metric named, the clear patterns among all of them. */
@@ -68,15 +91,20 @@ export function findHabitEffect(data: UserData, plan: Plan): Finding {
   );
   const fullest = asked.find(({ effect }) => effect) ?? asked[0];
   if (!fullest) {
+    if (named && plan.metric && plan.metric !== 'habitAmount')
+      return plainAverages(data, named, plan.metric);
     return unavailable(
       'Habits are compared with HRV, resting heart rate, sleep and recovery only.',
     );
   }
   const clear = asked.filter(isFound).slice(0, MAX_PATTERNS_TOLD);
-  if (clear.length > 0) return joined(clear.map((pattern) => describe(data, pattern)));
+  const tell = (pattern: Pattern): Finding =>
+    joined([describe(data, pattern), afterNone(data, pattern)]);
+  if (clear.length > 0) return joined(clear.map(tell));
   const notes =
     asked.length > 1 && fullest.effect
       ? ['Nothing else you asked about shows a clear pattern.']
       : [];
-  return { ...describe(data, fullest), notes };
+  const told = tell(fullest);
+  return { ...told, notes: [...notes, ...told.notes] };
 }

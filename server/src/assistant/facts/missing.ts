@@ -1,5 +1,6 @@
+import { MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
 import upperFirst from 'lodash/upperFirst.js';
-import { METRICS } from '../data/metrics';
+import { METRICS, TARGETS } from '../data/metrics';
 import { readDays } from '../data/readings';
 import type { Measured } from '../data/select';
 import { dataRange, summaryOn, within, type UserData } from '../data/user-data';
@@ -9,7 +10,6 @@ import { during } from '../wording/dates';
 import { counted } from '../wording/figures';
 import { activityName, filterPhrase, subjectName } from '../wording/phrases';
 import { unavailable, type Finding } from './finding';
-import { MIN_BASELINE_VALUES } from '@dawnline/core/vitals/baseline';
 
 function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
   if (isWorkoutMetric(metric) || metric === 'habitAmount') return [];
@@ -48,10 +48,26 @@ const INDOOR_TWINS = new Map<Plan['activity'], Plan['activity']>([
 ]);
 
 /** Someone asking about runs may also mean the treadmill, which is its own type. */
-export function twinNotes(data: UserData, { activity, period }: Plan): string[] {
+function twinNotes(data: UserData, { activity, period }: Plan): string[] {
   const twin = INDOOR_TWINS.get(activity);
   const { length } = within(data.workouts, resolvePeriod(period, data.today)).filter(
     ({ type }) => type === twin,
   );
   return twin && length > 0 ? [`This leaves out ${counted(length, activityName(twin))}.`] : [];
+}
+
+function openDayNotes(data: UserData, { metric, conditions, period }: Plan): string[] {
+  const { from, to } = resolvePeriod(period, data.today);
+  const isOfFood = [metric, ...conditions.map((c) => c.metric)].some((m) => m && m in TARGETS);
+  const hasOpenDay = from < to && to === data.today && summaryOn(data, to).kcalIn !== null;
+  return isOfFood && hasOpenDay ? ['Today has only the meals logged so far.'] : [];
+}
+
+const WITHOUT_HABIT =
+  'A day counts as without it only after its first entry, and if you logged something that day.';
+
+/** What a reader could wrongly assume to be counted. */
+export function scopeNotes(data: UserData, plan: Plan): string[] {
+  const withoutNotes = [plan.days, plan.otherDays].includes('withoutHabit') ? [WITHOUT_HABIT] : [];
+  return [...twinNotes(data, plan), ...openDayNotes(data, plan), ...withoutNotes];
 }

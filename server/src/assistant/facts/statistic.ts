@@ -3,13 +3,13 @@ import { METRICS, type Unit } from '../data/metrics';
 import { valuesOf } from '../data/readings';
 import { measure, type Measured } from '../data/select';
 import { habitNamed, historyStart, onlyDay, within, type UserData } from '../data/user-data';
-import { resolvePeriod } from '../period';
+import { WEEKDAYS, perWeek, resolvePeriod } from '../period';
 import { isWorkoutMetric, type MetricPlan, type Stat } from '../plan';
 import { dateText, during, rangeText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
-import { STAT_NAMES, filterPhrase, quoted, subjectName } from '../wording/phrases';
+import { STAT_NAMES, filterPhrase, inHabitUnit, subjectName } from '../wording/phrases';
 import { answered, chartOf, unavailable, type Finding } from './finding';
-import { coverageNotes, noData, twinNotes } from './missing';
+import { coverageNotes, noData, scopeNotes } from './missing';
 
 const STATS: Record<Stat, (values: number[]) => number | undefined> = {
   mean,
@@ -19,11 +19,17 @@ const STATS: Record<Stat, (values: number[]) => number | undefined> = {
   sum,
   sd: (values) => (values.length > 1 ? sampleStandardDeviation(values) : undefined),
   latest: (values) => values.at(-1),
+  weekly: (values) => WEEKDAYS.length * mean(values),
 };
 
 /** Null without data. No workouts add up to 0, unless nothing at all has been recorded. */
 export function statOf(data: UserData, plan: MetricPlan, measured: Measured): number | null {
   const stat = statFor(plan);
+  // A day with no workout or entry adds nothing to its week, while a night with no data is a gap.
+  if (stat === 'weekly' && (isWorkoutMetric(plan.metric) || plan.metric === 'habitAmount')) {
+    const total = statOf(data, { ...plan, stat: 'sum' }, measured);
+    return total && perWeek(total, measured.range);
+  }
   if (measured.points.length > 0) return STATS[stat](valuesOf(measured.points)) ?? null;
   const didNone = isWorkoutMetric(plan.metric) && measured.workouts.length === 0;
   return stat === 'sum' && didNone && historyStart(data) ? 0 : null;
@@ -58,9 +64,9 @@ function measureFor(data: UserData, plan: MetricPlan): Measured {
 function figureText(data: UserData, plan: MetricPlan, value: number): string {
   const isClockSpread = plan.stat === 'sd' && METRICS[plan.metric].unit === 'clock';
   const text = figuresFor(isClockSpread ? { metric: 'sleep' } : plan, data.settings).exact(value);
-  const unit = plan.metric === 'habitAmount' && habitNamed(data, plan.habit)?.unit;
-  if (!unit) return text;
-  return `${text} ${/^\p{L}+$/u.test(unit) ? unit : quoted(unit)}`;
+  return plan.metric === 'habitAmount'
+    ? inHabitUnit(text, habitNamed(data, plan.habit)?.unit)
+    : text;
 }
 
 function opening(plan: MetricPlan, isPlainValue: boolean): string {
@@ -82,7 +88,8 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
   const subject = subjectName(plan);
   const measured = measureFor(data, plan);
   const { points, dates, sources } = measured;
-  if (stat === 'sum' && !METRICS[plan.metric].adds && points.length !== 1) {
+  const isTotal = stat === 'weekly' || (stat === 'sum' && points.length !== 1);
+  if (isTotal && !METRICS[plan.metric].adds) {
     return unavailable(`Your ${subject} does not add up to a total. Ask for its average instead.`);
   }
   const value = statOf(data, plan, measured);
@@ -111,7 +118,7 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
       `${opening(plan, isPlainValue)} was ${figureText(data, plan, value)}${filters} ${when}.`,
       ...dailyAverage(data, plan, measured),
     ],
-    notes: [...(stat === 'latest' ? [] : coverageNotes(plan, measured)), ...twinNotes(data, plan)],
+    notes: [...(stat === 'latest' ? [] : coverageNotes(plan, measured)), ...scopeNotes(data, plan)],
     sources: sources.map((source) => (range === measured.range ? source : { ...source, ...range })),
     chart: chartOf(measured, figuresFor(plan, data.settings), (point) => point === picked),
   });

@@ -21,7 +21,9 @@ Give every field. Use null, or [] for conditions, unless the question calls for 
 kind:
 - statistic: a value, average, total, or best or worst day (metric, stat; otherMetric if two are asked for)
 - breakdown: the stages of metric sleep, or the macros of metric caloriesEaten
-- countDays, countWorkouts, listWorkouts
+- countDays, countWorkouts (stat weekly for a rate per week), listWorkouts
+- streak: days in a row (stat max for the longest)
+- lastDay: when something last happened, or the days since
 - trend: how a metric changed over the period
 - compare: period against otherPeriod, or days against otherDays
 - baseline: a metric against its usual level or target
@@ -29,17 +31,18 @@ kind:
 - habitEffect: a habit against hrv, rhr, sleep or recovery (habit and metric only)
 - relation: metric against otherMetric
 - explainRecovery: why the recovery score is what it is
+- explainMetric: why another metric is high or low
 - overview: open questions, such as whether to train today
 - notTracked: needs a metric that is not listed, such as steps, pace or weight
 - medical: symptoms, conditions, medication, self-harm or disordered eating
 - unclear: anything else. Prefer this to a guess.
 metric, otherMetric: ${[...DAY_METRICS, ...WORKOUT_METRICS].join(', ')}, habitAmount. rhr is resting heart rate. A share is a percentage of the night.
-stat: mean, median, min, max, sum, sd, latest
+stat: mean, median, min, max, sum, sd, latest, weekly (a total per week)
 period, otherPeriod: {"days":7,"endsDaysAgo":0} is this week or the last 7 days. The week before has endsDaysAgo 7. Today and last night are {"days":1,"endsDaysAgo":0}, and yesterday has endsDaysAgo 1. A month is 30 days. Or {"from":…,"to":…}, each YYYY-MM-DD, "today" or a weekday such as "monday".
-days, otherDays: weekdays, weekends, workoutDays, restDays, lastWorkoutDay, or a weekday
+days, otherDays: weekdays, weekends, workoutDays, restDays, lastWorkoutDay, afterWorkouts, afterRest, withoutHabit, or a weekday
 activity: ${workoutTypeSchema.options.join(', ')}
 habit: a name from the input
-conditions: [{"metric","op","value","keeps"}]. op is >, >=, <, <= or =. value is in minutes, km, kcal, g, ms, bpm or percent. keeps is "workout" to pick workouts, else "day".
+conditions: [{"metric","op","value","keeps"}]. op is >, >=, <, <= or =. value is in minutes, km, kcal, g, ms, bpm or percent, or is "average" or "target". keeps is "workout" to pick workouts, else "day".
 take: {"end":"first" or "last","count"}, for the first or last few workouts
 unit: hours, km, miles or metres, if the question asks for one
 For a follow-up, change the last earlier plan.

@@ -10,33 +10,39 @@ export interface Clauses extends Pick<Plan, 'conditions' | 'take'> {
 }
 
 function opensClause(token: Token): boolean {
-  return is(token, 'joint') || is(token, 'ask') || is(token, 'activity') || is(token, 'period');
+  return (
+    ['joint', 'ask', 'activity', 'period', 'cue', 'order', 'days'].includes(token.type) ||
+    is(token, 'stat', 'weekly')
+  );
 }
 
 function closesClause(token: Token): boolean {
-  return opensClause(token) || is(token, 'stat') || is(token, 'cue');
+  return opensClause(token) || is(token, 'stat');
 }
 
 /** Bare, these could be hours or minutes, and kilometres or miles. */
 const NEEDS_UNIT = ['min', 'km', 'clock'];
 
 /** "deep sleep above 60 minutes", "7 hours or more of sleep" */
-function conditionOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Condition | null {
+function conditionsOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Condition[] | null {
   const at = clause.findIndex((token) => is(token, 'number'));
   const unit = clause.slice(at).find((token) => is(token, 'unit'))?.value;
   const unread = new Unread(clause);
   const op = unread.takeOne('op') ?? unread.takeOne('opAfter');
-  const number = unread.takeOne('number');
+  const [number, upTo] = [unread.takeOne('number'), unread.takeOne('upTo')];
   // Hours of nothing named, as in "nights under 7 hours", are of sleep.
   const metric =
     takeSubject(unread, isWorkout)?.metric ?? (unread.took('unit', 'hours') && 'sleep');
   if (!op || number === null || !metric || metric === 'habitAmount' || !unread.isEmpty) return null;
+  const keeps = isWorkoutMetric(metric) && !isOfDay ? 'workout' : 'day';
+  if (typeof number !== 'number') return [{ metric, op, value: number, keeps }];
   if (!unit && NEEDS_UNIT.includes(METRICS[metric].unit)) return null;
-  const value = number * (unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1);
-  return { metric, op, value, keeps: isWorkoutMetric(metric) && !isOfDay ? 'workout' : 'day' };
+  const size = unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1;
+  const condition: Condition = { metric, op, value: number * size, keeps };
+  return upTo === null ? [condition] : [condition, { ...condition, op: '<=', value: upTo * size }];
 }
 
-function cutCondition(tokens: Token[], at: number): [Condition, Token[]] | null {
+function cutCondition(tokens: Token[], at: number): [Condition[], Token[]] | null {
   const before = tokens.slice(0, at);
   const start = before.findLastIndex(opensClause) + 1;
   const closer = tokens.findIndex((token, index) => index > at && closesClause(token));
@@ -47,9 +53,9 @@ function cutCondition(tokens: Token[], at: number): [Condition, Token[]] | null 
   const sport = isOfDay ? takeActivity(new Unread(before.slice(joint))) : null;
   if (sport && sport !== 'any') return null;
   const isWorkout = tokens.some((token) => is(token, 'activity'));
-  const condition = conditionOf(tokens.slice(start, end), isWorkout, isOfDay);
+  const conditions = conditionsOf(tokens.slice(start, end), isWorkout, isOfDay);
   const kept = tokens.filter((_, i) => (i < start || i >= end) && !(isOfDay && i === joint));
-  return condition && [condition, kept];
+  return conditions && [conditions, kept];
 }
 
 /** Null if a number is neither part of a condition nor counts the first or last few. */
@@ -62,14 +68,14 @@ export function readClauses(tokens: Token[]): Clauses | null {
     if (!is(number, 'number')) return clauses;
     const orderAt = is(rest[at + 1], 'order') ? at + 1 : at - 1;
     const order = rest[orderAt];
-    if (is(order, 'order') && !clauses.take) {
+    if (is(order, 'order') && typeof number.value === 'number' && !clauses.take) {
       clauses.take = { end: order.value, count: number.value };
       clauses.rest = rest.toSpliced(Math.min(at, orderAt), 2);
       continue;
     }
     const cut = cutCondition(rest, at);
     if (!cut) return null;
-    clauses.conditions.push(cut[0]);
+    clauses.conditions.push(...cut[0]);
     clauses.rest = cut[1];
   }
 }

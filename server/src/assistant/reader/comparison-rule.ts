@@ -1,20 +1,14 @@
 import { dayCount, isAnswerable, rangeBefore, recent, resolvePeriod } from '../period';
-import { planOf, type Plan } from '../plan';
+import { followsWorkouts, isWorkoutMetric, planOf } from '../plan';
+import { OPPOSITE_DAYS } from './day-kinds';
 import { periodOf, type Rule } from './scope';
-import { takeStat } from './statistic-rule';
+import { takeStat } from './stat';
 import { takeActivity, takeSubject, typeOf } from './subject';
-
-const OPPOSITE_DAYS = new Map<Plan['days'], Plan['days']>([
-  ['weekends', 'weekdays'],
-  ['weekdays', 'weekends'],
-  ['workoutDays', 'restDays'],
-  ['restDays', 'workoutDays'],
-]);
 
 /** "This week against last week", "weekends or weekdays", "How did my HRV change?" */
 export const comparison: Rule = ({ unread, conditions, today }) => {
   const activity = takeActivity(unread);
-  const subject = takeSubject(unread, activity !== null);
+  const subject = takeSubject(unread, activity !== null && !unread.has('days', 'restDays'));
   const metric = subject?.metric ?? (activity && 'workoutDuration');
   const stat = metric && takeStat(unread, metric);
   if (!metric || stat === undefined) return null;
@@ -24,9 +18,13 @@ export const comparison: Rule = ({ unread, conditions, today }) => {
   const isOpen = unread.took('ask', 'how');
   if (isChange || isVersus) unread.take('ask', 'amount');
   const [first, second] = [unread.takeOne('period'), unread.takeOne('period')];
+  if (second ?? unread.has('days')) unread.take('joint', 'or');
 
-  if (isVersus && unread.has('days') && !second) {
-    const days = unread.takeOne('days');
+  const isOfTraining =
+    activity !== null && !isWorkoutMetric(metric) && unread.has('joint', 'onDays');
+  if (isVersus && (unread.has('days') || isOfTraining) && !second) {
+    const days = unread.takeOne('days') ?? 'workoutDays';
+    if (followsWorkouts(days)) unread.take('joint', 'onDays');
     const otherDays = unread.takeOne('days') ?? OPPOSITE_DAYS.get(days);
     return otherDays
       ? planOf('compare', { ...fields, days, otherDays, period: periodOf(first) })

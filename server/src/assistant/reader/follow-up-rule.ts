@@ -4,10 +4,10 @@ import { METRICS } from '../data/metrics';
 import { rangeBefore, recent, resolvePeriod, type Period } from '../period';
 import { isWorkoutMetric, type Plan } from '../plan';
 import { periodOf, type Reading, type Rule } from './scope';
-import { takeStat } from './statistic-rule';
+import { takeStat } from './stat';
 import { takeActivity, takeSubject, typeOf } from './subject';
 
-const OF_TODAY: Plan['kind'][] = ['baseline', 'explainRecovery', 'overview'];
+const OF_TODAY: Plan['kind'][] = ['baseline', 'explainRecovery', 'explainMetric', 'overview'];
 
 function takeNextPeriod({ unread, today }: Reading, previous: Plan): Period | null {
   const named = unread.takeOne('period');

@@ -10,6 +10,8 @@ const MAX_PHRASE_WORDS = 12;
 const ASKS_DEFINITION =
   /^(whats|what is|what are)(?!.* (my|i|me|the|today\w*|yesterday\w*|last|past|this)\b)/;
 
+const OVER_A_LIMIT = /^over (\d|(my (\w+ )?)?(target|goal|budget|average|baseline))/;
+
 type Phrases = Map<string, Token[]>;
 
 const PHRASES: Phrases = new Map([
@@ -28,10 +30,16 @@ const PARAPHRASES = {
   'how far': ['how much', 'distance'],
   'furthest, farthest': ['max', 'distance'],
   'overtraining, overdoing it, training too much/hard': ['load', 'too high'],
-  'above/below average, than average, to/with/vs/against my average': ['usual'],
+  'than average, to/with/vs/against my average': ['usual'],
   'per workout/session': ['average', 'workout'],
   'per run': ['average', 'run'],
   'a day': ['daily'],
+  'latest bedtime, latest i went to bed': ['max', 'bedtime'],
+  'latest wake/wakeup up? time?, latest i woke/got up': ['max', 'wake time'],
+  'go/going/went to bed later/earlier': ['bedtime', 'vs'],
+  'wake/waking/woke/get up later/earlier': ['wake time', 'vs'],
+  'what did/have i eat/eaten': ['what', 'food', 'breakdown'],
+  'last time': ['last'],
   stages: ['sleep', 'breakdown'],
   'macros, nutrition, nutrients': ['food', 'breakdown'],
   'how many min': ['how many', 'minutes'],
@@ -51,10 +59,12 @@ function wordsIn(phrases: Phrases): string[] {
 
 const KNOWN_WORDS = new Set([...wordsIn(PHRASES), ...PERIOD_WORDS]);
 
+const SYNONYM_GROUPS = HABIT_SYNONYMS.map(expand);
+
 /** A habit may take over the name of a sport or of something untracked, but no other word. */
 function habitPhrases(habits: readonly string[]): Phrases {
   const own = habits.map((name) => [wordsOf(name).join(' '), name] as const);
-  const synonyms = HABIT_SYNONYMS.map(expand).flatMap((group) => {
+  const synonyms = SYNONYM_GROUPS.flatMap((group) => {
     const name = own.find(([phrase]) => group.includes(phrase))?.[1];
     const near = own.filter(([phrase]) => phrase.split(' ').some((word) => group.includes(word)));
     const meant = name ?? (near.length === 1 ? near[0]?.[1] : group[0]);
@@ -70,9 +80,13 @@ function habitPhrases(habits: readonly string[]): Phrases {
 }
 
 /** Words whose meaning depends on a number beside them. */
-function besideNumber(word: string, previous: Token | undefined, next = ''): Token[] | undefined {
+function besideNumber(
+  word: string,
+  previous: Token | undefined,
+  ahead: string[],
+): Token[] | undefined {
   if (/^\d*\.?\d+$/.test(word)) return [{ type: 'number', value: Number(word) }];
-  if (word === 'over' && /^\d/.test(next)) return PHRASES.get('above');
+  if (word === 'over' && OVER_A_LIMIT.test(ahead.join(' '))) return PHRASES.get('above');
   if (!is(previous, 'number')) return undefined;
   if (word === 'min') return PHRASES.get('minutes');
   return word === 'hr' ? PHRASES.get('hours') : undefined;
@@ -98,9 +112,7 @@ export function tokenise(
       if (period?.[1] === length) return [[{ type: 'period', value: period[0] }], length];
       const phrase = ahead.slice(0, length).join(' ');
       const meaning =
-        besideNumber(phrase, tokens.at(-1), ahead[1]) ??
-        ofHabits.get(phrase) ??
-        PHRASES.get(phrase);
+        besideNumber(phrase, tokens.at(-1), ahead) ?? ofHabits.get(phrase) ?? PHRASES.get(phrase);
       if (meaning) return [meaning, length];
     }
     return null;

@@ -1,7 +1,9 @@
 import type { LocalDate } from '@dawnline/core/time/days';
 import { isCoherent, isWorkoutMetric, planOf, planSchema, type Plan } from '../plan';
 import { readClauses, type Clauses } from './clauses';
+import { withDayKinds } from './day-kinds';
 import { tokenise } from './lexer';
+import { withPlainLimits } from './limits';
 import { RULES } from './rules';
 import { isOneDay, periodOf } from './scope';
 import { Unread, is, type Token } from './tokens';
@@ -24,12 +26,19 @@ function asValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
   return { ...clauses, conditions: [], rest: [{ type: 'metric', value: condition.metric }, when] };
 }
 
+/** The number in "Why is my score 62?" only repeats the card. */
+function withoutQuotedScore(tokens: Token[]): Token[] {
+  const [ask, metric, number] = tokens;
+  const isQuoted =
+    is(ask, 'ask', 'why') && is(metric, 'metric', 'recovery', 'hrv') && is(number, 'number');
+  return isQuoted ? tokens.toSpliced(2, 1) : tokens;
+}
+
 function planFrom(tokens: Token[], { today, previous }: ReaderContext): Plan | null {
   if (tokens.some((token) => is(token, 'untracked'))) return planOf('notTracked');
   const continues = is(tokens[0], 'joint', 'and');
-  const clauses = readClauses(
-    continues ? tokens.with(0, { type: 'joint', value: 'about' }) : tokens,
-  );
+  const opened = continues ? tokens.with(0, { type: 'joint', value: 'about' }) : tokens;
+  const clauses = readClauses(withDayKinds(withPlainLimits(withoutQuotedScore(opened))));
   if (!clauses) return null;
   const { conditions, take, rest } = asValueQuestion(clauses, today);
   for (const rule of RULES) {

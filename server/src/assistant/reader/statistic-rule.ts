@@ -1,57 +1,18 @@
-import { METRICS } from '../data/metrics';
-import { isWorkoutMetric, planOf, type Metric, type Plan, type Stat } from '../plan';
+import { METRICS, TARGETS } from '../data/metrics';
+import { recent } from '../period';
+import {
+  followsWorkouts,
+  isNightMetric,
+  isWorkoutMetric,
+  planOf,
+  type Metric,
+  type Plan,
+  type Stat,
+} from '../plan';
 import { isOneDay, takeScope, type Reading, type Rule } from './scope';
+import { takeStat } from './stat';
 import { takeSubject } from './subject';
-import type { Meanings, Unread } from './tokens';
-
-const BEST: Partial<Record<Metric, 'min' | 'max'>> = {
-  hrv: 'max',
-  rhr: 'min',
-  recovery: 'max',
-  sleep: 'max',
-  deep: 'max',
-  rem: 'max',
-  deepShare: 'max',
-  remShare: 'max',
-  awake: 'min',
-  awakeShare: 'min',
-  efficiency: 'max',
-  workoutDistance: 'max',
-};
-
-/** Undefined where the word means nothing for this metric, as with a "best" fat intake. */
-function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
-  switch (word) {
-    case 'best':
-      return BEST[metric];
-    case 'worst':
-      return BEST[metric] && (BEST[metric] === 'max' ? 'min' : 'max');
-    case 'longest':
-    case 'shortest':
-      if (!['min', 'km'].includes(METRICS[metric].unit)) return undefined;
-      return word === 'longest' ? 'max' : 'min';
-    case 'hardest':
-      return metric === 'workoutLoad' ? 'max' : undefined;
-    case 'daily':
-      return isWorkoutMetric(metric) ? undefined : 'mean';
-    default:
-      return word;
-  }
-}
-
-/** Null if none is named, undefined if those named do not agree on one. */
-export function takeStat(unread: Unread, metric: Metric): Stat | null | undefined {
-  const words = unread.take('stat');
-  // In "highest total sleep" and "lowest daily protein", the second word is part of the metric.
-  const isPartOfName = (word: Meanings['stat'], index: number): boolean =>
-    !isWorkoutMetric(metric) &&
-    words.length > 1 &&
-    (word === 'daily' || (word === 'sum' && index > 0));
-  const stats = words.filter((word, index) => !isPartOfName(word, index));
-  const meant = new Set(stats.map((word) => statMeant(word, metric)));
-  if (words.length === 0) return null;
-  return meant.size === 1 ? [...meant][0] : undefined;
-}
+import type { Unread } from './tokens';
 
 /** "My longest run", "my best night" */
 function metricOfSuperlative(unread: Unread, isWorkout: boolean): Metric | null {
@@ -74,7 +35,7 @@ function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): S
   // "How far do I run?" could be each time, each week or in all.
   if (unread.has('cue', 'habitual')) return isWorkoutMetric(metric) && adds ? undefined : 'mean';
   if (isWorkoutMetric(metric) || metric === 'habitAmount') return adds ? 'sum' : 'mean';
-  const isFiltered = (plan.days ?? plan.take ?? plan.conditions[0]) !== undefined;
+  const isFiltered = (plan.days ?? plan.habit ?? plan.take ?? plan.conditions[0]) !== undefined;
   if (isFiltered || isOneDay(plan.period, today)) return 'mean';
   if (!plan.period) return 'latest';
   return adds && (unread.has('ask', 'amount', 'count') || metric === 'load') ? 'sum' : 'mean';
@@ -86,31 +47,41 @@ function onWorkoutDays(unread: Unread, isLast: boolean): Plan['days'] {
   return unread.took('joint', 'onDays') ? 'workoutDays' : null;
 }
 
+/** "Weekly average sleep" is a night's, while a weekly average distance is a whole week's. */
+function isWeeksAverage(unread: Unread, metric: Metric): boolean {
+  const isDaily = isNightMetric(metric) || metric in TARGETS;
+  return isDaily && unread.has('stat', 'mean');
+}
+
 export const statistic: Rule = (reading) => {
   const { unread } = reading;
   const { isWorkout, ...scope } = takeScope(reading);
-  const subject = takeSubject(unread, isWorkout);
+  const subject = takeSubject(unread, isWorkout && !followsWorkouts(scope.days));
   const metric = subject?.metric ?? metricOfSuperlative(unread, isWorkout);
   if (!metric || (scope.take && !isWorkoutMetric(metric))) return null;
   const plan = planOf('statistic', { ...scope, ...subject, metric });
-  if (metric === 'habitAmount') plan.habit = unread.takeOne('habit');
+  const isOnDays = unread.has('joint', 'onDays', 'where') || plan.days === 'withoutHabit';
+  if (metric === 'habitAmount' || isOnDays) plan.habit = unread.takeOne('habit');
+  if (followsWorkouts(plan.days) || (plan.habit && !isWorkout)) unread.take('joint', 'onDays');
 
   const isPair = !isWorkout && unread.has('joint', 'and') && !unread.has('stat', 'best', 'worst');
   if (isPair && METRICS[metric].unit !== '%')
     plan.otherMetric = takeSubject(unread, false)?.metric ?? null;
 
+  if (isWeeksAverage(unread, metric) && unread.took('stat', 'weekly')) plan.period ??= recent(7);
   let stat = takeStat(unread, metric);
   const order = plan.take ? null : unread.takeOne('order');
   if (
     isWorkout &&
     !isWorkoutMetric(metric) &&
+    !followsWorkouts(plan.days) &&
     !plan.conditions.some((c) => isWorkoutMetric(c.metric))
   ) {
     if (plan.days || plan.take || order === 'first') return null;
     plan.days = onWorkoutDays(unread, order === 'last');
     if (!plan.days) return null;
   } else if (order === 'last' && !isWorkoutMetric(metric)) {
-    // "Latest bedtime" could be the most recent or the furthest into the night.
+    // "Went to bed latest" could be the most recent or the furthest into the night.
     if (stat !== null || METRICS[metric].unit === 'clock') return null;
     stat = 'latest';
   } else if (order) {

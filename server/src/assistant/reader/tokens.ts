@@ -1,4 +1,5 @@
 import type { WorkoutType } from '@dawnline/core/records/workout';
+import type { RecoveryBand } from '@dawnline/core/recovery/score';
 import type { Period } from '../period';
 import type { Condition, DayKind, DayMetric, Stat } from '../plan';
 
@@ -16,7 +17,18 @@ export interface Meanings {
   opAfter: Condition['op'];
   days: DayKind;
   ask:
-    'amount' | 'count' | 'days' | 'times' | 'when' | 'list' | 'how' | 'why' | 'overview' | 'advice';
+    | 'amount'
+    | 'count'
+    | 'days'
+    | 'times'
+    | 'when'
+    | 'list'
+    | 'how'
+    | 'why'
+    | 'overview'
+    | 'advice'
+    | 'whether'
+    | 'since';
   cue:
     | 'change'
     | 'versus'
@@ -28,14 +40,23 @@ export interface Meanings {
     | 'parts'
     | 'habitual'
     | 'night'
-    | 'day';
+    | 'day'
+    | 'not'
+    | 'free'
+    | 'after'
+    | 'streak'
+    | 'left'
+    | 'effort';
+  band: RecoveryBand;
   /** The span before the one in hand. */
   before: 'same' | 'day' | 'week';
-  joint: 'and' | 'pause' | 'where' | 'onDays' | 'about';
+  joint: 'and' | 'or' | 'pause' | 'where' | 'onDays' | 'about';
   /** The metric is one that the product does not keep. */
   untracked: 'metric';
   habit: string;
-  number: number;
+  number: Condition['value'];
+  /** The upper end of "between". */
+  upTo: number;
   /** `previous` is that many days: the latest, or those before when set against another period. */
   period: Period | { previous: number };
 }

@@ -1,6 +1,6 @@
 import type { Meanings } from './tokens';
 
-type WordClass = Exclude<keyof Meanings, 'habit' | 'number' | 'period'>;
+type WordClass = Exclude<keyof Meanings, 'habit' | 'number' | 'upTo' | 'period'>;
 
 /**
  * Phrases by meaning, separated by commas. `a/b` is either word, and `a?` may be left out. The
@@ -10,7 +10,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   metric: {
     hrv: 'hrv score/reading?, h r v, heart rate variability, heartrate variability, rmssd, sdnn',
     rhr: 'rhr, resting/rest heart rate/rates, resting hr/pulse/heartrate/bpm, heart rate at rest',
-    recovery: 'recovery/readiness score/scores?, score, scores',
+    recovery: 'recovery/readiness score/scores?, score, scores, recovered, recovering',
     sleep: 'sleep, slept, sleeping, asleep, shut eye, shuteye',
     deep: 'deep, deeply, slow wave, sws',
     rem: 'rem, rapid eye movement',
@@ -18,9 +18,9 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     awake: 'awake, wakefulness, waso, awake in bed',
     efficiency: 'efficiency, efficient',
     bedtime:
-      'bedtime, bedtimes, bed time, go/went/going/get/got/gone to bed/sleep, fall/fell/falling asleep',
+      'bedtime, bedtimes, bed time, go/went/going/get/got/gone to bed/sleep, fall/fell/falling asleep, going to bed late',
     wakeTime: 'wake/waking/wakeup up? time/times, wake/woke/waking/get/got up, wake, woke',
-    load: 'training? load, strain, training volume',
+    load: 'training? load, strain, training volume, acwr, acute vs/and/to chronic load? ratio?',
     acuteLoad: 'acute training? load',
     chronicLoad: 'chronic training? load',
     protein: 'protein, proteins',
@@ -62,7 +62,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     row: 'rowed, rowing machine?, rower, i row',
     paddle: 'paddle, paddled, paddling, kayak, kayaking',
     strength: `strength, weights, weightlifting, weight/resistance lifting/training, lift, lifted,
-      lifting`,
+      lifting, gym`,
     hiit: 'hiit, interval, intervals',
     cardio: 'cardio, aerobic, aerobics',
     elliptical: 'elliptical machine/trainer?, cross trainer',
@@ -77,6 +77,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     mean: `average, averages, averaged, averaging, avg, ave, mean, typical, typically, usually,
       normally, most nights/days`,
     daily: 'daily, nightly, per/each/every day/night, a night',
+    weekly: 'weekly, per/each/every/a week',
     median: 'median',
     min: 'min, minimum, how low, lowest, least, fewest, smallest, earliest',
     max: 'max, maximum, how high, highest, most, peak, peaked, greatest, largest, biggest, top',
@@ -94,7 +95,8 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   },
   op: {
     '>': '>, more/greater/higher/longer/further/farther than, above, exceed/exceeds/exceeded/exceeding',
-    '>=': '>=, at least, no less/fewer than, more/greater/higher/longer than or equal to',
+    '>=': `>=, at least, no less/fewer than, more/greater/higher/longer than or equal to, hit, hitting,
+      meet, meeting, met, reach, reached, reaching`,
     '<': '<, less/fewer/lower/shorter than, drop/dropped/fall/fell/dip/dipped? below/under',
     '<=': '<=, at most, no more/longer than, less/lower/shorter than or equal to',
     '=': '=, exactly, equal to, equals',
@@ -105,7 +107,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   },
   days: {
     weekdays: 'weekdays, weekday, week days',
-    weekends: 'weekends',
+    weekends: 'weekends, weekend',
     workoutDays: 'workout/training/exercise days',
     restDays: 'rest day/days, days off, off days',
     monday: 'mondays',
@@ -122,41 +124,53 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     days: 'how many days/nights, number/count of days/nights',
     times: 'how many times, number of times, how often',
     when: 'what/which day/days/date/dates, date of',
-    list: `list, what/which workouts/activities/exercises/sports, type/types/kind/kinds of,
+    list: `list, what/which workouts/activities/exercises/sports/sport, type/types/kind/kinds of,
       different/distinct/unique/specific types/kinds/activities/workouts`,
     how: 'how, hows, howd, how well/good',
     why: 'why, how come, explain, what/whats is? behind/drove/driving/caused/causing, reason for, calculated',
-    advice: `am i fat, how to, how do i/you, can/could i, a good/normal/bad hrv/rhr/resting/recovery/amount`,
-    overview: `summary, summarize, summarise, overview, recap, how am/was i doing?, how did i do,
-      how have i been doing?, should/can i train/run/ride/lift/exercise/workout/rest/push/go hard/easy?,
-      should/can i work out hard?, should i take it easy, should i take a rest day, or rest,
-      do i need a rest day, how? am i well? ready/recovered/rested, am i ready to train/run/race hard?,
-      how well? recovered/ready/rested am i, what should i do, how hard should/can i train/go/push,
-      good day to train/run/push hard?, good day for a hard/harder session/workout/run`,
+    since:
+      'how many days/nights since/ago, days/time since, how long has/is? it? been? since, how long ago',
+    whether: `should/can/could/shall i, how hard should/can i, do i need, am i ready to/for,
+      good day to/for, ok/okay to`,
+    advice: `am i so/too/getting? fat, how to, how do/can/could/should i, how do you,
+      a good/normal/bad hrv/rhr/resting/recovery/amount`,
+    overview: `summary, summarize, summarise, overview, recap, briefing, report, insights,
+      how am/was i doing?, how did i do, how have i been doing?, how? am i well? ready/recovered/rested,
+      how well? recovered/ready/rested am i, what should i do, anything i should know`,
   },
   cue: {
     change: `change, changed, changes, changing, trend, trends, trended, trending, over time, improve,
       improved, improving, progress, progressing, increase, increased, increasing, decrease,
       decreased, decreasing, declined, declining, rising, risen, falling, fallen, drop, dropped,
-      dropping, go/going/gone/went/trending up/down, up or down, or down,
+      dropping, dip, dipped, fell, spike, spiked, jump, jumped, tank, tanked,
+      go/going/gone/went/trending up/down, up or down, or down,
       get/getting/got/gotten better/worse, or worse/decreasing/declining/falling`,
     versus: `vs, versus, against, compare, compares, compared, comparison, differ, difference,
       different, than, more, less, higher, lower, better, worse, longer, shorter, up, down`,
     usual: 'baseline, usual, normal, norm, on track',
     target: 'target, targets, goal, goals',
-    judged: `too? high/low, too much/little, good, bad, poor, ok, okay, fine, enough, red, amber,
-      green, hit, hitting, meet, meeting, met, reach, reached, reaching, well`,
+    judged: `too? high/low, too much/little, good, bad, poor, ok, okay, fine, enough, well, badly,
+      poorly, terrible, elevated`,
     link: `affect, affects, affected, affecting, effect, effects, impact, impacts, impacted,
       impacting, influence, influences, correlate, correlates, correlated, correlation, relate,
       related, relates, relation, relationship, link, linked, connection, connected, associated,
       hurt, hurts, hurting, help, helps, helping, ruin, ruins, mess/messes/messing with, do/does to,
-      raise, raises, lowers, reduce, reduces, boost, boosts, pattern, patterns, after`,
+      raise, raises, lowers, reduce, reduces, boost, boosts, pattern, patterns, lead/leads to,
+      mean/means better/worse/higher/lower/more/less`,
+    after: 'after, following, morning after',
+    not: `not, no, never, didnt, dont, havent, wasnt, isnt, without, skip, skipped, miss, missed, except,
+      excluding, other than, apart from`,
+    free: 'free',
+    streak: 'streak, streaks, in a row, consecutive, straight',
+    left: 'left, remaining',
+    effort: 'hard, harder, easy, intense, push, race, rest',
     habits: 'habit, habits',
     parts: 'breakdown, break down',
     habitual: 'do/am i, been getting/sleeping/eating',
     night: 'night, nights',
     day: 'day, days',
   },
+  band: { red: 'red', amber: 'amber, yellow', green: 'green' },
   before: {
     same: 'month? before that?, previous/prior period/month',
     day: 'day/night before that?, previous/prior day/night',
@@ -164,6 +178,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   },
   joint: {
     and: 'and, but, between',
+    or: 'or',
     pause: 'what, whats, wat, wats, wht, which',
     where: 'where, when, whenever, while, that, with, if, lasting, lasted',
     onDays: 'on/for/during the/those? days/nights when/where/that/with?',
@@ -173,8 +188,9 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     metric: `step, steps, floors, stairs, elevation gain/gained?, altitude, ascent, speed, pace, fast,
       fastest, slowest, cadence, power, watts, vo 2 max?, stress management? score/level/levels?,
       active? zone/zones, fat burn/burning zone/active, fatburn, active minutes, weight, weigh, bmi,
-      body fat/battery, body? temperature, spo 2, oxygen saturation?, breathing/respiratory rate,
-      sleep score/scores/latency, to fall asleep, fiber, fibre, sodium`,
+      body fat/battery, body/skin? temperature/temp, spo 2, blood? oxygen saturation?,
+      breathing/respiratory rate,
+      sleep score/scores/latency, to fall asleep, fiber, fibre, sodium, sugar, salt, stressed`,
   },
 };
 
@@ -191,12 +207,13 @@ export const FILLER = `a, an, the, my, me, i, im, ive, id, mine, you, u, it, its
   performed, performing, use, used, using, engage, engaged, engaging, participate, participated,
   participating, practice, practiced, practicing, play, played, playing, achieve, achieved,
   experience, experienced, accumulated, involving, classified, categorized, considered, manage, managed, rack/racked up, clock/clocked, put in, end/ended up, remind, let,
-  overnight, period, much, cups, glasses, lol`;
+  overnight, period, much, cups, glasses, lol, stay, stayed`;
 
 /** Other words for habits that many people keep. The first names the habit when the user has none. */
 export const HABIT_SYNONYMS = [
   'alcohol, drink, drinks, drinking, drank, booze, beer, beers, wine',
-  'caffeine, coffee, coffees, espresso, drink/drinking/drank coffee',
+  'caffeine, coffee, coffees, espresso, drink/drinking/drank coffee, caffeine/coffee/coffees did i drink',
+  'water, drink/drinking/drank water, water did i drink',
   'meditation, meditate, meditated, meditating',
   'screens, screen time?, late screens/screen',
   'stretching, stretch, stretched',

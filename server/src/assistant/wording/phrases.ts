@@ -2,7 +2,7 @@ import type { Settings } from '@dawnline/core/records/settings';
 import type { WorkoutType } from '@dawnline/core/records/workout';
 import upperFirst from 'lodash/upperFirst.js';
 import { METRICS } from '../data/metrics';
-import { isWorkoutCondition, isWorkoutMetric } from '../plan';
+import { isNightMetric, isWorkoutCondition, isWorkoutMetric } from '../plan';
 import type { Condition, MetricPlan, Plan, Stat } from '../plan';
 import { counted, figuresFor } from './figures';
 
@@ -30,6 +30,12 @@ export function quoted(name: string): string {
   return `“${name.replace(/[“”\s]+/g, ' ').trim()}”`;
 }
 
+/** "2 drinks". A unit that is more than one plain word is the user's own text, so it is quoted. */
+export function inHabitUnit(figure: string | number, unit: string | null = null): string {
+  if (!unit) return String(figure);
+  return `${figure} ${/^\p{L}+$/u.test(unit) ? unit : quoted(unit)}`;
+}
+
 /** "HRV", "run distance" */
 export function subjectName({
   metric,
@@ -49,6 +55,7 @@ export const STAT_NAMES: Record<Stat, string> = {
   sum: 'total',
   sd: 'standard deviation of',
   latest: 'most recent',
+  weekly: 'average weekly',
 };
 
 const OP_NAMES: Record<Condition['op'], string> = {
@@ -67,7 +74,7 @@ function takePhrase({ take, metric, activity }: Plan): string[] {
 
 /** A count of days has already said "days". */
 function daysWith({ kind }: Plan): string {
-  return kind === 'countDays' ? 'with' : 'on days with';
+  return ['countDays', 'streak', 'lastDay'].includes(kind) ? 'with' : 'on days with';
 }
 
 function daysPhrase(plan: Plan): string[] {
@@ -75,6 +82,7 @@ function daysPhrase(plan: Plan): string[] {
   const workout = activityName(plan.activity);
   switch (days) {
     case null:
+    case 'withoutHabit':
       return [];
     case 'weekdays':
     case 'weekends':
@@ -83,6 +91,10 @@ function daysPhrase(plan: Plan): string[] {
       return [`${daysWith(plan)} a recorded ${workout}`];
     case 'restDays':
       return [`${daysWith(plan)} no ${workout}`];
+    case 'afterWorkouts':
+      return [`after days with a recorded ${workout}`];
+    case 'afterRest':
+      return [`after days with no ${workout}`];
     case 'lastWorkoutDay':
       return [`on the day of your last ${workout}`];
     default:
@@ -90,20 +102,27 @@ function daysPhrase(plan: Plan): string[] {
   }
 }
 
+function habitPhrase(plan: Plan): string[] {
+  const { habit, metric, days } = plan;
+  if (!habit || metric === 'habitAmount') return [];
+  const when = isNightMetric(metric) ? 'after days with' : daysWith(plan);
+  return [`${when} ${days === 'withoutHabit' ? 'no ' : ''}${quoted(habit)} logged`];
+}
+
 /** Every filter of the plan in words, each after a space, so that an answer says what it counted. */
 export function filterPhrase(plan: Plan, settings: Settings): string {
   const conditions = plan.conditions.map((condition) => {
     const { metric, op, value } = condition;
-    const limit = `${OP_NAMES[op]} ${figuresFor({ metric }, settings).exact(value)}`;
+    const { exact } = figuresFor({ metric }, settings);
+    const limit = `${OP_NAMES[op]} ${typeof value === 'number' ? exact(value) : `your ${value}`}`;
     if (isWorkoutCondition(condition)) return `with ${METRICS[metric].name} ${limit}`;
     return `${daysWith(plan)} ${subjectName({ metric })} ${limit}`;
   });
-  const { habit, metric } = plan;
   return [
     ...takePhrase(plan),
     ...daysPhrase(plan),
     ...(conditions.length > 0 ? [conditions.join(' and ')] : []),
-    ...(habit && metric !== 'habitAmount' ? [`when you logged ${quoted(habit)}`] : []),
+    ...habitPhrase(plan),
   ]
     .map((phrase) => ` ${phrase}`)
     .join('');

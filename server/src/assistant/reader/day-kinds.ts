@@ -1,0 +1,72 @@
+import { isNightMetric, type Condition, type DayKind } from '../plan';
+import { picksDays } from './limits';
+import { is, type Token } from './tokens';
+
+export const OPPOSITE_DAYS = new Map<DayKind | null, DayKind>([
+  ['weekends', 'weekdays'],
+  ['weekdays', 'weekends'],
+  ['workoutDays', 'restDays'],
+  ['restDays', 'workoutDays'],
+  ['afterWorkouts', 'afterRest'],
+  ['afterRest', 'afterWorkouts'],
+]);
+
+const OPPOSITE_OPS: Partial<Record<Condition['op'], Condition['op']>> = {
+  '>': '<=',
+  '>=': '<',
+  '<': '>=',
+  '<=': '>',
+};
+
+function days(value: DayKind): Token {
+  return { type: 'days', value };
+}
+
+/** "HRV after a run" is of the next morning. Nothing else is known to follow a workout. */
+function withDayAfter(tokens: Token[]): Token[] {
+  const at = tokens.findIndex((token) => is(token, 'cue', 'after'));
+  const isOfNights = tokens.some((token) => is(token, 'metric') && isNightMetric(token.value));
+  if (at < 0 || !isOfNights) return tokens;
+  if (is(tokens[at + 1], 'activity')) return tokens.with(at, days('afterWorkouts'));
+  if (is(tokens[at + 1], 'days', 'workoutDays'))
+    return tokens.toSpliced(at, 2, days('afterWorkouts'));
+  return is(tokens[at + 1], 'days', 'restDays')
+    ? tokens.toSpliced(at, 2, days('afterRest'))
+    : tokens;
+}
+
+/** "did not sleep over 7 hours" */
+function withOppositeLimit(tokens: Token[], notAt: number): Token[] {
+  const at = tokens.findIndex(
+    ({ type }, i) => i > notAt && !['metric', 'aspect', 'unit'].includes(type),
+  );
+  const op = tokens[at];
+  const value = is(op, 'op') && !tokens.some((t) => is(t, 'upTo')) && OPPOSITE_OPS[op.value];
+  return value ? tokens.with(at, { type: 'op', value }).toSpliced(notAt, 1) : tokens;
+}
+
+/** A negation applies to what directly follows it. Where that has no opposite, it stays unread. */
+function withoutNegation(tokens: Token[]): Token[] {
+  const freeAt = tokens.findIndex(
+    (token, i) => is(token, 'cue', 'free') && is(tokens[i - 1], 'habit'),
+  );
+  if (freeAt >= 0) return tokens.with(freeAt, days('withoutHabit'));
+  const at = tokens.findIndex((token) => is(token, 'cue', 'not'));
+  if (at < 0) return tokens;
+  const next = tokens[at + 1];
+  if (is(next, 'habit')) return tokens.with(at, days('withoutHabit'));
+  if (is(next, 'activity')) {
+    // "Workouts other than runs" is not about days with no run.
+    const before = tokens.slice(0, at);
+    const isOfDays = picksDays(tokens) || is(before.at(-1), 'joint', 'onDays', 'where');
+    const isPlain = isOfDays && !before.some((token) => is(token, 'activity'));
+    return isPlain ? tokens.with(at, days('restDays')) : tokens;
+  }
+  const opposite = is(next, 'days') && OPPOSITE_DAYS.get(next.value);
+  return opposite ? tokens.toSpliced(at, 2, days(opposite)) : withOppositeLimit(tokens, at);
+}
+
+/** Turns "after" and negations into the kinds of day, or the limits, that they stand for. */
+export function withDayKinds(tokens: Token[]): Token[] {
+  return withoutNegation(withDayAfter(tokens));
+}

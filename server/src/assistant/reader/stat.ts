@@ -1,0 +1,55 @@
+import { METRICS } from '../data/metrics';
+import { isWorkoutMetric, type Metric, type Stat } from '../plan';
+import type { Meanings, Unread } from './tokens';
+
+const BEST: Partial<Record<Metric, 'min' | 'max'>> = {
+  hrv: 'max',
+  rhr: 'min',
+  recovery: 'max',
+  sleep: 'max',
+  deep: 'max',
+  rem: 'max',
+  deepShare: 'max',
+  remShare: 'max',
+  awake: 'min',
+  awakeShare: 'min',
+  efficiency: 'max',
+  workoutDistance: 'max',
+};
+
+/** Undefined where the word means nothing for this metric, as with a "best" fat intake. */
+function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
+  switch (word) {
+    case 'best':
+      return BEST[metric];
+    case 'worst':
+      return BEST[metric] && (BEST[metric] === 'max' ? 'min' : 'max');
+    case 'longest':
+    case 'shortest':
+      if (!['min', 'km'].includes(METRICS[metric].unit)) return undefined;
+      return word === 'longest' ? 'max' : 'min';
+    case 'hardest':
+      return metric === 'workoutLoad' ? 'max' : undefined;
+    case 'daily':
+      return isWorkoutMetric(metric) ? undefined : 'mean';
+    case 'weekly':
+      return METRICS[metric].adds ? word : undefined;
+    default:
+      return word;
+  }
+}
+
+/** Null if none is named, undefined if those named do not agree on one. */
+export function takeStat(unread: Unread, metric: Metric): Stat | null | undefined {
+  if (unread.has('stat', 'weekly')) unread.take('stat', 'mean', 'sum');
+  const words = unread.take('stat');
+  // In "highest total sleep" and "lowest daily protein", the second word is part of the metric.
+  const isPartOfName = (word: Meanings['stat'], index: number): boolean =>
+    !isWorkoutMetric(metric) &&
+    words.length > 1 &&
+    (word === 'daily' || (word === 'sum' && index > 0));
+  const stats = words.filter((word, index) => !isPartOfName(word, index));
+  const meant = new Set(stats.map((word) => statMeant(word, metric)));
+  if (words.length === 0) return null;
+  return meant.size === 1 ? [...meant][0] : undefined;
+}
