@@ -35,7 +35,7 @@ export interface DateFormats {
   unmistakable: (date: LocalDate, today: LocalDate, style: DateStyle) => string;
   /** "Today", "Yesterday", or the date. */
   day: (date: LocalDate, today: LocalDate) => string;
-  /** Given `today`, a range long past gets its year. */
+  /** "1–7 Jan" within a month. Given `today`, a range long past gets its year. */
   dateRange: (range: DateRange, today?: LocalDate) => string;
   clock: (time: ClockTime) => string;
   /** What the clocks showed where it happened. */
@@ -62,6 +62,7 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
   const whole = new Intl.NumberFormat(locale);
 
   const date: DateFormats['date'] = (day, style = 'short') => styled(style).format(Date.parse(day));
+  const dayOfMonth: DateFormats['dayOfMonth'] = (day) => whole.format(new Date(day).getUTCDate());
   const unmistakable: DateFormats['unmistakable'] = (day, today, style) =>
     date(day, daysBetween(day, today) > YEARLESS_DAYS ? 'withYear' : style);
   const timeAt: DateFormats['timeAt'] = (instant, offsetMin) =>
@@ -71,7 +72,7 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
     has12HourClock,
     date,
     unmistakable,
-    dayOfMonth: (day) => whole.format(new Date(day).getUTCDate()),
+    dayOfMonth,
     day: (day, today) => {
       if (day === today) return i18n.t('common.today');
       return daysBetween(day, today) === 1
@@ -79,8 +80,14 @@ export function dateFormats(locale: string, uses24HourClock: boolean | null): Da
         : unmistakable(day, today, 'medium');
     },
     dateRange: ({ from, to }, today = to) => {
-      const end = date(to, daysBetween(from, today) > YEARLESS_DAYS ? 'withYear' : 'short');
-      return from === to ? end : `${unmistakable(from, to, 'short')} – ${end}`;
+      const style = daysBetween(from, today) > YEARLESS_DAYS ? 'withYear' : 'short';
+      const end = date(to, style);
+      if (from === to) return end;
+      // Hermes has no formatRange.
+      const withDay = (day: string): string => end.replace(dayOfMonth(to), day);
+      return withDay(dayOfMonth(from)) === date(from, style)
+        ? withDay(`${dayOfMonth(from)}–${dayOfMonth(to)}`)
+        : `${unmistakable(from, to, 'short')} – ${end}`;
     },
     clock: (time) => timeAt(0, minuteOfClockTime(time)),
     timeAt,

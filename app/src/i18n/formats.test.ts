@@ -53,7 +53,16 @@ describe('dates and times', () => {
       '8 Jan 2026 – 7 Jan 2027',
     );
     expect(british.dateRange({ from: '2025-06-02', to: '2025-06-08' }, '2027-01-07')).toBe(
-      '2 Jun – 8 Jun 2025',
+      '2–8 Jun 2025',
     );
+  });
+
+  test.each([
+    ['en-GB', '2027-01-01', '2027-01-07', '1–7 Jan'],
+    ['en-US', '2027-01-01', '2027-01-07', 'Jan 1–7'],
+    ['en-GB', '2026-12-09', '2027-01-07', '9 Dec – 7 Jan'],
+    ['ja-JP', '2027-02-01', '2027-02-02', '2月1日 – 2月2日'],
+  ])('in %s, %s to %s reads as %s', (locale, from, to, text) => {
+    expect(dateFormats(locale, null).dateRange({ from, to })).toBe(text);
   });
 });

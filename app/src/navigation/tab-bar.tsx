@@ -29,7 +29,7 @@ interface TabProps {
 function Tab({ name, isFocused, onPress }: TabProps): ReactNode {
   const { t } = useTranslation();
   const { inset } = useColors();
-  const { isWide, isExtraWide } = useLayout();
+  const { isWide, isExtraWide, isShort } = useLayout();
   const color = isFocused ? 'ink' : 'muted';
   return (
     <Touchable
@@ -39,6 +39,7 @@ function Tab({ name, isFocused, onPress }: TabProps): ReactNode {
       style={[
         styles.tab,
         !isWide && styles.barTab,
+        isShort && styles.lowTab,
         isExtraWide && styles.railTab,
         isWide && isFocused && { backgroundColor: inset },
       ]}
@@ -111,6 +112,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.tile,
   },
   barTab: { flex: 1 },
+  lowTab: { minHeight: 48, gap: 2 },
   railTab: {
     width: 172,
     minHeight: 46,

@@ -21,7 +21,10 @@ export function TabHeader({ title, eyebrow, actions }: Props): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { emberSoft } = useColors();
-  const initial = useUser().email?.charAt(0).toUpperCase();
+  // A digit here would read as a count of notifications.
+  const initial = useUser()
+    .email?.match(/^[a-z]/i)?.[0]
+    .toUpperCase();
   return (
     <Inline gap={4}>
       <View style={styles.words}>

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { Dialog } from 'react-native-paper';
 import { Button } from './button';
-import { Overlay } from './overlay';
 import { Stack } from './stack';
+import { SystemModal } from './system-modal';
 import { Text } from './text';
-import { GAP } from './tokens';
+import { GAP, RADIUS } from './tokens';
 
 interface Props {
   visible: boolean;
@@ -24,32 +25,43 @@ export function ConfirmDialog(props: Props): ReactNode {
   const { visible, title, message, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
   const { t } = useTranslation();
   return (
-    <Overlay visible={visible} label={title} onClose={onCancel} centredWidth={380}>
-      <ScrollView contentContainerStyle={styles.content}>
-        <Text variant="headline" heading={2}>
-          {title}
-        </Text>
-        <Text color="muted">{message}</Text>
-        {props.children}
-        <Stack gap={8} style={styles.actions}>
-          <Button
-            label={confirmLabel}
-            variant={props.destructive ? 'danger' : 'primary'}
-            busy={props.busy}
-            onPress={onConfirm}
-          />
-          <Button
-            label={cancelLabel ?? t('common.cancel')}
-            variant="secondary"
-            onPress={onCancel}
-          />
-        </Stack>
-      </ScrollView>
-    </Overlay>
+    <SystemModal visible={visible} label={title} onClose={onCancel}>
+      {/* Mounted open, since Paper's fade warns in a browser. */}
+      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
+        <ScrollView contentContainerStyle={styles.content}>
+          <Text variant="headline" heading={2}>
+            {title}
+          </Text>
+          <Text color="muted">{message}</Text>
+          {props.children}
+          <Stack gap={8} style={styles.actions}>
+            <Button
+              label={confirmLabel}
+              variant={props.destructive ? 'danger' : 'primary'}
+              busy={props.busy}
+              onPress={onConfirm}
+            />
+            <Button
+              label={cancelLabel ?? t('common.cancel')}
+              variant="secondary"
+              onPress={onCancel}
+            />
+          </Stack>
+        </ScrollView>
+      </Dialog>
+    </SystemModal>
   );
 }
 
 const styles = StyleSheet.create({
+  dialog: {
+    alignSelf: 'center',
+    width: '90%',
+    maxWidth: 380,
+    maxHeight: '90%',
+    marginHorizontal: 0,
+    borderRadius: RADIUS.sheet,
+  },
   content: { padding: 22, gap: GAP },
   actions: { marginTop: GAP },
 });

@@ -4,16 +4,10 @@ import { MARK } from './mark-shape';
 import { SUN_COLORS } from './palette';
 import { useColors } from './theme';
 
-export function Mark({ width = MARK.width }: { width?: number }): ReactNode {
-  const colors = useColors();
+export function MarkDrawing(props: { lineColor: string; lineWidth: number }): ReactNode {
   const gradientId = useId();
   return (
-    <Svg
-      aria-hidden
-      width={width}
-      height={(width * MARK.height) / MARK.width}
-      viewBox={`0 0 ${MARK.width} ${MARK.height}`}
-    >
+    <>
       <Defs>
         <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
           <Stop offset="0" stopColor={SUN_COLORS.top} />
@@ -24,11 +18,25 @@ export function Mark({ width = MARK.width }: { width?: number }): ReactNode {
       <Path
         d={MARK.pulse}
         fill="none"
-        stroke={colors.ink}
-        strokeWidth={MARK.pulseWidth}
+        stroke={props.lineColor}
+        strokeWidth={props.lineWidth}
         strokeLinecap="round"
         strokeLinejoin="round"
       />
+    </>
+  );
+}
+
+export function Mark({ width = MARK.width }: { width?: number }): ReactNode {
+  const { ink } = useColors();
+  return (
+    <Svg
+      aria-hidden
+      width={width}
+      height={(width * MARK.height) / MARK.width}
+      viewBox={`0 0 ${MARK.width} ${MARK.height}`}
+    >
+      <MarkDrawing lineColor={ink} lineWidth={MARK.pulseWidth} />
     </Svg>
   );
 }

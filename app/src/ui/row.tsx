@@ -16,6 +16,7 @@ export interface RowProps {
   titleLines?: number;
   subtitle?: string;
   icon?: IconName;
+  /** A picture in the icon's place. Either gives way to very large text. */
   leading?: ReactNode;
   /** Something to read: a value, a pill. */
   trailing?: ReactNode;
@@ -36,10 +37,15 @@ const PADDING = 15;
 
 export function Row(props: RowProps): ReactNode {
   const { title, subtitle, icon, leading, trailing, action, onPress, chevron, destructive } = props;
-  const { fontScale } = useLayout();
+  const { fontScale, isCramped } = useLayout();
+  const picture = icon ? (
+    <IconTile name={icon} tone={destructive ? 'worse' : 'neutral'} />
+  ) : (
+    leading
+  );
   const content = (
     <>
-      {icon ? <IconTile name={icon} tone={destructive ? 'worse' : 'neutral'} /> : leading}
+      {!isCramped && picture}
       <Inline wrap style={styles.middle}>
         <Stack gap={1} style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
           <Text

@@ -6,6 +6,7 @@ import { Inline } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
 import { RADIUS, SHADOW, TARGET } from './tokens';
+import { useLayout } from './use-layout';
 import { Touchable } from './touchable';
 
 export interface ChoiceProps<T> {
@@ -23,6 +24,7 @@ export function Segmented<T extends string | number>({
 }: ChoiceProps<T>): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isCramped } = useLayout();
   const raised = { backgroundColor: colors.raised, boxShadow: SHADOW.raised };
   return (
     <View
@@ -39,7 +41,7 @@ export function Segmented<T extends string | number>({
             aria-checked={isChosen}
             aria-label={option.locked ? t('common.locked', { name: option.label }) : option.label}
             onPress={() => onChange(option.value)}
-            style={styles.segment}
+            style={[styles.segment, isCramped && styles.paired]}
           >
             <Inline gap={4} style={[styles.face, isChosen && raised]}>
               <Text variant="smallStrong" color={isChosen ? 'ink' : 'muted'}>
@@ -57,5 +59,6 @@ export function Segmented<T extends string | number>({
 const styles = StyleSheet.create({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: RADIUS.button },
   segment: { flexGrow: 1, minHeight: TARGET, padding: 3, borderRadius: RADIUS.button },
+  paired: { minWidth: '50%' },
   face: { flexGrow: 1, justifyContent: 'center', padding: 4, borderRadius: RADIUS.tile },
 });

@@ -2,8 +2,9 @@ import { useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from './icon-button';
-import { Overlay } from './overlay';
+import { SheetPanel } from './sheet-panel';
 import { Inline, Stack } from './stack';
+import { SystemModal } from './system-modal';
 import { Text } from './text';
 import { useColors } from './theme';
 import { GAP, GUTTER, RADIUS } from './tokens';
@@ -47,28 +48,25 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
   const { t } = useTranslation();
   const { isWide } = useLayout();
   return (
-    <Overlay
-      visible={visible}
-      label={title}
-      onClose={onClose}
-      centredWidth={isWide ? 460 : undefined}
-    >
-      {!isWide && <Handle onClose={onClose} />}
-      <Inline style={styles.top}>
-        <Text variant="headline" heading={2} style={styles.title}>
-          {title}
-        </Text>
-        <IconButton icon="x" variant="plain" label={t('common.close')} onPress={onClose} />
-      </Inline>
-      <ScrollView
-        tabIndex={0}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={styles.padded}
-      >
-        {children}
-      </ScrollView>
-      {footer ? <Stack style={styles.padded}>{footer}</Stack> : null}
-    </Overlay>
+    <SystemModal visible={visible} label={title} onClose={onClose}>
+      <SheetPanel onClose={onClose}>
+        {!isWide && <Handle onClose={onClose} />}
+        <Inline style={styles.top}>
+          <Text variant="headline" heading={2} style={styles.title}>
+            {title}
+          </Text>
+          <IconButton icon="x" variant="plain" label={t('common.close')} onPress={onClose} />
+        </Inline>
+        <ScrollView
+          tabIndex={0}
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[styles.padded, Boolean(footer) && styles.aboveFooter]}
+        >
+          {children}
+        </ScrollView>
+        {footer ? <Stack style={[styles.padded, styles.footer]}>{footer}</Stack> : null}
+      </SheetPanel>
+    </SystemModal>
   );
 }
 
@@ -86,4 +84,6 @@ const styles = StyleSheet.create({
   top: { paddingTop: 16, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 8 },
   title: { flex: 1 },
   padded: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
+  aboveFooter: { paddingBottom: GAP },
+  footer: { paddingTop: GAP },
 });

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Rising } from './rising';
 import { Text } from './text';
 import { GUTTER, RADIUS, TARGET } from './tokens';
+import { useLayout } from './use-layout';
 
 interface SnackbarControls {
   show: (text: string) => void;
@@ -20,8 +21,8 @@ interface Message {
 
 const READING_MS = 4000;
 const UNDO_MS = 8000;
-/** Clears the tab bar and a button that sticks above it. */
-const LIFT = 140;
+/** Clears a screen's footer button, and on a phone the tab bar beneath it. */
+const LIFT = { phone: 140, tablet: 80 };
 
 const SnackbarContext = createContext<SnackbarControls>({ show: noop, showUndo: noop });
 
@@ -33,8 +34,9 @@ function Snackbar({ text, onUndo }: Message): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  const lift = useLayout().isWide ? LIFT.tablet : LIFT.phone;
   return (
-    <View style={[styles.place, { bottom: insets.bottom + LIFT }]}>
+    <View style={[styles.place, { bottom: insets.bottom + lift }]}>
       <Rising style={styles.width}>
         <Surface elevation={2} style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
           <Text role="alert" color="onInk" style={styles.text}>

@@ -6,6 +6,7 @@ import { useSettings } from '@/data/hooks/use-session';
 import { usePremium } from '@/features/premium/use-premium';
 import { TabHeader } from '@/navigation/tab-header';
 import { EmptyState, ErrorState } from '@/ui/empty-state';
+import { HeroCard } from '@/ui/hero-card';
 import { IconButton } from '@/ui/icon-button';
 import { Screen } from '@/ui/screen';
 import { ScreenSkeleton } from '@/ui/skeleton';
@@ -32,13 +33,15 @@ export function AskAiScreen(): ReactNode {
   );
   if (!hasPremium) {
     return (
-      <Screen header={header()}>
-        <EmptyState
-          icon="lock"
-          title={t('assistant.locked.title')}
-          message={t('assistant.locked.message')}
-          action={{ label: t('assistant.locked.action'), onPress: () => unlock('chat') }}
-        />
+      <Screen width="wide" header={header()}>
+        <HeroCard>
+          <EmptyState
+            icon="lock"
+            title={t('assistant.locked.title')}
+            message={t('assistant.locked.message')}
+            action={{ label: t('assistant.locked.action'), onPress: () => unlock('chat') }}
+          />
+        </HeroCard>
       </Screen>
     );
   }

@@ -24,7 +24,7 @@ interface Props {
 export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const isOnline = useOnline();
   const suggestions = difference(useSuggestions(), justAsked);
   const [draft, setDraft] = useState('');
@@ -37,6 +37,7 @@ export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
     onAsk(question);
     setDraft('');
   };
+  const hasRoomToSuggest = !isShort || justAsked.length === 0;
   const borderColor = isFocused ? colors.ink : colors.hairline;
 
   return (
@@ -48,8 +49,8 @@ export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
           message={t('assistant.offline')}
         />
       )}
-      {isOnline && draft === '' && (
-        <ChipRow wrap={isWide}>
+      {isOnline && draft === '' && hasRoomToSuggest && (
+        <ChipRow key={suggestions.join()} wrap={isWide && !isShort}>
           {suggestions.map((text) => (
             <Chip key={text} label={text} onPress={() => !isBusy && onAsk(text)} />
           ))}

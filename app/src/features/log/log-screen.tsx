@@ -49,7 +49,7 @@ export function LogScreen({ route, navigation }: TabScreenProps<'Log'>): ReactNo
           </View>
         </Stack>
       }
-      footer={<View style={isWide && styles.underList}>{actions}</View>}
+      footer={actions}
     >
       {section === 'meals' ? <MealsPanel day={day} /> : <HabitsPanel day={day} />}
     </Screen>
@@ -59,5 +59,4 @@ export function LogScreen({ route, navigation }: TabScreenProps<'Log'>): ReactNo
 const styles = StyleSheet.create({
   // At full width the two tabs would read as the headings of the two columns.
   compactTabs: { maxWidth: 280 },
-  underList: { marginLeft: '50%', paddingLeft: 9 },
 });

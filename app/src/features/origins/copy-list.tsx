@@ -1,3 +1,4 @@
+import { makerOf } from '@dawnline/core/sources/makers';
 import type { Origin } from '@dawnline/core/sources/providers';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -5,6 +6,7 @@ import { Pill } from '@/ui/pill';
 import { Row, RowGroup } from '@/ui/row';
 import { SectionLabel } from '@/ui/section-label';
 import { Text } from '@/ui/text';
+import { SOURCE_ICONS } from '../sources/source-icons';
 import { creditWithRoute } from './origin-labels';
 
 interface Props<Copy> {
@@ -36,7 +38,7 @@ export function CopyList<Copy extends Origin & { id: string }>({
         {copies.map((copy, index) => (
           <Row
             key={copy.id}
-            icon="watch"
+            icon={SOURCE_ICONS[makerOf(copy) ?? copy.source]}
             title={creditWithRoute(copy)}
             subtitle={describe(copy)}
             trailing={hasRivals && verdict(index)}

@@ -13,7 +13,7 @@ import { useLayout } from '@/ui/use-layout';
 const BENEFITS: { feature: PremiumFeature; icon: IconName }[] = [
   { feature: 'chat', icon: 'message-square' },
   { feature: 'fullBriefing', icon: 'sunrise' },
-  { feature: 'longTrends', icon: 'activity' },
+  { feature: 'longTrends', icon: 'trending-up' },
   { feature: 'export', icon: 'download' },
 ];
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';
 import { BackHeader } from '@/navigation/back-header';
 import type { ScreenProps } from '@/navigation/routes';
+import { DawnPanel } from '@/ui/dawn-panel';
 import { Headline } from '@/ui/headline';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -33,7 +34,7 @@ export function PaywallScreen({ navigation, route }: ScreenProps<'Paywall'>): Re
   }, [hasPremium, isFocused]);
 
   return (
-    <Screen width="form" header={<BackHeader close />}>
+    <Screen width="form" aside={<DawnPanel />} header={<BackHeader close />}>
       <Stack gap={18}>
         <Headline
           size="title"

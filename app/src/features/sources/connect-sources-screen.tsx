@@ -17,6 +17,7 @@ export function ConnectSourcesScreen({
   const isOnboarding = route.params?.onboarding === true;
   return (
     <Screen
+      width="wide"
       header={<BackHeader title={t('sources.title')} />}
       footer={
         isOnboarding && (
@@ -29,7 +30,7 @@ export function ConnectSourcesScreen({
       }
     >
       {isOnboarding && <Text color="muted">{t('sources.intro')}</Text>}
-      <SourceList />
+      <SourceList inColumns />
     </Screen>
   );
 }

@@ -10,6 +10,7 @@ import { HeroCard } from '@/ui/hero-card';
 import { IconTile } from '@/ui/icon';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { SOURCE_ICONS } from './source-icons';
 import { StatusPill, type SourceStatus } from './status-pill';
 import type { SourceHistory } from './use-source-history';
@@ -24,6 +25,7 @@ interface Props {
 export function SourceHero({ provider, status, lastSyncAt, history }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { isNarrow } = useLayout();
   const since = min(Object.values(history).map(({ firstDate }) => firstDate));
   const figures = [
     [t('sources.detail.nights'), format.number(history.sleep?.days ?? 0)],
@@ -42,7 +44,7 @@ export function SourceHero({ provider, status, lastSyncAt, history }: Props): Re
             <Text variant="label" color="muted">
               {label}
             </Text>
-            <Text variant="title" tabular>
+            <Text variant={isNarrow ? 'heading' : 'title'} tabular>
               {figure}
             </Text>
           </Stack>

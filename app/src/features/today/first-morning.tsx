@@ -8,6 +8,7 @@ import { HeroCard } from '@/ui/hero-card';
 import { Mark } from '@/ui/mark';
 import { Row, RowGroup } from '@/ui/row';
 import { SectionLabel } from '@/ui/section-label';
+import { Columns } from '@/ui/split-view';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { NIGHT_LOOKS } from './night-row';
@@ -17,24 +18,25 @@ import { NIGHT_METRICS } from './today-state';
 export function FirstMorning(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  return (
+  const prompt = (
+    <HeroCard style={styles.card}>
+      <Mark width={132} />
+      <Stack style={styles.words}>
+        <Text variant="value" align="center" heading={2}>
+          {t('today.empty.title')}
+        </Text>
+        <Text color="muted" align="center">
+          {t('today.empty.message', { nights: MIN_BASELINE_VALUES })}
+        </Text>
+      </Stack>
+      <Button
+        label={t('today.empty.action')}
+        onPress={() => navigation.navigate('ConnectSources')}
+      />
+    </HeroCard>
+  );
+  const coming = (
     <>
-      <HeroCard style={styles.card}>
-        <Mark width={132} />
-        <Stack style={styles.words}>
-          <Text variant="value" align="center" heading={2}>
-            {t('today.empty.title')}
-          </Text>
-          <Text color="muted" align="center">
-            {t('today.empty.message', { nights: MIN_BASELINE_VALUES })}
-          </Text>
-        </Stack>
-        <Button
-          icon="link"
-          label={t('today.empty.action')}
-          onPress={() => navigation.navigate('ConnectSources')}
-        />
-      </HeroCard>
       <SectionLabel>{t('today.empty.coming')}</SectionLabel>
       <RowGroup>
         {NIGHT_METRICS.map((metric) => (
@@ -48,6 +50,7 @@ export function FirstMorning(): ReactNode {
       </RowGroup>
     </>
   );
+  return <Columns start={prompt} end={coming} />;
 }
 
 const styles = StyleSheet.create({

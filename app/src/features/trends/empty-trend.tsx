@@ -3,8 +3,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRecordedMetrics } from '@/data/hooks/use-records';
-import { Card } from '@/ui/card';
 import { EmptyState } from '@/ui/empty-state';
+import { HeroCard } from '@/ui/hero-card';
 
 const RECORDED_AS = {
   hrv: 'hrv',
@@ -30,7 +30,7 @@ function Reason({ trend: { metric, points } }: Props): ReactNode {
     };
     return (
       <EmptyState
-        icon="coffee"
+        icon="mci:silverware-fork-knife"
         title={t('trends.empty.meals')}
         message={t('trends.empty.mealsMessage')}
         action={action}
@@ -68,8 +68,8 @@ function Reason({ trend: { metric, points } }: Props): ReactNode {
 
 export function EmptyTrend(props: Props): ReactNode {
   return (
-    <Card>
+    <HeroCard>
       <Reason {...props} />
-    </Card>
+    </HeroCard>
   );
 }

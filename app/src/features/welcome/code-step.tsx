@@ -6,6 +6,7 @@ import { failureCode } from '@/data/api/api-error';
 import { errorMessage } from '@/i18n/error-message';
 import { BackHeader } from '@/navigation/back-header';
 import { Button } from '@/ui/button';
+import { DawnPanel } from '@/ui/dawn-panel';
 import { Headline } from '@/ui/headline';
 import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
@@ -59,6 +60,7 @@ export function CodeStep({ email, verifyLabel, verify, onBack, onTaken }: Props)
   return (
     <Screen
       width="form"
+      aside={<DawnPanel />}
       header={<BackHeader onBack={onBack} />}
       footer={
         <Button label={verifyLabel} busy={verifying.isPending} onPress={() => submit(entry.code)} />

@@ -6,6 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useAccount, useSession, useUser } from '@/data/hooks/use-session';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/button';
+import { DawnPanel } from '@/ui/dawn-panel';
 import { Headline } from '@/ui/headline';
 import { IconTile } from '@/ui/icon';
 import { Mark } from '@/ui/mark';
@@ -36,7 +37,7 @@ export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): Rea
   }, [hasAccepted, navigation]);
 
   return (
-    <Screen width="form">
+    <Screen width="form" aside={<DawnPanel />}>
       <Stack gap={24} style={styles.points}>
         <Mark width={84} />
         <Headline

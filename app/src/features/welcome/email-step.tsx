@@ -5,6 +5,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { BackHeader } from '@/navigation/back-header';
 import { Button } from '@/ui/button';
+import { DawnPanel } from '@/ui/dawn-panel';
 import { Headline } from '@/ui/headline';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
@@ -37,6 +38,7 @@ export function EmailStep({ email, refusal, explanation, onSent }: Props): React
   return (
     <Screen
       width="form"
+      aside={<DawnPanel />}
       header={<BackHeader />}
       footer={<Button label={t('welcome.email.send')} busy={sending.isPending} onPress={submit} />}
     >

@@ -5,6 +5,7 @@ import { useSessionState } from '@/data/hooks/use-session';
 import { codeMessage } from '@/i18n/error-message';
 import type { ScreenProps } from '@/navigation/routes';
 import { Button } from '@/ui/button';
+import { DawnPanel } from '@/ui/dawn-panel';
 import { Headline } from '@/ui/headline';
 import { Mark } from '@/ui/mark';
 import { Notice } from '@/ui/notice';
@@ -18,7 +19,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode
   const { t } = useTranslation();
   const endedBy = useSessionState((session) => session.endedBy);
   return (
-    <Screen width="form">
+    <Screen width="form" aside={<DawnPanel />}>
       <Stack gap={14} style={styles.pitch}>
         <Mark />
         <Text variant="headline">{t('common.appName')}</Text>

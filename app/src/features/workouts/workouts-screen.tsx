@@ -4,6 +4,7 @@ import { useNewestRecords } from '@/data/hooks/use-records';
 import type { TabScreenProps } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/tab-header';
 import { EmptyState } from '@/ui/empty-state';
+import { HeroCard } from '@/ui/hero-card';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { WorkoutBrowser } from './workout-browser';
@@ -30,12 +31,14 @@ export function WorkoutsScreen({ navigation }: TabScreenProps<'Workouts'>): Reac
               onNeedOlder={() => void query.fetchNextPage()}
             />
           ) : (
-            <EmptyState
-              icon="activity"
-              title={t('workouts.none')}
-              message={t('workouts.noneHelp')}
-              action={connect}
-            />
+            <HeroCard>
+              <EmptyState
+                icon="activity"
+                title={t('workouts.none')}
+                message={t('workouts.noneHelp')}
+                action={connect}
+              />
+            </HeroCard>
           )
         }
       </Loaded>
