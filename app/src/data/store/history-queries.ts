@@ -22,16 +22,19 @@ export async function historyStart(
   return row?.date ?? null;
 }
 
-/** The latest date before this one with a live record in the collection. */
+/** The date of the collection's latest live record before this date, or of the `nth` latest. */
 export async function lastDateBefore(
   sql: Sql,
   collection: Collection,
   date: LocalDate,
+  nth = 1,
 ): Promise<LocalDate | null> {
   const [row] = await sql.all<{ date: LocalDate | null }>(
-    'select max(date) as date from records where collection = ? and deleted = 0 and date < ?',
+    `select date from records where collection = ? and deleted = 0 and date < ?
+     order by date desc limit 1 offset ?`,
     collection,
     date,
+    nth - 1,
   );
   return row?.date ?? null;
 }

@@ -33,6 +33,10 @@ async function workoutsAround(sql: Sql, { from, to }: DateRange): Promise<Merged
   return mergeWorkouts(await recordsIn(sql, 'workouts', around), maxHr);
 }
 
+export async function workoutsIn(sql: Sql, range: DateRange): Promise<MergedWorkout[]> {
+  return (await workoutsAround(sql, range)).filter(({ date }) => isInRange(date, range));
+}
+
 export async function readTraining(sql: Sql, today: LocalDate, now: Instant): Promise<Training> {
   const range = lastDays(CHRONIC_DAYS, today);
   const start = await historyStart(sql, ['sleep', 'vitals', 'workouts']);
@@ -43,7 +47,7 @@ export async function readTraining(sql: Sql, today: LocalDate, now: Instant): Pr
     days: summaries.filter(({ date }) => date >= (start ?? today)),
     latest,
     status: loadStatus(latest, start),
-    workouts: (await workoutsAround(sql, range)).filter(({ date }) => isInRange(date, range)),
+    workouts: await workoutsIn(sql, range),
   };
 }
 

@@ -20,14 +20,12 @@ export function WeekHeading({ range, totals }: WeekItem): ReactNode {
   return (
     <SectionLabel
       trailing={
-        totals && (
-          <Text variant="caption" color="muted">
-            {dotted(
-              t('workouts.count', { count: totals.count }),
-              format.quantity(totals.load, 'load'),
-            )}
-          </Text>
-        )
+        <Text variant="caption" color="muted">
+          {dotted(
+            t('workouts.count', { count: totals.count }),
+            format.quantity(totals.load, 'load'),
+          )}
+        </Text>
       }
     >
       {name()}

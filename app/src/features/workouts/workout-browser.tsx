@@ -1,10 +1,7 @@
-import { mergeWorkouts, type WorkoutCopy } from '@dawnline/core/load/merge-workouts';
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { useSettings } from '@/data/hooks/use-session';
-import { FIRST_WEEKDAY } from '@/i18n/format';
 import { SplitView } from '@/ui/split-view';
 import { GAP, GUTTER } from '@/ui/tokens';
 import { useLayout } from '@/ui/use-layout';
@@ -12,22 +9,20 @@ import { LoadCard } from './load-card';
 import { WeekHeading } from './week-heading';
 import { WorkoutDetail } from './workout-detail';
 import { WorkoutRow } from './workout-row';
-import { byWeek } from './workout-weeks';
+import type { ListItem } from './workout-weeks';
 
 interface Props {
-  copies: readonly WorkoutCopy[];
+  items: readonly ListItem[];
   hasOlder: boolean;
   onNeedOlder: () => void;
 }
 
-export function WorkoutBrowser({ copies, hasOlder, onNeedOlder }: Props): ReactNode {
+export function WorkoutBrowser({ items, hasOlder, onNeedOlder }: Props): ReactNode {
   const navigation = useNavigation();
   const { isWide } = useLayout();
-  const { maxHr } = useSettings();
   const [chosenId, setChosenId] = useState<string>();
-  const workouts = mergeWorkouts(copies, maxHr);
-  const items = byWeek(workouts, { firstWeekday: FIRST_WEEKDAY, hasOlder });
-  const chosen = workouts.find(({ id }) => id === chosenId) ?? workouts.at(-1);
+  const workouts = items.filter((item) => item.kind === 'workout');
+  const chosen = workouts.find(({ id }) => id === chosenId) ?? workouts[0];
   const open = (id: string): void =>
     isWide ? setChosenId(id) : navigation.navigate('WorkoutDetail', { id });
 
@@ -65,7 +60,7 @@ export function WorkoutBrowser({ copies, hasOlder, onNeedOlder }: Props): ReactN
           showsVerticalScrollIndicator={false}
           contentContainerStyle={[styles.list, styles.detail]}
         >
-          {chosen && <WorkoutDetail workout={chosen} />}
+          {chosen && <WorkoutDetail workout={chosen.workout} />}
         </ScrollView>
       }
     />

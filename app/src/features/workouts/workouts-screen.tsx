@@ -1,17 +1,17 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useNewestRecords } from '@/data/hooks/use-records';
 import type { TabScreenProps } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/tab-header';
 import { EmptyState } from '@/ui/empty-state';
 import { HeroCard } from '@/ui/hero-card';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
+import { useWorkoutWeeks } from './use-workout-weeks';
 import { WorkoutBrowser } from './workout-browser';
 
 export function WorkoutsScreen({ navigation }: TabScreenProps<'Workouts'>): ReactNode {
   const { t } = useTranslation();
-  const query = useNewestRecords('workouts');
+  const query = useWorkoutWeeks();
   const connect = {
     label: t('today.empty.action'),
     onPress: () => navigation.navigate('ConnectSources'),
@@ -23,10 +23,10 @@ export function WorkoutsScreen({ navigation }: TabScreenProps<'Workouts'>): Reac
       header={<TabHeader title={t('tabs.Workouts')} eyebrow={t('workouts.eyebrow')} />}
     >
       <Loaded query={query}>
-        {(copies) =>
-          copies.length > 0 ? (
+        {(items) =>
+          items.length > 0 ? (
             <WorkoutBrowser
-              copies={copies}
+              items={items}
               hasOlder={query.hasNextPage}
               onNeedOlder={() => void query.fetchNextPage()}
             />
