@@ -44,7 +44,9 @@ test('Sleep shows each kind of night, back through the whole history', async ({ 
     await expect(page.getByText('Oura gave stage totals for this night')).toBeVisible();
     await expect(stages.nth(1)).toHaveText(/REM20%1\sh\s30/);
     await press(page, 'Previous night');
-    await expect(page.getByText('Oura gave no sleep stages')).toBeVisible();
+    const week = page.getByRole('slider', { name: /^Time asleep/ });
+    await week.press('End');
+    await expect(week).toHaveAttribute('aria-valuetext', /6\sh\s40/);
     await expect(screen).toContainText(/Bedtime and wake timeNot available from your sources/);
   });
 

@@ -17,14 +17,14 @@ import { WeekBars } from './week-bars';
 
 type Props = Pick<NightView, 'shares' | 'usualAsleepMin' | 'week'> & { night: Night };
 
-function WithoutTimeline({ night, shares, week }: Props): ReactNode {
+function WithoutTimeline({ night, shares, week, usualAsleepMin }: Props): ReactNode {
   const { t } = useTranslation();
-  const hasTotals = shares.length > 0;
+  if (shares.length === 0) return <WeekBars week={week} usualAsleepMin={usualAsleepMin} />;
   return (
     <>
-      {hasTotals ? <StageStrip shares={shares} height={36} /> : <WeekBars week={week} />}
+      <StageStrip shares={shares} height={36} />
       <Text variant="caption" color="muted">
-        {t(hasTotals ? 'sleep.totalsOnly' : 'sleep.durationOnly', { source: creditOf(night.main) })}
+        {t('sleep.totalsOnly', { source: creditOf(night.main) })}
       </Text>
     </>
   );
