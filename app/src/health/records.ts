@@ -4,12 +4,13 @@ import { MAX_STAGE_SPANS } from '@dawnline/core/records/sleep';
 import { stitchSleep, type StitchedSleep } from '@dawnline/core/sleep/stitch';
 import { HOUR_MS, MINUTE_MS } from '@dawnline/core/time/days';
 import { lengthOf, type Span } from '@dawnline/core/time/spans';
-import { localDateAt, offsetInZone, type Instant } from '@dawnline/core/time/zones';
+import { localDateAt } from '@dawnline/core/time/zones';
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { MAX_SESSION_MS, type Sample, type SampleOf, type Zone } from './samples';
+import { MAX_SESSION_MS, offsetAt, type Sample, type SampleOf, type Zone } from './samples';
 import type { HealthStore } from './source';
+import { figureCount } from './workout-figures';
 
 export type KnownZones = Record<'startZone' | 'endZone', NonNullable<Zone>>;
 
@@ -29,10 +30,12 @@ const SPOT_READING_MS = 5 * MINUTE_MS;
 
 const MAX_WAKING_MS = 6 * HOUR_MS;
 
-/** Of two samples that begin together and so share a record, the longer is the later version. */
+/** Samples that begin together share a record. The longer, newer or fuller is the later version. */
 const inFixedOrder = rankBy<Sample>(
   ({ start }) => start,
   ({ end }) => -end,
+  (sample) => (sample.kind === 'vitals' ? -(sample.writtenAt ?? 0) : 0),
+  (sample) => (sample.kind === 'workouts' ? -figureCount(sample) : 0),
   ({ id }) => id,
 );
 
@@ -43,10 +46,6 @@ export function idPrefix(store: HealthStore): string {
 /** Made of who and when, so every device and every install arrives at the same id. */
 function recordId(store: HealthStore, writer: string, ...when: (string | number)[]): string {
   return `${idPrefix(store)}${writer}:${when.join(':')}`;
-}
-
-function offsetAt(instant: Instant, zone: NonNullable<Zone>): number {
-  return typeof zone === 'number' ? zone : offsetInZone(instant, zone);
 }
 
 function isStorable({ sleep }: { sleep: StitchedSleep }): boolean {

@@ -44,10 +44,12 @@ describe.each(STORES)('%s', (kind) => {
       watch.restingHr(at(`${TODAY} 07:00`), 52),
       watch.restingHr(at(`${TODAY} 08:00`), NaN),
       watch.rmssd(at(`${TODAY} 03:00`), -4),
+      watch.rmssd(at(`${TODAY} 04:00`), 65_535),
+      watch.restingHr(at(`${TODAY} 09:00`), 255),
     ]);
     await phone.connect();
     expect(await phone.day()).toMatchObject({ sleepMin: 400, rhr: 52, hrv: null });
-    expect(await phone.store.read(countSkipped)).toBe(7);
+    expect(await phone.store.read(countSkipped)).toBe(9);
   });
 
   test('no device or source name reaches a record', async () => {
@@ -90,9 +92,61 @@ test.each([
   expect(await phone.sleep()).toMatchObject([{ source }]);
 });
 
-test('a zone name that means nothing gives way to the device’s', async () => {
-  const phone = await connectedPhone('healthKit', [
-    healthKitWriter({ ...WATCH, timeZone: 'Nowhere/Else' }).sleep(NIGHT),
-  ]);
-  expect(await phone.sleep()).toMatchObject([{ endOffsetMin: 60 }]);
-});
+test.each([
+  ['GMT+0530', 330],
+  ['GMT-0800', -480],
+  ['GMT-3', -180],
+  ['US/Eastern', -300],
+  ['Nowhere/Else', 60],
+])(
+  'on a phone in Berlin, HealthKit’s zone %s is %i minutes east',
+  async (HKTimeZone, endOffsetMin) => {
+    const [sample] = healthKitWriter(WATCH).sleep(NIGHT).sleep!;
+    const phone = await connectedPhone('healthKit', [
+      { sleep: [{ ...sample, metadata: { HKTimeZone } }] },
+    ]);
+    expect(await phone.sleep()).toMatchObject([{ endOffsetMin }]);
+  },
+);
+
+test.each([{ stage: 99 }, { endTime: 'soon' }, { endTime: '2026-11-09T01:00:00Z' }])(
+  'a Health Connect stage with %o is left out, and its night stays',
+  async (fault) => {
+    const [night] = writerFor('healthConnect', WATCH).sleep(
+      stagesFrom(`${TODAY} 00:00`, { light: 300, deep: 30, rem: 70 }),
+    ).SleepSession as { stages: object[] }[];
+    Object.assign(night!.stages[1]!, fault);
+    const phone = await connectedPhone('healthConnect', [{ SleepSession: [night!] }]);
+    expect(await phone.sleep()).toMatchObject([{ asleepMin: 370 }]);
+  },
+);
+
+test.each(['ab', 'ba'])(
+  'of two items for one time, with ids %s, the later version counts',
+  async ([first, second]) => {
+    const rate = (id: unknown, beatsPerMinute: number, hour: string) => ({
+      time: `${TODAY}T00:00:00Z`,
+      beatsPerMinute,
+      metadata: { id, dataOrigin: WATCH.id, lastModifiedTime: `${TODAY}T${hour}:00:00Z` },
+    });
+    const android = await connectedPhone('healthConnect', [
+      { RestingHeartRate: [rate(first, 58, '06'), rate(second, 54, '15')] },
+    ]);
+    expect((await android.day()).rhr).toBe(54);
+
+    const [run] = healthKitWriter(WATCH).workout({
+      ...NIGHT[0]!,
+      type: 'run',
+      distanceKm: 60,
+    }).workouts!;
+    const iphone = await connectedPhone('healthKit', [
+      {
+        workouts: [
+          { ...run, uuid: first, totalDistance: undefined },
+          { ...run, uuid: second },
+        ],
+      },
+    ]);
+    expect(await iphone.workouts()).toMatchObject([{ distanceKm: 60 }]);
+  },
+);

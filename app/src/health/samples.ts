@@ -1,10 +1,11 @@
 import { instantSchema, offsetMinSchema } from '@dawnline/core/records/fields';
 import { MAX_SESSION_DAYS, sleepStageSchema } from '@dawnline/core/records/sleep';
-import { vitalSampleSchema } from '@dawnline/core/records/vital';
+import { VITAL_METRICS, vitalSampleSchema } from '@dawnline/core/records/vital';
 import { workoutSchema } from '@dawnline/core/records/workout';
 import { DEVICE_PROVIDERS } from '@dawnline/core/sources/providers';
 import { DAY_MS } from '@dawnline/core/time/days';
 import { lengthOf, type Span } from '@dawnline/core/time/spans';
+import { offsetInZone, type Instant } from '@dawnline/core/time/zones';
 import { z } from 'zod';
 
 export const MAX_SESSION_MS = MAX_SESSION_DAYS * DAY_MS;
@@ -12,6 +13,13 @@ export const MAX_SESSION_MS = MAX_SESSION_DAYS * DAY_MS;
 /** An IANA name, minutes east of UTC, or null where the writer gave neither. */
 const zoneSchema = z.union([z.string(), offsetMinSchema]).nullable();
 export type Zone = z.infer<typeof zoneSchema>;
+
+export function offsetAt(instant: Instant, zone: NonNullable<Zone>): number {
+  return typeof zone === 'number' ? zone : offsetInZone(instant, zone);
+}
+
+/** HealthKit takes any number, and one error code stored as a reading spoils a month's baseline. */
+const HIGHEST_READING = { hrv: 1000, rhr: 250, energy: Infinity };
 
 const spanShape = { start: instantSchema, end: instantSchema };
 
@@ -31,21 +39,29 @@ function fitsSession(span: Span): boolean {
   return lengthOf(span) >= 0 && lengthOf(span) <= MAX_SESSION_MS;
 }
 
+export const sampleStageSchema = z
+  .object({ stage: sleepStageSchema, ...spanShape })
+  .refine(fitsSession);
+
 const { type, durationMin, distanceKm, avgHr, maxHr, kcal } = workoutSchema.shape;
 
 const sampleSchema = z.discriminatedUnion('kind', [
   baseSchema
     .extend({
       kind: z.literal('sleep'),
-      stages: z.array(z.object({ stage: sleepStageSchema, ...spanShape })),
+      stages: z.array(sampleStageSchema).min(1),
     })
-    .refine((sleep) => fitsSession(sleep) && sleep.stages.every(fitsSession)),
+    .refine(fitsSession),
   baseSchema
     .extend({
       kind: z.literal('vitals'),
       ...vitalSampleSchema.pick({ type: true, method: true, value: true }).shape,
+      /** Only Health Connect tells. */
+      writtenAt: z.number().optional(),
     })
-    .refine(({ start, end }) => start <= end),
+    .refine(
+      (vital) => lengthOf(vital) >= 0 && vital.value <= HIGHEST_READING[VITAL_METRICS[vital.type]],
+    ),
   baseSchema
     .extend({ kind: z.literal('workouts'), type, durationMin, distanceKm, avgHr, maxHr, kcal })
     .refine(({ start, end }) => start < end),

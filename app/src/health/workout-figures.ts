@@ -14,6 +14,10 @@ export function measuredWhole(value: number | null | undefined): number | null {
   return measured(Math.round(value ?? 0));
 }
 
+export function figureCount(workout: Pick<Workout, 'avgHr' | 'distanceKm' | 'kcal'>): number {
+  return [workout.avgHr, workout.distanceKm, workout.kcal].filter(Boolean).length;
+}
+
 /**
  * Whether a workout with no heart rate of its own may take what these writers measured meanwhile.
  * A wearable service's values never pass under another's name, since the user can withhold them.

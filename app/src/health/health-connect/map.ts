@@ -5,16 +5,18 @@ import { MINUTE_MS } from '@dawnline/core/time/days';
 import { lengthOf, type Span } from '@dawnline/core/time/spans';
 import sumBy from 'lodash/sumBy.js';
 import type { Metadata, RecordResult } from 'react-native-health-connect';
-import type { Sample, SampleBase, Zone } from '../samples';
+import { sampleStageSchema, type Sample, type SampleBase, type Zone } from '../samples';
 import { workoutTypeOf } from '../workout-figures';
 
 /** Android's `Device.TYPE_WATCH`, which the library's enum leaves out. */
 const WATCH = 1;
 const PAUSE_SEGMENT = 39;
 
-/** 3 is out of bed and 7 awake in bed. The rest, 0 (unknown) and 2 (sleeping), are unstaged sleep. */
+/** 0 is an unknown stage, 2 sleeping, 3 out of bed and 7 awake in bed. */
 const STAGES: Record<number, SleepStage> = {
+  0: 'unstaged',
   1: 'awake',
+  2: 'unstaged',
   3: 'awake',
   4: 'light',
   5: 'deep',
@@ -87,9 +89,18 @@ function baseOf(record: NativeRecord): SampleBase {
   };
 }
 
+/** A malformed stage leaves a gap, and does not cost the night that it is part of. */
+function readableStage(part: Timed & { stage: number }): StageSpan[] {
+  try {
+    return [sampleStageSchema.parse({ stage: STAGES[part.stage], ...spanOf(part) })];
+  } catch {
+    return [];
+  }
+}
+
 export function sleepSample(record: RecordResult<'SleepSession'>): Sample {
   const stages: StageSpan[] = record.stages?.length
-    ? record.stages.map((part) => ({ stage: STAGES[part.stage] ?? 'unstaged', ...spanOf(part) }))
+    ? record.stages.flatMap(readableStage)
     : [{ stage: 'unstaged', ...spanOf(record) }];
   return { kind: 'sleep', stages, ...baseOf(record) };
 }
@@ -99,7 +110,8 @@ export function readingSample(
   type: VitalSample['type'],
   value: number,
 ): Sample {
-  return { kind: 'vitals', type, method: 'reading', value, ...baseOf(record) };
+  const writtenAt = Date.parse(record.metadata?.lastModifiedTime ?? '') || 0;
+  return { kind: 'vitals', type, method: 'reading', value, writtenAt, ...baseOf(record) };
 }
 
 export function workoutSample(record: RecordResult<'ExerciseSession'> & WorkoutFigures): Sample {

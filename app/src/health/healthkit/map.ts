@@ -11,7 +11,7 @@ import type {
   WorkoutSample,
 } from '@kingstinct/react-native-healthkit';
 import memoize from 'lodash/memoize.js';
-import type { Sample, SampleBase } from '../samples';
+import type { Sample, SampleBase, Zone } from '../samples';
 import { measured, measuredWhole, workoutTypeOf, type HeartRate } from '../workout-figures';
 
 const IN_BED = 0;
@@ -45,14 +45,22 @@ const ACTIVITY_CODES = {
 };
 const INDOORS: Partial<Record<WorkoutType, WorkoutType>> = { run: 'treadmill', ride: 'indoorRide' };
 
-const isKnownZone = memoize(isTimeZone);
+/** How iOS names a zone that an app made from an offset. `Intl` does not know these. */
+const FIXED_ZONE = /^(?:GMT|UTC)?([+-])(0?\d|1[0-4]):?([0-5]\d)?$/;
+
+export const zoneNamed = memoize((name: unknown): Zone => {
+  if (typeof name !== 'string') return null;
+  const [, sign, hours, minutes = 0] = FIXED_ZONE.exec(name) ?? [];
+  if (!sign) return isTimeZone(name) ? name : null;
+  const offsetMin = Number(hours) * 60 + Number(minutes);
+  return sign === '+' ? offsetMin : 0 - offsetMin;
+});
 
 function baseOf(sample: BaseSample): SampleBase {
   const { source, productType } = sample.sourceRevision;
   // A watch's sleep samples have no `device`, and a phone app may relay a watch's readings.
   const isWatch = productType?.startsWith('Watch') || sample.device?.model === 'Watch';
-  const named = sample.metadata.HKTimeZone;
-  const zone = typeof named === 'string' && isKnownZone(named) ? named : null;
+  const zone = zoneNamed(sample.metadata.HKTimeZone);
   return {
     id: sample.uuid,
     source: isWatch ? 'watch' : 'healthStore',

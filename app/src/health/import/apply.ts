@@ -9,7 +9,7 @@ import { idPrefix } from '../records';
 import { MAX_SESSION_MS, type Batch, type Sample } from '../samples';
 import type { Stream } from '../source';
 import type { WindowRead } from '../windows';
-import { reconcile, type Reader } from './reconcile';
+import { missingRecords, reconcile, type Reader, type Stored } from './reconcile';
 import { noteSkipped, replaceSamples, samplesById, samplesStartingIn } from './sample-queries';
 
 /** Far enough around these samples to hold every night that one of them is part of. */
@@ -18,6 +18,35 @@ function surroundings(samples: Sample[]): Span {
     start: (minBy(samples, 'start')?.start ?? 0) - MAX_SESSION_MS,
     end: (maxBy(samples, 'end')?.end ?? 0) + MAX_SESSION_MS,
   };
+}
+
+function kindOf(stream: Stream): Sample['kind'] {
+  return stream === 'sleep' || stream === 'workouts' ? stream : 'vitals';
+}
+
+async function storedIn(
+  tx: Transaction,
+  { store }: Reader,
+  kind: Sample['kind'],
+  span: Span,
+): Promise<Stored[]> {
+  const dates = { from: localDateAt(span.start, 0), to: localDateAt(span.end, 0) };
+  return (await recordsIn(tx, kind, dates)).filter(({ id }) => id.startsWith(idPrefix(store)));
+}
+
+/** Samples that are held already make no change, yet another device may have removed their records. */
+export async function restoreRecords(
+  tx: Transaction,
+  reader: Reader,
+  stream: Stream,
+  { samples }: Batch,
+): Promise<void> {
+  const ids = samples.map(({ id }) => id);
+  const held = await samplesById(tx, stream, ids);
+  if (held.length === 0) return;
+  const kind = kindOf(stream);
+  const stored = await storedIn(tx, reader, kind, surroundings(held));
+  await tx.save({ [kind]: missingRecords({ kind, after: held, stored }, reader) });
 }
 
 /** Stores what differs from the samples held, and rebuilds the records it touches. True if any did. */
@@ -37,7 +66,7 @@ export async function applyChanges(
   }
   if (outgoing.size + incoming.size === 0) return false;
 
-  const kind = stream === 'sleep' || stream === 'workouts' ? stream : 'vitals';
+  const kind = kindOf(stream);
   for (const touched of clusterSpans([...outgoing.values(), ...incoming], 2 * MAX_SESSION_MS)) {
     const around = surroundings(touched);
     const before = await samplesStartingIn(tx, stream, around);
@@ -45,10 +74,7 @@ export async function applyChanges(
       ...before.filter(({ id }) => !outgoing.has(id)),
       ...touched.filter((sample) => incoming.has(sample)),
     ];
-    const dates = { from: localDateAt(around.start, 0), to: localDateAt(around.end, 0) };
-    const stored = (await recordsIn(tx, kind, dates)).filter(({ id }) =>
-      id.startsWith(idPrefix(reader.store)),
-    );
+    const stored = await storedIn(tx, reader, kind, around);
     const { saves, removedIds } = reconcile({ kind, before, after, stored }, reader);
     await tx.remove(kind, removedIds);
     await tx.save({ [kind]: saves });

@@ -1,6 +1,6 @@
 import type { Stream, StreamChanges } from '../source';
 import type { WindowRead } from '../windows';
-import { applyChanges, applyWindow } from './apply';
+import { applyChanges, applyWindow, restoreRecords } from './apply';
 import { noteMetrics } from './connections';
 import { saveState, type ImportContext } from './context';
 import type { HealthState } from './state';
@@ -12,11 +12,13 @@ export function commit(
   context: ImportContext,
   state: HealthState,
   reads: StreamRead[],
+  { isHistory = false } = {},
 ): Promise<void> {
   const { source, deviceId, timeZone, now } = context;
   const reader = { store: source.store, deviceId, timeZone: timeZone() };
   return context.store.transaction(async (tx) => {
     for (const [stream, read] of reads) {
+      if (isHistory) await restoreRecords(tx, reader, stream, read);
       const isNew =
         'covered' in read
           ? await applyWindow(tx, reader, stream, read)

@@ -1,5 +1,5 @@
 import { syncRoutes } from '@dawnline/core/api/sync';
-import { HOUR_MS } from '@dawnline/core/time/days';
+import { DAY_MS, HOUR_MS } from '@dawnline/core/time/days';
 import { afterAll, describe, expect, test } from 'vitest';
 import type { HealthFile } from '../../../../dev/health/contents';
 import { exchangingDevice } from '../../../../test/support/devices';
@@ -105,6 +105,32 @@ describe.each(STORES)('%s', (kind) => {
     await tablet.sync();
     await phone.sync();
     expect(await phone.sleep()).toMatchObject([{ asleepMin: 200 }]);
+  });
+
+  test('what the tablet removed stays away, until the phone reads its history again', async () => {
+    const signIn = account();
+    // The second night lies across the edge of an import window.
+    const files = [
+      ...day,
+      watch.sleep(stagesFrom(NOW - 27 * DAY_MS - HOUR_MS, { light: 90, rem: 90 })),
+    ];
+    const [phone, tablet] = [await signIn('phone', files), await signIn('tablet', [])];
+    const before = await phone.day();
+    await tablet.importer.disconnect('remove');
+    await tablet.sync();
+    await phone.sync();
+    await phone.read();
+    expect(await phone.day()).toMatchObject({ sleepMin: null, workoutCount: 0 });
+    await phone.connect();
+    expect(await phone.day()).toEqual(before);
+    expect(await phone.sleep()).toMatchObject([{ asleepMin: 180 }, { asleepMin: 360 }]);
+  });
+
+  test('a reading that was corrected downwards replaces an earlier install’s', async () => {
+    const signIn = account();
+    await signIn('old-install', [watch.restingHr(dawn.start, 61)]);
+    const reinstalled = await signIn('new-install', day);
+    expect((await reinstalled.day()).rhr).toBe(50);
   });
 
   test('an empty tablet takes nothing from the phone, nor changes its status', async () => {

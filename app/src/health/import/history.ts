@@ -29,6 +29,6 @@ export async function readOlderWindow(
   const reads: StreamRead[] = [];
   do reads.push(...(await nextWindows(context, state)));
   while (unfinished(state).length > 0 && reads.every(([, { samples }]) => samples.length === 0));
-  await commit(context, state, reads);
+  await commit(context, state, reads, { isHistory: true });
   return true;
 }

@@ -5,8 +5,9 @@ import isEqual from 'lodash/isEqual.js';
 import { recordsFrom, type KnownZones } from '../records';
 import type { Sample } from '../samples';
 import type { HealthStore } from '../source';
+import { figureCount } from '../workout-figures';
 
-type Stored = RecordOf<Sample['kind']>;
+export type Stored = RecordOf<Sample['kind']>;
 type Built = Draft<Stored>;
 
 interface Identity {
@@ -61,30 +62,49 @@ function zonesFor(stored: Stored | undefined, timeZone: string): KnownZones {
   return startZone === offsetInZone(at, timeZone) ? here : { startZone, endZone };
 }
 
+/** Grows from version to version. A day's total rises, and a reading comes to span more time. */
 function fullness(record: Built): number {
   if ('asleepMin' in record) return record.asleepMin;
-  if ('value' in record) return record.value;
-  return [record.avgHr, record.distanceKm, record.kcal].filter(Boolean).length;
+  if ('value' in record) return record.recordedAt ?? record.value;
+  return figureCount(record);
+}
+
+function built(
+  kind: Sample['kind'],
+  samples: Sample[],
+  storedVersions: (of: Identity) => Stored[],
+  { store, timeZone }: Reader,
+): Built[] {
+  const assumedZones = (key: Identity): KnownZones => zonesFor(storedVersions(key)[0], timeZone);
+  return recordsFrom(samples, { store, assumedZones })[kind];
+}
+
+/** The records of these samples that the account holds in no version. */
+export function missingRecords(
+  { kind, after, stored }: Omit<Revision, 'before'>,
+  reader: Reader,
+): Built[] {
+  const storedVersions = versionFinder(kind, stored);
+  return built(kind, after, storedVersions, reader).filter(
+    (record) => storedVersions(record).length === 0,
+  );
 }
 
 /** What to write when a stretch of this device's samples changes from `before` to `after`. */
 export function reconcile(
   { kind, before, after, stored }: Revision,
-  { store, deviceId, timeZone }: Reader,
+  reader: Reader,
 ): { saves: Built[]; removedIds: string[] } {
   const storedVersions = versionFinder(kind, stored);
-  const build = (samples: Sample[]): Map<string, Built> => {
-    const assumedZones = (key: Identity): KnownZones => zonesFor(storedVersions(key)[0], timeZone);
-    const records: Built[] = recordsFrom(samples, { store, assumedZones })[kind];
-    return new Map(records.map((record) => [record.id, record]));
-  };
+  const build = (samples: Sample[]): Map<string, Built> =>
+    new Map(built(kind, samples, storedVersions, reader).map((record) => [record.id, record]));
   const earlier = build(before);
   const current = build(after);
   const earlierVersions = versionFinder(kind, [...earlier.values()]);
 
   // A tablet's copy of the store can lag, and half a night must not replace the phone's whole one.
   const knowsMore = (rival: Stored, record: Built): boolean =>
-    rival.updatedBy !== deviceId &&
+    rival.updatedBy !== reader.deviceId &&
     [record, ...earlierVersions(rival)].every((own) => fullness(own) < fullness(rival));
 
   const saves: Built[] = [];
