@@ -1,10 +1,14 @@
+import { instantSchema } from '@dawnline/core/records/fields';
 import type { Span } from '@dawnline/core/time/spans';
 import { max, min } from 'simple-statistics';
 import { z } from 'zod';
 import { SampleLog, type Entry } from './sample-log';
 
+/** Anything but an object becomes an empty item, which the reader skips and counts. */
+const itemSchema = z.record(z.string(), z.unknown()).catch({});
+
 /** Each kind of data with its items, as the library gives them but with dates as ISO text. */
-export const healthFileSchema = z.record(z.string(), z.array(z.record(z.string(), z.unknown())));
+export const healthFileSchema = z.record(z.string(), z.array(itemSchema).catch([]));
 export type HealthFile = Record<string, readonly object[]>;
 
 /** Times for filing an item. A malformed one is filed by whichever time it has, to be read and skipped. */
@@ -38,9 +42,9 @@ export class Contents<Item> {
     return this.entries().map(({ id }) => id);
   }
 
-  /** From the first start to the last end, or null when empty. */
+  /** From the first start to the last, among those that a record can have. Null with none. */
   span(): Span | null {
-    const times = this.entries().flatMap(({ start, end }) => [start, end]);
+    const times = this.entries().flatMap(({ start }) => instantSchema.safeParse(start).data ?? []);
     return times.length > 0 ? { start: min(times), end: max(times) } : null;
   }
 

@@ -14,7 +14,8 @@ function heartRateIn(entries: Entry<RecordJson>[], span: Span): object {
   const rates = entries
     .flatMap(({ item }) => item.samples ?? [])
     .filter(({ time }) => Date.parse(time) >= span.start && Date.parse(time) < span.end)
-    .map(({ beatsPerMinute }) => beatsPerMinute);
+    .map(({ beatsPerMinute }) => beatsPerMinute)
+    .filter((rate) => rate > 0);
   return {
     BPM_AVG: Math.round(mean(rates)) || 0,
     BPM_MAX: max(rates) ?? 0,

@@ -21,7 +21,7 @@ export function healthConnectContents(now: () => Instant): Contents<RecordJson> 
     Object.entries(file).map(([type, records]) => [
       type,
       (records as RecordJson[]).map((record, index) => {
-        const id = record.metadata?.id ?? `${type}-${index}`;
+        const id = record.metadata?.id?.length ? record.metadata.id : `${type}-${index}`;
         const { start, end } = filedSpan(
           record.time ?? record.startTime,
           record.time ?? record.endTime,

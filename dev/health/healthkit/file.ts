@@ -2,7 +2,7 @@ import type { Instant } from '@dawnline/core/time/zones';
 import type { BaseSample } from '@kingstinct/react-native-healthkit';
 import groupBy from 'lodash/groupBy.js';
 import { IDENTIFIERS } from '@/health/healthkit/library';
-import { Contents, filedSpan } from '../contents';
+import { Contents, filedSpan, type HealthFile } from '../contents';
 import type { Entry } from '../sample-log';
 
 /** A sample as JSON holds it. */
@@ -62,11 +62,24 @@ export function revived({ id, item }: Entry<SampleJson>, unit?: string): BaseSam
   ) as BaseSample;
 }
 
-function typeOf(kind: string, item: SampleJson): string {
-  const type =
-    item.quantityType ?? item.categoryType ?? HEALTHKIT_KINDS[kind] ?? item.sampleType?.identifier;
-  if (type) return type;
-  throw new Error(`"${kind}" is not one of ${Object.keys(HEALTHKIT_KINDS).join(', ')}`);
+function typeOf(kind: string, item: SampleJson): string | undefined {
+  return (
+    item.quantityType ?? item.categoryType ?? HEALTHKIT_KINDS[kind] ?? item.sampleType?.identifier
+  );
+}
+
+/** The keys whose items cannot be read, because neither key nor item names a type. */
+export function unknownKinds(file: HealthFile): string[] {
+  return Object.keys(file).filter((kind) =>
+    file[kind]?.some((item) => !typeOf(kind, item as SampleJson)),
+  );
+}
+
+/** The library gives every sample a source. One with no bundle id is read, and skipped. */
+function withSource(item: SampleJson): SampleJson {
+  return item.sourceRevision?.source
+    ? item
+    : ({ ...item, sourceRevision: { source: {} } } as SampleJson);
 }
 
 export function healthKitContents(now: () => Instant): Contents<SampleJson> {
@@ -74,7 +87,8 @@ export function healthKitContents(now: () => Instant): Contents<SampleJson> {
     const entries = Object.entries(file).flatMap(([kind, items]) =>
       (items as SampleJson[]).map((item, index) => {
         const { start, end } = filedSpan(item.startDate, item.endDate, now());
-        return { type: typeOf(kind, item), id: item.uuid ?? `${kind}-${index}`, start, end, item };
+        const id = item.uuid?.length ? item.uuid : `${kind}-${index}`;
+        return { type: typeOf(kind, item), id, start, end, item: withSource(item) };
       }),
     );
     return Object.entries(groupBy(entries, 'type'));

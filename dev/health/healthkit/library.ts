@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@dawnline/core/time/days';
+import { lengthOf } from '@dawnline/core/time/spans';
 import type { WorkoutProxyTyped } from '@kingstinct/react-native-healthkit';
 import difference from 'lodash/difference.js';
 import { IDENTIFIERS, type HealthKit } from '@/health/healthkit/library';
@@ -38,7 +39,10 @@ export function healthKitLibrary(phone: Phone, contents: Contents<SampleJson>): 
 
   /** Like a native object, it cannot be used once disposed of. */
   function workoutProxy(entry: Entry<SampleJson>): WorkoutProxyTyped {
-    const workout = revived(entry);
+    const workout = {
+      duration: { unit: 's', quantity: lengthOf(entry) / 1000 },
+      ...revived(entry),
+    };
     const writerOf = ({ item }: Entry<SampleJson>): unknown =>
       item.sourceRevision?.source.bundleIdentifier;
     const { proxy, revoke } = Proxy.revocable<object>(

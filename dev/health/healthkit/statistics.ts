@@ -20,7 +20,9 @@ function sourcesOf(entries: Entries): Source[] {
 
 /** With no samples, every quantity is absent. */
 export function statisticsOf(entries: Entries, askedUnit?: string): QueryStatisticsResponse {
-  const quantities = entries.map(({ item }) => quantityIn(askedUnit, item));
+  const quantities = entries
+    .map(({ item }) => quantityIn(askedUnit, item))
+    .filter(({ quantity }) => quantity >= 0);
   const unit = quantities[0]?.unit;
   if (unit === undefined) return { sources: [] };
   const values = quantities.map(({ quantity }) => quantity);

@@ -15,6 +15,9 @@ import { NEW_PHONE } from '../../../health/phone';
 import { scenario } from '../../health/browser-health';
 import type { Scenario } from '../../health/scenario';
 
+/** The file is kept in local storage, which holds 5 MB in all. */
+const MAX_FILE_MB = 4.8;
+
 type Choices = Record<string, Partial<Scenario>>;
 
 function choicesFor({ asked }: Scenario): Record<string, Choices> {
@@ -58,10 +61,12 @@ export function HealthSection(): ReactNode {
   const load = useMutation({
     mutationFn: async (picked: File) => {
       const file = healthFileSchema.parse(JSON.parse(await picked.text()));
-      change({
-        store: storeOfFile(file),
-        file: { name: picked.name, contents: endingOn(today, file, timeZone()) },
-      });
+      const contents = await endingOn(today, file, timeZone());
+      if (JSON.stringify(contents).length > MAX_FILE_MB * 1e6)
+        throw new Error(
+          `The preview holds up to ${MAX_FILE_MB} MB. Run a larger file through replay.`,
+        );
+      change({ store: storeOfFile(file), file: { name: picked.name, contents } });
     },
   });
 
