@@ -16,7 +16,7 @@ export const assistant = {
     sharedDetail:
       'Your questions, your habit names, and the figures for each answer and morning briefing.',
     never: 'It never sees who you are',
-    neverDetail: 'No email, account id, photos or meal notes.',
+    neverDetail: 'No email, account ID, photos or meal notes.',
     agree: 'Agree and continue',
     decline: 'Use without AI',
   },
@@ -72,8 +72,8 @@ export const assistant = {
     allowDetail: 'When this is off, answers and briefings are calculated without AI.',
     sources: 'Sources it may see',
     sourcesDetail:
-      'You still get exact answers about a source that is off. The AI sees neither its values nor any score made from them, however they reached Dawnline.',
-    ouraDetail: 'Off to begin with, as Oura’s terms may not allow it',
+      'Turn one off and the AI sees none of its values or scores, by any route. You still get exact answers.',
+    ouraDetail: 'Off by default, as Oura’s terms may not allow it',
     healthStore: 'Phone’s health store',
     watch: 'Smartwatch',
   },

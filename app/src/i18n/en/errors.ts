@@ -3,8 +3,8 @@ export const errors = {
   unreachable: 'Dawnline could not be reached. Check your connection and try again.',
   timeout: 'That took too long. Check your connection and try again.',
   storageFull: 'This device is out of storage. Free some space and try again.',
-  unexpected: 'Something went wrong. Please try again.',
-  unauthorized: 'You were signed out. Sign in again to carry on; nothing was lost.',
+  unexpected: 'Something went wrong. Try again.',
+  unauthorized: 'You were signed out. Nothing was lost. Sign in again to carry on.',
   accountDeleted: 'This account was deleted, so you were signed out.',
   invalidRequest: 'That was not accepted. Check it and try again.',
   wrongCode: 'That code is wrong or has expired. Check it, or send a new one.',
@@ -12,10 +12,10 @@ export const errors = {
   notFound: 'That is no longer there.',
   tooLarge: 'That is too large to send.',
   rateLimited: 'Too many tries. Wait a while, then try again.',
-  internal: 'Something went wrong on our side. Please try again.',
+  internal: 'Something went wrong on our side. Try again in a moment.',
   unavailable: 'Dawnline is unavailable just now. Try again in a moment.',
   mailUnavailable: 'The email could not be sent. Try again in a moment.',
-  passkeyRefused: 'That passkey was not accepted. Please try again.',
+  passkeyRefused: 'That passkey was not accepted. Try again.',
   unknownPasskey:
     'That passkey no longer belongs to an account. Use your email, or create an account.',
   passkeyTaken: 'That passkey is already in use.',
@@ -26,5 +26,5 @@ export const errors = {
   downloadFailed:
     'The download did not finish. Check your connection and free space, then try again.',
   wearableNotSetUp: 'This Dawnline server has not been set up for that service.',
-  wearableLinkExpired: 'That took too long. Please connect again.',
+  wearableLinkExpired: 'That took too long. Connect again.',
 } as const;

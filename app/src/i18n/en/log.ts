@@ -76,7 +76,7 @@ export const log = {
     optional: 'Optional',
     save: 'Save meal',
     delete: 'Delete meal',
-    goneTitle: 'This meal is gone',
+    goneTitle: 'This meal is no longer here',
     goneMessage: 'It may have been deleted on another device.',
   },
   photo: {

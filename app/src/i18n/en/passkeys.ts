@@ -33,7 +33,7 @@ export const passkeys = {
   removeNamed: 'Remove {{name}}, {{history}}',
   removeTitle: 'Remove this passkey?',
   removeText:
-    'It will no longer sign you in. Devices that are signed in stay so. You can then delete it from your password manager.',
+    'It will no longer sign you in, so you can delete it from your password manager. No device is signed out.',
   onlyWayIn:
     'This passkey is your only way in, so it cannot be removed. Add an email in case you lose it.',
   email: {

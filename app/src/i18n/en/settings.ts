@@ -35,15 +35,15 @@ export const settings = {
     target: { label: 'Daily target', hint: 'The Log tab measures each day against this.' },
     maxHr: {
       label: 'Highest heart rate you reach',
-      hint: 'Training load is worked out from this, for past workouts too.',
+      hint: 'Training load is computed from this, for past workouts too.',
     },
   },
   day: {
     heading: 'Your day',
-    briefingTime: { title: 'Briefing time', text: 'Ready at the next sync' },
+    briefingTime: { title: 'Briefing time', text: 'Comes with the next sync' },
     dayStartsAt: { title: 'Day starts at', text: 'For new meals and habits' },
     reminder: 'Morning reminder',
-    reminderText: 'Shows no health values',
+    reminderText: 'At your briefing time',
   },
   data: {
     heading: 'Your data',
@@ -51,7 +51,7 @@ export const settings = {
     connected_zero: 'None connected',
     connected_one: '{{count}} source',
     connected_other: '{{count}} sources',
-    needsAttention: 'Check',
+    needsAttention: 'Review',
     ai: 'What the AI may see',
     aiOn: 'Only the sources you allow',
     aiOff: 'Nothing, until you agree',

@@ -20,7 +20,7 @@ export const sleep = {
   stages: 'Stages',
   usual: 'Usual {{duration}}',
   noUsual: 'Too few earlier nights to compare',
-  usualKey: 'A tick marks your usual',
+  usualKey: 'The line marks your usual',
   naps: 'Naps',
   setAsideHelp: 'When sources record the same sleep, only the fullest record counts.',
   none: 'No sleep recorded',

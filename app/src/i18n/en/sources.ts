@@ -24,21 +24,21 @@ export const sources = {
     name: 'Apple Health',
     watch: 'Apple Watch',
     denied:
-      'Dawnline can’t see any health data. Either access is off, or nothing has been recorded yet.',
+      'Dawnline cannot see any health data. Either access is off, or nothing has been recorded yet.',
     steps:
       'In the Health app, tap your picture, then Apps, then Dawnline, and turn the categories on.',
     missing:
-      'This device doesn’t have Apple Health. Your data from other devices and services still shows here.',
-    passing: 'Apple Health can’t be read while the device is locked. Dawnline will try again.',
+      'This device does not have Apple Health. Your data from other devices and services still shows here.',
+    passing: 'Apple Health cannot be read while the device is locked. Dawnline will try again.',
     unshared: 'Not shared, or nothing recorded',
   },
   healthConnect: {
     name: 'Health Connect',
     watch: 'Smartwatch',
-    denied: 'Dawnline isn’t allowed to read your health data.',
+    denied: 'Dawnline is not allowed to read your health data.',
     steps: 'In Health Connect, tap App permissions, then Dawnline, and allow access.',
     missing:
-      'This device can’t run Health Connect. Your data from other devices and services still shows here.',
+      'This device cannot run Health Connect. Your data from other devices and services still shows here.',
     passing: 'Health Connect is busy just now. Dawnline will try again.',
     unshared: 'Not shared',
   },
@@ -48,7 +48,7 @@ export const sources = {
     outdated: 'Install or update Health Connect, then come back to Dawnline.',
     update: 'Open Google Play',
     openSettings: 'Open settings',
-    unexpected: 'The last read didn’t finish. Your history is safe.',
+    unexpected: 'The last read did not finish. Your history is safe.',
     importing: 'Reading your history',
     importingShare: 'Reading your history, newest first · {{percent}}',
     limitedTitle: 'History starts on {{date}}',

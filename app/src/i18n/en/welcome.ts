@@ -9,14 +9,14 @@ export const welcome = {
   email: {
     lead: 'Your email.',
     rest: 'No password.',
-    explanation: 'We will send you a sign-in code. If you are new here, this makes your account.',
+    explanation: 'We will email you a code. If you are new here, it also creates your account.',
     label: 'Email',
     invalid: 'Enter an email address, such as name@example.com.',
     send: 'Send code',
   },
   code: {
     lead: 'Check your inbox.',
-    explanation: 'Enter the {{digits}}-digit code that we sent to {{email}}.',
+    explanation: 'Enter the {{digits}}-digit code sent to {{email}}.',
     label: 'Sign-in code',
     incomplete: 'Enter all {{digits}} digits.',
     signIn: 'Sign in',
