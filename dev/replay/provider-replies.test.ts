@@ -18,7 +18,24 @@ it.each<ProviderReply>([
   { provider: 'intervals', resource: 'wellness', body: [wellness] },
   { provider: 'intervals', resource: 'webhook', body: { events: [wellnessEvent] } },
   { provider: 'garmin', resource: 'webhook', body: { hrv: [{ userId: 'u', ...hrv }] } },
+  { provider: 'garmin', resource: 'webhook', body: { hrv: [hrv] } },
+  { provider: 'garmin', resource: 'hrv', body: { hrv: [hrv] } },
   { provider: 'garmin', resource: 'hrv', body: [hrv] },
 ])('reads $provider $resource', (reply) => {
   expect(valuesIn(readProviderReplies([reply], 'UTC'))).toEqual({ '2026-03-10 hrv_rmssd_ms': 48 });
+});
+
+it('lets a later reply shorten a night or delete it', () => {
+  const times = { bedtime_start: '2026-03-10T00:00:00Z', bedtime_end: '2026-03-10T08:00:00Z' };
+  const night = (id: string, fields = {}) => ({
+    id,
+    ...times,
+    total_sleep_duration: 27_000,
+    ...fields,
+  });
+  const replies = [
+    [night('a'), night('b')],
+    [night('a', { total_sleep_duration: 18_000 }), night('b', { type: 'deleted' })],
+  ].map((data): ProviderReply => ({ provider: 'oura', resource: 'sleep', body: { data } }));
+  expect(readProviderReplies(replies, 'UTC').sleep).toMatchObject([{ asleepMin: 300 }]);
 });

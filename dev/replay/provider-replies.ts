@@ -4,7 +4,9 @@ import { combine, type Reading } from '@dawnline/server/wearables/provider/readi
 import type { Feed, Wearable } from '@dawnline/server/wearables/provider/wearable';
 import { WEARABLES } from '@dawnline/server/wearables/registry';
 import castArray from 'lodash/castArray.js';
+import every from 'lodash/every.js';
 import get from 'lodash/get.js';
+import mapValues from 'lodash/mapValues.js';
 import maxBy from 'lodash/maxBy.js';
 import uniq from 'lodash/uniq.js';
 import type { ReplayCase } from './case';
@@ -35,11 +37,17 @@ function feedNamed({ feeds }: Wearable, resource: string): Feed | undefined {
 function eventsIn({ webhook, pushes }: Wearable, { resource, body }: ProviderReply): unknown[] {
   const split = (delivery: unknown): unknown[] =>
     webhook?.split(delivery).map(({ event }) => event) ?? [];
-  if (!pushes || split(body).length > 0) return split(body);
-  // Records of a pushing provider, given without the delivery around them.
-  const type = resource.replace(/^sleep$/, 'sleeps');
-  const records = castArray(get(body, type, body) as object);
-  return split({ [type]: records.map((record) => ({ userId: 'replayed', ...record })) });
+  if (!pushes) return split(body);
+  // A pushing provider's records may be given without the delivery around them, or their user.
+  const delivery =
+    resource === 'webhook' || every(body as object, Array.isArray)
+      ? (body as object)
+      : { [resource.replace(/^sleep$/, 'sleeps')]: body };
+  return split(
+    mapValues(delivery, (records: object) =>
+      castArray(records).map((record) => ({ userId: 'replayed', ...record })),
+    ),
+  );
 }
 
 function readingOf(
@@ -55,7 +63,9 @@ function readingOf(
     const items = read
       .filter(({ resource }) => feedNamed(wearable, resource) === feed)
       .flatMap(({ body }) => feed.items.safeParse(body).data ?? castArray(body));
-    return feed.map(items, context);
+    // As with successive reads, an item's last version stands.
+    const latest = new Map(items.map((item) => [get(item, 'id', item), item]));
+    return feed.map([...latest.values()], context);
   });
   return combine([...feedReadings, wearable.webhook?.map(events, context) ?? {}]);
 }

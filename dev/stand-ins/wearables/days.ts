@@ -7,11 +7,14 @@ import {
   type LocalDate,
 } from '@dawnline/core/time/days';
 import { clockTimeOfMinute, dateInZone, type Instant } from '@dawnline/core/time/zones';
+import memoize from 'lodash/memoize.js';
 import { demoDay, type DemoDay } from '../../demo/day';
 import type { DemoWorkout } from '../../demo/workouts';
 import type { Account } from './accounts';
 
 const MALFORMED_ITEM = { id: {}, date: 'the other day', startTimeInSeconds: 'soon' };
+
+const dayIn = memoize(demoDay, (date, timeZone) => `${date} ${timeZone}`);
 
 export function newestDateOf({ timeZone, lagDays }: Account, now: Instant): LocalDate {
   return addDays(dateInZone(now, timeZone), -lagDays);
@@ -35,7 +38,7 @@ export function historyOf(account: Account, now: Instant): History {
       .flatMap((date) =>
         account.malformedDates.includes(date)
           ? MALFORMED_ITEM
-          : itemOf(demoDay(date, account.timeZone)),
+          : itemOf(dayIn(date, account.timeZone)),
       );
   return {
     days,

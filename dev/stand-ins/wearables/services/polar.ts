@@ -1,4 +1,4 @@
-import { daysBetween, lastDays, type DateRange } from '@dawnline/core/time/days';
+import { lastDays, type DateRange } from '@dawnline/core/time/days';
 import { dateInZone } from '@dawnline/core/time/zones';
 import type { DemoDay } from '../../../demo/day';
 import type { DemoWorkout } from '../../../demo/workouts';
@@ -107,10 +107,7 @@ export const polar: PlayedService = {
     },
     {
       route: 'GET /v3/users/activities',
-      answer: ({ history, fields: { from = '', to = '' } }) =>
-        daysBetween(from, to) < KEPT_DAYS
-          ? listed(history.days(activityOf, { from, to }))
-          : { status: 400 },
+      answer: (call) => listed(call.history.days(activityOf, kept(call))),
     },
   ],
 };

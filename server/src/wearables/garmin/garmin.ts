@@ -1,13 +1,12 @@
 import { z } from 'zod';
-import { externalIdSchema } from '../provider/fields';
+import { externalIdSchema, scopeListSchema } from '../provider/fields';
 import type { Session, Wearable } from '../provider/wearable';
 import { HISTORY_DAYS, SUMMARY_TYPES, requestHistory } from './history';
 import { webhook } from './webhook';
 
-const permissionListSchema = z.array(z.string());
 const permissionsSchema = z.union([
-  permissionListSchema,
-  z.object({ permissions: permissionListSchema }).transform((reply) => reply.permissions),
+  scopeListSchema,
+  z.object({ permissions: scopeListSchema }).transform((reply) => reply.permissions),
 ]);
 
 async function permissions({ config, call }: Session<'USER_API_URL'>): Promise<string[]> {

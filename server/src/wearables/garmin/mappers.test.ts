@@ -3,7 +3,7 @@ import { expect, it } from 'vitest';
 import { contextWith, valuesIn } from '../../../../test/support/map-context';
 import { mapActivities } from './activities';
 import { mapSleeps } from './sleeps';
-import { mapDailies } from './vitals';
+import { mapDailies, mapHrv } from './vitals';
 
 const START = Date.parse('2026-03-09T17:00-05:00') / 1000;
 
@@ -51,12 +51,34 @@ it('counts unmeasurable time as sleep once, and draws it as a gap', () => {
   ]);
 });
 
+it('does not count time awake as sleep where an older watch has it in the duration', () => {
+  const item = period(0, 450, {
+    lightSleepDurationInSeconds: 25_200,
+    awakeDurationInSeconds: 1800,
+  });
+  expect(mapSleeps([item], contextWith()).sleep).toMatchObject([
+    { end: (START + 450 * 60) * 1000, asleepMin: 420, unstagedMin: null },
+  ]);
+});
+
+it('does not end a night where its timeline breaks off', () => {
+  const item = period(0, 450, { sleepLevelsMap: { light: level(0, 60) } });
+  expect(mapSleeps([item], contextWith()).sleep).toMatchObject([{ date: '2026-03-10' }]);
+});
+
+it('takes HRV that names only its date', () => {
+  const reading = mapHrv([{ calendarDate: '2026-03-10', lastNightAvg: 61 }], contextWith());
+  expect(valuesIn(reading)).toEqual({ '2026-03-10 hrv_rmssd_ms': 61 });
+});
+
 it('replaces a night by a later version, but not by its own beginning delivered late', () => {
   const partial = period(300, 150, { validation: 'ENHANCED_TENTATIVE' });
   const whole = period(300, 460, { validation: 'ENHANCED_TENTATIVE' });
   const stored = mapSleeps([partial, whole], contextWith());
   expect(stored).toMatchObject({ sleep: [{ asleepMin: 460 }], removed: [] });
   expect(mapSleeps([partial], contextWith(stored))).toMatchObject({ sleep: [], removed: [] });
+  const earlier = period(290, 160, { validation: 'AUTO_TENTATIVE' });
+  expect(mapSleeps([earlier], contextWith(stored))).toMatchObject({ sleep: [], removed: [] });
 
   const edited = period(330, 400, { validation: 'AUTO_MANUAL' });
   expect(mapSleeps([edited], contextWith(stored))).toMatchObject({

@@ -5,11 +5,11 @@ import { instantFromSeconds, type ZonedTime } from '../provider/fields';
 export const periodSchema = z.object({
   startTimeInSeconds: instantFromSeconds,
   startTimeOffsetInSeconds: z.number().nullish(),
-  durationInSeconds: z.int().nonnegative(),
+  durationInSeconds: z.number().nonnegative(),
 });
-export type Period = z.infer<typeof periodSchema>;
+type Start = Omit<z.infer<typeof periodSchema>, 'durationInSeconds'>;
 
-export function secondsInto(period: Period, seconds: number): ZonedTime {
+export function secondsInto(period: Start, seconds: number): ZonedTime {
   const offsetSeconds = period.startTimeOffsetInSeconds;
   return {
     at: period.startTimeInSeconds + Math.round(seconds * 1000),

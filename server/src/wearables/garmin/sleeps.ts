@@ -1,7 +1,9 @@
 import type { SleepStage, StageSpan } from '@dawnline/core/records/sleep';
 import { isTimed } from '@dawnline/core/sleep/detail';
-import { lengthOf, overlapOf, type Span } from '@dawnline/core/time/spans';
+import { HOUR_MS } from '@dawnline/core/time/days';
+import { overlapOf, type Span } from '@dawnline/core/time/spans';
 import max from 'lodash/max.js';
+import sum from 'lodash/sum.js';
 import { z } from 'zod';
 import { sleepDraft } from '../provider/drafts';
 import { instantFromSeconds, minutesFromSeconds, type ZonedTime } from '../provider/fields';
@@ -22,6 +24,8 @@ const sleepSchema = periodSchema.extend({
   remSleepInSeconds: minutesFromSeconds,
   lightSleepDurationInSeconds: minutesFromSeconds,
   deepSleepDurationInSeconds: minutesFromSeconds,
+  unmeasurableSleepInSeconds: minutesFromSeconds,
+  unmeasurableSleepDurationInSeconds: minutesFromSeconds,
   sleepLevelsMap: z.record(z.string(), z.array(levelSchema)).catch({}),
 });
 type Item = z.infer<typeof sleepSchema>;
@@ -32,18 +36,29 @@ function stagesOf({ sleepLevelsMap }: Item): StageSpan[] {
   );
 }
 
-/** The duration is time asleep, so start plus duration would end the night early. */
-function endOf(item: Item): ZonedTime {
-  const byTotals = secondsInto(
-    item,
-    item.durationInSeconds + (item.awakeDurationInSeconds ?? 0) * 60,
-  );
-  const ends = Object.values(item.sleepLevelsMap).flatMap((spans) => spans.map(({ end }) => end));
-  return { ...byTotals, at: max(ends) ?? byTotals.at };
+/** The duration is time asleep, except from older watches, which count time awake in it too. */
+function asleepMinutes(item: Item): number {
+  const accountedMin = sum([
+    item.remSleepInSeconds,
+    item.lightSleepDurationInSeconds,
+    item.deepSleepDurationInSeconds,
+    item.unmeasurableSleepInSeconds ?? item.unmeasurableSleepDurationInSeconds,
+  ]);
+  const inBedSeconds = Math.round((accountedMin + (item.awakeDurationInSeconds ?? 0)) * 60);
+  return inBedSeconds === item.durationInSeconds ? accountedMin : item.durationInSeconds / 60;
 }
 
+/** The timeline's end, unless the timeline is too short to hold the night's sleep. */
+function endOf(item: Item, asleepMin: number): ZonedTime {
+  const byTotals = secondsInto(item, (asleepMin + (item.awakeDurationInSeconds ?? 0)) * 60);
+  const ends = Object.values(item.sleepLevelsMap).flatMap((spans) => spans.map(({ end }) => end));
+  const at = max(ends) ?? 0;
+  return at >= secondsInto(item, asleepMin * 60).at ? { ...byTotals, at } : byTotals;
+}
+
+/** Garmin can move a night's start, and trim its end a little, once it has seen all of it. */
 function isBeginningOf(part: Span, whole: Span): boolean {
-  return part.start === whole.start && lengthOf(part) < lengthOf(whole);
+  return whole.end - part.end > (part.start === whole.start ? 0 : HOUR_MS);
 }
 
 /**
@@ -53,12 +68,13 @@ function isBeginningOf(part: Span, whole: Span): boolean {
 export function mapSleeps(items: unknown[], context: MapContext): Reading {
   let known = context.stored.sleep.filter(isTimed);
   return mapEach(items, sleepSchema, (item) => {
+    const asleep = asleepMinutes(item);
     const fields = {
       key: item.startTimeInSeconds,
       start: secondsInto(item, 0),
-      end: endOf(item),
+      end: endOf(item, asleep),
       totals: {
-        asleep: item.durationInSeconds / 60,
+        asleep,
         awake: item.awakeDurationInSeconds,
         rem: item.remSleepInSeconds,
         light: item.lightSleepDurationInSeconds,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { externalIdSchema } from '../provider/fields';
+import { externalIdSchema, scopeListSchema } from '../provider/fields';
 import { combine, mapEach, wellFormed } from '../provider/reading';
 import { isSameSecret } from '../provider/signatures';
 import type { Webhook } from '../provider/wearable';
@@ -25,7 +25,7 @@ const listSchema = z.array(z.unknown());
 const deliverySchema = z.record(z.string(), listSchema.catch([])).catch({});
 const addressedSchema = z.looseObject({ userId: externalIdSchema });
 const pingSchema = eventSchema.extend({ record: z.object({ callbackURL: z.string() }) });
-const permissionsSchema = z.object({ permissions: z.array(z.string()) });
+const permissionsSchema = z.object({ permissions: scopeListSchema });
 
 /** The pull token has run out, or the permission is gone. Asking again would not help. */
 const NO_LONGER_OFFERED = [400, 403, 410, 412];

@@ -34,6 +34,13 @@ it('passes over Strava stubs and says so, and takes an activity that has no type
   });
 });
 
+it('keeps an activity that has only a local start, without a figure that cannot be', () => {
+  const item = { ...activity, start_date: null, average_heartrate: 140, max_heartrate: 65_535 };
+  expect(mapActivities([item], contextWith()).workouts).toMatchObject([
+    { start: Date.parse('2026-03-09T20:00-04:00'), avgHr: 140, maxHr: null },
+  ]);
+});
+
 it.each([
   [{ source: 'UPLOAD', device_name: 'Garmin Edge 540' }, 'Garmin', 'Edge 540'],
   [{ source: 'POLAR', device_name: 'Polar Vantage' }, 'Polar', null],

@@ -2,13 +2,21 @@ import { localDateSchema } from '@dawnline/core/records/fields';
 import { MINUTE_MS } from '@dawnline/core/time/days';
 import { z } from 'zod';
 import { garminModel } from '../garmin/model';
-import { dailyVitals, recordId, untimedSleepDraft, workoutDraft } from '../provider/drafts';
+import {
+  dailyVitals,
+  recordId,
+  timeShownOn,
+  untimedSleepDraft,
+  workoutDraft,
+} from '../provider/drafts';
 import {
   externalIdSchema,
   kmFromMetres,
   measuredSchema,
   minutesFromSeconds,
+  wallClockSchema,
   zonedTimeSchema,
+  type ZonedTime,
 } from '../provider/fields';
 import type { MapContext } from '../provider/map-context';
 import { mapEach, type Reading } from '../provider/reading';
@@ -43,8 +51,8 @@ const activitySchema = z.object({
   source: z.string().nullish(),
   device_name: z.string().nullish(),
   type: z.string().nullish(),
-  start_date: zonedTimeSchema,
-  start_date_local: z.string().nullish(),
+  start_date: zonedTimeSchema.nullish(),
+  start_date_local: wallClockSchema.nullable().catch(null),
   moving_time: minutesFromSeconds,
   elapsed_time: minutesFromSeconds,
   distance: kmFromMetres,
@@ -54,12 +62,11 @@ const activitySchema = z.object({
 });
 type Activity = z.infer<typeof activitySchema>;
 
-/** Strava's terms keep its activities out of the API, which lists only their ids. */
-const stravaStubSchema = z.object({ id: externalIdSchema, source: z.literal('STRAVA') });
-
-function offsetOf({ start_date, start_date_local }: Activity): number | null {
-  const offsetMs = Date.parse(`${start_date_local}Z`) - start_date.at;
-  return Number.isNaN(offsetMs) ? null : Math.round(offsetMs / MINUTE_MS) || 0;
+function startOf(item: Activity, context: MapContext): ZonedTime | null {
+  const { start_date: start, start_date_local: clock } = item;
+  if (!start) return clock && timeShownOn(clock, context);
+  if (!clock) return start;
+  return { at: start.at, offsetMin: Math.round((clock.shown - start.at) / MINUTE_MS) || 0 };
 }
 
 /** Garmin is credited by whichever way its recording reached intervals.icu, an upload included. */
@@ -71,17 +78,20 @@ function originOf({ source, device_name }: Activity): { writer: string; deviceMo
 }
 
 export function mapActivities(items: unknown[], context: MapContext): Reading {
-  return mapEach(items, z.union([activitySchema, stravaStubSchema]), (item) => {
-    if (!('start_date' in item)) {
+  return mapEach(items, activitySchema, (item) => {
+    // Strava's terms keep its activities out of the API, which lists little more than their ids.
+    if (item.source === 'STRAVA' && !item.moving_time && !item.elapsed_time) {
       return { spared: [recordId('intervals', 'workout', item.id)], notice: 'stravaHidden' };
     }
+    const start = startOf(item, context);
+    if (!start) return { malformed: 1 };
     const elapsedMin = item.elapsed_time ?? 0;
     const fields = {
       ...originOf(item),
       externalId: item.id,
       type: workoutTypeNamed(item.type),
-      start: { at: item.start_date.at, offsetMin: offsetOf(item) },
-      end: item.start_date.at + elapsedMin * MINUTE_MS,
+      start,
+      end: start.at + elapsedMin * MINUTE_MS,
       durationMin: item.moving_time || elapsedMin,
       distanceKm: item.distance,
       avgHr: item.average_heartrate,

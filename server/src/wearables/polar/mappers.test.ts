@@ -39,6 +39,17 @@ it('takes HRV from Nightly Recharge, and nothing from its no-data markers', () =
   });
 });
 
+it('keeps a night whose stages are marked as not measured', () => {
+  const night = {
+    date: '2026-03-10',
+    sleep_start_time: '2026-03-10T00:00:00+02:00',
+    sleep_end_time: '2026-03-10T07:00:00+02:00',
+    deep_sleep: -1,
+    unrecognized_sleep_stage: 24_000,
+  };
+  expect(mapSleep([night], contextWith()).sleep).toMatchObject([{ asleepMin: 400, deepMin: null }]);
+});
+
 it.each([
   ['PT1H5M', 65],
   ['PT1830.6S', 30.51],

@@ -1,14 +1,15 @@
 import { clockTimeSchema, localDateSchema, offsetMinSchema } from '@dawnline/core/records/fields';
-import { MINUTE_MS } from '@dawnline/core/time/days';
+import { localDateAt } from '@dawnline/core/time/zones';
 import compact from 'lodash/compact.js';
 import sum from 'lodash/sum.js';
 import { z } from 'zod';
-import { dailyVitals, sleepDraft, workoutDraft } from '../provider/drafts';
+import { dailyVitals, sleepDraft, timeShownOn, workoutDraft } from '../provider/drafts';
 import {
   externalIdSchema,
   kmFromMetres,
   measuredSchema,
   minutesFromSeconds,
+  wallClockSchema,
   zonedTimeSchema,
 } from '../provider/fields';
 import type { MapContext } from '../provider/map-context';
@@ -65,8 +66,6 @@ const minutesFromIsoDuration = z.iso.duration().transform((duration) => {
   return part('D') * 24 * 60 + part('H') * 60 + part('M') + part('S') / 60;
 });
 
-const wallClockSchema = z.iso.datetime({ local: true }).transform((time) => time.replace(/Z$/, ''));
-
 const exerciseSchema = z.object({
   id: externalIdSchema,
   sport: z.string().nullish(),
@@ -81,12 +80,11 @@ const exerciseSchema = z.object({
 
 export function mapExercises(items: unknown[], context: MapContext): Reading {
   return mapEach(items, exerciseSchema, (item) => {
-    const wallClock = Date.parse(`${item.start_time}Z`);
-    const offsetMin = item.start_time_utc_offset ?? context.offsetAt(wallClock);
+    const offsetMin = item.start_time.offsetMin ?? item.start_time_utc_offset ?? null;
     const fields = {
       externalId: item.id,
       type: workoutTypeNamed(item.detailed_sport_info ?? item.sport),
-      start: { at: wallClock - offsetMin * MINUTE_MS, offsetMin },
+      start: timeShownOn({ ...item.start_time, offsetMin }, context),
       durationMin: item.duration,
       distanceKm: item.distance,
       avgHr: item.heart_rate?.average ?? null,
@@ -101,7 +99,7 @@ const activitySchema = z.object({ start_time: wallClockSchema, active_calories: 
 
 export function mapActivities(items: unknown[]): Reading {
   return mapEach(items, activitySchema, ({ start_time, active_calories }) => {
-    const date = start_time.slice(0, 10);
+    const date = localDateAt(start_time.shown, 0);
     return { vitals: dailyVitals('polar', { date }, { active_energy_kcal: active_calories }) };
   });
 }

@@ -1,20 +1,19 @@
 import { randomUUID } from 'node:crypto';
-import type { DateRange } from '@dawnline/core/time/days';
 import { z } from 'zod';
 import { ProviderFault, headerNumbers } from '../provider/fault';
 import { externalIdSchema } from '../provider/fields';
-import type { Call, Feed, Wearable } from '../provider/wearable';
+import type { Feed, Wearable } from '../provider/wearable';
 import { mapActivities, mapExercises, mapRecharges, mapSleep } from './mappers';
 
 const NO_DATA = [204, 404];
 const ALREADY_REGISTERED = 409;
 const listSchema = z.array(z.unknown());
 
-function list(path: string, queryOf?: (range: DateRange) => Call['query']): Feed['fetch'] {
-  return async function* ({ config, call }, range) {
+/** Asked for no dates, each list holds Polar's own last four weeks. */
+function list(path: string): Feed['fetch'] {
+  return async function* ({ config, call }) {
     const { status, body } = await call({
       url: `${config.API_URL}/v3/${path}`,
-      query: queryOf?.(range),
       accept: NO_DATA,
     });
     if (!NO_DATA.includes(status)) yield body;
@@ -86,7 +85,7 @@ export const polar: Wearable = {
     {
       resources: ['activities'],
       metrics: ['energy'],
-      fetch: list('users/activities', ({ from, to }) => ({ from, to })),
+      fetch: list('users/activities'),
       items: listSchema,
       map: mapActivities,
     },

@@ -16,7 +16,7 @@ import type { Span } from '@dawnline/core/time/spans';
 import { localDateAt, type Instant } from '@dawnline/core/time/zones';
 import type { Vital } from '@dawnline/core/vitals/daily-values';
 import type { z } from 'zod';
-import type { ZonedTime } from './fields';
+import type { WallClock, ZonedTime } from './fields';
 import type { MapContext } from './map-context';
 
 // Each builder throws a ZodError for values that our records cannot hold. `mapEach` expects that.
@@ -38,6 +38,11 @@ export function located(
   const at = instantSchema.parse(time.at);
   const offsetMin = offsetMinSchema.parse(time.offsetMin ?? context.offsetAt(at));
   return { date: localDateAt(at, offsetMin), offsetMin };
+}
+
+export function timeShownOn(clock: WallClock, context: MapContext): ZonedTime {
+  const offsetMin = clock.offsetMin ?? context.offsetAt(clock.shown);
+  return { at: clock.shown - offsetMin * MINUTE_MS, offsetMin };
 }
 
 /** Minutes as the provider states them. */
@@ -166,6 +171,11 @@ interface WorkoutFields extends Pick<Workout, 'distanceKm' | 'avgHr' | 'maxHr' |
   deviceModel?: string | null;
 }
 
+/** A sensor's spike costs that figure, and not the workout. */
+function plausible<T>(schema: z.ZodType<T | null>, value: T | null): T | null {
+  return schema.safeParse(value).data ?? null;
+}
+
 function rounded(value: number | null): number | null {
   return Math.round(value ?? 0) || null;
 }
@@ -175,6 +185,7 @@ export function workoutDraft(
   { start, end, writer = '', deviceModel, ...fields }: WorkoutFields,
   context: MapContext,
 ): Draft<Workout> {
+  const { shape } = workoutSchema;
   return checked(workoutSchema, {
     ...fields,
     id: recordId(source, 'workout', fields.externalId),
@@ -183,9 +194,10 @@ export function workoutDraft(
     ...located(start, context),
     start: start.at,
     end: Math.round(Math.max(end ?? 0, start.at + fields.durationMin * MINUTE_MS)),
-    avgHr: rounded(fields.avgHr),
-    maxHr: rounded(fields.maxHr),
-    kcal: rounded(fields.kcal),
-    deviceModel: deviceModel || null,
+    distanceKm: plausible(shape.distanceKm, fields.distanceKm),
+    avgHr: plausible(shape.avgHr, rounded(fields.avgHr)),
+    maxHr: plausible(shape.maxHr, rounded(fields.maxHr)),
+    kcal: plausible(shape.kcal, rounded(fields.kcal)),
+    deviceModel: plausible(shape.deviceModel, deviceModel || null),
   });
 }

@@ -1,13 +1,17 @@
-import { instantSchema, offsetMinSchema } from '@dawnline/core/records/fields';
+import {
+  instantSchema,
+  offsetMinSchema,
+  textSchema,
+  withoutUnstorable,
+} from '@dawnline/core/records/fields';
 import { isTimeZone, offsetInZone, type Instant } from '@dawnline/core/time/zones';
 import { z } from 'zod';
 
-/** An amount for which 0 is a real value. */
+/** An amount for which 0 is a real value, and -1 is none. */
 const amountSchema = z
   .number()
-  .nonnegative()
   .nullish()
-  .transform((value) => value ?? null);
+  .transform((value) => (value == null || value < 0 ? null : value));
 
 /** A measurement. Providers send 0 or -1 for one that was not taken. */
 export const measuredSchema = z
@@ -18,7 +22,7 @@ export const measuredSchema = z
 export const minutesFromSeconds = amountSchema.transform((seconds) => seconds && seconds / 60);
 export const kmFromMetres = measuredSchema.transform((metres) => metres && metres / 1000);
 
-export const externalIdSchema = z.union([z.string().min(1).max(150), z.number()]).transform(String);
+export const externalIdSchema = z.union([textSchema(150).min(1), z.number()]).transform(String);
 
 export const instantFromSeconds = z
   .number()
@@ -44,14 +48,24 @@ export const zonedTimeSchema = z.iso
 
 export type ZonedTime = z.infer<typeof zonedTimeSchema>;
 
+/** What the wearer's clock showed, as if in UTC. A `Z` on such a time means nothing. */
+export const wallClockSchema = z.iso.datetime({ local: true, offset: true }).transform((time) => ({
+  shown: Date.parse(time.replace(/(Z|[+-]\d\d:\d\d)?$/, 'Z')),
+  offsetMin: statedOffset(time),
+}));
+
+export type WallClock = z.infer<typeof wallClockSchema>;
+
 export const timeZoneSchema = z.string().refine(isTimeZone).nullable().catch(null);
 
 export function timeInZone(at: Instant, timeZone: string | null): ZonedTime {
   return { at, offsetMin: timeZone ? offsetInZone(at, timeZone) : null };
 }
 
+export const scopeListSchema = z.array(z.string().transform(withoutUnstorable));
+
 /** The scopes of a token reply. OAuth 2 lets it leave them out when all were granted. */
 export function grantedScopes(tokenReply: unknown, requested: string): string[] {
   const { scope } = z.object({ scope: z.string().nullish() }).parse(tokenReply);
-  return (scope ?? requested).split(/[\s,]+/).filter(Boolean);
+  return scopeListSchema.parse((scope ?? requested).split(/[\s,]+/)).filter(Boolean);
 }

@@ -39,6 +39,17 @@ it('keeps the longest of a night’s versions, and no vitals of a nap', () => {
   expect(valuesIn(reading)).toEqual({ '2026-03-10 hrv_rmssd_ms': 55 });
 });
 
+it('lets no delivery shorten a stored night, or give its date the vitals of a shorter sleep', () => {
+  const stored = mapSleep([sample({ ...STAGES, SleepId: 5, AvgHRV: 55 })], contextWith());
+  const samples = [
+    sample({ SleepId: 5, Duration: 7200, AvgHRV: 41 }),
+    sample({ SleepId: 6, Duration: 12_000, AvgHRV: 30 }, '2026-03-10T13:00:00.000+02:00'),
+  ];
+  expect(
+    suunto.webhook!.map([{ type: 'SUUNTO_247_SLEEP_CREATED', samples }], contextWith(stored)),
+  ).toMatchObject({ sleep: [{ id: 'suunto:sleep:6' }], vitals: [] });
+});
+
 it('dates a time with no offset in the user’s zone, and leaves it there after travel', () => {
   const items = [sample({ Duration: 3600 }, '2026-03-10T02:00:00Z')];
   const atHome = mapSleep(items, contextWith());

@@ -27,7 +27,7 @@ const entrySchema = z.object({
 });
 type Entry = z.infer<typeof entrySchema>;
 
-const sampleSchema = z.object({ timestamp: zonedTimeSchema, entryData: entrySchema });
+const sampleSchema = z.object({ timestamp: z.string().nullish(), entryData: entrySchema });
 
 function awakeMinutes(entry: Entry): number | null {
   const { WakeAfterSleepOnsetDuration: during, WakeBeforeOffBedDuration: after } = entry;
@@ -52,7 +52,7 @@ function totalsIn(entry: Entry): StatedTotals {
 
 export function mapSleep(items: unknown[], context: MapContext): Reading {
   return mapNights('suunto', items, sampleSchema, ({ timestamp, entryData: entry }) => {
-    const start = entry.BedtimeStart ?? timestamp;
+    const start = entry.BedtimeStart ?? zonedTimeSchema.parse(timestamp);
     const end = entry.BedtimeEnd ?? {
       ...start,
       at: start.at + Math.round((entry.Duration ?? 0) * MINUTE_MS),

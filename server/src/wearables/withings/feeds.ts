@@ -1,5 +1,7 @@
 import type { DateRange } from '@dawnline/core/time/days';
+import type { Span } from '@dawnline/core/time/spans';
 import { z } from 'zod';
+import { ProviderFault, asFault } from '../provider/fault';
 import { epochSeconds } from '../provider/fields';
 import { withMargin } from '../provider/ranges';
 import type { Feed, Session } from '../provider/wearable';
@@ -34,9 +36,22 @@ async function* pages(
     });
     yield body;
     const page = pageSchema.parse(body).body;
+    // Ending here would make the rest of the list look deleted.
+    if (page.more && page.offset <= offset) throw new ProviderFault('unreachable');
     // The last page can carry an offset too.
     offset = page.more ? page.offset : 0;
   } while (offset);
+}
+
+/** A plan or account that may not have the timeline still has the night. */
+async function* timeline({ config, call }: Session, { start, end }: Span): AsyncIterable<unknown> {
+  const night = { startdate: epochSeconds(start), enddate: epochSeconds(end) };
+  const form = { action: 'get', data_fields: 'rmssd', ...night };
+  try {
+    yield (await call({ url: `${config.API_URL}/v2/sleep`, form })).body;
+  } catch (error) {
+    if (asFault(error).reason !== 'partlyShared') throw error;
+  }
 }
 
 const sleep: Feed = {
@@ -47,13 +62,8 @@ const sleep: Feed = {
     const request = { action: 'getsummary', data_fields: SUMMARY_FIELDS };
     for await (const page of pages(session, '/v2/sleep', request, range)) {
       yield page;
-      for (const { start, end } of nightsNeedingTimeline(items.parse(page), range, context)) {
-        const night = { startdate: epochSeconds(start), enddate: epochSeconds(end) };
-        const { body } = await session.call({
-          url: `${session.config.API_URL}/v2/sleep`,
-          form: { action: 'get', data_fields: 'rmssd', ...night },
-        });
-        yield body;
+      for (const night of nightsNeedingTimeline(items.parse(page), range, context)) {
+        yield* timeline(session, night);
       }
     }
   },

@@ -87,3 +87,16 @@ it('prefers a workout’s manual figures, and reads a heart rate of 0 as missing
     },
   ]);
 });
+
+it('takes a workout without figures, and none for a period marked as no activity', () => {
+  const items = [523, 550, 128].map((category) => ({
+    id: category,
+    category,
+    ...span(0, 60),
+    data: [],
+  }));
+  expect(mapWorkouts(items, contextWith())).toMatchObject({
+    workouts: [{ type: 'ride' }, { type: 'hiit' }],
+    malformed: 0,
+  });
+});

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@dawnline/core/time/days';
+import isEmpty from 'lodash/isEmpty.js';
 import { z } from 'zod';
 import { workoutDraft } from '../provider/drafts';
 import {
@@ -15,25 +16,28 @@ import { mapEach, type Reading } from '../provider/reading';
 import { workoutTypeByNumber } from '../provider/sport-names';
 
 const typeOfCategory = workoutTypeByNumber({
-  walk: [1, 306],
+  walk: [1, 306, 542, 543, 559, 562, 566],
   run: [2, 498],
   treadmill: [307],
   hike: [3, 499],
-  ride: [5, 6],
-  indoorRide: [308],
+  ride: [5, 6, 518, 523, 524, 525, 526, 527, 528],
+  indoorRide: [308, 547],
   swim: [7],
   row: [187],
   paddle: [455, 494, 495],
-  racket: [12, 13, 14, 15, 456, 510],
-  strength: [16],
-  cardio: [17, 29, 188, 491],
+  racket: [12, 13, 14, 15, 456, 510, 532],
+  strength: [16, 540],
+  hiit: [546, 550],
+  cardio: [17, 29, 188, 491, 534, 541, 544, 549],
   elliptical: [18],
-  yoga: [19, 28],
-  team: [20, 21, 22, 23, 24, 25, 191, 192, 193, 194, 490],
-  ski: [34, 35],
+  yoga: [19, 28, 552],
+  team: [20, 21, 22, 23, 24, 25, 191, 192, 193, 194, 490, 513, 548, 557],
+  ski: [34, 35, 504, 529, 530, 531],
   climb: [195],
-  multisport: [272],
+  multisport: [272, 519, 521],
 });
+
+const NO_ACTIVITY = 128;
 
 const dataSchema = z.object({
   calories: measuredSchema,
@@ -53,11 +57,13 @@ const workoutSchema = z.object({
   timezone: timeZoneSchema,
   startdate: instantFromSeconds,
   enddate: instantFromSeconds,
-  data: dataSchema.prefault({}),
+  // With nothing in it, it can be absent or a list.
+  data: z.preprocess((data) => (isEmpty(data) ? {} : data), dataSchema).prefault({}),
 });
 
 export function mapWorkouts(items: unknown[], context: MapContext): Reading {
   return mapEach(items, workoutSchema, ({ id, category, timezone, startdate, enddate, data }) => {
+    if (category === NO_ACTIVITY) return {};
     const spanMin = (enddate - startdate) / MINUTE_MS;
     const activeMin = spanMin - (data.pause_duration ?? 0);
     const fields = {
