@@ -1,19 +1,13 @@
 import { EventEmitter, once } from 'node:events';
-import { afterAll, afterEach, onTestFinished } from 'vitest';
+import { onTestFinished } from 'vitest';
 import { KEYS } from '../../dev/stand-ins/wearables/service';
 import type { SeenCall } from '../../dev/stand-ins/wearables/stage';
-import { startWearableWorld, type WearableWorld } from '../support/wearable-world';
+import { startWearableWorld } from '../support/wearable-world';
 
-/** One world for a test file, emptied after each test. */
-export async function worldForFile(env?: Record<string, string>) {
-  const world = await startWearableWorld(env);
-  afterEach(world.reset);
-  afterAll(world.close);
-  return world;
-}
+export const world = await startWearableWorld();
 
 /** Keeps the first matching provider call waiting until `release`. */
-export function holdCall(world: WearableWorld, matches: (call: SeenCall) => boolean = () => true) {
+export function holdCall(matches: (call: SeenCall) => boolean = () => true) {
   const events = new EventEmitter();
   const released = once(events, 'release').then(() => undefined);
   let isTaken = false;
@@ -31,8 +25,8 @@ export function isRefresh({ fields }: SeenCall): boolean {
 }
 
 /** For the rest of this test. */
-export function withSettings({ server }: WearableWorld, changed: Record<string, unknown>) {
-  const { settings } = server.services;
+export function withSettings(changed: Record<string, unknown>) {
+  const { settings } = world.server.services;
   const before = { ...settings };
   const restore = () => void Object.assign(settings, before);
   Object.assign(settings, changed);
@@ -41,15 +35,15 @@ export function withSettings({ server }: WearableWorld, changed: Record<string, 
 }
 
 /** Every row of every table, the job queue's included. */
-export async function databaseText({ server }: WearableWorld): Promise<string> {
-  const tables = await server.query<{ rows: string }>(`
+export async function databaseText(): Promise<string> {
+  const tables = await world.server.query<{ rows: string }>(`
     select query_to_xml(format('table %I.%I', schemaname, tablename), true, false, '') as rows
     from pg_tables where schemaname in ('public', 'graphile_worker')`);
   return tables.map(({ rows }) => rows).join();
 }
 
 /** Posts to a webhook, and gives its status once the worker has done what came of it. */
-export async function deliver(world: WearableWorld, path: string, body: unknown, headers = {}) {
+export async function deliver(path: string, body: unknown, headers = {}) {
   const { status } = await fetch(`${world.server.url}/v1/wearables/${path}`, {
     method: 'POST',
     headers: { 'content-type': 'application/json', ...headers },
@@ -59,12 +53,8 @@ export async function deliver(world: WearableWorld, path: string, body: unknown,
   return status;
 }
 
-export function deliverToGarminHook(
-  world: WearableWorld,
-  body: unknown,
-  { WEBHOOK_SECRET, CLIENT_ID } = KEYS,
-) {
-  return deliver(world, `garmin/webhook/${WEBHOOK_SECRET}`, body, {
+export function pushFromGarmin(body: unknown, { WEBHOOK_SECRET, CLIENT_ID } = KEYS) {
+  return deliver(`garmin/webhook/${WEBHOOK_SECRET}`, body, {
     'garmin-client-id': CLIENT_ID,
   });
 }

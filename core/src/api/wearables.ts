@@ -11,7 +11,14 @@ const historyChoiceSchema = z.enum(['keep', 'remove']);
 export type HistoryChoice = z.infer<typeof historyChoiceSchema>;
 
 /** The `error` parameter of the return address, where success has `code`. */
-export const linkFailureSchema = z.enum(['refused', 'expired', 'failed', 'tooManyTokens', 'consentsMissing']);
+export const linkFailureSchema = z.enum([
+  'refused',
+  'expired',
+  'failed',
+  'tooManyTokens',
+  'consentsMissing',
+  'membershipLapsed',
+]);
 export type LinkFailure = z.infer<typeof linkFailureSchema>;
 
 const wearableListingSchema = z.object({

@@ -56,6 +56,8 @@ export const wearables = {
     failed: '{{name}} couldn’t be connected just now. Try again in a while.',
     tooManyTokens,
     consentsMissing,
+    membershipLapsed:
+      '{{name}} shares data only with an active membership. Renew it, then connect again.',
   },
 
   otherAccount: {

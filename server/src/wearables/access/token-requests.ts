@@ -9,6 +9,7 @@ import { retryAfterMs, send } from './send';
 
 const EARLY_REFRESH_MS = 10 * MINUTE_MS;
 const OUR_MISTAKES = ['invalid_client', 'unauthorized_client', 'unsupported_grant_type'];
+const PASSING = ['server_error', 'temporarily_unavailable'];
 const REFUSALS = ['invalid_grant', 'invalid_token', 'invalid_request'];
 
 const tokenReplySchema = z.object({
@@ -23,6 +24,7 @@ function reasonFor({ status, body }: Reply): ConnectionReason {
   // A page that is not JSON comes from a gateway, which knows nothing of the grant.
   if (![400, 401].includes(status) || body === undefined) return 'unreachable';
   const { error } = errorSchema.parse(body);
+  if (PASSING.includes(error)) return 'unreachable';
   if (REFUSALS.includes(error)) return 'refreshRefused';
   return status === 401 || OUR_MISTAKES.includes(error) ? 'misconfigured' : 'refreshRefused';
 }

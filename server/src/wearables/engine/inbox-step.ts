@@ -1,6 +1,7 @@
 import { endsAccess } from '@dawnline/core/records/connection';
 import { MINUTE_MS, lastDays } from '@dawnline/core/time/days';
-import { and, eq, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, inArray, lte, sql, type SQL } from 'drizzle-orm';
+import takeWhile from 'lodash/takeWhile.js';
 import type { ServerServices } from '../../services';
 import type { RecordWriter } from '../../sync/record-writer';
 import { asFault, type ProviderFault } from '../provider/fault';
@@ -44,17 +45,17 @@ async function open(rows: Row[], { follow }: Webhook, session: Session): Promise
   return opened;
 }
 
+function among(rows: Row[]): SQL {
+  const ids = rows.map(({ id }) => id);
+  return inArray(wearableInbox.id, ids);
+}
+
 /** Each wait is as long as the row is old. */
 async function postpone({ tx, now }: RecordWriter, rows: Row[]): Promise<Partial<Grant>> {
   await tx
     .update(wearableInbox)
     .set({ dueAt: sql`greatest(${now + MINUTE_MS}, ${2 * now} - ${wearableInbox.receivedAt})` })
-    .where(
-      inArray(
-        wearableInbox.id,
-        rows.map(({ id }) => id),
-      ),
-    );
+    .where(among(rows));
   return {};
 }
 
@@ -68,31 +69,33 @@ async function apply(services: ServerServices, lease: Lease, rows: Row[]): Promi
   logSkipped(services, lease, reading);
 
   await settle(services, lease, async (grant, { writer, situation }) => {
-    const isDeregistered = reading.access === 'ended';
-    await storeReading(writer, reading, grant.state);
-    await writer.tx.delete(wearableInbox).where(
-      isDeregistered
-        ? eq(wearableInbox.grantId, grant.id)
-        : inArray(
-            wearableInbox.id,
-            done.map(({ id }) => id),
-          ),
-    );
-    if (fault) await postpone(writer, rows);
     const next = afterEvents(grant, reading, situation);
+    const isDeregistered = next.state.fault === 'deregistered';
+    await storeReading(writer, reading, grant.state);
+    await writer.tx
+      .delete(wearableInbox)
+      .where(isDeregistered ? eq(wearableInbox.grantId, grant.id) : among(done));
+    if (fault) await postpone(writer, rows);
     if (isDeregistered) return { ...next, sealedTokens: null };
     return fault && endsAccess(fault.reason) ? afterEnd(next.state, fault.reason, situation) : next;
   });
 }
 
+/** A row that has had to wait is tried alone, so that one which always fails costs no other. */
+function nextBatch(due: Row[]): Row[] {
+  const untried = takeWhile(due, ({ dueAt }) => dueAt === 0);
+  return untried.length > 0 ? untried : due.slice(0, 1);
+}
+
 /** Applies a grant's oldest webhook events. */
 export async function inboxStep(services: ServerServices, lease: Lease): Promise<void> {
-  const rows = await services.database
+  const due = await services.database
     .select()
     .from(wearableInbox)
     .where(and(eq(wearableInbox.grantId, lease.grant.id), lte(wearableInbox.dueAt, services.now())))
     .orderBy(wearableInbox.id)
     .limit(ROWS_A_STEP);
+  const rows = nextBatch(due);
   try {
     await apply(services, lease, rows);
   } catch (failure) {

@@ -36,6 +36,10 @@ export function reachOf({ wearable, now, timeZone, historyDays }: Situation): Da
   return lastDays(days, dateInZone(now, timeZone));
 }
 
+export function isNewest(window: DateRange, situation: Situation): boolean {
+  return window.to >= reachOf(situation).to;
+}
+
 function withUnread(state: SyncState, added: DateRange, situation: Situation): SyncState {
   const reach = reachOf(situation);
   const unread = mergeRanges([...state.unread, added])

@@ -1,13 +1,14 @@
 import type { SourceMetric } from '@dawnline/core/sources/providers';
 import type { DateRange } from '@dawnline/core/time/days';
+import difference from 'lodash/difference.js';
 import type { ServerServices } from '../../services';
-import { asFault } from '../provider/fault';
+import { ProviderFault, asFault } from '../provider/fault';
 import type { MapContext } from '../provider/map-context';
 import { combine, type Reading } from '../provider/reading';
 import type { Feed, Pushes, Session } from '../provider/wearable';
 import { isGranted } from './connection';
 import { sessionUnder, type Lease } from './lease';
-import { nextWindow } from './planning';
+import { isNewest, nextWindow } from './planning';
 import { reconcile } from './reconcile';
 import { contextFor } from './stored-records';
 import type { Read } from './transitions';
@@ -47,7 +48,13 @@ async function readFeeds(
       refused.push(...feed.metrics);
     }
   }
-  return { window, reading: combine(readings), refused };
+  const reading = combine(readings);
+  // The newest dates tell what is shared. A refusal of only older ones must not leave them unread.
+  const isFluke =
+    !isNewest(window, situation) && difference(refused, grant.state.refused).length > 0;
+  return isFluke
+    ? { window, reading, failure: new ProviderFault('unreachable') }
+    : { window, reading, refused };
 }
 
 async function askForPushes(

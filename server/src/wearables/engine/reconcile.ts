@@ -3,7 +3,10 @@ import { VITAL_METRICS } from '@dawnline/core/records/vital';
 import type { SourceMetric } from '@dawnline/core/sources/providers';
 import { isInRange, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import uniq from 'lodash/uniq.js';
+import uniqBy from 'lodash/uniqBy.js';
 import type { Reading } from '../provider/reading';
+
+const MAX_EMPTIED_DAYS = 2;
 
 interface Dated {
   id: string;
@@ -43,14 +46,18 @@ export function reconcile(
   window: DateRange,
   stored: HealthDrafts,
 ): Reading {
-  const held = listed(stored)
-    .filter(({ date, metric }) => isInRange(date, window) && metrics.includes(metric))
-    .map(({ id }) => id);
+  const held = listed(stored).filter(
+    ({ date, metric }) => isInRange(date, window) && metrics.includes(metric),
+  );
+  const heldIds = new Set(held.map(({ id }) => id));
   const present = new Set([...listed(reading).map(({ id }) => id), ...reading.spared]);
+  // An item that could not be understood may be any of the records that seem to be gone, and a
+  // list that has lost all of many days at once is more likely broken than emptied.
+  const isDoubtful =
+    reading.malformed > 0 || (present.size === 0 && uniqBy(held, 'date').length > MAX_EMPTIED_DAYS);
   return {
     ...reading,
-    ...keepOnly(reading, ({ id, date }) => isInRange(date, window) || held.includes(id)),
-    // An item that could not be understood may be any of the records that seem to be gone.
-    removed: reading.malformed > 0 ? [] : held.filter((id) => !present.has(id)),
+    ...keepOnly(reading, ({ id, date }) => isInRange(date, window) || heldIds.has(id)),
+    removed: isDoubtful ? [] : [...heldIds].filter((id) => !present.has(id)),
   };
 }

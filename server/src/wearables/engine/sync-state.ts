@@ -31,6 +31,8 @@ export interface SyncState {
   failures: number;
   /** When the grant was found dead. */
   endedAt: Instant | null;
+  /** When this grant took the place of an earlier one. */
+  relinkedAt: Instant | null;
 }
 
 export const NEW_STATE: SyncState = {
@@ -48,6 +50,7 @@ export const NEW_STATE: SyncState = {
   fault: null,
   failures: 0,
   endedAt: null,
+  relinkedAt: null,
 };
 
 /** What a grant's history keeps across a disconnect or a reconnect. */

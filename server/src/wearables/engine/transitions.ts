@@ -6,7 +6,7 @@ import difference from 'lodash/difference.js';
 import max from 'lodash/max.js';
 import { Postponed, type ProviderFault } from '../provider/fault';
 import type { Reading } from '../provider/reading';
-import { planGap, reachOf, withAccess, withoutWindow, type Situation } from './planning';
+import { isNewest, planGap, withAccess, withoutWindow, type Situation } from './planning';
 import { metricsIn } from './reconcile';
 import type { SyncState } from './sync-state';
 
@@ -15,6 +15,8 @@ const LONGEST_RETRY_MS = 2 * HOUR_MS;
 const PUSH_WAIT_MS = 2 * MINUTE_MS;
 /** The app keeps looking out for a read through this many short waits for the quota. */
 const MAX_SHORT_WAITS = 3;
+/** How long a provider may go on retrying a delivery. */
+const LATE_DELIVERY_MS = 7 * DAY_MS;
 const SECOND_OPINION = { everyMs: 6 * HOUR_MS, forMs: 7 * DAY_MS };
 
 /** A grant's next state, and when to read it next. */
@@ -38,9 +40,9 @@ export interface Read extends Partial<Pick<SyncState, 'scopes' | 'refused'>> {
 export function afterRead(before: SyncState, read: Read, situation: Situation): Next {
   const { now, wearable, minIntervalMs } = situation;
   const { window, reading, promised: metrics = [] } = read;
-  const isNewest = !window || window.to >= reachOf(situation).to;
+  const isUpToDate = !window || isNewest(window, situation);
   const advanced = window ? withoutWindow(before, window) : before;
-  const state = isNewest
+  const state = isUpToDate
     ? withAccess({ ...advanced, lastSyncAt: now, notice: null }, read, situation)
     : advanced;
   const dates = [...reading.sleep, ...reading.workouts].map(({ date }) => date);
@@ -58,7 +60,7 @@ export function afterRead(before: SyncState, read: Read, situation: Situation): 
       fault: null,
       endedAt: null,
       // Every retry begins with the newest dates, so they alone do not end the backing off.
-      failures: isNewest && isReading ? state.failures : 0,
+      failures: isUpToDate && isReading ? state.failures : 0,
     },
     dueAt: isReading ? now : (promised?.until ?? now + wearable.pace.scheduleHours * HOUR_MS),
   };
@@ -98,8 +100,14 @@ export function afterFault(state: SyncState, fault: ProviderFault, situation: Si
   };
 }
 
+/** Soon after a reconnect, word of an end may be about the earlier grant, so a read decides. */
+function afterDeregistration(state: SyncState, situation: Situation): Next {
+  const mayBeStale = situation.now < (state.relinkedAt ?? -Infinity) + LATE_DELIVERY_MS;
+  return mayBeStale ? readNow(state, situation) : afterEnd(state, 'deregistered', situation);
+}
+
 export function afterEvents({ state, dueAt }: Next, reading: Reading, situation: Situation): Next {
-  if (reading.access === 'ended') return afterEnd(state, 'deregistered', situation);
+  if (reading.access === 'ended') return afterDeregistration(state, situation);
   const metrics = difference(state.promised?.metrics, metricsIn(reading));
   const promised = state.promised && metrics.length > 0 ? { ...state.promised, metrics } : null;
   const changed = withAccess({ ...state, promised }, { scopes: reading.access }, situation);

@@ -1,4 +1,3 @@
-import { withoutUnstorable } from '@dawnline/core/records/fields';
 import { WEARABLE_PROVIDERS, type WearableProvider } from '@dawnline/core/sources/providers';
 import { and, eq, isNotNull } from 'drizzle-orm';
 import type { FastifyInstance } from 'fastify';
@@ -73,7 +72,7 @@ function addWebhook(server: FastifyInstance, services: ServerServices, setUp: Se
       const body = parseJson(raw.toString());
       if (verifies?.({ headers, raw, body }, secret) === false) throw notAuthentic();
       if (body === undefined) throw new ApiError(400, 'invalidRequest', 'The body is not JSON.');
-      const byAccount = groupBy(split(body), ({ accountId }) => withoutUnstorable(accountId));
+      const byAccount = groupBy(split(body), 'accountId');
       for (const [accountId, events] of Object.entries(byAccount)) {
         await deliver(services, provider, accountId, events);
       }

@@ -5,6 +5,7 @@ import max from 'lodash/max.js';
 import { ApiError } from '../../http/api-error';
 import { implement } from '../../http/endpoint';
 import { hashToken } from '../../secrets';
+import { readRecordsById } from '../../sync/read-records';
 import type { RecordWriter } from '../../sync/record-writer';
 import { updateGrant, withGrant, type GrantKey, type Locked } from '../engine/grants';
 import { NO_LEASE } from '../engine/lease';
@@ -70,7 +71,10 @@ async function attach(
   { scopes, ...account }: Consent,
   earlier: SyncState,
 ): Promise<void> {
-  const state = planGap(withAccess(earlier, { scopes, refused: [] }, situation), situation);
+  // The connection outlasts a grant that was removed with its data.
+  const [known] = await readRecordsById(writer.tx, key.userId, 'connections', [key.provider]);
+  const linked = { ...earlier, relinkedAt: known ? writer.now : null };
+  const state = planGap(withAccess(linked, { scopes, refused: [] }, situation), situation);
   const fields = { ...account, ...readNow(state, situation), ...NO_LEASE };
   const grants = await writer.tx
     .insert(wearableGrants)

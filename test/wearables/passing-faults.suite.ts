@@ -6,16 +6,16 @@ import { takeLease, type Lease } from '@dawnline/server/wearables/engine/lease';
 import { readWindow } from '@dawnline/server/wearables/engine/read-window';
 import { afterFault } from '@dawnline/server/wearables/engine/transitions';
 import { asFault } from '@dawnline/server/wearables/provider/fault';
+import { settingName } from '@dawnline/server/wearables/settings';
 import fc from 'fast-check';
 import compact from 'lodash/compact.js';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { newWearer } from '../support/wearer';
-import { worldForFile } from './setting';
+import { withSettings, world } from './setting';
 
 type Fault = () => Response;
 
 const FAULTS_EACH = Math.ceil(1000 / WEARABLE_PROVIDERS.length);
-const world = await worldForFile({ WEARABLE_HISTORY_DAYS: '1' });
 
 const answer =
   (status: number, body: unknown, headers = {}): Fault =>
@@ -37,6 +37,7 @@ const ANYWHERE: Fault[] = [
   ]),
   answer(429, '', { 'retry-after': '120' }),
   answer(429, { error: 'slow_down' }, { 'retry-after': 'soon' }),
+  answer(400, { error: 'temporarily_unavailable' }),
   answer(302, '', { location: '/maintenance' }),
   answer(403, '<h1>Checking your browser</h1>'),
   answer(400, '<h1>Bad Request</h1>'),
@@ -55,8 +56,10 @@ const PARTICULAR: Partial<Record<WearableProvider, Fault[]>> = {
 
 it('takes a thousand passing faults, in refreshes and reads, without one false Reconnect', async () => {
   const { services } = world.server;
+  withSettings({ WEARABLE_HISTORY_DAYS: 1 });
   const wearers = await Promise.all(
     WEARABLE_PROVIDERS.map(async (provider) => {
+      withSettings({ [settingName(provider, 'QUOTA')]: [] });
       const me = await newWearer(world);
       await me.connect(me.accountAt(provider, { days: 0 }));
       const fault = fc.constantFrom(...ANYWHERE, ...(PARTICULAR[provider] ?? []));

@@ -1,28 +1,33 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { MINUTE_MS } from '@dawnline/core/time/days';
 import { enqueue } from '@dawnline/server/jobs/queue';
 import { stepJob } from '@dawnline/server/wearables/engine/grants';
 import range from 'lodash/range.js';
 import times from 'lodash/times.js';
-import { afterAll, expect, it } from 'vitest';
+import { afterAll, beforeAll, expect, it } from 'vitest';
 import { REQUIRED_SETTINGS } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 import { newWearer } from '../support/wearer';
-import { holdCall, isRefresh, worldForFile } from './setting';
+import { holdCall, isRefresh, withSettings, world } from './setting';
 
-const world = await worldForFile({ WEARABLE_HISTORY_DAYS: '130', WORKER_CONCURRENCY: '3' });
+const THREE_WINDOWS_OF_DAYS = 130;
 const { database, settings } = world.server.services;
 
-const secondWorker = spawn(process.execPath, ['--import', 'tsx', 'server/src/worker.ts'], {
-  env: {
-    ...process.env,
-    ...REQUIRED_SETTINGS,
-    ...world.env,
-    DATABASE_URL: settings.DATABASE_URL,
-    DATABASE_POOL_SIZE: '3',
-  },
-  stdio: ['ignore', 'ignore', 'inherit'],
+let secondWorker: ChildProcess;
+beforeAll(() => {
+  secondWorker = spawn(process.execPath, ['--import', 'tsx', 'server/src/worker.ts'], {
+    env: {
+      ...process.env,
+      ...REQUIRED_SETTINGS,
+      ...world.env,
+      DATABASE_URL: settings.DATABASE_URL,
+      DATABASE_POOL_SIZE: '3',
+      WORKER_CONCURRENCY: String(settings.WORKER_CONCURRENCY),
+      WEARABLE_HISTORY_DAYS: String(THREE_WINDOWS_OF_DAYS),
+    },
+    stdio: ['ignore', 'ignore', 'inherit'],
+  });
 });
 afterAll(() => void secondWorker.kill('SIGKILL'));
 
@@ -37,7 +42,7 @@ it('spends a single-use refresh token once for twenty syncs at once from two pro
   for (const pair of account.pairs) pair.expiresAt = 0;
   world.clock.now = Date.now();
 
-  const held = holdCall(world, isRefresh);
+  const held = holdCall(isRefresh);
   const step = { userId: me.user.id, provider: account.provider };
   await Promise.all(
     times(20, () => me.refresh().then(() => enqueue(database, stepJob, step, { lane: 'oura' }))),
@@ -58,12 +63,12 @@ it('spends a single-use refresh token once for twenty syncs at once from two pro
 });
 
 it('resumes a backfill whose worker was killed, with nothing lost or doubled', async () => {
+  withSettings({ WEARABLE_HISTORY_DAYS: THREE_WINDOWS_OF_DAYS });
   world.clock.now = Date.now();
   const me = await newWearer(world);
   const nights = range(64, -1, -1).map(me.daysAgo);
   const isSecondWindow = (endDate = '9') => endDate < me.daysAgo(30);
   const held = holdCall(
-    world,
     ({ path, fields }) => path.endsWith('workout') && isSecondWindow(fields.end_date),
   );
   await world.withoutWorker(async () => {

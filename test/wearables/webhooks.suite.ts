@@ -6,14 +6,12 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import type { Account } from '../../dev/stand-ins/wearables/accounts';
 import { KEYS, revoke } from '../../dev/stand-ins/wearables/service';
 import { newWearer, type Wearer } from '../support/wearer';
-import { deliver, deliverToGarminHook, withSettings, worldForFile } from './setting';
+import { deliver, pushFromGarmin, withSettings, world } from './setting';
 
-const world = await worldForFile();
 let me: Wearer;
 beforeEach(async () => void (me = await newWearer(world)));
 
 describe('Garmin', () => {
-  const push = (body: unknown, keys = KEYS) => deliverToGarminHook(world, body, keys);
   const connectEmpty = (wearer: Wearer) => wearer.connect(wearer.accountAt('garmin', { days: 0 }));
   const vitalsOf = async (wearer: Wearer) =>
     (await wearer.records('garmin')).vitals.map(({ value }) => value);
@@ -38,9 +36,9 @@ describe('Garmin', () => {
   // github.com/jimmykane/quantified-self/pull/445
   it('refuses a push without the secret or the client id, and logs no secret', async () => {
     const body = { hrv: [hrvOf((await connectEmpty(me)).id, 61)] };
-    expect(await push(body, { ...KEYS, WEBHOOK_SECRET: 'wrong' })).toBe(403);
-    expect(await push(body, { ...KEYS, CLIENT_ID: 'wrong' })).toBe(403);
-    expect(await push('{"hrv":')).toBe(400);
+    expect(await pushFromGarmin(body, { ...KEYS, WEBHOOK_SECRET: 'wrong' })).toBe(403);
+    expect(await pushFromGarmin(body, { ...KEYS, CLIENT_ID: 'wrong' })).toBe(403);
+    expect(await pushFromGarmin('{"hrv":')).toBe(400);
     expect(await vitalsOf(me)).toEqual([]);
     expect(world.server.logLines.join()).not.toContain(KEYS.WEBHOOK_SECRET);
   });
@@ -56,9 +54,10 @@ describe('Garmin', () => {
       null,
     ];
     await world.withoutWorker(async () => {
-      expect([await push({ hrv }), await push({ hrv, epochs: [{ userId: mine.id }] })]).toEqual([
-        200, 200,
-      ]);
+      expect([
+        await pushFromGarmin({ hrv }),
+        await pushFromGarmin({ hrv, epochs: [{ userId: mine.id }] }),
+      ]).toEqual([200, 200]);
       expect(await inbox()).toHaveLength(4);
     });
     await world.idle();
@@ -71,20 +70,20 @@ describe('Garmin', () => {
     const requestsToApi = () =>
       world.server.logLines.filter((line) => line.includes('incoming request')).length;
     const before = requestsToApi();
-    await push(pingFor(account, world.server.url));
+    await pushFromGarmin(pingFor(account, world.server.url));
     expect(requestsToApi() - before).toBe(1);
     await me.sync();
     expect(world.calls.filter(({ path }) => path.endsWith('rest/sleeps'))).toEqual([]);
 
-    await push(pingFor(account));
+    await pushFromGarmin(pingFor(account));
     expect((await me.records('garmin')).sleep).toHaveLength(2);
   });
 
   it('keeps a ping through an outage and a dead grant, holding up no push meanwhile', async () => {
     const account = await connectEmpty(me);
     Object.assign(account, { days: 6, fault: 'down' });
-    await push(pingFor(account));
-    await push({ hrv: [hrvOf(account.id, 61)] });
+    await pushFromGarmin(pingFor(account));
+    await pushFromGarmin({ hrv: [hrvOf(account.id, 61)] });
     expect(await vitalsOf(me)).toEqual([61]);
 
     account.fault = null;
@@ -97,6 +96,33 @@ describe('Garmin', () => {
       progress: null,
     });
     expect((await me.records('garmin')).sleep).toHaveLength(2);
+  });
+
+  it('loses no ping to an earlier one that never works', async () => {
+    const account = Object.assign(await connectEmpty(me), { days: 6 });
+    await world.withoutWorker(async () => {
+      await pushFromGarmin({
+        sleeps: [{ userId: account.id, callbackURL: `${world.standInUrl}/gone` }],
+      });
+      await pushFromGarmin(pingFor(account));
+    });
+    await world.idle();
+    await world.pass(MINUTE_MS);
+    expect((await me.records('garmin')).sleep).toHaveLength(2);
+  });
+
+  it('lets a token check decide on a deregistration that follows a reconnect', async () => {
+    const account = await connectEmpty(me);
+    const deregistrations = [{ userId: account.id }];
+    await me.disconnect('garmin', 'remove');
+    await world.idle();
+    await me.connect(account);
+    await pushFromGarmin({ deregistrations });
+    expect(await me.connection('garmin')).toMatchObject({ status: 'connected' });
+
+    revoke({ account });
+    await pushFromGarmin({ deregistrations });
+    expect(await me.connection('garmin')).toMatchObject({ status: 'error', progress: null });
   });
 
   it('looks out for promised history for two minutes at most', async () => {
@@ -129,15 +155,15 @@ describe('Garmin', () => {
   // github.com/jimmykane/quantified-self/pull/623
   it('reads an empty permission list as nothing shared, and a deregistration as the end', async () => {
     const { id: userId } = await connectEmpty(me);
-    await push({ userPermissionsChange: [{ userId, permissions: [] }] });
+    await pushFromGarmin({ userPermissionsChange: [{ userId, permissions: [] }] });
     expect(await me.connection('garmin')).toMatchObject({
       status: 'denied',
       reason: 'nothingShared',
       metrics: [],
     });
 
-    await push({ deregistrations: [{ userId }] });
-    await push({ hrv: [hrvOf(userId, 61)] });
+    await pushFromGarmin({ deregistrations: [{ userId }] });
+    await pushFromGarmin({ hrv: [hrvOf(userId, 61)] });
     expect(await me.connection('garmin')).toMatchObject({
       status: 'error',
       reason: 'deregistered',
@@ -155,7 +181,7 @@ it('takes a signed Suunto workout as the same one that the list gave', async () 
   const workout = { workoutId: 0, workoutKey: externalId, startTime: start, totalTime: 600 };
   const body = JSON.stringify({ type: 'WORKOUT_CREATED', username: account.id, workout }, null, 1);
   const signedWith = (secret: string) =>
-    deliver(world, 'suunto/webhook', body, { 'x-hmac-sha256-signature': hmacHex(secret, body) });
+    deliver('suunto/webhook', body, { 'x-hmac-sha256-signature': hmacHex(secret, body) });
 
   expect([await signedWith('wrong'), await signedWith(KEYS.WEBHOOK_SECRET)]).toEqual([403, 200]);
   const { workouts } = await me.records('suunto');
@@ -176,13 +202,13 @@ it('takes Wahoo’s nested workout only with its token, and none when no token i
     user: { id: Number(account.id) },
     workout_summary: { id: 9, duration_active_accum: '1800.0', workout },
   };
-  expect(await deliver(world, 'wahoo/webhook', body)).toBe(403);
-  await deliver(world, 'wahoo/webhook', { ...body, webhook_token: KEYS.WEBHOOK_SECRET });
+  expect(await deliver('wahoo/webhook', body)).toBe(403);
+  await deliver('wahoo/webhook', { ...body, webhook_token: KEYS.WEBHOOK_SECRET });
   expect((await me.records('wahoo')).workouts).toMatchObject([
     { externalId: '77', type: 'ride', durationMin: 30 },
   ]);
 
-  withSettings(world, { WAHOO_WEBHOOK_SECRET: undefined });
+  withSettings({ WAHOO_WEBHOOK_SECRET: undefined });
   const unguarded = await buildServer(world.server.services);
   const { statusCode } = await unguarded.inject({
     method: 'POST',
@@ -202,8 +228,8 @@ it('applies an intervals.icu deletion and deauthorization, and no projection', a
     { type: 'APP_SCOPE_CHANGED', deauthorized: true },
   ].map((event) => ({ athlete_id: `i${account.id}`, ...event }));
 
-  expect(await deliver(world, 'intervals/webhook', { secret: 'wrong', events })).toBe(403);
-  await deliver(world, 'intervals/webhook', { secret: KEYS.WEBHOOK_SECRET, events });
+  expect(await deliver('intervals/webhook', { secret: 'wrong', events })).toBe(403);
+  await deliver('intervals/webhook', { secret: KEYS.WEBHOOK_SECRET, events });
   expect(await me.everything('intervals')).toEqual(stored.filter(({ id }) => id !== deleted!.id));
   expect(await me.connection('intervals')).toMatchObject({
     status: 'error',

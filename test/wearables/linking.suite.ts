@@ -7,12 +7,11 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { revoke } from '../../dev/stand-ins/wearables/service';
 import { REQUIRED_SETTINGS } from '../support/test-server';
 import { RETURN_URL, consentAt, newWearer, redirectOf, type Wearer } from '../support/wearer';
-import { databaseText, withSettings, worldForFile } from './setting';
+import { databaseText, withSettings, world } from './setting';
 
 const { beginWearableLink, completeWearableLink, listWearables } = wearableRoutes;
 const EXPIRED = { code: 'wearableLinkExpired' };
 
-const world = await worldForFile();
 let me: Wearer;
 beforeEach(async () => void (me = await newWearer(world)));
 
@@ -106,7 +105,7 @@ describe('a link', () => {
     const accounts = [await me.connect(me.accountAt('oura')), me.accountAt('wahoo')];
     await me.consent(accounts[1]!);
     const seen = [
-      await databaseText(world),
+      await databaseText(),
       ...world.server.logLines,
       JSON.stringify(await me.pull(false)),
     ].join();
@@ -121,7 +120,7 @@ describe('a link', () => {
 describe('a service without keys', () => {
   it('is listed as not set up, and an earlier connection is explained and not ended', async () => {
     await me.connect(me.accountAt('suunto'));
-    withSettings(world, { SUUNTO_SUBSCRIPTION_KEY: undefined });
+    withSettings({ SUUNTO_SUBSCRIPTION_KEY: undefined });
     const { wearables } = await me.call(listWearables);
     expect(wearables.filter(({ isSetUp }) => !isSetUp)).toMatchObject([{ provider: 'suunto' }]);
     await expect(me.begin('suunto')).rejects.toMatchObject({ code: 'wearableNotSetUp' });

@@ -1,4 +1,5 @@
 import { requestHistory } from '@dawnline/server/wearables/garmin/history';
+import { ProviderFault } from '@dawnline/server/wearables/provider/fault';
 import { workoutTypeNamed } from '@dawnline/server/wearables/provider/sport-names';
 import type {
   Call,
@@ -21,7 +22,11 @@ function replyOf(status: number, body: unknown, headers = {}): Reply {
 
 function answering(...replies: Reply[]) {
   const calls: Call[] = [];
-  const call: Session['call'] = async (request) => replies[calls.push(request) - 1]!;
+  const call: Session['call'] = async (request) => {
+    const reply = replies[calls.push(request) - 1]!;
+    if (reply.body instanceof ProviderFault) throw reply.body;
+    return reply;
+  };
   const session = {
     config: { API_URL: '' } as Config,
     now: () => Date.parse(MARCH.to),
@@ -56,6 +61,32 @@ it('pages through Suunto until a page is short', async () => {
   const pages = [50, 3].map((count) => ({ error: null, payload: times(count, () => ({})) }));
   const calls = await callsOf(WEARABLES.suunto.feeds[1]!, ...pages);
   expect(calls.map(({ query }) => query!.offset)).toEqual([0, 50]);
+});
+
+it('does not take a Withings list as complete when it names no next page', async () => {
+  const read = callsOf(WEARABLES.withings.feeds[1]!, { body: { series: [], more: true } });
+  await expect(read).rejects.toMatchObject({ reason: 'unreachable' });
+});
+
+it('reads on past a Withings timeline that is not allowed, but not past one that is throttled', async () => {
+  const startdate = Date.parse(MARCH.to) / 1000;
+  const night = { id: 1, startdate, enddate: startdate + 28_000, data: {} };
+  const readWith = (fault: ProviderFault) =>
+    callsOf(WEARABLES.withings.feeds[0]!, { body: { series: [night] } }, fault);
+  expect(await readWith(new ProviderFault('partlyShared'))).toHaveLength(2);
+  await expect(readWith(new ProviderFault('throttled'))).rejects.toMatchObject({
+    reason: 'throttled',
+  });
+});
+
+// github.com/davidmosiah/polar-mcp/issues/4
+it('sends Polar no date that it could refuse', async () => {
+  const calls = await Promise.all(
+    WEARABLES.polar.feeds.map((feed, index) =>
+      callsOf(feed, index < 2 ? { nights: [], recharges: [] } : []),
+    ),
+  );
+  expect(calls.flat().map(({ query }) => query)).toEqual(Array(4).fill(undefined));
 });
 
 // github.com/platypus45/domestique/issues/2

@@ -2,16 +2,15 @@ import { accountRoutes } from '@dawnline/core/api/accounts';
 import { DAY_MS } from '@dawnline/core/time/days';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { newWearer, type Wearer } from '../support/wearer';
-import { databaseText, deliverToGarminHook, holdCall, isRefresh, worldForFile } from './setting';
+import { databaseText, pushFromGarmin, holdCall, isRefresh, world } from './setting';
 
-const world = await worldForFile();
 const runRetries = () => world.server.runJobs({ early: true });
 let me: Wearer;
 beforeEach(async () => void (me = await newWearer(world)));
 
 describe('a disconnect', () => {
   it('is not undone by a read that was under way', async () => {
-    const held = holdCall(world, ({ path }) => path.endsWith('daily_activity'));
+    const held = holdCall(({ path }) => path.endsWith('daily_activity'));
     await me.link(me.accountAt('oura'));
     await held.reached;
     await me.disconnect('oura', 'keep');
@@ -23,7 +22,7 @@ describe('a disconnect', () => {
 
   it('revokes the pair that a refresh under way brings back', async () => {
     const account = await me.connect(me.accountAt('oura'));
-    const held = holdCall(world, isRefresh);
+    const held = holdCall(isRefresh);
     await world.sweepAfter(DAY_MS);
     await held.reached;
     await me.disconnect('oura', 'remove');
@@ -69,13 +68,14 @@ describe('a disconnect', () => {
     expect(new Set(workouts!.map(({ avgHr }) => avgHr))).toEqual(new Set([null]));
   });
 
-  it('keeps clear of Wahoo’s cap of ten tokens', async () => {
-    const account = me.accountAt('wahoo', { days: 0 });
-    for (let round = 0; round < 11; round++) {
-      expect(await me.link(account)).toEqual({ outcome: 'connected' });
-      await me.disconnect('wahoo', 'keep');
-      await world.idle();
-    }
+  // The trails.cool project's Wahoo specification
+  it('leaves none of Wahoo’s ten tokens taken, however often it was connected', async () => {
+    const account = await me.connect(me.accountAt('wahoo', { days: 0 }));
+    await me.connect(account);
+    expect(account.pairs).toHaveLength(2);
+    await me.disconnect('wahoo', 'keep');
+    await world.idle();
+    expect(account.pairs).toEqual([]);
   });
 });
 
@@ -87,16 +87,16 @@ it('deletes an account at once, leaves nothing of it, and revokes each grant whe
   await me.consent(unattached);
   garmin.fault = 'down';
   const callbackURL = `${world.standInUrl}/garmin/wellness-api/rest/hrv?token=t`;
-  await deliverToGarminHook(world, { hrv: [{ userId: garmin.id, callbackURL }] });
+  await pushFromGarmin({ hrv: [{ userId: garmin.id, callbackURL }] });
   expect(await world.server.query('select from wearable_inbox')).toHaveLength(1);
-  const held = holdCall(world, ({ path }) => path === '/v3/users/activities');
+  const held = holdCall(({ path }) => path === '/v3/users/activities');
   await me.refresh();
   await held.reached;
 
   await me.call(accountRoutes.deleteAccount);
   held.release();
   await world.idle();
-  const left = await databaseText(world);
+  const left = await databaseText();
   expect(
     [me.user.id, garmin.id, polar.id, callbackURL].filter((trace) => left.includes(trace)),
   ).toEqual([]);

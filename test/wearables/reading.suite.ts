@@ -8,9 +8,8 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { THROTTLE_SECONDS } from '../../dev/stand-ins/wearables/service';
 import { waitUntil } from '../support/wait-until';
 import { newWearer, type Wearer } from '../support/wearer';
-import { holdCall, isRefresh, withSettings, worldForFile } from './setting';
+import { holdCall, isRefresh, withSettings, world } from './setting';
 
-const world = await worldForFile();
 const { database } = world.server.services;
 let me: Wearer;
 beforeEach(async () => void (me = await newWearer(world)));
@@ -42,6 +41,13 @@ describe('a day that the service no longer lists', () => {
     expect((await me.records('polar')).sleep).toHaveLength(6);
   });
 
+  it('stays when the service suddenly lists nothing at all', async () => {
+    const account = await me.connect(me.accountAt('oura'));
+    account.days = 0;
+    await me.sync();
+    expect((await me.records('oura')).sleep).toHaveLength(6);
+  });
+
   it('stays when the read breaks off, while the lists that were read in full are stored', async () => {
     const account = await me.connect(me.accountAt('oura', { lagDays: 1 }));
     const { workouts } = await me.records('oura');
@@ -61,8 +67,31 @@ it('finds nights that a ring uploads weeks late', async () => {
   expect((await me.records('oura')).sleep).toHaveLength(25);
 });
 
+it('goes back for older dates that were refused once', async () => {
+  withSettings({ WEARABLE_HISTORY_DAYS: 62 });
+  const account = me.accountAt('oura', { days: 62, lagDays: 60 });
+  world.hooks.intercept = ({ fields }) => {
+    if (fields.end_date! < me.daysAgo(30)) account.scopes = [];
+    return undefined;
+  };
+  await me.connect(account);
+  delete world.hooks.intercept;
+  account.scopes = ['daily', 'workout'];
+  await world.pass(MINUTE_MS);
+  expect((await me.records('oura')).sleep).toHaveLength(2);
+});
+
+// forum.intervals.icu/t/api-access-to-intervals-icu/609/480
+it('does not take a 403 from intervals.icu for a dead grant, or for deleted days', async () => {
+  const account = await me.connect(me.accountAt('intervals', { days: 2 }));
+  account.scopes = [];
+  await me.sync();
+  expect(await me.connection('intervals')).toMatchObject({ status: 'denied', accessEndedAt: null });
+  expect((await me.records('intervals')).sleep).toHaveLength(2);
+});
+
 it('shows progress from the request until the last window is stored, newest dates first', async () => {
-  withSettings(world, { WEARABLE_HISTORY_DAYS: 240 });
+  withSettings({ WEARABLE_HISTORY_DAYS: 240 });
   const seen: unknown[] = [];
   world.hooks.intercept = async ({ path }) => {
     if (!path.endsWith('sleep')) return;
@@ -149,7 +178,7 @@ describe('limits', () => {
       { max: 5, windowMs: DAY_MS },
       { max: 2, windowMs: MINUTE_MS },
     ];
-    withSettings(world, { INTERVALS_QUOTA: quota, WEARABLE_HISTORY_DAYS: 270 });
+    withSettings({ INTERVALS_QUOTA: quota, WEARABLE_HISTORY_DAYS: 270 });
     await me.connect(me.accountAt('intervals'));
     expect(await me.connection('intervals')).toMatchObject({ progress: 1 / 3, reason: null });
     expect(await callsDuring(() => world.pass(MINUTE_MS))).toBe(2);
@@ -163,7 +192,7 @@ describe('limits', () => {
   });
 
   it('reads no more often than the service allows, however often the user pulls', async () => {
-    withSettings(world, { POLAR_MIN_INTERVAL_SECONDS: 600 });
+    withSettings({ POLAR_MIN_INTERVAL_SECONDS: 600 });
     await me.connect(me.accountAt('polar'));
     expect(await callsDuring(me.sync)).toBe(0);
     expect(await me.connection('polar')).toMatchObject({ progress: null });
@@ -173,7 +202,7 @@ describe('limits', () => {
 
   it('lets a slow service hold up neither the worker nor its user’s other writes', async () => {
     const wearers = [me, await newWearer(world), await newWearer(world), await newWearer(world)];
-    const { released, release } = holdCall(world);
+    const { released, release } = holdCall();
     world.hooks.intercept = ({ path }) => (path === '/v1/workouts' ? released : undefined);
     for (const wearer of wearers) await wearer.link(wearer.accountAt('wahoo'));
 
