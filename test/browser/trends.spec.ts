@@ -58,6 +58,12 @@ test('check 8: 90 days asks for Premium, and opens after the purchase', async ({
   await page.getByRole('radio', { name: '1 year' }).click();
   await press(page, 'Sleep');
   await expect(page.getByRole('slider', { name: /^Sleep stages/ })).toBeVisible();
-  await expect(page.getByRole('img', { name: /^Recovery on each day/ })).toBeVisible();
+  const grid = page.getByRole('slider', { name: /^Recovery on each day/ });
+  await grid.press('End');
+  await grid.press('ArrowLeft');
+  await grid.blur();
+  const yesterday = new RegExp(` ${daysAgo(1, { month: 'short' })}:`);
+  await expect(grid).toHaveAttribute('aria-valuetext', yesterday);
+  await expect(page.getByText(yesterday)).toBeVisible();
   await expectAccessible(page);
 });

@@ -1,6 +1,7 @@
 import { fireEvent, render, screen, userEvent } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { Button } from './button';
+import { nearestStop } from './charts/scrub-stops';
 import { Scrubber } from './charts/scrubber';
 import { DateField, TimeField } from './pickers/picker-fields';
 import { useSnackbar } from './snackbar';
@@ -67,7 +68,13 @@ test('a chart follows a finger and a screen reader', () => {
     { from: 95, to: 100 },
   ];
   show(
-    <Scrubber summary="Night" stops={stops} index={null} onChange={onChange} toDomain={(x) => x} />,
+    <Scrubber
+      summary="Night"
+      count={stops.length}
+      index={null}
+      onChange={onChange}
+      stopAt={(x) => nearestStop(stops, x)}
+    />,
   );
   const chart = screen.getByLabelText('Night');
   for (const locationX of [79, 85, 400])

@@ -88,15 +88,18 @@ export function trendOf(metric: TrendMetric, { summaries, range, loadStart }: Tr
     const value = valueOn(summary);
     if (value !== null) valuesByDay.set(dayNumber(summary.date), value);
   }
+  const baselineOn = (summary: DailySummary): Baseline | null => {
+    if (vital) return summary[`${vital}Readings`][0]?.baseline ?? null;
+    if (metric === 'sleep') return summary.sleep?.baseline ?? null;
+    return baselineOf(priorValues(valuesByDay, dayNumber(summary.date)));
+  };
 
   let lastKey: string | undefined;
   const points = within(range).map((summary): TrendPoint => {
     const value = valueOn(summary);
     if (value === null)
       return { summary, value, baseline: null, origins: [], sourceChanged: false };
-    const baseline = vital
-      ? (summary[`${vital}Readings`][0]?.baseline ?? null)
-      : baselineOf(priorValues(valuesByDay, dayNumber(summary.date)));
+    const baseline = baselineOn(summary);
     const origins = metric === 'load' || metric === 'calories' ? [] : originsOn(summary, metric);
     const key = origins[0] && keyOf(origins[0]);
     const sourceChanged = lastKey !== undefined && key !== lastKey;

@@ -12,7 +12,7 @@ import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { GAP } from '@/ui/tokens';
-import { amountOf, evidenceOf } from './pattern-words';
+import { amountOf, evidenceOf, methodOf } from './pattern-words';
 
 interface Props {
   habit: Habit;
@@ -90,8 +90,7 @@ export function PatternDetail({ habit, patterns }: Props): ReactNode {
           </Stack>
         ))}
       <Text variant="caption" color="muted" style={divided}>
-        {t('trends.patterns.notCause')} {t('trends.patterns.method')}{' '}
-        {habit.kind === 'boolean' && t('trends.patterns.unticked')}
+        {t('trends.patterns.notCause')} {methodOf([habit])}
       </Text>
     </Card>
   );

@@ -7,6 +7,7 @@ import { SectionLabel } from '@/ui/section-label';
 import { Columns } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { PatternCard, PatternDetail } from './pattern-card';
+import { methodOf } from './pattern-words';
 import type { Journal } from './use-journal';
 
 interface Props {
@@ -54,6 +55,11 @@ export function PatternList({ journal: latest, days, chosenId, onChoose }: Props
         start={chosen ? <PatternDetail habit={chosen} patterns={patterns} /> : cards.slice(0, half)}
         end={cards.slice(half)}
       />
+      {!chosen && (
+        <Text variant="caption" color="muted">
+          {methodOf(journal.habits)}
+        </Text>
+      )}
     </>
   );
 }

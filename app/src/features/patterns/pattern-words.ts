@@ -44,3 +44,10 @@ function findingOf({ metric, verdict, effect }: HabitPattern): string {
 export function evidenceOf(pattern: HabitPattern, habit: Habit): string {
   return `${countsOf(pattern, habit)} ${findingOf(pattern)}`;
 }
+
+/** How the days of these habits were counted and compared. */
+export function methodOf(habits: readonly Habit[]): string {
+  const method = i18n.t('trends.patterns.method');
+  const hasTicks = habits.some(({ kind }) => kind === 'boolean');
+  return hasTicks ? `${method} ${i18n.t('trends.patterns.unticked')}` : method;
+}

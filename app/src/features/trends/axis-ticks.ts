@@ -4,17 +4,21 @@ import { format } from '@/i18n/format';
 import type { Tick } from '@/ui/charts/axes';
 
 const MONTH_TICKS_FROM_DAYS = 180;
+/** A label nearer an end is pushed inwards, against its neighbour. */
+const CLEAR_END_DAYS = 30;
 
 /** A chart's x is the index of its date. */
 export function dateTicks(dates: readonly LocalDate[]): Tick[] {
+  const last = dates.length - 1;
   if (dates.length >= MONTH_TICKS_FROM_DAYS) {
     return dates
       .flatMap((date, value) =>
-        date.endsWith('-01') ? [{ value, label: format.date(date, 'monthShort') }] : [],
+        date.endsWith('-01') && Math.min(value, last - value) >= CLEAR_END_DAYS
+          ? [{ value, label: format.date(date, 'monthShort') }]
+          : [],
       )
       .filter((_, month) => month % 2 === 0);
   }
-  const last = dates.length - 1;
   return dates.flatMap((date, value) =>
     [0, Math.floor(last / 2), last].includes(value) ? [{ value, label: format.date(date) }] : [],
   );

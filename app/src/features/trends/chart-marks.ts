@@ -7,6 +7,9 @@ import { bandOf, runsOf } from './layers';
 
 const LOAD_SHARE_OF_HEIGHT = 0.3;
 const MAX_BAR_WIDTH = 18;
+/** Someone who swaps between two devices would otherwise see the chart through a fence. */
+const MAX_FULL_HEIGHT_CHANGES = 4;
+const SHORT_MARK = 8;
 
 export function bandPath(trend: Trend, { x, y }: Plot): string {
   const shape = area<{ index: number; band: [number, number] }>(
@@ -50,9 +53,9 @@ export function loadBarsPath({ points }: Trend, { x, top, bottom }: Plot): strin
 }
 
 export function sourceChangesPath({ points }: Trend, { x, top, bottom }: Plot): string {
-  return points
-    .map(({ sourceChanged }, index) => (sourceChanged ? `M${x(index - 0.5)} ${top}V${bottom}` : ''))
-    .join('');
+  const changes = points.flatMap(({ sourceChanged }, index) => (sourceChanged ? index : []));
+  const end = changes.length > MAX_FULL_HEIGHT_CHANGES ? top + SHORT_MARK : bottom;
+  return changes.map((index) => `M${x(index - 0.5)} ${top}V${end}`).join('');
 }
 
 export function diamondsPath(indexes: number[], { x, bottom }: Plot): string {

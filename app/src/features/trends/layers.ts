@@ -1,6 +1,7 @@
 import type { Settings } from '@dawnline/core/records/settings';
 import type { LocalDate } from '@dawnline/core/time/days';
 import type { Trend, TrendPoint } from '@dawnline/core/trends/trend';
+import mean from 'lodash/mean.js';
 import { CHART_COLORS } from '@/ui/palette';
 
 /** What the user laid over or under the metric. */
@@ -14,6 +15,14 @@ export interface Companion {
   name: 'chronic' | 'target' | 'activeEnergy';
   color: string;
   values: (number | null)[];
+}
+
+/** All that a trend's chart draws. */
+export interface Layers {
+  trend: Trend;
+  overlays: Overlays;
+  companions: Companion[];
+  smoothed: (number | null)[] | null;
 }
 
 export function companionsOf({ metric, points }: Trend, { calorieTarget }: Settings): Companion[] {
@@ -51,7 +60,7 @@ export function bandOf(
   ];
 }
 
-export type Placed = TrendPoint & { index: number };
+type Placed = TrendPoint & { index: number };
 
 /** The points cut at each change of source, since no line should join values that do not compare. */
 export function runsOf({ points }: Trend): Placed[][] {
@@ -61,4 +70,23 @@ export function runsOf({ points }: Trend): Placed[][] {
     runs.at(-1)?.push({ ...point, index });
   });
   return runs;
+}
+
+/** A line through more days than this is a scribble, so they become dots around their average. */
+const MAX_JOINED_DAYS = 90;
+const SMOOTHING_DAYS_EACH_SIDE = 7;
+
+/** Null unless values lie on both sides, so that the line never runs on past its data. */
+function averageAround(run: Placed[], place: number): number | null {
+  const known = (from: number, to: number): number[] =>
+    run.slice(Math.max(0, from), to + 1).flatMap(({ value }) => value ?? []);
+  const [first, last] = [place - SMOOTHING_DAYS_EACH_SIDE, place + SMOOTHING_DAYS_EACH_SIDE];
+  const isEnclosed = known(first, place).length > 0 && known(place, last).length > 0;
+  return isEnclosed ? mean(known(first, last)) : null;
+}
+
+/** Null for a range short enough to join its days. */
+export function smoothedValues(trend: Trend): Layers['smoothed'] {
+  if (trend.points.length <= MAX_JOINED_DAYS) return null;
+  return runsOf(trend).flatMap((run) => run.map((_, place) => averageAround(run, place)));
 }

@@ -1,4 +1,3 @@
-import type { Trend } from '@dawnline/core/trends/trend';
 import type { ReactNode } from 'react';
 import { G, Path } from 'react-native-svg';
 import { Chart } from '@/ui/charts/chart';
@@ -15,14 +14,12 @@ import {
   sourceChangesPath,
   thinLinePath,
 } from './chart-marks';
-import { bandOf, type Companion, type Overlays } from './layers';
+import { bandOf, type Layers } from './layers';
 import { MetricLine } from './metric-line';
 import { chartSummary, readOut } from './trend-words';
 
 interface Props {
-  trend: Trend;
-  overlays: Overlays;
-  companions: Companion[];
+  layers: Layers;
   scrubbed: number | null;
   onScrub: (index: number | null) => void;
 }
@@ -30,9 +27,10 @@ interface Props {
 /** Left clear under the lowest value, for the habit's markers. */
 const MARKER_ROOM = 0.1;
 
-export function TrendChart({ trend, overlays, companions, scrubbed, onScrub }: Props): ReactNode {
+export function TrendChart({ layers, scrubbed, onScrub }: Props): ReactNode {
   const colors = useColors();
   const { isWide } = useLayout();
+  const { trend, overlays, companions } = layers;
   const { points } = trend;
   const dates = points.map(({ summary }) => summary.date);
   const drawn = [
@@ -86,7 +84,7 @@ export function TrendChart({ trend, overlays, companions, scrubbed, onScrub }: P
               strokeDasharray={name === 'target' ? [4, 5] : undefined}
             />
           ))}
-          <MetricLine trend={trend} plot={plot} />
+          <MetricLine {...layers} plot={plot} />
           <Path testID="habit-markers" d={diamondsPath(marked, plot)} fill={CHART_COLORS.habit} />
           {dot?.value != null && (
             <GlowDot x={plot.x(dotted)} y={plot.y(dot.value)} color={colors.emberLine} />

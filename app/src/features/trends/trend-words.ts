@@ -1,16 +1,16 @@
 import { originName } from '@dawnline/core/sources/origin-name';
-import type { Trend, TrendPoint } from '@dawnline/core/trends/trend';
-import compact from 'lodash/compact.js';
-import uniq from 'lodash/uniq.js';
+import { originKey, type Origin } from '@dawnline/core/sources/providers';
+import type { LocalDate } from '@dawnline/core/time/days';
+import type { Trend, TrendMetric, TrendPoint } from '@dawnline/core/trends/trend';
+import type { Series } from '@dawnline/core/vitals/series';
+import uniqBy from 'lodash/uniqBy.js';
 import { format } from '@/i18n/format';
 import { i18n } from '@/i18n/i18n';
 import { seriesName } from '@/i18n/series-name';
-import { bandOf, type Companion, type Overlays } from './layers';
+import { dotted } from '../origins/origin-labels';
+import type { Overlays } from './layers';
+import type { LegendItem } from './legend';
 import { TREND_FORMATS, trendName } from './trend-formats';
-
-export function dotted(...parts: (string | null | undefined | false)[]): string {
-  return compact(parts).join(' · ');
-}
 
 export function datesOf(points: readonly TrendPoint[]): string {
   const [from = '', to = ''] = [points[0], points.at(-1)].map((point) => point?.summary.date);
@@ -32,58 +32,34 @@ export function chartSummary(trend: Trend, { habit }: Overlays): string {
   return `${figures} ${i18n.t('trends.marked', { habit: habit.name, dates })}`;
 }
 
+export function dayWords(metric: TrendMetric, date: LocalDate, value: number | null): string {
+  return i18n.t('trends.readOut', {
+    date: format.date(date, 'medium'),
+    value: value === null ? i18n.t('trends.noValue') : TREND_FORMATS[metric].text(value),
+  });
+}
+
 export function readOut(
   { metric }: Trend,
-  { summary, value }: TrendPoint,
+  { summary: { date }, value, sourceChanged }: TrendPoint,
   { habit }: Overlays,
 ): string {
-  const words = value === null ? i18n.t('trends.noValue') : TREND_FORMATS[metric].text(value);
   return dotted(
-    i18n.t('trends.readOut', { date: format.date(summary.date, 'medium'), value: words }),
-    habit?.dates.has(summary.date) && habit.name,
+    dayWords(metric, date, value),
+    sourceChanged && i18n.t('trends.legend.sourceChanged'),
+    habit?.dates.has(date) && habit.name,
   );
 }
 
-export function baselineWords(trend: Trend, point: TrendPoint | undefined): string | null {
-  const band = point && bandOf(trend, point);
-  if (!band) return null;
-  const text = trend.metric === 'sleep' ? format.duration : format.number;
-  return i18n.t('trends.baseline', { low: text(band[0]), high: text(band[1]) });
+export function legendWords(items: readonly LegendItem[]): string {
+  return items
+    .flatMap(({ label, value }) => (value ? i18n.t('trends.figure', { name: label, value }) : []))
+    .join(', ');
 }
 
-/** What the average was taken from, and what it is compared with. */
-export function averageCaption(trend: Trend): string {
-  const { metric, series, points, daysAveraged, previousAverage } = trend;
-  const sources = uniq(points.flatMap(({ origins }) => origins.map(originName)));
-  return dotted(
-    series ? seriesName(series) : sources.join(', '),
-    i18n.t('trends.coverage', { count: daysAveraged, total: points.length }),
-    previousAverage !== null &&
-      i18n.t('trends.before', { value: TREND_FORMATS[metric].text(previousAverage) }),
-  );
-}
-
-/** A scrubbed day's source, and the values of whatever else is drawn. */
-export function dayCaption(
-  point: TrendPoint,
-  index: number,
-  overlays: Overlays,
-  companions: Companion[],
-): string {
-  const {
-    origins: [origin],
-    summary,
-  } = point;
-  const figure = (
-    name: Companion['name'] | 'dailyLoad',
-    value: number | null | undefined,
-  ): string | false =>
-    value != null &&
-    i18n.t('trends.figure', { name: i18n.t(`trends.legend.${name}`), value: format.number(value) });
-  return dotted(
-    origin && ('measure' in origin ? seriesName(origin) : originName(origin)),
-    ...companions.map(({ name, values }) => figure(name, values[index])),
-    overlays.load && figure('dailyLoad', summary.load),
-    overlays.habit?.dates.has(summary.date) && overlays.habit.name,
-  );
+/** Each brand once. */
+export function sourceNames(origins: readonly (Origin | Series)[]): string {
+  return uniqBy(uniqBy(origins, originKey), originName)
+    .map((origin) => ('measure' in origin ? seriesName(origin) : originName(origin)))
+    .join(', ');
 }

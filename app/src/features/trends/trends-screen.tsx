@@ -5,7 +5,6 @@ import { trendOf } from '@dawnline/core/trends/trend';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/data/hooks/use-device';
-import { useHistoryStart } from '@/data/hooks/use-records';
 import { errorMessage } from '@/i18n/error-message';
 import type { TabScreenProps } from '@/navigation/routes';
 import { TabHeader } from '@/navigation/tab-header';
@@ -22,6 +21,8 @@ import { OverlayPicker } from './overlay-picker';
 import { RecoveryGrid } from './recovery-grid';
 import { StageNights } from './stage-nights';
 import { TrendCard } from './trend-card';
+import { TrendsCredit } from './trends-credit';
+import { useLoadStart, useWorkoutOrigins } from './use-load-history';
 import { YEAR_DAYS, useTrendJournal } from './use-trend-journal';
 
 const RANGES = [7, FREE_TREND_DAYS, 90, YEAR_DAYS];
@@ -34,13 +35,12 @@ export function TrendsScreen({ route, navigation }: TabScreenProps<'Trends'>): R
   const allowed = hasPremium ? asked : Math.min(asked, FREE_TREND_DAYS);
   const days = RANGES.find((length) => length >= allowed) ?? YEAR_DAYS;
   const [showsLoad, setShowsLoad] = useState(false);
-  const { data: journal, error, refetch } = useTrendJournal(days);
-  const { data: firstWorkoutDate = null } = useHistoryStart(['workouts']);
-
   const range = lastDays(days, today);
-  const trend =
-    journal &&
-    trendOf(metric, { summaries: journal.summaries, range, loadStart: firstWorkoutDate });
+  const loadStart = useLoadStart();
+  const { data: journal, error, refetch } = useTrendJournal(days);
+  const workoutOrigins = useWorkoutOrigins(range, showsLoad || metric === 'load');
+
+  const trend = journal && trendOf(metric, { summaries: journal.summaries, range, loadStart });
   const habit = journal?.habits.find(({ id }) => id === habitId);
   const marked = journal?.entries.filter(
     (entry) => entry.habitId === habitId && isMarked(entry) && isInRange(entry.date, range),
@@ -69,7 +69,7 @@ export function TrendsScreen({ route, navigation }: TabScreenProps<'Trends'>): R
         (trend.average === null ? (
           <EmptyTrend trend={trend} />
         ) : (
-          <TrendCard trend={trend} overlays={overlays} />
+          <TrendCard trend={trend} overlays={overlays} workoutOrigins={workoutOrigins} />
         ))}
       {!trend &&
         (error ? (
@@ -89,13 +89,15 @@ export function TrendsScreen({ route, navigation }: TabScreenProps<'Trends'>): R
       />
       {trend && (
         <>
-          <OverlayPicker
-            habits={journal.habits}
-            habitId={habitId}
-            onHabit={chooseHabit}
-            showsLoad={firstWorkoutDate ? showsLoad : null}
-            onLoad={setShowsLoad}
-          />
+          {trend.average !== null && (
+            <OverlayPicker
+              habits={journal.habits}
+              habitId={habitId}
+              onHabit={chooseHabit}
+              showsLoad={loadStart ? showsLoad : null}
+              onLoad={setShowsLoad}
+            />
+          )}
           {metric === 'sleep' && trend.average !== null && <StageNights trend={trend} />}
           {days === YEAR_DAYS && (
             <RecoveryGrid summaries={trend.points.map(({ summary }) => summary)} />
@@ -111,6 +113,7 @@ export function TrendsScreen({ route, navigation }: TabScreenProps<'Trends'>): R
               onPress={() => navigation.navigate('Log', { section: 'habits' })}
             />
           )}
+          <TrendsCredit trend={trend} journal={journal} workoutOrigins={workoutOrigins} />
         </>
       )}
     </Screen>

@@ -5,6 +5,7 @@ import Svg, { Line } from 'react-native-svg';
 import { useColors } from '../theme';
 import { useLayout } from '../use-layout';
 import { Axes, type Plot, type Tick } from './axes';
+import { nearestStop } from './scrub-stops';
 import { Scrubber, type Scrub } from './scrubber';
 
 interface Props {
@@ -73,7 +74,14 @@ export function Chart(props: Props): ReactNode {
           {children(plot)}
         </Svg>
       )}
-      {canScrub && <Scrubber {...scrub} summary={summary} toDomain={(pixel) => x.invert(pixel)} />}
+      {canScrub && (
+        <Scrubber
+          {...scrub}
+          summary={summary}
+          count={scrub.stops.length}
+          stopAt={(pixel) => nearestStop(scrub.stops, x.invert(pixel))}
+        />
+      )}
     </View>
   );
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import { hapticTick } from '../haptics';
 import { keyHandler } from '../key-handler';
-import { nearestStop, stopAfterKey, type ScrubStop } from './scrub-stops';
+import { stopAfterKey, type ScrubStop } from './scrub-stops';
 
 export interface Scrub {
   stops: readonly ScrubStop[];
@@ -13,10 +13,15 @@ export interface Scrub {
   readOut?: string;
 }
 
-interface Props extends Scrub {
+interface Props extends Omit<Scrub, 'stops'> {
   summary: string;
-  /** From a pixel to its place on the x axis. */
-  toDomain: (pixel: number) => number;
+  count: number;
+  /** The stop under a pixel. */
+  stopAt: (x: number, y: number) => number | null;
+  /** Where keys lead, for stops that do not lie in one row. */
+  keyMoves?: Record<string, number>;
+  /** A touch or a key picked this stop, where a pointer only passes over it. */
+  onChoose?: (index: number | null) => void;
 }
 
 /** In a browser, a sideways drag scrubs and an upward one still scrolls. */
@@ -24,18 +29,20 @@ const KEEPS_SIDEWAYS_DRAGS = { touchAction: 'pan-y' };
 const SCREEN_READER_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
 /** Lies over a chart and follows a finger, a pointer, the arrow keys or a screen reader's swipes. */
-export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }: Props): ReactNode {
-  const moveTo = (pixel: number): boolean => {
-    const next = nearestStop(stops, toDomain(pixel));
-    if (next !== index) onChange(next);
-    return next !== index;
+export function Scrubber(props: Props): ReactNode {
+  const { count, index, readOut, summary, keyMoves, stopAt, onChange, onChoose } = props;
+  const choose = (next: number | null): void => {
+    onChange(next);
+    onChoose?.(next);
   };
   const drag = ({ nativeEvent }: GestureResponderEvent): void => {
-    if (moveTo(nativeEvent.locationX)) hapticTick();
+    const next = stopAt(nativeEvent.locationX, nativeEvent.locationY);
+    if (next !== index) hapticTick();
+    choose(next);
   };
   const press = (key: string): boolean => {
-    const next = stopAfterKey(key, index, stops.length);
-    if (next !== undefined) onChange(next);
+    const next = keyMoves?.[key] ?? stopAfterKey(key, index, count);
+    if (next !== undefined) choose(next);
     return next !== undefined;
   };
   const release = (): void => onChange(null);
@@ -47,7 +54,7 @@ export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }:
       tabIndex={0}
       aria-label={summary}
       aria-valuemin={0}
-      aria-valuemax={stops.length - 1}
+      aria-valuemax={count - 1}
       aria-valuenow={index ?? 0}
       aria-valuetext={readOut}
       accessibilityActions={SCREEN_READER_ACTIONS}
@@ -59,7 +66,9 @@ export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }:
       onResponderMove={drag}
       onResponderRelease={release}
       onResponderTerminate={release}
-      onPointerMove={({ nativeEvent }) => moveTo(nativeEvent.offsetX)}
+      onPointerMove={({ nativeEvent }) =>
+        onChange(stopAt(nativeEvent.offsetX, nativeEvent.offsetY))
+      }
       onPointerLeave={release}
       onBlur={release}
       {...keyHandler(press)}
@@ -69,5 +78,5 @@ export function Scrubber({ stops, index, onChange, readOut, summary, toDomain }:
 }
 
 const styles = StyleSheet.create({
-  surface: { borderRadius: 8, ...KEEPS_SIDEWAYS_DRAGS, userSelect: 'none' },
+  surface: { borderRadius: 8, outlineOffset: 4, ...KEEPS_SIDEWAYS_DRAGS, userSelect: 'none' },
 });

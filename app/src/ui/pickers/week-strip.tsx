@@ -8,10 +8,11 @@ import {
 } from '@dawnline/core/time/days';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { format } from '@/i18n/format';
 import { Card } from '../card';
 import { Inline } from '../stack';
+import { GUTTER, TARGET } from '../tokens';
 import { DateStepper } from './date-stepper';
 import { PickCell } from './pick-cell';
 
@@ -57,8 +58,9 @@ export function WeekPager({
 }
 
 export function WeekStrip({ value, today, max = today, marked, onChange }: Props): ReactNode {
+  const isCramped = useWindowDimensions().width < 7 * TARGET + 2 * GUTTER;
   return (
-    <Card style={styles.card}>
+    <Card style={[styles.card, isCramped && styles.edgeToEdge]}>
       <WeekPager value={value} today={today} max={max} onChange={onChange} />
       <Inline gap={0}>
         {datesIn(weekAround(value, max)).map((date) => (
@@ -80,4 +82,14 @@ export function WeekStrip({ value, today, max = today, marked, onChange }: Props
   );
 }
 
-const styles = StyleSheet.create({ card: { padding: 0, paddingBottom: 8, gap: 0 } });
+const styles = StyleSheet.create({
+  card: { padding: 0, paddingBottom: 8, gap: 0 },
+  // Seven full targets need the gutters too on the smallest phones.
+  edgeToEdge: {
+    marginHorizontal: -GUTTER,
+    paddingHorizontal: 4,
+    borderRadius: 0,
+    borderLeftWidth: 0,
+    borderRightWidth: 0,
+  },
+});
