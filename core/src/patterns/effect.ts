@@ -1,3 +1,4 @@
+import memoize from 'lodash/memoize.js';
 import sumBy from 'lodash/sumBy.js';
 import { bisect, errorFunction } from 'simple-statistics';
 import { NOISE_MODELS, filterSteps, whitener, type NoiseModel } from './noise';
@@ -84,13 +85,19 @@ function tDistribution(t: number, freedom: number): number {
 export function estimateEffect(observations: readonly Observation[]): Effect {
   const fits = NOISE_MODELS.map((model) => fit(observations, model));
   const best = Math.max(...fits.map(({ logLikelihood }) => logLikelihood));
-  const weightOf = ({ logLikelihood }: Fit): number => Math.exp(logLikelihood - best);
+  const weighted = fits.map((fitted) => ({
+    fitted,
+    weight: Math.exp(fitted.logLikelihood - best),
+  }));
+  const totalWeight = sumBy(weighted, 'weight');
   const average = (of: (fitted: Fit) => number): number =>
-    sumBy(fits, (fitted) => weightOf(fitted) * of(fitted)) / sumBy(fits, weightOf);
-  const chanceBelow = (bound: number): number =>
+    sumBy(weighted, ({ fitted, weight }) => weight * of(fitted)) / totalWeight;
+  // The search asks for most bounds more than once.
+  const chanceBelow = memoize((bound: number): number =>
     average(({ difference, standardError }) =>
       tDistribution((bound - difference) / standardError, observations.length - TERMS),
-    );
+    ),
+  );
   const reach = Math.max(...fits.map((f) => Math.abs(f.difference) + 10 * f.standardError));
   const quantile = (chance: number): number =>
     bisect((bound) => chanceBelow(bound) - chance, -reach, reach, 100, reach * 1e-5);
