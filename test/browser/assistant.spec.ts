@@ -43,6 +43,19 @@ test('check 9: an answer on HRV cites chips with dates, above the disclaimer', a
   await expect(page).toHaveURL(/trends\?metric=hrv&days=7/);
 });
 
+test('on a phone the full briefing leaves last night in view, and opens on a tap', async ({
+  page,
+}) => {
+  await page.setViewportSize({ width: 390, height: 844 });
+  await openSignedIn(page, { persona: 'premium', days: 10 });
+  const briefing = page.getByRole('group', { name: 'Morning briefing' });
+  const toggle = briefing.getByRole('button', { expanded: false });
+  await expect(toggle).toContainText('recovery score');
+  await expect(page.getByRole('heading', { name: 'Last night' })).toBeInViewport();
+  await toggle.click();
+  await expect(briefing.getByRole('button', { name: /^Recovery.* · / })).toBeVisible();
+});
+
 test('the chat outlasts a lost connection and a failed model, on every device', async ({
   page,
   newDevice,

@@ -45,4 +45,17 @@ export function ReplyText({ children }: { children: string }): ReactNode {
   return <Markdown rules={RULES}>{children}</Markdown>;
 }
 
+const PREVIEW_RULES: RenderRules = {
+  ...RULES,
+  paragraph: ({ key }, children) => (
+    <Text key={key} numberOfLines={2}>
+      {children}
+    </Text>
+  ),
+};
+
+export function ReplyPreview({ children }: { children: string }): ReactNode {
+  return <Markdown rules={PREVIEW_RULES}>{children}</Markdown>;
+}
+
 const styles = StyleSheet.create({ strong: { fontFamily: FONT.bold } });

@@ -1,9 +1,8 @@
 import type { Briefing } from '@dawnline/core/records/assistant';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSettings } from '@/data/hooks/use-session';
-import { Provenance } from '@/features/assistant/provenance';
 import { ReplyText } from '@/features/assistant/reply-text';
 import { usePremium } from '@/features/premium/use-premium';
 import { format } from '@/i18n/format';
@@ -13,36 +12,28 @@ import { Skeleton } from '@/ui/skeleton';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
 import { TextLink } from '@/ui/text-link';
-import { useBriefing } from './use-briefing';
+import { FullBriefing } from './full-briefing';
+import { useBriefing, type BriefingState } from './use-briefing';
 
-function Ready({ briefing }: { briefing: Briefing }): ReactNode {
+function ShortBriefing({ briefing }: { briefing: Briefing }): ReactNode {
   const { t } = useTranslation();
   const { unlock } = usePremium();
-  const [showsSources, setShowsSources] = useState(false);
-  const link = briefing.full
-    ? { label: t('briefing.sources'), onPress: () => setShowsSources(true) }
-    : { label: t('briefing.unlock'), onPress: () => unlock('fullBriefing') };
   return (
     <>
       <ReplyText>{briefing.text}</ReplyText>
-      {briefing.full && showsSources ? (
-        <Provenance {...briefing} />
-      ) : (
-        <View style={styles.link}>
-          <TextLink {...link} />
-        </View>
-      )}
+      <View style={styles.link}>
+        <TextLink label={t('briefing.unlock')} onPress={() => unlock('fullBriefing')} />
+      </View>
     </>
   );
 }
 
-function Body(): ReactNode {
+function Body({ state }: { state: BriefingState }): ReactNode {
   const { t } = useTranslation();
   const { briefingTime } = useSettings();
-  const state = useBriefing();
   switch (state.status) {
     case 'ready':
-      return <Ready briefing={state.briefing} />;
+      return <ShortBriefing briefing={state.briefing} />;
     case 'early':
       return (
         <Text color="muted">{t('briefing.waiting', { time: format.clock(briefingTime) })}</Text>
@@ -73,12 +64,22 @@ function Body(): ReactNode {
 
 export function BriefingCard(): ReactNode {
   const { t } = useTranslation();
+  const state = useBriefing();
+  const title = (
+    <Text variant="label" color="ember" heading={2}>
+      {t('briefing.title')}
+    </Text>
+  );
   return (
     <Card label={t('briefing.title')}>
-      <Text variant="label" color="ember" heading={2}>
-        {t('briefing.title')}
-      </Text>
-      <Body />
+      {state.status === 'ready' && state.briefing.full ? (
+        <FullBriefing briefing={state.briefing} title={title} />
+      ) : (
+        <>
+          {title}
+          <Body state={state} />
+        </>
+      )}
     </Card>
   );
 }

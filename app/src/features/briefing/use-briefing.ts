@@ -9,7 +9,7 @@ import { useAccount, useSettings, useSyncStatus } from '@/data/hooks/use-session
 import { sendEditsFirst } from '@/features/assistant/use-ask';
 import { useHasPremium } from '@/features/premium/use-has-premium';
 
-type BriefingState =
+export type BriefingState =
   | { status: 'ready'; briefing: Briefing }
   | { status: 'failed'; retry: () => void }
   | { status: 'early' | 'offline' | 'pending' };

@@ -5,7 +5,6 @@ export const briefing = {
   failed: 'Your briefing could not be made.',
   offline: 'Your briefing will be here once you are back online.',
   unlock: 'Get the full briefing',
-  sources: 'See its sources',
   reminder: {
     title: 'Good morning',
     body: 'Open Dawnline for today’s briefing.',
