@@ -25,11 +25,12 @@ export async function readHealthFile(
     ),
   );
   const samples = reads.flatMap((read) => read?.samples ?? []);
+  const { skippedIds, ...records } = recordsFrom(samples, {
+    store,
+    assumedZones: () => ({ startZone: timeZone, endZone: timeZone }),
+  });
   return {
-    records: recordsFrom(samples, {
-      store,
-      assumedZones: () => ({ startZone: timeZone, endZone: timeZone }),
-    }),
-    skippedIds: reads.flatMap((read) => read?.skippedIds ?? []),
+    records,
+    skippedIds: reads.flatMap((read) => read?.skippedIds ?? []).concat(skippedIds),
   };
 }

@@ -1,12 +1,13 @@
 import { rankBy } from '@dawnline/core/ranking';
 import type { HealthDrafts } from '@dawnline/core/records/collections';
-import { MAX_STAGE_SPANS } from '@dawnline/core/records/sleep';
+import { MAX_STAGE_SPANS, type StageSpan } from '@dawnline/core/records/sleep';
 import { stitchSleep, type StitchedSleep } from '@dawnline/core/sleep/stitch';
 import { HOUR_MS, MINUTE_MS } from '@dawnline/core/time/days';
-import { lengthOf, type Span } from '@dawnline/core/time/spans';
+import { clusterSpans, lengthOf, type Span } from '@dawnline/core/time/spans';
 import { localDateAt } from '@dawnline/core/time/zones';
 import groupBy from 'lodash/groupBy.js';
 import maxBy from 'lodash/maxBy.js';
+import partition from 'lodash/partition.js';
 import uniqBy from 'lodash/uniqBy.js';
 import { MAX_SESSION_MS, offsetAt, type Sample, type SampleOf, type Zone } from './samples';
 import type { HealthStore } from './source';
@@ -52,19 +53,25 @@ function isStorable({ sleep }: { sleep: StitchedSleep }): boolean {
   return lengthOf(sleep) <= MAX_SESSION_MS && sleep.stages.length <= MAX_STAGE_SPANS;
 }
 
+/** A writer that marks whole days as awake would otherwise chain its nights into one. */
+function withoutLongWaking<Piece extends StageSpan>(pieces: Piece[]): Piece[] {
+  const [awake, asleep] = partition(pieces, ({ stage }) => stage === 'awake');
+  const brief = clusterSpans(awake).filter((stretch) =>
+    stretch.every(({ end }) => end - (stretch[0]?.start ?? end) <= MAX_WAKING_MS),
+  );
+  return asleep.concat(brief.flat());
+}
+
 function sessionsOf(
   writer: string,
   samples: SampleOf<'sleep'>[],
   context: RecordContext,
-): HealthDrafts['sleep'] {
+): { sessions: HealthDrafts['sleep']; skippedIds: string[] } {
   const allPieces = samples.flatMap((sample) =>
     sample.stages.map(({ stage, start, end }) => ({ stage, start, end, sample })),
   );
-  // A writer that marks whole days as awake would otherwise chain its nights into one.
-  const sessions = stitchSleep(
-    allPieces.filter((piece) => piece.stage !== 'awake' || lengthOf(piece) <= MAX_WAKING_MS),
-  );
-  return sessions.filter(isStorable).map(({ sleep, pieces }) => {
+  const [storable, endless] = partition(stitchSleep(withoutLongWaking(allPieces)), isStorable);
+  const sessions = storable.map(({ sleep, pieces }): HealthDrafts['sleep'][number] => {
     const id = recordId(context.store, writer, sleep.start);
     const assumed = context.assumedZones({ id, writer, start: sleep.start, end: sleep.end });
     const endOffsetMin = offsetAt(
@@ -81,6 +88,8 @@ function sessionsOf(
       endOffsetMin,
     };
   });
+  const skippedIds = endless.flatMap(({ pieces }) => pieces.map(({ sample }) => sample.id));
+  return { sessions, skippedIds: [...new Set(skippedIds)] };
 }
 
 function vitalOf(
@@ -126,17 +135,22 @@ function workoutOf(
   return { ...workout, id, externalId, date, offsetMin, deviceModel: null };
 }
 
-/** The records that these samples make, whatever order they come in. */
-export function recordsFrom(samples: readonly Sample[], context: RecordContext): HealthDrafts {
+/** The records that these samples make, in whatever order, and the samples that make none to store. */
+export function recordsFrom(
+  samples: readonly Sample[],
+  context: RecordContext,
+): HealthDrafts & { skippedIds: string[] } {
   const ordered = [...samples].sort(inFixedOrder);
   const sleep = groupBy(
     ordered.filter((sample) => sample.kind === 'sleep'),
     'writer',
   );
+  const nights = Object.entries(sleep).map(([writer, own]) => sessionsOf(writer, own, context));
   const vitals = ordered.filter((sample) => sample.kind === 'vitals');
   const workouts = ordered.filter((sample) => sample.kind === 'workouts');
   return {
-    sleep: Object.entries(sleep).flatMap(([writer, own]) => sessionsOf(writer, own, context)),
+    skippedIds: nights.flatMap(({ skippedIds }) => skippedIds),
+    sleep: nights.flatMap(({ sessions }) => sessions),
     vitals: uniqBy(
       vitals.filter(({ value }) => value > 0).map((vital) => vitalOf(vital, context)),
       'id',

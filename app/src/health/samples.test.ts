@@ -1,4 +1,5 @@
-import { lastDays } from '@dawnline/core/time/days';
+import { HOUR_MS, lastDays } from '@dawnline/core/time/days';
+import range from 'lodash/range.js';
 import { describe, expect, test } from 'vitest';
 import { healthKitWriter } from '../../../dev/health/healthkit/writer';
 import { watchNights } from '../../../dev/health/nights';
@@ -50,6 +51,28 @@ describe.each(STORES)('%s', (kind) => {
     await phone.connect();
     expect(await phone.day()).toMatchObject({ sleepMin: 400, rhr: 52, hrv: null });
     expect(await phone.store.read(countSkipped)).toBe(9);
+  });
+
+  const hourly = (stageAt: (hour: number) => string) =>
+    range(56).map((hour) =>
+      watch.sleep(stagesFrom(at('2026-11-07 23:00') + hour * HOUR_MS, { [stageAt(hour)]: 60 })),
+    );
+
+  test('days marked as awake hour by hour do not chain the nights into one', async () => {
+    const phone = await connectedPhone(
+      kind,
+      hourly((hour) => (hour % 24 < 8 ? 'light' : 'awake')),
+    );
+    expect((await phone.sleep()).map(({ asleepMin }) => asleepMin)).toEqual([480, 480, 480]);
+  });
+
+  test('the samples of a sleep that lasts for days are counted as skipped', async () => {
+    const phone = await connectedPhone(
+      kind,
+      hourly(() => 'light'),
+    );
+    expect(await phone.sleep()).toEqual([]);
+    expect(await phone.store.read(countSkipped)).toBe(56);
   });
 
   test('no device or source name reaches a record', async () => {

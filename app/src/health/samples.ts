@@ -45,7 +45,7 @@ export const sampleStageSchema = z
 
 const { type, durationMin, distanceKm, avgHr, maxHr, kcal } = workoutSchema.shape;
 
-const sampleSchema = z.discriminatedUnion('kind', [
+const anySampleSchema = z.discriminatedUnion('kind', [
   baseSchema
     .extend({
       kind: z.literal('sleep'),
@@ -66,6 +66,9 @@ const sampleSchema = z.discriminatedUnion('kind', [
     .extend({ kind: z.literal('workouts'), type, durationMin, distanceKm, avgHr, maxHr, kcal })
     .refine(({ start, end }) => start < end),
 ]);
+
+/** Compiled, since a first import checks tens of thousands. */
+const sampleSchema = z.compile(anySampleSchema);
 
 /** One item of either store in a common form. Its `kind` is the collection that it feeds. */
 export type Sample = z.infer<typeof sampleSchema>;

@@ -16,11 +16,10 @@ export interface Beat {
 type Intervals = readonly (number | null)[];
 
 export function intervalsOf(beats: readonly Beat[]): Intervals {
-  return beats.flatMap((beat, index) => {
-    const previous = beats[index - 1];
-    if (!previous) return [];
-    const seconds = beat.timeSinceSeriesStart - previous.timeSinceSeriesStart;
-    return [beat.precededByGap ? null : seconds * 1000];
+  return beats.slice(1).map((beat, index) => {
+    const previous = beats[index];
+    if (!previous || beat.precededByGap) return null;
+    return (beat.timeSinceSeriesStart - previous.timeSinceSeriesStart) * 1000;
   });
 }
 
@@ -32,10 +31,10 @@ function isPlausible(interval: number | null): interval is number {
 export function withoutArtefacts(intervals: Intervals): Intervals {
   return intervals.map((interval, index) => {
     if (!isPlausible(interval)) return null;
-    const neighbours = [
-      ...intervals.slice(Math.max(0, index - NEIGHBOURS_EACH_SIDE), index),
-      ...intervals.slice(index + 1, index + 1 + NEIGHBOURS_EACH_SIDE),
-    ].filter(isPlausible);
+    const neighbours = intervals
+      .slice(Math.max(0, index - NEIGHBOURS_EACH_SIDE), index)
+      .concat(intervals.slice(index + 1, index + 1 + NEIGHBOURS_EACH_SIDE))
+      .filter(isPlausible);
     if (neighbours.length === 0) return null;
     const usual = median(neighbours);
     return Math.abs(interval - usual) <= usual * MAX_SHARE_FROM_MEDIAN ? interval : null;

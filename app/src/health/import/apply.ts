@@ -1,5 +1,6 @@
 import { clusterSpans, type Span } from '@dawnline/core/time/spans';
 import { localDateAt } from '@dawnline/core/time/zones';
+import intersectionBy from 'lodash/intersectionBy.js';
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
@@ -39,10 +40,10 @@ export async function restoreRecords(
   tx: Transaction,
   reader: Reader,
   stream: Stream,
-  { samples }: Batch,
+  { samples, covered }: WindowRead,
 ): Promise<void> {
-  const ids = samples.map(({ id }) => id);
-  const held = await samplesById(tx, stream, ids);
+  const span = { start: covered.start - MAX_SESSION_MS, end: covered.end };
+  const held = intersectionBy(await samplesStartingIn(tx, stream, span), samples, 'id');
   if (held.length === 0) return;
   const kind = kindOf(stream);
   const stored = await storedIn(tx, reader, kind, surroundings(held));
@@ -56,7 +57,7 @@ export async function applyChanges(
   stream: Stream,
   changes: Batch & { deletedIds: string[] },
 ): Promise<boolean> {
-  await noteSkipped(tx, changes);
+  await noteSkipped(tx, changes.skippedIds);
   const named = [...changes.samples.map(({ id }) => id), ...changes.deletedIds];
   const outgoing = new Map((await samplesById(tx, stream, named)).map((held) => [held.id, held]));
   const incoming = new Set<Sample>();
@@ -75,7 +76,8 @@ export async function applyChanges(
       ...touched.filter((sample) => incoming.has(sample)),
     ];
     const stored = await storedIn(tx, reader, kind, around);
-    const { saves, removedIds } = reconcile({ kind, before, after, stored }, reader);
+    const { saves, removedIds, skippedIds } = reconcile({ kind, before, after, stored }, reader);
+    await noteSkipped(tx, skippedIds);
     await tx.remove(kind, removedIds);
     await tx.save({ [kind]: saves });
   }

@@ -18,7 +18,7 @@ export function commit(
   const reader = { store: source.store, deviceId, timeZone: timeZone() };
   return context.store.transaction(async (tx) => {
     for (const [stream, read] of reads) {
-      if (isHistory) await restoreRecords(tx, reader, stream, read);
+      if (isHistory && 'covered' in read) await restoreRecords(tx, reader, stream, read);
       const isNew =
         'covered' in read
           ? await applyWindow(tx, reader, stream, read)

@@ -1,8 +1,9 @@
 import type { RecordOf } from '@dawnline/core/records/collections';
 import type { Draft } from '@dawnline/core/records/fields';
+import { indexById } from '@dawnline/core/sync/changes';
 import { offsetInZone } from '@dawnline/core/time/zones';
 import isEqual from 'lodash/isEqual.js';
-import { recordsFrom, type KnownZones } from '../records';
+import { recordsFrom, type KnownZones, type RecordContext } from '../records';
 import type { Sample } from '../samples';
 import type { HealthStore } from '../source';
 import { figureCount } from '../workout-figures';
@@ -69,14 +70,11 @@ function fullness(record: Built): number {
   return figureCount(record);
 }
 
-function built(
-  kind: Sample['kind'],
-  samples: Sample[],
+function contextOf(
   storedVersions: (of: Identity) => Stored[],
   { store, timeZone }: Reader,
-): Built[] {
-  const assumedZones = (key: Identity): KnownZones => zonesFor(storedVersions(key)[0], timeZone);
-  return recordsFrom(samples, { store, assumedZones })[kind];
+): RecordContext {
+  return { store, assumedZones: (key) => zonesFor(storedVersions(key)[0], timeZone) };
 }
 
 /** The records of these samples that the account holds in no version. */
@@ -85,7 +83,7 @@ export function missingRecords(
   reader: Reader,
 ): Built[] {
   const storedVersions = versionFinder(kind, stored);
-  return built(kind, after, storedVersions, reader).filter(
+  return recordsFrom(after, contextOf(storedVersions, reader))[kind].filter(
     (record) => storedVersions(record).length === 0,
   );
 }
@@ -94,12 +92,12 @@ export function missingRecords(
 export function reconcile(
   { kind, before, after, stored }: Revision,
   reader: Reader,
-): { saves: Built[]; removedIds: string[] } {
+): { saves: Built[]; removedIds: string[]; skippedIds: string[] } {
   const storedVersions = versionFinder(kind, stored);
-  const build = (samples: Sample[]): Map<string, Built> =>
-    new Map(built(kind, samples, storedVersions, reader).map((record) => [record.id, record]));
-  const earlier = build(before);
-  const current = build(after);
+  const context = contextOf(storedVersions, reader);
+  const { skippedIds, ...rebuilt } = recordsFrom(after, context);
+  const earlier = indexById<Built>(recordsFrom(before, context)[kind]);
+  const current = indexById<Built>(rebuilt[kind]);
   const earlierVersions = versionFinder(kind, [...earlier.values()]);
 
   // A tablet's copy of the store can lag, and half a night must not replace the phone's whole one.
@@ -117,5 +115,5 @@ export function reconcile(
     if (!yields) saves.push(record);
     for (const { id } of rivals) (yields ? standing : removed).add(id);
   }
-  return { saves, removedIds: [...removed].filter((id) => !standing.has(id)) };
+  return { saves, removedIds: [...removed].filter((id) => !standing.has(id)), skippedIds };
 }

@@ -5,7 +5,7 @@ import groupBy from 'lodash/groupBy.js';
 import mapValues from 'lodash/mapValues.js';
 import type { Sql } from '@/data/database/database';
 import type { SqlValue } from '@/data/database/sqlite';
-import type { Batch, Sample } from '../samples';
+import type { Sample } from '../samples';
 import type { Stream } from '../source';
 
 const IN_LIST = 'in (select value from json_each(?))';
@@ -71,7 +71,8 @@ export async function replaceSamples(
       ...rows.flatMap(([day, samples]) => [stream, day, JSON.stringify(samples)]),
     );
   }
-  await run(`delete from health_ids where stream = ? and id ${IN_LIST}`, [...gone]);
+  if (gone.size > 0)
+    await run(`delete from health_ids where stream = ? and id ${IN_LIST}`, [...gone]);
   await run(
     `insert or ignore into health_ids
      select ?, ids.value, days.key from json_each(?) as days, json_each(days.value) as ids`,
@@ -80,7 +81,7 @@ export async function replaceSamples(
 }
 
 /** By id, so that an item read twice counts once. */
-export async function noteSkipped(sql: Sql, { skippedIds }: Batch): Promise<void> {
+export async function noteSkipped(sql: Sql, skippedIds: string[]): Promise<void> {
   if (skippedIds.length === 0) return;
   await sql.run(
     'insert or ignore into health_skipped select value from json_each(?)',
