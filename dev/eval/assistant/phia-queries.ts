@@ -21,7 +21,11 @@ const METRICS = {
   averageHeartRate: 'workoutAvgHr',
 } as const satisfies Record<string, Condition['metric']>;
 
-type Test = Pick<Condition, 'value'> & { field: keyof typeof METRICS; op: Condition['op'] | '==' };
+interface Test {
+  field: keyof typeof METRICS;
+  op: Condition['op'] | '==';
+  value: number;
+}
 
 /** The formula behind one of PHIA's answers. */
 export interface Query {

@@ -6,10 +6,10 @@ import { habitSource, readHabit } from '../data/readings';
 import { measure, type Measured } from '../data/select';
 import { onlyDay, type UserData } from '../data/user-data';
 import { dayCount, isAnswerable, rangeBefore, resolvePeriod } from '../period';
-import type { MetricPlan } from '../plan';
+import { isWorkoutMetric, type MetricPlan } from '../plan';
 import { dateText, during } from '../wording/dates';
-import { figuresFor, listed } from '../wording/figures';
-import { filterPhrase, quoted, subjectName } from '../wording/phrases';
+import { counted, figuresFor, listed } from '../wording/figures';
+import { activityName, filterPhrase, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, type Finding } from './finding';
 import { coverageNotes, noData, scopeNotes } from './missing';
 import { outOfReach } from './replies';
@@ -50,6 +50,11 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
     facts: [
       `Your ${name} was ${figures.exact(value)}${filterPhrase(plan, data.settings)} ${during(range)}.`,
       `That is ${change ? `${change} than` : 'the same as'} the ${otherStat}${figures.exact(reference)}${otherScope}.`,
+      ...(isWorkoutMetric(plan.metric)
+        ? [
+            `You recorded ${counted(measured.workouts.length, activityName(plan.activity))} against ${other.workouts.length}.`,
+          ]
+        : []),
     ],
     notes: [...coverageNotes(plan, measured), ...scopeNotes(data, plan)],
     sources: [...measured.sources, ...other.sources],

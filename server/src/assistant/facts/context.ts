@@ -11,6 +11,7 @@ import { findAgainstBaseline } from './baseline';
 import { listWorkouts } from './counts';
 import { answered, joined, type Finding } from './finding';
 import { patternsOf } from './habit-effect';
+import { findStatistic } from './statistic';
 
 const MAX_HABITS_NAMED = 5;
 const FOLLOWS_SLEEP: Metric[] = ['hrv', 'rhr', 'recovery'];
@@ -39,12 +40,13 @@ function habitsBefore(data: UserData, plan: MetricPlan, eves: DateRange): Findin
 export function explainMetric(data: UserData, plan: MetricPlan): Finding {
   const standing = findAgainstBaseline(data, plan);
   if (standing.outcome !== 'answered' || !isNightMetric(plan.metric)) return standing;
-  const eves = evesOf(resolvePeriod(plan.period ?? recent(1), data.today));
+  const nights = resolvePeriod(plan.period ?? recent(1), data.today);
+  const eves = evesOf(nights);
   const hasTrained = within(data.workouts, eves).length > 0;
   return joined([
     standing,
     FOLLOWS_SLEEP.includes(plan.metric)
-      ? findAgainstBaseline(data, { ...plan, metric: 'sleep' })
+      ? findStatistic(data, { ...plan, metric: 'sleep', period: nights })
       : null,
     hasTrained
       ? { ...listWorkouts(data, planOf('listWorkouts', { period: eves })), chart: [] }

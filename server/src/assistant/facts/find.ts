@@ -82,6 +82,16 @@ function fromFirstRecord(data: UserData, plan: Plan, finder: Finder): Finding {
     : finder(data, { ...plan, period: { ...range, from } });
 }
 
+/** A yes/no habit has no amounts, only days. A comparison counts those of each side. */
+function countTicks(data: UserData, plan: Plan): Finding {
+  const { kind, period, days, otherPeriod, otherDays } = plan;
+  const count = (side: Partial<Plan> = {}): Finding =>
+    fromFirstRecord(data, { ...plan, ...side, kind: 'countDays', metric: null }, countDays);
+  if (kind === 'statistic') return count();
+  if (!(otherPeriod ?? otherDays)) return NOT_UNDERSTOOD;
+  return joined([count(), count({ period: otherPeriod ?? period, days: otherDays ?? days })]);
+}
+
 /** Carries out a plan. Every figure that a user ever sees is computed under this function. */
 export function find(data: UserData, plan: Plan): Finding {
   if (plan.kind === 'medical' || plan.kind === 'unclear') return FINDERS[plan.kind](data, plan);
@@ -94,9 +104,7 @@ export function find(data: UserData, plan: Plan): Finding {
     return { ...unavailable(...facts), advice: NOT_TRACKED.advice };
   }
   if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
-    // A yes/no habit has no amounts, only days.
-    const ofDays: Plan = { ...plan, kind: 'countDays', metric: null };
-    return habit ? fromFirstRecord(data, ofDays, countDays) : NOT_UNDERSTOOD;
+    return habit ? countTicks(data, plan) : NOT_UNDERSTOOD;
   }
   return fromFirstRecord(data, plan, FINDERS[plan.kind]);
 }

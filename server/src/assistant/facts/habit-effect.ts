@@ -7,7 +7,7 @@ import { lastDays } from '@dawnline/core/time/days';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { METRICS } from '../data/metrics';
-import { habitSource, readDays } from '../data/readings';
+import { habitSource, readDays, readHabit } from '../data/readings';
 import { habitNamed, type UserData } from '../data/user-data';
 import { ANSWER_DAYS, evesOf } from '../period';
 import { planOf, type DayMetric, type Metric, type Plan } from '../plan';
@@ -73,8 +73,12 @@ function plainAverages(data: UserData, { name }: Draft<Habit>, metric: Metric): 
 }
 
 /** An amount is split into more and less, which leaves out the days when none was entered. */
-function afterNone(data: UserData, { habit, metric, threshold, effect }: Pattern): Finding | null {
-  if (!threshold || !effect) return null;
+function afterNone(
+  data: UserData,
+  { habit, metric, range, threshold, effect }: Pattern,
+): Finding | null {
+  const entersZeros = readHabit(data, habit, range).points.some(({ value }) => value === 0);
+  if (!threshold || !effect || entersZeros) return null;
   const plan = planOf('statistic', { habit: habit.name, days: 'withoutHabit' });
   const found = findStatistic(data, { ...plan, metric });
   return found.outcome === 'answered' ? { ...found, chart: [] } : null;

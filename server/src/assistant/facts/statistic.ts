@@ -35,10 +35,10 @@ export function statOf(data: UserData, plan: MetricPlan, measured: Measured): nu
   return stat === 'sum' && didNone && historyStart(data) ? 0 : null;
 }
 
-/** Training is added up and the rest averaged, unless the question says otherwise. */
+/** Training and habits are added up and the rest averaged, unless the question says otherwise. */
 function statFor({ stat, metric }: MetricPlan): Stat {
-  const isTraining = isWorkoutMetric(metric) || metric === 'load';
-  return stat ?? (isTraining && METRICS[metric].adds ? 'sum' : 'mean');
+  const isTallied = isWorkoutMetric(metric) || metric === 'load' || metric === 'habitAmount';
+  return stat ?? (isTallied && METRICS[metric].adds ? 'sum' : 'mean');
 }
 
 const EXTREME_NAMES: Partial<Record<Unit, Partial<typeof STAT_NAMES>>> = {
@@ -76,7 +76,11 @@ function opening(plan: MetricPlan, isPlainValue: boolean): string {
   return isPlainValue ? `Your ${subject}` : `Your ${statName(plan)} ${subject}`;
 }
 
-function dailyAverage(data: UserData, plan: MetricPlan, { points }: Measured): string[] {
+function dailyAverage(data: UserData, plan: MetricPlan, { points, dates }: Measured): string[] {
+  if (plan.metric === 'habitAmount' && plan.stat === 'mean' && points.length < dates.length) {
+    const spread = figureText(data, plan, sum(valuesOf(points)) / dates.length);
+    return [`Counting the days with no entry too, the average is ${spread} a day.`];
+  }
   if (plan.stat !== 'sum' || isWorkoutMetric(plan.metric) || points.length < 2) return [];
   const average = figureText(data, plan, mean(valuesOf(points)));
   return [`That is an average of ${average} a ${METRICS[plan.metric].during}.`];

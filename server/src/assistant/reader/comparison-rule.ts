@@ -9,10 +9,11 @@ import { takeActivity, takeSubject, typeOf } from './subject';
 export const comparison: Rule = ({ unread, conditions, today }) => {
   const activity = takeActivity(unread);
   const subject = takeSubject(unread, activity !== null && !unread.has('days', 'restDays'));
-  const metric = subject?.metric ?? (activity && 'workoutDuration');
+  const habit = (subject ?? activity) ? null : unread.takeOne('habit');
+  const metric = habit ? 'habitAmount' : (subject?.metric ?? (activity && 'workoutDuration'));
   const stat = metric && takeStat(unread, metric);
   if (!metric || stat === undefined) return null;
-  const fields = { ...subject, metric, stat, conditions, activity: typeOf(activity) };
+  const fields = { ...subject, metric, stat, habit, conditions, activity: typeOf(activity) };
   const isChange = unread.took('cue', 'change');
   const isVersus = [unread.took('cue', 'versus'), unread.took('op', '>', '<')].includes(true);
   const isOpen = unread.took('ask', 'how');
@@ -44,7 +45,7 @@ export const comparison: Rule = ({ unread, conditions, today }) => {
     return planOf('compare', { ...fields, period: present, otherPeriod: period });
   }
   if (isVersus || isChange) return planOf('trend', { ...fields, period });
-  if (!isOpen || stat) return null;
+  if (!isOpen || stat || habit) return null;
   const isComparable = isAnswerable(rangeBefore(resolvePeriod(period, today)), today);
   return planOf(isComparable ? 'trend' : 'statistic', { ...fields, period });
 };

@@ -26,6 +26,7 @@ export function wordsOf(text: string): string[] {
     .replace(/≠/g, '!=')
     .normalize('NFKD')
     .toLowerCase()
+    .replace(/(?<=day)['’]s\b/g, '')
     .replace(/['’`\p{M}]/gu, '')
     .replace(/&/g, ' and ')
     .replace(/(?<=\d),(?=\d{3}\b)/g, '')

@@ -17,7 +17,12 @@ const DAY = `(?:${DATE}|(?:last |this )?${WEEKDAY}|yesterday|today)`;
 const UNTIL = '(?:to|until|till|through)';
 
 function daysIn(span = '', count = '1'): number {
-  const times = Number(count.replace(/^couple.*/, '2').replace(/^a$/, '1'));
+  const times = Number(
+    count
+      .replace(/^couple.*/, '2')
+      .replace('few', '3')
+      .replace(/^a$/, '1'),
+  );
   return SPAN_DAYS[span as keyof typeof SPAN_DAYS] * times;
 }
 
@@ -94,7 +99,7 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
   ['(?:ever|all time)', () => recent(ANSWER_DAYS + 1)],
   [`(?:this past|this|my|the last|last|past) ${SPAN}(?! i )`, ([span]) => recent(daysIn(span))],
   [
-    String.raw`(?:last|past|recent|in|over|for) (\d{1,3}|couple(?: of)?) ${SPAN}`,
+    String.raw`(?:last|past|recent|in|over|for) (\d{1,3}|few|couple(?: of)?) ${SPAN}`,
     ([count, span]) => recent(daysIn(span, count)),
   ],
   [String.raw`(\d{1,3}) (d|day|week)`, ([count, span]) => recent(daysIn(span, count))],

@@ -86,7 +86,7 @@ const workoutList: Rule = (reading) => {
   const isListed = unread.took('ask', 'list');
   // The list starts with the commonest sport.
   if (isListed && !isWorkout) unread.take('stat', 'max');
-  const isAsked = isListed || (isWorkout && (take ?? scope.period));
+  const isAsked = isListed || (isWorkout && (take ?? scope.period ?? scope.conditions[0]));
   unread.take('ask', 'when');
   return isAsked ? planOf('listWorkouts', { ...scope, take }) : null;
 };

@@ -33,7 +33,8 @@ export function quoted(name: string): string {
 /** "2 drinks". A unit that is more than one plain word is the user's own text, so it is quoted. */
 export function inHabitUnit(figure: string | number, unit: string | null = null): string {
   if (!unit) return String(figure);
-  return `${figure} ${/^\p{L}+$/u.test(unit) ? unit : quoted(unit)}`;
+  if (!/^\p{L}+$/u.test(unit)) return `${figure} ${quoted(unit)}`;
+  return `${figure} ${Number(figure) === 1 ? unit.replace(/(?<=ss)es$|(?<=\w\w[^s])s$/, '') : unit}`;
 }
 
 /** "HRV", "run distance" */
