@@ -1,5 +1,6 @@
 import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { Sqlite } from '@/data/database/sqlite';
+import { reportingFullStorage } from './browser-quota';
 
 // A browser pays for each file call, whatever its size. The tab is the file's only user.
 const FEW_FILE_CALLS = `
@@ -16,6 +17,6 @@ export const browserSqlite: Sqlite = {
   async openDatabaseAsync(name) {
     const connection = await openDatabaseAsync(name);
     await connection.execAsync(FEW_FILE_CALLS);
-    return connection;
+    return reportingFullStorage(connection);
   },
 };
