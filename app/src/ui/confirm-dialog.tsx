@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
 import { Dialog } from 'react-native-paper';
 import { Button } from './button';
 import { Stack } from './stack';
 import { SystemModal } from './system-modal';
 import { Text } from './text';
-import { GAP, RADIUS } from './tokens';
+import { GAP, GUTTER, RADIUS } from './tokens';
 
 interface Props {
   visible: boolean;
@@ -21,14 +21,22 @@ interface Props {
   children?: ReactNode;
 }
 
+const MAX_WIDTH = 380;
+
 export function ConfirmDialog(props: Props): ReactNode {
   const { visible, title, message, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  // In points, since on iOS Paper gives a width and its limit to different views.
+  const screen = useWindowDimensions();
+  const width = Math.min(MAX_WIDTH, screen.width - 2 * GUTTER);
   return (
     <SystemModal visible={visible} label={title} onClose={onCancel}>
       {/* Mounted open, since Paper's fade warns in a browser. */}
-      <Dialog visible onDismiss={onCancel} style={styles.dialog}>
-        <ScrollView contentContainerStyle={styles.content}>
+      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { width }]}>
+        <ScrollView
+          style={{ maxHeight: screen.height * 0.8 }}
+          contentContainerStyle={styles.content}
+        >
           <Text variant="headline" heading={2}>
             {title}
           </Text>
@@ -54,14 +62,7 @@ export function ConfirmDialog(props: Props): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  dialog: {
-    alignSelf: 'center',
-    width: '90%',
-    maxWidth: 380,
-    maxHeight: '90%',
-    marginHorizontal: 0,
-    borderRadius: RADIUS.sheet,
-  },
-  content: { padding: 22, gap: GAP },
+  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: RADIUS.sheet },
+  content: { padding: 22, paddingTop: 0, gap: GAP },
   actions: { marginTop: GAP },
 });

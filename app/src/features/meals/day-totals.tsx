@@ -48,7 +48,7 @@ export function DayTotals({ totals }: { totals: Nutrients | null }): ReactNode {
           <Text variant={isNarrow ? 'value' : 'title'} tabular>
             {kcal.eaten}
           </Text>
-          <Text variant="caption" color="muted">
+          <Text variant="caption" color="muted" maxFontSizeMultiplier={1.6}>
             {t('log.totals.target', kcal)}
           </Text>
         </Ring>

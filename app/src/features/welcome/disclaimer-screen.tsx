@@ -13,6 +13,7 @@ import { Mark } from '@/ui/mark';
 import { Screen } from '@/ui/screen';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { StepProblem } from './step-problem';
 
 const POINTS = [
@@ -23,6 +24,7 @@ const POINTS = [
 
 export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): ReactNode {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const { api } = useAccount();
   const { updateUser, signOut } = useSession();
   const hasAccepted = useUser().disclaimerAcceptedAt !== null;
@@ -39,7 +41,7 @@ export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): Rea
   return (
     <Screen width="form" aside={<DawnPanel />}>
       <Stack gap={24} style={styles.points}>
-        <Mark width={84} />
+        {!isWide && <Mark width={84} />}
         <Headline
           size="title"
           lead={t('welcome.disclaimer.lead')}

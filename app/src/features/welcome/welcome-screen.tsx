@@ -12,16 +12,18 @@ import { Notice } from '@/ui/notice';
 import { Screen } from '@/ui/screen';
 import { Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { useLayout } from '@/ui/use-layout';
 import { PasskeyButtons } from '../passkeys/passkey-buttons';
 import { LegalLinks } from './legal-links';
 
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
+  const { isWide } = useLayout();
   const endedBy = useSessionState((session) => session.endedBy);
   return (
     <Screen width="form" aside={<DawnPanel />}>
       <Stack gap={14} style={styles.pitch}>
-        <Mark />
+        {!isWide && <Mark />}
         <Text variant="headline">{t('common.appName')}</Text>
         <Headline lead={t('welcome.lead')} rest={t('welcome.rest')} />
         <Text color="muted">{t('welcome.pitch')}</Text>
