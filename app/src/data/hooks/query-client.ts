@@ -19,9 +19,13 @@ export function createQueryClient(session: Session): QueryClient {
 
   function watch({ account }: SessionState): void {
     account?.store.subscribe((touched) => {
-      void client.invalidateQueries({
+      const outdated = client.getQueryCache().findAll({
         predicate: ({ meta }) => meta?.topics?.some((topic) => touched.has(topic)) ?? false,
       });
+      // Reads take turns, so the screen opened last goes ahead of those left behind it.
+      for (const { queryKey } of outdated.reverse()) {
+        void client.invalidateQueries({ predicate: (query) => query.queryKey === queryKey });
+      }
     });
   }
 
