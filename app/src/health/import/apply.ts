@@ -1,6 +1,5 @@
 import { clusterSpans, type Span } from '@dawnline/core/time/spans';
 import { localDateAt } from '@dawnline/core/time/zones';
-import intersectionBy from 'lodash/intersectionBy.js';
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
@@ -43,7 +42,8 @@ export async function restoreRecords(
   { samples, covered }: WindowRead,
 ): Promise<void> {
   const span = { start: covered.start - MAX_SESSION_MS, end: covered.end };
-  const held = intersectionBy(await samplesStartingIn(tx, stream, span), samples, 'id');
+  const readIds = new Set(samples.map(({ id }) => id));
+  const held = (await samplesStartingIn(tx, stream, span)).filter(({ id }) => readIds.has(id));
   if (held.length === 0) return;
   const kind = kindOf(stream);
   const stored = await storedIn(tx, reader, kind, surroundings(held));
