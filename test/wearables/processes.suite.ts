@@ -92,6 +92,6 @@ it('resumes a backfill whose worker was killed, with nothing lost or doubled', a
   ).toEqual(nights);
   expect(await me.everything('oura')).toEqual(expect.arrayContaining(firstWindow));
 
-  // The queue would keep the dead worker's job locked for hours.
+  // The dead worker's job is still locked, so the backfill did not wait for it.
   await world.server.query('delete from graphile_worker._private_jobs');
 });

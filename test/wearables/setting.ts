@@ -1,10 +1,16 @@
 import { EventEmitter, once } from 'node:events';
+import { WEARABLE_PROVIDERS } from '@dawnline/core/sources/providers';
+import { settingName } from '@dawnline/server/wearables/settings';
 import { onTestFinished } from 'vitest';
 import { KEYS } from '../../dev/stand-ins/wearables/service';
 import type { SeenCall } from '../../dev/stand-ins/wearables/stage';
 import { startWearableWorld } from '../support/wearable-world';
 
 export const world = await startWearableWorld();
+// Counting costs a write for each call, so only the tests of quotas set one.
+for (const provider of WEARABLE_PROVIDERS) {
+  Object.assign(world.server.services.settings, { [settingName(provider, 'QUOTA')]: [] });
+}
 
 /** Keeps the first matching provider call waiting until `release`. */
 export function holdCall(matches: (call: SeenCall) => boolean = () => true) {

@@ -1,3 +1,4 @@
+import { WEARABLE_NAMES } from '@dawnline/core/sources/makers';
 import { isWearableProvider, type WearableProvider } from '@dawnline/core/sources/providers';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -44,11 +45,15 @@ export function ReconnectBanner(): ReactNode {
 
   if (ended.length <= 1)
     return ended.map((provider) => <OneEnded key={provider} provider={provider} />);
+  const names = ended.map((provider) => WEARABLE_NAMES[provider]);
   return (
     <Notice
       {...LOOK}
       title={t('wearables.banner.titleMany', { count: ended.length })}
-      message={t('wearables.banner.message')}
+      message={t('wearables.banner.messageMany', {
+        names: names.slice(0, -1).join(', '),
+        last: names.at(-1) ?? '',
+      })}
       action={{
         label: t('wearables.review'),
         onPress: () => navigation.navigate('ConnectSources'),

@@ -5,6 +5,8 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
+import { useOnline } from '@/data/hooks/use-device';
+import { useRecords } from '@/data/hooks/use-records';
 import { useAccount } from '@/data/hooks/use-session';
 import { errorMessage } from '@/i18n/error-message';
 import { hapticSaved } from '@/ui/haptics';
@@ -23,12 +25,26 @@ export interface Link {
   choose: (earlierHistory: HistoryChoice | null) => void;
 }
 
+/** A failed attempt is forgotten once the network is back, or the connection has changed elsewhere. */
+function useProblem(provider: WearableProvider): [string | null, (problem: string | null) => void] {
+  const isOnline = useOnline();
+  const connection = useRecords('connections').data?.find(({ id }) => id === provider);
+  const [problem, setProblem] = useState<string | null>(null);
+  const circumstances = `${isOnline} ${connection?.status}`;
+  const [seen, setSeen] = useState(circumstances);
+  if (seen !== circumstances) {
+    setSeen(circumstances);
+    if (isOnline) setProblem(null);
+  }
+  return [problem, setProblem];
+}
+
 /** Connecting and reconnecting, which are the same journey. */
 export function useLink(provider: WearableProvider): Link {
   const { t } = useTranslation();
   const account = useAccount();
   const snackbar = useSnackbar();
-  const [problem, setProblem] = useState<string | null>(null);
+  const [problem, setProblem] = useProblem(provider);
   const [undecided, setUndecided] = useState<Consent | null>(null);
   const name = WEARABLE_NAMES[provider];
 

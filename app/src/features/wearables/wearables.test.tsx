@@ -1,14 +1,20 @@
 import { WEARABLE_RETURN_PATH, wearableRoutes } from '@dawnline/core/api/wearables';
 import type { SourceConnection } from '@dawnline/core/records/connection';
 import type { Provider } from '@dawnline/core/sources/providers';
-import { NavigationContainer, getStateFromPath } from '@react-navigation/native';
-import { act, render, screen } from '@testing-library/react-native';
+import {
+  NavigationContainer,
+  NavigationRouteContext,
+  getStateFromPath,
+} from '@react-navigation/native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { api, signedInApp } from '../../../../test/support/app-under-test';
 import { onRoute } from '../../../../test/support/memory-api/memory-api';
 import { linkingFrom } from '@/navigation/linking';
 import { ReconnectBanner } from './reconnect-banner';
 import { WearableRows } from './wearable-rows';
+
+jest.mock('expo-auth-session', () => ({ makeRedirectUri: () => 'dawnline://wearables/return' }));
 
 function connection(provider: Provider, fields: Partial<SourceConnection>) {
   const unset = {
@@ -32,7 +38,9 @@ async function show(connections: ReturnType<typeof connection>[]) {
   render(
     <NavigationContainer>
       <ReconnectBanner />
-      <WearableRows />
+      <NavigationRouteContext value={{ key: 'sources', name: 'ConnectSources' }}>
+        <WearableRows />
+      </NavigationRouteContext>
     </NavigationContainer>,
     { wrapper },
   );
@@ -50,6 +58,19 @@ it('offers no Connect for a service that is not set up, and says when the networ
   expect(await screen.findAllByText('Needs connection')).toHaveLength(7);
 });
 
+it('shows no progress while offline, and forgets a failed attempt once back online', async () => {
+  const { online } = await show([connection('oura', { progress: 0.5 })]);
+  api.use(onRoute(wearableRoutes.beginWearableLink, () => HttpResponse.error()));
+  await act(async () => online.setState(false));
+  fireEvent.press(screen.getByRole('button', { name: 'Connect Wahoo' }));
+  expect(await screen.findByText(/could not be reached/)).toBeVisible();
+  expect(screen.queryByText(/50%/)).toBeNull();
+
+  await act(async () => online.setState(true));
+  expect(await screen.findByText(/50%/)).toBeVisible();
+  expect(screen.queryByText(/could not be reached/)).toBeNull();
+});
+
 it('asks for Reconnect only of dead grants, and explains a passing fault', async () => {
   await show([
     connection('oura', { status: 'error', reason: 'refreshRefused' }),
@@ -57,6 +78,7 @@ it('asks for Reconnect only of dead grants, and explains a passing fault', async
     connection('polar', { reason: 'throttled' }),
   ]);
   expect(screen.getByText('2 sources have stopped syncing')).toBeVisible();
+  expect(screen.getByText(/^Reconnect Garmin and Oura/)).toBeVisible();
   expect(screen.getAllByRole('button', { name: /^Reconnect / })).toHaveLength(2);
   expect(screen.getByText(/Polar is limiting requests/)).toBeVisible();
 });

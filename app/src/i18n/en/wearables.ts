@@ -25,6 +25,7 @@ export const wearables = {
     title: '{{name}} has stopped syncing',
     titleMany: '{{count}} sources have stopped syncing',
     message: 'Your history is safe.',
+    messageMany: 'Reconnect {{names}} and {{last}}. Your history is safe.',
   },
 
   reasons: {
