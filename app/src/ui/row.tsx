@@ -31,13 +31,14 @@ export interface RowProps {
   label?: string;
 }
 
-/** With less room than this for the words, `trailing` moves beneath them. */
+/** With less room than this for the words, `trailing` or `action` moves beneath them. */
 const MIN_WORDS_WIDTH = 80;
 const PADDING = 15;
 
 export function Row(props: RowProps): ReactNode {
   const { title, subtitle, icon, leading, trailing, action, onPress, chevron, destructive } = props;
   const { fontScale, isCramped } = useLayout();
+  const leastWidth = { flexBasis: MIN_WORDS_WIDTH * fontScale };
   const picture = icon ? (
     <IconTile name={icon} tone={destructive ? 'worse' : 'neutral'} />
   ) : (
@@ -47,7 +48,7 @@ export function Row(props: RowProps): ReactNode {
     <>
       {!isCramped && picture}
       <Inline wrap style={styles.middle}>
-        <Stack gap={1} style={[styles.words, { flexBasis: MIN_WORDS_WIDTH * fontScale }]}>
+        <Stack gap={1} style={[styles.words, leastWidth]}>
           <Text
             variant="strong"
             color={destructive ? 'worse' : 'ink'}
@@ -67,20 +68,20 @@ export function Row(props: RowProps): ReactNode {
     </>
   );
   return (
-    <Inline style={styles.row}>
+    <Inline wrap style={styles.row}>
       {onPress ? (
         <Touchable
           aria-label={props.label}
           chosen={props.selected}
           onPress={onPress}
-          style={styles.content}
+          style={[styles.content, leastWidth]}
         >
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={[styles.content, leastWidth]}>{content}</View>
       )}
-      {action}
+      {action ? <View style={styles.action}>{action}</View> : null}
     </Inline>
   );
 }
@@ -114,9 +115,11 @@ export function RowGroup({ children }: { children: ReactNode }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: PADDING },
+  row: { paddingHorizontal: PADDING, rowGap: 0 },
+  action: { paddingVertical: 6 },
   content: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP,

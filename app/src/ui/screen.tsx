@@ -2,7 +2,8 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactNode } from 'react';
 import { KeyboardAvoidingView, RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Columns } from './split-view';
+import { COLUMN_GAP } from './split-view';
+import { Stack } from './stack';
 import { useColors } from './theme';
 import { GAP, GUTTER } from './tokens';
 import { useLayout } from './use-layout';
@@ -86,7 +87,7 @@ export function Screen({
           )}
           {footer ? (
             <View style={[column, styles.footer, isShort && styles.tight]}>
-              {hasColumns ? <Columns start={null} end={footer} /> : footer}
+              <Stack style={hasColumns && styles.underEndColumn}>{footer}</Stack>
             </View>
           ) : null}
         </View>
@@ -108,5 +109,6 @@ const styles = StyleSheet.create({
   header: { maxWidth: MAX_WIDTHS.wide, paddingTop: 16, paddingBottom: 11 },
   content: { paddingBottom: GUTTER },
   footer: { paddingTop: GAP, paddingBottom: 12 },
+  underEndColumn: { marginLeft: '50%', paddingLeft: COLUMN_GAP / 2 },
   tight: { paddingTop: 6, paddingBottom: 6 },
 });

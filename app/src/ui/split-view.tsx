@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Stack } from './stack';
 import { useLayout } from './use-layout';
 
-const COLUMN_GAP = 18;
+export const COLUMN_GAP = 18;
 
 interface ColumnsProps {
   start: ReactNode;

@@ -60,11 +60,16 @@ export function AccountCard(): ReactNode {
     >
       <Stack gap={2}>
         <Inline wrap gap={0} accessible>
-          <Text variant="headline" style={styles.address}>
+          <Text variant="headline" maxFontSizeMultiplier={1.4} style={styles.address}>
             {name}
           </Text>
           {domain !== undefined && (
-            <Text variant="headline" color="muted" style={styles.address}>
+            <Text
+              variant="headline"
+              color="muted"
+              maxFontSizeMultiplier={1.4}
+              style={styles.address}
+            >
               {domain}
             </Text>
           )}
@@ -79,7 +84,7 @@ export function AccountCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  address: { flexShrink: 1 },
+  address: { maxWidth: '100%' },
   plan: { marginTop: 4, paddingTop: 14, borderTopWidth: 1 },
   sentence: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
 });

@@ -42,14 +42,14 @@ export const trends = {
     notAvailableMessage: 'Connect a source that records this, and its history will appear here.',
     connect: 'Connect Sources',
     building: 'Building baseline ({{nights}}/7)',
-    buildingMessage: 'Scores begin after seven nights of HRV.',
+    buildingMessage: 'Scores begin after 7 nights of HRV.',
     meals: 'No meals in this range',
     mealsMessage: 'Each day that you log appears here, beside your target.',
     addMeal: 'Add meal',
   },
   overlay: 'Overlay',
-  noHabits: 'See what goes with your best nights',
-  noHabitsMessage: 'Track a habit such as alcohol or late screens',
+  noHabits: 'What shapes your nights?',
+  noHabitsMessage: 'Log a habit, such as alcohol',
   stages: {
     title: 'Stages by night',
     weeklyTitle: 'Average night by week',
@@ -83,6 +83,6 @@ export const trends = {
     notCause: 'A pattern, not proof of cause.',
     unticked:
       'An unticked day counts as “without” only if it comes after your first entry and you logged a habit or a meal on it.',
-    method: 'Differences allow for slow drift, and verdicts for how many things were compared.',
+    method: 'Results allow for slow drift, and for how many things were compared.',
   },
 } as const;
