@@ -37,9 +37,10 @@ export async function openDevPanel(page: Page, section: string) {
   await page.getByRole('dialog').getByRole('button', { name: section, exact: true }).click();
 }
 
-export async function expectAccessible(page: Page) {
+export async function expectAccessible(page: Page, onlyRule?: string) {
   // The app has no frames, so axe needs no second page in which to merge their results.
   const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
+  if (onlyRule) axe.withRules(onlyRule);
   const { violations } = await axe.analyze();
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
