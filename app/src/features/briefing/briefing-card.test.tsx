@@ -3,7 +3,7 @@ import { briefingBasis } from '@dawnline/core/briefing/timing';
 import { DEFAULT_SETTINGS } from '@dawnline/core/records/settings';
 import { emptySummary } from '@dawnline/core/summaries/daily-summary';
 import { NavigationContainer } from '@react-navigation/native';
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { HttpResponse } from 'msw';
 import { api, signedInApp } from '../../../../test/support/app-under-test';
 import { untimedSleep } from '../../../../test/support/health-records';
@@ -54,6 +54,23 @@ it('retries one that failed', async () => {
   makesOnRequest(briefing({ text: 'Keep today easy.' }));
   fireEvent.press(await screen.findByRole('button', { name: 'Try again' }));
   expect(await screen.findByText('Keep today easy.')).toBeOnTheScreen();
+});
+
+it('syncs before it asks for one', async () => {
+  const { account } = await openAt('08:00', briefing({ status: 'failed' }));
+  const retry = await screen.findByRole('button', { name: 'Try again' });
+  const steps: string[] = [];
+  const { refresh } = account.sync;
+  account.sync.refresh = () => refresh().then(() => void steps.push('synced'));
+  api.use(
+    onRoute(assistantRoutes.requestBriefing, () => {
+      steps.push('asked');
+      return HttpResponse.json({});
+    }),
+  );
+  fireEvent.press(retry);
+  await waitFor(() => expect(steps).toEqual(['synced', 'asked']));
+  await screen.findByRole('button', { name: 'Try again' });
 });
 
 it('asks for a new one when the night arrives late', async () => {

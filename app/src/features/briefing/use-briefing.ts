@@ -3,6 +3,7 @@ import { briefingBasis, isBriefingDue } from '@dawnline/core/briefing/timing';
 import { hasFailed, type Briefing } from '@dawnline/core/records/assistant';
 import { lastDays } from '@dawnline/core/time/days';
 import { useQuery } from '@tanstack/react-query';
+import { ApiError } from '@/data/api/api-error';
 import { useOnline, useServices, useToday } from '@/data/hooks/use-device';
 import { useRecord, useSummaries } from '@/data/hooks/use-records';
 import { useAccount, useSettings, useSyncStatus } from '@/data/hooks/use-session';
@@ -34,6 +35,10 @@ export function useBriefing(): BriefingState {
   const request = useQuery({
     queryKey: [account.userId, 'briefingRequest', today, basis],
     queryFn: async () => {
+      // The last sync may be from before the briefing time, with the night still in the health store.
+      await account.sync.refresh();
+      const { failure: cause } = account.sync.status.getState();
+      if (cause) throw new ApiError(cause, null, 'The sync before the briefing failed');
       await sendEditsFirst(account);
       await account.api.call(assistantRoutes.requestBriefing);
       await account.sync.run();
