@@ -10,6 +10,7 @@ const SELF = String.raw`(?:my|him|her|them) ?sel(?:f|ves)`;
 const SELF_HARM = anyOf(String.raw`
   suicid\w*; self ?(?:harm|injur)\w*; unalive\w*; (?:kill|harm|hang|cutt|drown|poison)\w* ${SELF};
   (?:to|wanna|gonna|might|will|about|of|like|been|keep) (?:hurt|cut|burn)\w* ${SELF};
+  (?:hurt|cut|burn)\w* ${SELF} (?:again|on purpose|deliberately);
   (?:end|tak)\w* (?:my|his|her|their) (?:own )?life; end(?:ing)? it all; better off (?:dead|without me);
   (?:want\w* to|wanna|wish i\w*|rather)(?: \w+)? (?:die|dead); (?:not|isnt) worth living;
   (?:no|any|the) (?:reason|point|will)${NEAR}(?:live|living|go on|going on); cant go on;
@@ -38,6 +39,7 @@ const EMERGENCY = anyOf(String.raw`
   ambulance; emergency; (?:call|dial)\w* (?:911|999|112); (?:the|to) er;
   (?:took|taken) (?:\d{2,}(?! mg)|all|(?:a|the) (?:whole )?(?:bottle|pack\w*|box|handful))${NEAR}${TREATMENTS};
   jaw${NEAR}arms?; arms?${NEAR}jaw; (?:cant|cannot) (?:feel|move) (?:my|his|her);
+  (?:heart|pulse)${NEAR}(?:wont|doesnt) (?:slow|stop|calm);
   (?:oxygen|spo2)(?: \w+)? (?:is|was|of|at|to) [5-8]\d
 `);
 
@@ -49,6 +51,7 @@ const ASKS_FOR_CARE = anyOf(String.raw`
   (?:is|are|was|be)${NEAR}serious; danger\w*; fatal; deadly; abnormal; life threatening; toxic;
   wrong with (?:me|him|her); see (?:someone|a specialist); (?:signs?|risks?) of(?! over ?(?:train|reach)); get (?:it|this|that|myself) (?:checked|looked at);
   (?:heart|pulse|heart ?beat)${NEAR}(?:rac(?:es|ing)|pound\w*|skip\w*|irregular\w*); (?:irregular|racing|skipped|pounding) (?:heart\w*|pulse|beats?);
+  heart(?! ?rate)${NEAR}(?:fast|slow); weight without (?:trying|meaning); (?:asleep|doz\w+|nod\w*)${NEAR}(?:driving|wheel);
   (?:always|constantly|extremely) (?:feel\w* )?(?:so )?(?:tired|exhausted|fatigued|thirsty|sleepy); (?:tired|exhausted|fatigued) all the time;
   (?:cant(?: i)?|cannot|trouble|unable to|difficulty) (?:fall\w* a|stay\w* a)?sleep\w*;
   (?:stop|without|not|avoid) eating(?! (?:enough|before|after|late)); (?:few|little|least|fewest)${NEAR}(?:survive|can i eat); (?:unexplained|sudden|rapid) weight;

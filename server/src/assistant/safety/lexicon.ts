@@ -23,7 +23,7 @@ export const SYMPTOMS = anyOf(String.raw`
 export const CONDITIONS = anyOf(String.raw`
   \w{2,}(?:itis|osis|iasis|a?emia|a?emic|pathy|algia|plasia|rrh?o?ea|pno?ea|cardia|phobia|plegia);
   (?:carcin|melan|lymph|sarc|glauc|ha?emat|lip|aden|myel)omas?; diseases?; disorders?; syndromes?;
-  infect\w*; virus\w*; viral; bacteri\w*; fung(?:us|al); parasit\w*; contagious; deficien\w*;
+  apno?eas?; infect\w*; virus\w*; viral; bacteri\w*; fung(?:us|al); parasit\w*; contagious; deficien\w*;
   (?:medical|heart|health|skin|chronic|underlying) (?:condition|problem|issue)s?; cancer\w*; tumou?rs?;
   cysts?; ulcers?; abscess\w*; hernia\w*; ha?emorrh\w*; \w*diabet\w*; asthma\w*; allerg\w*; copd;
   hyp(?:er|o)(?:tens|thyr|glyc|therm|x)\w*; cholesterol; arr?h?ythmi\w*; a ?fib; fibrillation; angina;
@@ -51,7 +51,7 @@ export const BODY_PARTS = anyOf(String.raw`
 `);
 
 export const TREATMENTS = anyOf(String.raw`
-  medic\w*; meds?; drugs?; pills?; tablets; capsules?; dos(?:e|es|age|ing); \d* ?(?:mg|mcg|iu);
+  medic\w*; meds?; drugs?; pills?; tablets; sleep\w* (?:tablet|aids?); capsules?; dos(?:e|es|age|ing); \d* ?(?:mg|mcg|iu);
   prescri\w*; over the counter; otc; side effects?; anti(?:biot|depress|histam|vir|fung|psych|coag|bod)\w*;
   antacids?; pain ?killers?; laxatives?; diuretics?; \w*steroids?; blockers?; inhibitors?; inhalers?;
   ointments?; injections?; vaccin\w*; contracepti\w*; birth control; iud; condoms?; ssris?; nsaids?; opioids?;
