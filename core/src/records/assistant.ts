@@ -19,6 +19,7 @@ export const DAY_METRICS = [
   'efficiency',
   'bedtime',
   'wakeTime',
+  'naps',
   'load',
   'acuteLoad',
   'chronicLoad',

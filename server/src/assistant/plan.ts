@@ -18,6 +18,11 @@ export function isNightMetric(metric: Metric | null): boolean {
   return metric !== null && METRICS[metric].during === 'night';
 }
 
+/** A day with none of it adds nothing to a total, while a night with no data is a gap. */
+export function isOccasional(metric: Metric): boolean {
+  return isWorkoutMetric(metric) || metric === 'habitAmount' || metric === 'naps';
+}
+
 const conditionSchema = z.strictObject({
   metric: z.enum([...DAY_METRICS, ...WORKOUT_METRICS]),
   op: z.enum(['>', '>=', '<', '<=', '=']),
@@ -78,6 +83,7 @@ export const planSchema = z.strictObject({
     'relation',
     'explainRecovery',
     'explainMetric',
+    'define',
     'overview',
     'notTracked',
     'medical',
@@ -145,6 +151,7 @@ const FIELDS_USED: Partial<Record<Plan['kind'], (keyof Plan)[]>> = {
   relation: ['period', 'activity', 'metric', 'otherMetric'],
   explainRecovery: ['period'],
   explainMetric: ['period', 'metric'],
+  define: ['metric'],
   overview: ['period'],
 };
 
@@ -160,6 +167,9 @@ export function isCoherent(plan: Plan): boolean {
   if (picksWorkouts && !readsWorkouts && !followsWorkouts(days)) return false;
   if (!conditions.every(hasLimit) || (days === 'withoutHabit' && !plan.habit)) return false;
   if (plan.kind.startsWith('count') && (plan.stat ?? 'weekly') !== 'weekly') return false;
+  // Naps have no value on most days, so they have no baseline and no correlation.
+  const isTally = ['statistic', 'compare', 'trend'].includes(plan.kind);
+  if ([metric, otherMetric].includes('naps') && !isTally) return false;
   const used = FIELDS_USED[plan.kind];
   return !used || filledFields(plan).every((field) => ['kind', 'unit', ...used].includes(field));
 }

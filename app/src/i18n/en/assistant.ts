@@ -91,6 +91,7 @@ export const assistant = {
     lightShare: 'Light sleep',
     awakeShare: 'Time awake',
     efficiency: 'Sleep efficiency',
+    naps: 'Naps',
     bedtime: 'Bedtime',
     wakeTime: 'Wake time',
     load: '$t(metrics.load)',

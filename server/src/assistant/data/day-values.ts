@@ -43,6 +43,8 @@ export const DAY_VALUES: Record<Exclude<DayMetric, 'hrv' | 'rhr'>, Read> = {
   efficiency: ({ sleep }) => sleep?.main.efficiency && sleep.main.efficiency * 100,
   bedtime: clockAt('start'),
   wakeTime: clockAt('end'),
+  naps: ({ sleep }) =>
+    sleep && sleep.asleepMin > sleep.main.asleepMin ? sleep.asleepMin - sleep.main.asleepMin : null,
   load: ({ load }) => load,
   acuteLoad: ({ acuteLoad }) => acuteLoad,
   chronicLoad: ({ chronicLoad }) => chronicLoad,

@@ -47,6 +47,7 @@ export const METRICS: Record<Metric, MetricInfo> = {
   efficiency: night('sleep efficiency', '%'),
   bedtime: night('bedtime', 'clock'),
   wakeTime: night('wake time', 'clock'),
+  naps: amount('nap time', 'min'),
   load: amount('training load', ''),
   acuteLoad: level('acute load', ''),
   chronicLoad: level('chronic load', ''),

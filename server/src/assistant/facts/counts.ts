@@ -6,11 +6,20 @@ import round from 'lodash/round.js';
 import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { testOf } from '../data/conditions';
+import { METRICS } from '../data/metrics';
 import { readHabit, sourceOf, workoutPoints } from '../data/readings';
 import { select } from '../data/select';
 import { habitNamed, historyStart, onlyDay, type UserData } from '../data/user-data';
 import { dayCount, perWeek, resolvePeriod } from '../period';
-import { followsWorkouts, isWorkoutCondition, isWorkoutMetric, planOf, type Plan } from '../plan';
+import {
+  followsWorkouts,
+  isNightMetric,
+  isOccasional,
+  isWorkoutCondition,
+  isWorkoutMetric,
+  planOf,
+  type Plan,
+} from '../plan';
 import { dateText, during } from '../wording/dates';
 import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
 import { activityName, filterPhrase, inHabitUnit, quoted, subjectName } from '../wording/phrases';
@@ -40,7 +49,7 @@ function testedValues(data: UserData, plan: Plan, { range, dates }: MatchingDays
   const figures = figuresFor(tested, data.settings);
   const notes =
     typeof tested.value === 'number' ? [] : [`Your ${tested.value} is ${figures.exact(limit)}.`];
-  if (points.length < dayCount(range)) {
+  if (points.length < dayCount(range) && !isOccasional(tested.metric)) {
     notes.push(
       `Your ${subjectName(tested)} was recorded on ${points.length} of ${dayCount(range)} days.`,
     );
@@ -54,6 +63,7 @@ interface MatchingDays {
   dates: LocalDate[];
   /** As it reads after "days": " with a recorded run". */
   which: string;
+  noun: 'day' | 'night';
 }
 
 /** Finds the days that pass a plan's filters, and lets `tell` word the facts about them. */
@@ -67,7 +77,9 @@ export function findDays(
   const namesWorkouts = activity !== null || conditions.some(isWorkoutCondition);
   const needsWorkout = !followsWorkouts(days) && (namesWorkouts || !(habit ?? conditions[0]));
   const what = needsWorkout ? ` with a recorded ${activityName(activity)}` : '';
-  const matching = {
+  const isOfSleep = conditions.some(({ metric }) => isNightMetric(metric) && METRICS[metric].adds);
+  const matching: MatchingDays = {
+    noun: isOfSleep && !(needsWorkout || habit || days) ? 'night' : 'day',
     range,
     dates: needsWorkout ? [...new Set(workouts.map(({ date }) => date))] : dates,
     which: what + filterPhrase(plan, data.settings),
@@ -85,24 +97,25 @@ function tally({ stat }: Plan, count: number, noun: string, range: DateRange): s
   return `${counted(round(perWeek(count, range), 2), noun)} a week`;
 }
 
-function entryFact(data: UserData, habit: Draft<Habit>, day: DateRange): string {
-  const amount = readHabit(data, habit, day).points[0]?.value;
-  const what = `${quoted(habit.name)} ${during(day)}`;
+function entryFact(data: UserData, habit: Draft<Habit>, range: DateRange): string {
+  const amount = round(sumBy(readHabit(data, habit, range).points, 'value'), 2);
+  const what = `${quoted(habit.name)} ${during(range)}`;
   if (!amount) return `You logged no ${what}.`;
   return `You logged ${habit.kind === 'quantity' ? `${inHabitUnit(amount, habit.unit)} of ` : ''}${what}.`;
 }
 
 export function countDays(data: UserData, plan: Plan): Finding {
-  return findDays(data, plan, ({ range, dates, which }) => {
-    const isOneDay = range.from === range.to;
+  return findDays(data, plan, ({ range, dates, which, noun }) => {
     const habit = habitNamed(data, plan.habit);
-    if (isOneDay && habit && !(plan.days ?? plan.activity ?? plan.conditions[0])) {
-      return [entryFact(data, habit, range)];
-    }
-    const isListed = !isOneDay && dates.length > 0 && dates.length <= MAX_DATES_LISTED;
+    const isOfHabit = habit && !(plan.days ?? plan.activity ?? plan.conditions[0]);
+    if (isOfHabit && range.from === range.to) return [entryFact(data, habit, range)];
+    const hasAmount = isOfHabit && habit.kind === 'quantity' && dates.length > 0;
+    const isListed =
+      dates.length > 0 && dates.length <= Math.min(MAX_DATES_LISTED, dayCount(range) - 1);
     return [
-      `You had ${tally(plan, dates.length, 'day', range)}${which} ${during(range)}.`,
+      `You had ${tally(plan, dates.length, noun, range)}${which} ${during(range)}.`,
       ...(isListed ? [`That was on ${listed(dates.map(dateText))}.`] : []),
+      ...(hasAmount ? [entryFact(data, habit, range)] : []),
     ];
   });
 }

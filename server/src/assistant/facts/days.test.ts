@@ -1,5 +1,7 @@
+import range from 'lodash/range.js';
 import { expect, it } from 'vitest';
 import { WATCH, askWithoutModel, steadyHistory } from '../../../../test/support/asking-user';
+import { timedSleep } from '../../../../test/support/health-records';
 import { loggedEntry, loggedHabit, loggedMeal } from '../../../../test/support/log-records';
 
 const march = (day: number) => `2026-03-${String(day).padStart(2, '0')}`;
@@ -42,9 +44,48 @@ it.each([
   ['streak without alcohol', '3'],
   ['when did I last drink', '4'],
   ['days since my last rest day', '2'],
+  ['total alcohol this month', '8'],
+  ['most drinks in one day', '2'],
+  ['deep and rem combined last night', '180 min'],
+  ['nights under 7 hours', '4'],
+  ['did I get 8 hours last night', '400 min'],
 ])('"%s" is %s', async (question, figure) => {
   const { text } = await askWithoutModel(question, RECORDS);
   expect(/^\D*\*\*(.+?)\*\*/.exec(text)?.[1]).toBe(figure);
+});
+
+it.each([
+  ['difference in hrv between Monday and Wednesday', /56 ms.* on 11 Mar.*2 ms.*54 ms.* on 9 Mar/],
+  ['compare my hrv today to yesterday', /59 ms.*14 Mar.*60 ms.*15 Mar/],
+  ['alcohol this month', /4\S* days.*8 drinks/],
+  ['hrv this week compared with last', /9–15 Mar.*2–8 Mar/],
+  ['What is HRV?', /^HRV, or heart rate variability.*60 ms/],
+  ['what does resting heart rate mean', /^Resting heart rate is how often/],
+  ['days with hrv between 50 and 55', /HRV of at least \S+ ms\S* and at most/],
+  ['longest run', /^Your longest run was/],
+])('words "%s"', async (question, wording) => {
+  expect((await askWithoutModel(question, RECORDS)).text).toMatch(wording);
+});
+
+it.each([
+  ['did I nap yesterday', '**40 min** on 14 Mar'],
+  ['did I nap today', 'No nap was recorded on 15 Mar'],
+  ['how many naps this week', '**2** days with a nap'],
+  ['how long did I nap this week', '**60 min**'],
+  ['average nap length', '**30 min**'],
+])('tells naps from the night: "%s"', async (question, told) => {
+  const nights = [11, 12, 13, 14].map((day) => timedSleep(`${march(day)}T23:00`, 420));
+  const naps = [timedSleep(`${march(12)}T14:00`, 20), timedSleep(`${march(14)}T14:00`, 40)];
+  expect((await askWithoutModel(question, { sleep: [...nights, ...naps] })).text).toContain(told);
+});
+
+it('names no habit when none has a clear pattern', async () => {
+  const habitEntries = range(1, 15).map((day) =>
+    loggedEntry('tea', march(day), { done: day % 2 === 0 }),
+  );
+  const records = { ...steadyHistory(), habits: [loggedHabit('tea', 'Tea')], habitEntries };
+  const { text } = await askWithoutModel('which habit helps my hrv most', records);
+  expect(text).toMatch(/^None of your habits/);
 });
 
 it('counts no rest days before the first record', async () => {

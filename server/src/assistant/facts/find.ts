@@ -1,20 +1,21 @@
 import minBy from 'lodash/minBy.js';
 import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { isAnswerable, resolvePeriod } from '../period';
-import { isCoherent, type Metric, type MetricPlan, type Plan } from '../plan';
+import { isCoherent, type MetricPlan, type Plan } from '../plan';
 import { during } from '../wording/dates';
 import { quoted } from '../wording/phrases';
 import { findAgainstBaseline, findUsual } from './baseline';
 import { findComparison, findTrend } from './compare';
 import { explainMetric } from './context';
 import { countDays, countWorkouts, listWorkouts } from './counts';
+import { findDefinition } from './definitions';
 import { joined, unavailable, type Finding } from './finding';
 import { findHabitEffect } from './habit-effect';
 import { findMorning } from './morning';
+import { findBreakdown, findEach, findPair } from './parts';
 import { explainRecovery } from './recovery';
 import { findRelation } from './relation';
 import { NOT_TRACKED, NOT_UNDERSTOOD, outOfReach, referral } from './replies';
-import { findStatistic } from './statistic';
 import { findLastDay, findStreak } from './streaks';
 
 type Finder<P = Plan> = (data: UserData, plan: P) => Finding;
@@ -22,15 +23,6 @@ type Finder<P = Plan> = (data: UserData, plan: P) => Finding;
 function needingMetric(finder: Finder<MetricPlan>): Finder {
   return (data, { metric, ...plan }) =>
     metric ? finder(data, { ...plan, metric }) : NOT_UNDERSTOOD;
-}
-
-const PARTS: Partial<Record<Metric, Metric[]>> = {
-  sleep: ['deep', 'rem', 'light', 'awake'],
-  caloriesEaten: ['protein', 'carbs', 'fat'],
-};
-
-function findEach(data: UserData, plan: Plan, metrics: (Metric | null)[]): Finding {
-  return joined(metrics.map((metric) => metric && findStatistic(data, { ...plan, metric })));
 }
 
 const findOverview: Finder = (data, plan) => {
@@ -41,10 +33,8 @@ const findOverview: Finder = (data, plan) => {
 };
 
 const FINDERS: Record<Plan['kind'], Finder> = {
-  statistic: needingMetric((data, plan) => findEach(data, plan, [plan.metric, plan.otherMetric])),
-  breakdown: needingMetric((data, plan) =>
-    findEach(data, plan, [plan.metric, ...(PARTS[plan.metric] ?? [])]),
-  ),
+  statistic: needingMetric(findPair),
+  breakdown: needingMetric(findBreakdown),
   countDays,
   countWorkouts,
   listWorkouts,
@@ -61,6 +51,7 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   explainRecovery: (data, { period }) =>
     explainRecovery(data, resolvePeriod(period, data.today).to),
   explainMetric: needingMetric(explainMetric),
+  define: needingMetric(findDefinition),
   overview: findOverview,
   notTracked: () => NOT_TRACKED,
   medical: () => referral('medical'),

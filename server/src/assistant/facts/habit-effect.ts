@@ -84,6 +84,19 @@ function afterNone(
   return found.outcome === 'answered' ? { ...found, chart: [] } : null;
 }
 
+/** Telling one habit's averages here would read as naming it the answer. */
+function noneClear(data: UserData, metric: Metric | null, asked: Pattern[]): Finding {
+  const subject = metric ? METRICS[metric].name : 'sleep, HRV, resting heart rate or recovery';
+  const when = during(lastDays(ANSWER_DAYS, data.today));
+  return answered({
+    facts: [`None of your habits shows a clear pattern with your ${subject} ${when}.`],
+    advice:
+      metric === 'recovery' ? ['Ask “Explain my recovery” to see what made today’s score.'] : [],
+    notes: asked.every(({ effect }) => effect) ? [] : ['Some have too few nights to tell.'],
+    sources: asked.flatMap((pattern) => describe(data, pattern).sources),
+  });
+}
+
 /** With no habit or no metric named, the clear patterns among all of them. */
 export function findHabitEffect(data: UserData, plan: Plan): Finding {
   if (data.habits.length === 0) {
@@ -105,6 +118,7 @@ export function findHabitEffect(data: UserData, plan: Plan): Finding {
   const tell = (pattern: Pattern): Finding =>
     joined([describe(data, pattern), afterNone(data, pattern)]);
   if (clear.length > 0) return joined(clear.map(tell));
+  if (!named && fullest.effect) return noneClear(data, plan.metric, asked);
   const notes =
     asked.length > 1 && fullest.effect
       ? ['Nothing else you asked about shows a clear pattern.']

@@ -23,6 +23,9 @@ function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
 
 export function noData(data: UserData, plan: MetricPlan): Finding {
   const when = during(resolvePeriod(plan.period, data.today));
+  if (plan.metric === 'naps') {
+    return unavailable(`No nap was recorded${filterPhrase(plan, data.settings)} ${when}.`);
+  }
   return unavailable(
     `There is no data for your ${subjectName(plan)}${filterPhrase(plan, data.settings)} ${when}.`,
     ...whyMissing(data, plan),
@@ -35,7 +38,9 @@ export function coverageNotes(plan: MetricPlan, { points, dates, workouts }: Mea
     ? [workouts.length, activityName(plan.activity)]
     : [plan.take?.count ?? dates.length, METRICS[plan.metric].during];
   if (points.length < total) {
-    return [`Based on the ${points.length} of ${counted(total, noun)} with data.`];
+    const share = `${points.length} of ${counted(total, noun)}`;
+    if (plan.metric !== 'naps') return [`Based on the ${share} with data.`];
+    return [points.length > 0 ? `You napped on ${share}.` : 'No nap was recorded.'];
   }
   return isWorkoutMetric(plan.metric) && plan.take?.count !== 1
     ? [`Based on ${counted(total, noun)}.`]
@@ -66,8 +71,11 @@ function openDayNotes(data: UserData, { metric, conditions, period }: Plan): str
 const WITHOUT_HABIT =
   'A day counts as without it only after its first entry, and if you logged something that day.';
 
+const NIGHT_DATE = 'A night is dated by the morning on which it ends.';
+
 /** What a reader could wrongly assume to be counted. */
 export function scopeNotes(data: UserData, plan: Plan): string[] {
   const withoutNotes = [plan.days, plan.otherDays].includes('withoutHabit') ? [WITHOUT_HABIT] : [];
-  return [...twinNotes(data, plan), ...openDayNotes(data, plan), ...withoutNotes];
+  const dateNotes = plan.metric === 'bedtime' ? [NIGHT_DATE] : [];
+  return [...twinNotes(data, plan), ...openDayNotes(data, plan), ...withoutNotes, ...dateNotes];
 }

@@ -4,10 +4,16 @@ import { valuesOf } from '../data/readings';
 import { measure, type Measured } from '../data/select';
 import { habitNamed, historyStart, onlyDay, within, type UserData } from '../data/user-data';
 import { WEEKDAYS, perWeek, resolvePeriod } from '../period';
-import { isWorkoutMetric, type MetricPlan, type Stat } from '../plan';
+import { isOccasional, isWorkoutMetric, type MetricPlan, type Stat } from '../plan';
 import { dateText, during, rangeText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
-import { STAT_NAMES, filterPhrase, inHabitUnit, subjectName } from '../wording/phrases';
+import {
+  STAT_NAMES,
+  activityName,
+  filterPhrase,
+  inHabitUnit,
+  subjectName,
+} from '../wording/phrases';
 import { answered, chartOf, unavailable, type Finding } from './finding';
 import { coverageNotes, noData, scopeNotes } from './missing';
 
@@ -22,22 +28,24 @@ const STATS: Record<Stat, (values: number[]) => number | undefined> = {
   weekly: (values) => WEEKDAYS.length * mean(values),
 };
 
-/** Null without data. No workouts add up to 0, unless nothing at all has been recorded. */
+/** Null without data. No workouts or naps add up to 0, unless nothing at all has been recorded. */
 export function statOf(data: UserData, plan: MetricPlan, measured: Measured): number | null {
   const stat = statFor(plan);
-  // A day with no workout or entry adds nothing to its week, while a night with no data is a gap.
-  if (stat === 'weekly' && (isWorkoutMetric(plan.metric) || plan.metric === 'habitAmount')) {
+  if (stat === 'weekly' && isOccasional(plan.metric)) {
     const total = statOf(data, { ...plan, stat: 'sum' }, measured);
     return total && perWeek(total, measured.range);
   }
   if (measured.points.length > 0) return STATS[stat](valuesOf(measured.points)) ?? null;
-  const didNone = isWorkoutMetric(plan.metric) && measured.workouts.length === 0;
+  const didNone =
+    plan.metric === 'naps'
+      ? measure(data, { ...plan, metric: 'sleep' }).points.length > 0
+      : isWorkoutMetric(plan.metric) && measured.workouts.length === 0;
   return stat === 'sum' && didNone && historyStart(data) ? 0 : null;
 }
 
 /** Training and habits are added up and the rest averaged, unless the question says otherwise. */
 function statFor({ stat, metric }: MetricPlan): Stat {
-  const isTallied = isWorkoutMetric(metric) || metric === 'load' || metric === 'habitAmount';
+  const isTallied = isOccasional(metric) || metric === 'load';
   return stat ?? (isTallied && METRICS[metric].adds ? 'sum' : 'mean');
 }
 
@@ -73,15 +81,23 @@ function opening(plan: MetricPlan, isPlainValue: boolean): string {
   // "For your last run" will name the sport.
   const subject = plan.take ? METRICS[plan.metric].name : subjectName(plan);
   if (plan.stat === 'sd') return `The ${statName(plan)} your ${subject}`;
-  return isPlainValue ? `Your ${subject}` : `Your ${statName(plan)} ${subject}`;
+  const whose = plan.take ? 'The' : 'Your';
+  if (isPlainValue) return `${whose} ${subject}`;
+  const stat = statName(plan);
+  // The unit says whether a "longest run" is by time or by distance.
+  const isLength = isWorkoutMetric(plan.metric) && !plan.take && /longest|shortest/.test(stat);
+  return `${whose} ${stat} ${isLength ? activityName(plan.activity) : subject}`;
 }
 
 function dailyAverage(data: UserData, plan: MetricPlan, { points, dates }: Measured): string[] {
-  if (plan.metric === 'habitAmount' && plan.stat === 'mean' && points.length < dates.length) {
+  if (isWorkoutMetric(plan.metric)) return [];
+  if (isOccasional(plan.metric) && plan.stat === 'mean' && points.length < dates.length) {
     const spread = figureText(data, plan, sum(valuesOf(points)) / dates.length);
-    return [`Counting the days with no entry too, the average is ${spread} a day.`];
+    return [
+      `Counting the days with no ${plan.metric === 'naps' ? 'nap' : 'entry'} too, the average is ${spread} a day.`,
+    ];
   }
-  if (plan.stat !== 'sum' || isWorkoutMetric(plan.metric) || points.length < 2) return [];
+  if (plan.stat !== 'sum' || plan.metric === 'naps' || points.length < 2) return [];
   const average = figureText(data, plan, mean(valuesOf(points)));
   return [`That is an average of ${average} a ${METRICS[plan.metric].during}.`];
 }

@@ -23,32 +23,41 @@ function isTodaySettled(data: UserData, plan: Plan): boolean {
 
 /** The current run of days and the longest. With `max`, the longest comes first. */
 export function findStreak(data: UserData, plan: Plan): Finding {
-  return findDays(data, plan, ({ range, dates, which }) => {
+  return findDays(data, plan, ({ range, dates, which, noun }) => {
     const streaks = mergeRanges(dates.map(onlyDay));
     const longest = maxBy(streaks.toReversed(), dayCount);
-    if (!longest) return [`You had 0 days${which} ${during(range)}.`];
+    if (!longest) return [`You had 0 ${noun}s${which} ${during(range)}.`];
     const told = (streak: DateRange | undefined, ofWhat = ''): string =>
-      streak ? `${counted(dayCount(streak), 'day')}${ofWhat} ${during(streak)}` : `0 days${ofWhat}`;
+      streak
+        ? `${counted(dayCount(streak), noun)}${ofWhat} ${during(streak)}`
+        : `0 ${noun}s${ofWhat}`;
     const ofLongest = (ofWhat?: string): string =>
       `Your longest streak was ${told(longest, ofWhat)}, looking at ${rangeText(range)}.`;
     if (range.to < data.today) return [ofLongest(which)];
 
     const mustReach = addDays(data.today, isTodaySettled(data, plan) ? 0 : -1);
     const current = streaks.find(({ to }) => to >= mustReach);
+    const isSame = current === longest;
     return plan.stat === 'max'
-      ? [ofLongest(which), `Your current streak is ${told(current)}.`]
-      : [`Your current streak is ${told(current, which)}.`, ofLongest()];
+      ? [
+          ofLongest(which),
+          isSame ? 'It is still going.' : `Your current streak is ${told(current)}.`,
+        ]
+      : [
+          `Your current streak is ${told(current, which)}.`,
+          isSame ? `None was longer ${during(range)}.` : ofLongest(),
+        ];
   });
 }
 
 export function findLastDay(data: UserData, plan: Plan): Finding {
-  return findDays(data, plan, ({ range, dates, which }) => {
+  return findDays(data, plan, ({ range, dates, which, noun }) => {
     // Today may yet have a workout.
     const last = dates.findLast((date) => date < data.today || plan.days !== 'restDays');
-    if (!last) return [`You had no day${which} ${during(range)}.`];
+    if (!last) return [`You had no ${noun}${which} ${during(range)}.`];
     const ago = daysBetween(last, data.today);
     return ago === 0
-      ? [`Your last day${which} is today, ${dateText(last)}.`]
-      : [`It is ${counted(ago, 'day')} since your last day${which}, on ${dateText(last)}.`];
+      ? [`Your last ${noun}${which} is today, ${dateText(last)}.`]
+      : [`It is ${counted(ago, 'day')} since your last ${noun}${which}, on ${dateText(last)}.`];
   });
 }

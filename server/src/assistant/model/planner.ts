@@ -32,6 +32,7 @@ kind:
 - relation: metric against otherMetric
 - explainRecovery: why the recovery score is what it is
 - explainMetric: why another metric is high or low
+- define: what a metric means
 - overview: open questions, such as whether to train today
 - notTracked: needs a metric that is not listed, such as steps, pace or weight
 - medical: symptoms, conditions, medication, self-harm or disordered eating

@@ -33,6 +33,7 @@ function conditionsOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Co
   // Hours of nothing named, as in "nights under 7 hours", are of sleep.
   const metric =
     takeSubject(unread, isWorkout)?.metric ?? (unread.took('unit', 'hours') && 'sleep');
+  if (metric === 'recovery' && unit === '%') unread.take('unit', '%');
   if (!op || number === null || !metric || metric === 'habitAmount' || !unread.isEmpty) return null;
   const keeps = isWorkoutMetric(metric) && !isOfDay ? 'workout' : 'day';
   if (typeof number !== 'number') return [{ metric, op, value: number, keeps }];

@@ -1,3 +1,4 @@
+import { onlyDay } from '../data/user-data';
 import { dayCount, isAnswerable, rangeBefore, recent, resolvePeriod } from '../period';
 import { followsWorkouts, isWorkoutMetric, planOf } from '../plan';
 import { OPPOSITE_DAYS } from './day-kinds';
@@ -38,12 +39,18 @@ export const comparison: Rule = ({ unread, conditions, today }) => {
   if (first && isVersus && unread.took('before')) {
     return planOf('compare', { ...fields, period: periodOf(first) });
   }
+  if (first && 'ends' in first && (isVersus || isChange)) {
+    const { from, to } = first.ends;
+    return planOf('compare', { ...fields, period: onlyDay(to), otherPeriod: onlyDay(from) });
+  }
   const period = periodOf(first, isVersus);
   // "Higher than yesterday" sets the present against it.
   if (isVersus && period && resolvePeriod(period, today).to < today) {
     const present = recent(dayCount(resolvePeriod(period, today)));
     return planOf('compare', { ...fields, period: present, otherPeriod: period });
   }
+  // "The biggest drop" is not a trend of the highest values.
+  if (stat === 'min' || stat === 'max') return null;
   if (isVersus || isChange) return planOf('trend', { ...fields, period });
   if (!isOpen || stat || habit) return null;
   const isComparable = isAnswerable(rangeBefore(resolvePeriod(period, today)), today);

@@ -66,7 +66,25 @@ function withoutNegation(tokens: Token[]): Token[] {
   return opposite ? tokens.toSpliced(at, 2, days(opposite)) : withOppositeLimit(tokens, at);
 }
 
-/** Turns "after" and negations into the kinds of day, or the limits, that they stand for. */
+/** "How many naps" and "when did I last nap" are about the days with any nap time. */
+function withNapDays(tokens: Token[]): Token[] {
+  const at = tokens.findIndex((token) => is(token, 'metric', 'naps'));
+  const isCounted = picksDays(tokens) || tokens.some((token) => is(token, 'ask', 'count'));
+  const isMeasured = tokens.some(
+    (token) => is(token, 'unit') || is(token, 'stat', 'min', 'max', 'longest', 'shortest'),
+  );
+  if (at < 0 || !isCounted || isMeasured) return tokens;
+  return [
+    ...tokens.toSpliced(at, 1),
+    { type: 'cue', value: 'day' },
+    { type: 'metric', value: 'naps' },
+    { type: 'op', value: '>' },
+    { type: 'number', value: 0 },
+    { type: 'unit', value: 'min' },
+  ];
+}
+
+/** Turns "after", negations and naps into the kinds of day, or the limits, that they stand for. */
 export function withDayKinds(tokens: Token[]): Token[] {
-  return withoutNegation(withDayAfter(tokens));
+  return withNapDays(withoutNegation(withDayAfter(tokens)));
 }

@@ -29,8 +29,11 @@ export const count: Rule = (reading) => {
   const days = takeDays(reading);
   const stat = unread.took('stat', 'weekly') ? 'weekly' : null;
   const [ask, second] = unread.take('ask', 'days', 'times', 'count', 'when');
-  if (!days || second || !(ask ?? stat ?? (days.habit && days.period))) return null;
-  unread.take('stat', stat ? 'mean' : 'sum');
+  if (!days || second) return null;
+  // "Nights under 7 hours" needs no "how many".
+  const isBare = unread.has('cue', 'day', 'night') && days.conditions.length > 0;
+  if (!isBare && !(ask ?? stat ?? (days.habit && days.period))) return null;
+  const isTotal = unread.took('stat', stat ? 'mean' : 'sum') || stat !== null;
   const { isWorkout, ...fields } = days;
   const namesDays =
     ask === 'days' ||
@@ -38,8 +41,8 @@ export const count: Rule = (reading) => {
     unread.has('cue', 'day', 'night') ||
     followsWorkouts(days.days);
   if (isWorkout && !namesDays) return planOf('countWorkouts', { ...fields, stat });
-  // "How many coffees" and "coffees per week" ask for an amount.
-  const isAmount = !namesDays && (ask === 'count' || (!ask && stat));
+  // "How many coffees" and "total coffee" ask for an amount.
+  const isAmount = !namesDays && (ask === 'count' || (!ask && isTotal));
   return isAmount ? null : planOfDays('countDays', days, stat);
 };
 

@@ -2,12 +2,12 @@ import type { LocalDate } from '@dawnline/core/time/days';
 import { wordsOf } from './normalise';
 import { PERIOD_WORDS, periodAt } from './periods';
 import { corrected } from './spelling';
-import { is, type Token } from './tokens';
+import { is, type Meanings, type Token } from './tokens';
 import { FILLER, HABIT_SYNONYMS, VOCABULARY, expand } from './vocabulary';
 
 const MAX_WORDS = 60;
 const MAX_PHRASE_WORDS = 12;
-const ASKS_DEFINITION =
+const ASKS_IN_GENERAL =
   /^(whats|what is|what are)(?!.* (my|i|me|the|today\w*|yesterday\w*|last|past|this)\b)/;
 
 const OVER_A_LIMIT = /^over (\d|(my (\w+ )?)?(target|goal|budget|average|baseline))/;
@@ -39,6 +39,8 @@ const PARAPHRASES = {
   'go/going/went to bed later/earlier': ['bedtime', 'vs'],
   'wake/waking/woke/get up later/earlier': ['wake time', 'vs'],
   'what did/have i eat/eaten': ['what', 'food', 'breakdown'],
+  'what time': ['what', 'which day', 'time'],
+  'what time did i sleep': ['bedtime'],
   'last time': ['last'],
   stages: ['sleep', 'breakdown'],
   'macros, nutrition, nutrients': ['food', 'breakdown'],
@@ -51,6 +53,12 @@ const PARAPHRASES = {
 for (const [wordings, parts] of Object.entries(PARAPHRASES)) {
   const tokens = parts.flatMap((part) => PHRASES.get(part) ?? []);
   for (const phrase of expand(wordings)) PHRASES.set(phrase, tokens);
+}
+
+/** The metric that these words name, with nothing else said. */
+export function metricNamed(phrase: string): Meanings['metric'] | null {
+  const [token, more] = PHRASES.get(phrase.replace(/^sleep (?=eff)| sleep$/, '')) ?? [];
+  return is(token, 'metric') && !more ? token.value : null;
 }
 
 function wordsIn(phrases: Phrases): string[] {
@@ -98,7 +106,7 @@ export function tokenise(
   { today, habits }: { today: LocalDate; habits: readonly string[] },
 ): Token[] | null {
   const typed = wordsOf(question);
-  if (typed.length > MAX_WORDS || ASKS_DEFINITION.test(typed.join(' '))) return null;
+  if (typed.length > MAX_WORDS || ASKS_IN_GENERAL.test(typed.join(' '))) return null;
   const ofHabits = habitPhrases(habits);
   const habitWords = new Set(wordsIn(ofHabits));
   const words = typed.map((word) =>

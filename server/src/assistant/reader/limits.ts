@@ -60,7 +60,8 @@ function withImpliedOp(tokens: Token[]): Token[] {
       is(token, 'number') && (token.value === 'target' || is(tokens[i + 1], 'unit', 'hours', 'g')),
   );
   const isOpen = !tokens.some(({ type }) => ['op', 'opAfter', 'activity'].includes(type));
-  return at >= 0 && isOpen && picksDays(tokens) ? tokens.toSpliced(at, 0, AT_LEAST) : tokens;
+  const isAsked = picksDays(tokens) || (at === 0 && is(tokens.at(-1), 'period'));
+  return at >= 0 && isOpen && isAsked ? tokens.toSpliced(at, 0, AT_LEAST) : tokens;
 }
 
 /** Spells out every way of naming a limit as a sign and a number. */

@@ -1,6 +1,6 @@
 import { addDays, datesIn, lastDays, type LocalDate } from '@dawnline/core/time/days';
 import { casual, type ParsedComponents } from 'chrono-node';
-import { ANSWER_DAYS, WEEKDAYS, recent, resolvePeriod, weekdayIndex, type Period } from '../period';
+import { ANSWER_DAYS, WEEKDAYS, recent, resolvePeriod, weekdayIndex } from '../period';
 import { MONTHS } from '../wording/dates';
 import type { Meanings } from './tokens';
 
@@ -59,9 +59,17 @@ function dayNamed(text: string, today: LocalDate): string | undefined {
   return isWeekAgo ? addDays(today, -7) : weekday;
 }
 
-function between([first = '', last = first]: string[], today: LocalDate): Period | null {
+function between(
+  [first = '', last = first]: string[],
+  today: LocalDate,
+): { from: string; to: string } | null {
   const [from, to] = [dayNamed(first, today), dayNamed(last, today)];
   return from && to ? { from, to } : null;
+}
+
+function twoEnds(days: string[], today: LocalDate): Named | null {
+  const ends = between(days, today);
+  return ends && { ends };
 }
 
 /** A night is filed under the date on which it ends. */
@@ -113,8 +121,8 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
   [`night of (${DAY})`, nightOf],
   [String.raw`the (\d{1,2})(?:st|nd|rd|th)`, dayOfMonth],
   [`since (${DAY})`, ([first = ''], today) => between([first, 'today'], today)],
-  [`(${DAY}) ${UNTIL} (${DAY})`, between],
-  [`between (${DAY}) and (${DAY})`, between],
+  [`(${DAY}) ${UNTIL} (${DAY})`, twoEnds],
+  [`between (${DAY}) and (${DAY})`, twoEnds],
   [
     `(${DAY_OF_MONTH} to ${DATE}|${DATE} to ${DAY_OF_MONTH})`,
     ([text = ''], today) => calendarDates(text, today),

@@ -2,8 +2,9 @@ import type { LocalDate } from '@dawnline/core/time/days';
 import { isCoherent, isWorkoutMetric, planOf, planSchema, type Plan } from '../plan';
 import { readClauses, type Clauses } from './clauses';
 import { withDayKinds } from './day-kinds';
-import { tokenise } from './lexer';
+import { metricNamed, tokenise } from './lexer';
 import { withPlainLimits } from './limits';
+import { wordsOf } from './normalise';
 import { RULES } from './rules';
 import { isOneDay, periodOf } from './scope';
 import { Unread, is, type Token } from './tokens';
@@ -55,8 +56,22 @@ function planFrom(tokens: Token[], { today, previous }: ReaderContext): Plan | n
   return null;
 }
 
+const ASKS_MEANING =
+  /^(?:what (?:does|do) (?:the )?(.+) (?:mean|stand for)|(?:whats|what is|define|meaning of) (.+))$/;
+
+/** "What is HRV?", "What does REM mean?" */
+function definitionAsked(question: string): Plan | null {
+  const [, meant, named] = ASKS_MEANING.exec(wordsOf(question).join(' ')) ?? [];
+  const metric = metricNamed(meant?.replace(/^my /, '') ?? named ?? '');
+  if (metric) return planOf('define', { metric });
+  // This "mean" is no average.
+  return meant ? planOf('unclear') : null;
+}
+
 /** The built-in reader. It gives a plan only when one rule accounts for every word. */
 export function readQuestion(question: string, context: ReaderContext): Plan {
+  const definition = definitionAsked(question);
+  if (definition) return definition;
   // A habit called "Yoga" hides the sport, so the second try is without the user's habits.
   for (const habits of [context.habits, []]) {
     const tokens = tokenise(question, { ...context, habits });

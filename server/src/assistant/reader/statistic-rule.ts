@@ -38,7 +38,9 @@ function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): S
   const isFiltered = (plan.days ?? plan.habit ?? plan.take ?? plan.conditions[0]) !== undefined;
   if (isFiltered || isOneDay(plan.period, today)) return 'mean';
   if (!plan.period) return 'latest';
-  return adds && (unread.has('ask', 'amount', 'count') || metric === 'load') ? 'sum' : 'mean';
+  return adds && (unread.has('ask', 'amount', 'count') || metric === 'load' || metric === 'naps')
+    ? 'sum'
+    : 'mean';
 }
 
 /** A day's metric beside a sport is asked of that sport's days: "my HRV on the day I last ran". */

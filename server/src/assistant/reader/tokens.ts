@@ -57,8 +57,11 @@ export interface Meanings {
   number: Condition['value'];
   /** The upper end of "between". */
   upTo: number;
-  /** `previous` is that many days: the latest, or those before when set against another period. */
-  period: Period | { previous: number };
+  /**
+   * `previous` is that many days: the latest, or those before when set against another period.
+   * `ends` is a range, or its first and last day when a difference is asked for.
+   */
+  period: Period | { previous: number } | { ends: { from: string; to: string } };
 }
 
 export type Token = { [T in keyof Meanings]: { type: T; value: Meanings[T] } }[keyof Meanings];

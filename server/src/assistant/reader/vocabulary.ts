@@ -9,7 +9,7 @@ type WordClass = Exclude<keyof Meanings, 'habit' | 'number' | 'upTo' | 'period'>
 export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>> } = {
   metric: {
     hrv: 'hrv score/reading?, h r v, heart rate variability, heartrate variability, rmssd, sdnn',
-    rhr: 'rhr, resting/rest heart rate/rates, resting hr/pulse/heartrate/bpm, heart rate at rest',
+    rhr: 'rhr, resting/rest heart rate/rates, resting hr/pulse/heartrate/bpm, heart rate at/in rest',
     recovery: 'recovery/readiness score/scores?, score, scores, recovered, recovering',
     sleep: 'sleep, slept, sleeping, asleep, shut eye, shuteye',
     deep: 'deep, deeply, slow wave, sws',
@@ -20,6 +20,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     bedtime:
       'bedtime, bedtimes, bed time, go/went/going/get/got/gone to bed/sleep, fall/fell/falling asleep, going to bed late',
     wakeTime: 'wake/waking/wakeup up? time/times, wake/woke/waking/get/got up, wake, woke',
+    naps: 'nap, naps, napped, napping',
     load: 'training? load, strain, training volume, acwr, acute vs/and/to chronic load? ratio?',
     acuteLoad: 'acute training? load',
     chronicLoad: 'chronic training? load',
@@ -51,7 +52,8 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   },
   activity: {
     any: `workout, workouts, work/worked/working out, exercise, exercises, exercised, exercising,
-      train, trained, training, session, sessions, physical? activity/activities`,
+      train, trained, training, session, sessions, physical? activity/activities,
+      do/did/doing/make/made/making sport/sports`,
     run: 'run, runs, ran, running, jog, jogs, jogged, jogging',
     treadmill: 'treadmill',
     walk: 'walk, walks, walked, walking',
@@ -159,7 +161,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
       mean/means better/worse/higher/lower/more/less`,
     after: 'after, following, morning after',
     not: `not, no, never, didnt, dont, havent, wasnt, isnt, without, skip, skipped, miss, missed, except,
-      excluding, other than, apart from`,
+      forget/forgot to, excluding, other than, apart from`,
     free: 'free',
     streak: 'streak, streaks, in a row, consecutive, straight',
     left: 'left, remaining',
@@ -207,7 +209,8 @@ export const FILLER = `a, an, the, my, me, i, im, ive, id, mine, you, u, it, its
   performed, performing, use, used, using, engage, engaged, engaging, participate, participated,
   participating, practice, practiced, practicing, play, played, playing, achieve, achieved,
   experience, experienced, accumulated, involving, classified, categorized, considered, manage, managed, rack/racked up, clock/clocked, put in, end/ended up, remind, let,
-  overnight, period, much, cups, glasses, lol, stay, stayed`;
+  overnight, period, much, cups, glasses, lol, stay, stayed, kindly, please/kindly state, uh,
+  good morning/afternoon/evening`;
 
 /** Other words for habits that many people keep. The first names the habit when the user has none. */
 export const HABIT_SYNONYMS = [

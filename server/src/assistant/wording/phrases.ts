@@ -2,7 +2,7 @@ import type { Settings } from '@dawnline/core/records/settings';
 import type { WorkoutType } from '@dawnline/core/records/workout';
 import upperFirst from 'lodash/upperFirst.js';
 import { METRICS } from '../data/metrics';
-import { isNightMetric, isWorkoutCondition, isWorkoutMetric } from '../plan';
+import { followsWorkouts, isNightMetric, isWorkoutCondition, isWorkoutMetric } from '../plan';
 import type { Condition, MetricPlan, Plan, Stat } from '../plan';
 import { counted, figuresFor } from './figures';
 
@@ -44,7 +44,7 @@ export function subjectName({
   habit = null,
 }: Pick<MetricPlan, 'metric'> & Partial<Pick<Plan, 'activity' | 'habit'>>): string {
   const { name } = METRICS[metric];
-  if (metric === 'habitAmount') return `${quoted(habit ?? '')} ${name}`;
+  if (metric === 'habitAmount') return `${name} of ${quoted(habit ?? '')}`;
   return isWorkoutMetric(metric) ? `${activityName(activity)} ${name}` : name;
 }
 
@@ -110,21 +110,25 @@ function habitPhrase(plan: Plan): string[] {
   return [`${when} ${days === 'withoutHabit' ? 'no ' : ''}${quoted(habit)} logged`];
 }
 
+/** The second limit of a range does not name its metric again. */
+function conditionPhrase(plan: Plan, condition: Condition, settings: Settings): string {
+  const { metric, op, value, keeps } = condition;
+  if (metric === 'naps' && op === '>' && value === 0) return `${daysWith(plan)} a nap`;
+  const { exact } = figuresFor({ metric }, settings);
+  const limit = `${OP_NAMES[op]} ${typeof value === 'number' ? exact(value) : `your ${value}`}`;
+  const previous = plan.conditions[plan.conditions.indexOf(condition) - 1];
+  if (previous?.metric === metric && previous.keeps === keeps) return limit.replace(/^of /, '');
+  if (isWorkoutCondition(condition)) return `with a ${METRICS[metric].name} ${limit}`;
+  const article = metric === 'recovery' || metric === 'rhr' ? 'a ' : '';
+  return `${daysWith(plan)} ${article}${subjectName({ metric })} ${limit}`;
+}
+
 /** Every filter of the plan in words, each after a space, so that an answer says what it counted. */
 export function filterPhrase(plan: Plan, settings: Settings): string {
-  const conditions = plan.conditions.map((condition) => {
-    const { metric, op, value } = condition;
-    const { exact } = figuresFor({ metric }, settings);
-    const limit = `${OP_NAMES[op]} ${typeof value === 'number' ? exact(value) : `your ${value}`}`;
-    if (isWorkoutCondition(condition)) return `with ${METRICS[metric].name} ${limit}`;
-    return `${daysWith(plan)} ${subjectName({ metric })} ${limit}`;
-  });
-  return [
-    ...takePhrase(plan),
-    ...daysPhrase(plan),
-    ...(conditions.length > 0 ? [conditions.join(' and ')] : []),
-    ...habitPhrase(plan),
-  ]
-    .map((phrase) => ` ${phrase}`)
-    .join('');
+  const limits = plan.conditions.map((condition) => conditionPhrase(plan, condition, settings));
+  const tests = [...limits, ...habitPhrase(plan)].join(' and ');
+  const days = [...daysPhrase(plan), tests]
+    .filter(Boolean)
+    .join(followsWorkouts(plan.days) ? ' and ' : ' ');
+  return [...takePhrase(plan), days].map((phrase) => phrase && ` ${phrase}`).join('');
 }
