@@ -94,7 +94,7 @@ const RAW_INPUTS = ['healthKit', 'healthConnect', 'body'];
 function withoutNulls(given: unknown): unknown {
   if (Array.isArray(given)) return given.map(withoutNulls);
   if (!isObject(given)) return given;
-  return mapValues(omitBy(given, isNull), (value, key) =>
+  return mapValues(omitBy(given, isNull), (value: unknown, key) =>
     RAW_INPUTS.includes(key) ? value : withoutNulls(value),
   );
 }

@@ -38,7 +38,6 @@ export const attestationSchema = z.object({
   id: credentialIdSchema,
   response: z.object({ clientDataJSON: bytesSchema, attestationObject: bytesSchema }),
 });
-export type Attestation = z.infer<typeof attestationSchema>;
 
 /** A passkey's signature over a challenge. */
 export const assertionSchema = z.object({

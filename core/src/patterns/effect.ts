@@ -100,7 +100,7 @@ export function estimateEffect(observations: readonly Observation[]): Effect {
   );
   const reach = Math.max(...fits.map((f) => Math.abs(f.difference) + 10 * f.standardError));
   const quantile = (chance: number): number =>
-    bisect((bound) => chanceBelow(bound) - chance, -reach, reach, 100, reach * 1e-5);
+    bisect((bound: number) => chanceBelow(bound) - chance, -reach, reach, 100, reach * 1e-5);
   const belowZero = chanceBelow(0);
   return {
     difference: average(({ difference }) => difference),

@@ -15,7 +15,7 @@ export interface SampleJson extends Partial<Omit<BaseSample, 'startDate' | 'endD
   unit?: string;
 }
 
-export const HEALTHKIT_KINDS: Record<string, string> = {
+const HEALTHKIT_KINDS: Record<string, string> = {
   sleep: IDENTIFIERS.sleep,
   hrvRmssd: IDENTIFIERS.rmssd,
   heartbeatSeries: IDENTIFIERS.beats,
