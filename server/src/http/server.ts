@@ -34,8 +34,9 @@ export async function buildServer(services: ServerServices): Promise<FastifyInst
   });
   server.addHook('preValidation', limitNesting);
   // A connection that was busy as closing began would hold up the exit until its keep-alive ends.
-  server.addHook('onResponse', async () => {
+  server.addHook('onResponse', (_request, _reply, done) => {
     if (!server.server.listening) server.server.closeIdleConnections();
+    done();
   });
 
   server.get('/health', { logLevel: 'warn' }, async () => {

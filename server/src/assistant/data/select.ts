@@ -22,7 +22,6 @@ import {
   sourceOf,
   workoutPoints,
   type Point,
-  type Readings,
   type Source,
 } from './readings';
 import { habitNamed, within, type UserData } from './user-data';
