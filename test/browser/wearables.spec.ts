@@ -51,7 +51,7 @@ test('each way through a consent page has a clear outcome, on to disconnecting',
   await (await openConsent(connect)).close();
   await expect(garmin).toContainText('Connecting was cancelled');
   await answerConsent(connect, { decision: 'Deny' });
-  await expect(garmin).toContainText('Access wasn’t allowed');
+  await expect(garmin).toContainText('Access was not allowed');
   await connectWearable(page, 'Garmin', { untick: ['Workouts'] });
   await expect(garmin).toContainText(/30 nights.*Only part of your Garmin data is shared/);
 

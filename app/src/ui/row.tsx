@@ -6,7 +6,7 @@ import { Icon, IconTile, type IconName } from './icon';
 import { Inline, Stack } from './stack';
 import { Text } from './text';
 import { useColors } from './theme';
-import { GAP } from './tokens';
+import { GAP, RADIUS } from './tokens';
 import { Touchable } from './touchable';
 import { useLayout } from './use-layout';
 
@@ -125,6 +125,10 @@ const styles = StyleSheet.create({
     gap: GAP,
     minHeight: 56,
     paddingVertical: 12,
+    // Keeps a keyboard's focus ring clear of the icon.
+    marginHorizontal: -8,
+    paddingHorizontal: 8,
+    borderRadius: RADIUS.button,
   },
   middle: { flex: 1, justifyContent: 'flex-end', rowGap: 2, columnGap: 8 },
   words: { flexGrow: 1, flexShrink: 1 },

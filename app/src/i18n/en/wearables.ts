@@ -5,7 +5,7 @@ const consentsMissing =
 
 export const wearables = {
   notSetUp: 'Not set up',
-  notSetUpNote: 'This Dawnline server has not been set up for {{name}}, so it can’t be connected.',
+  notSetUpNote: 'This Dawnline server has not been set up for {{name}}, so it cannot be connected.',
   reconnect: 'Reconnect',
   reconnectName: 'Reconnect {{name}}',
   review: 'Review',
@@ -37,24 +37,24 @@ export const wearables = {
       'Dawnline was removed in your {{name}} account. Your history is safe. Reconnect to fill the gap.',
     tooManyTokens,
     throttled: '{{name}} is limiting requests just now. Dawnline will catch up by itself.',
-    unreachable: '{{name}} isn’t answering just now. Dawnline will catch up by itself.',
+    unreachable: '{{name}} is not answering just now. Dawnline will catch up by itself.',
     misconfigured: 'A problem on our side is holding up {{name}}. There is nothing you need to do.',
     partlyShared: 'Only part of your {{name}} data is shared, so some metrics are missing.',
     nothingShared: 'None of your {{name}} data is shared, so there is nothing to read.',
-    historyNotShared: 'Past data isn’t shared, so only new days will arrive.',
+    historyNotShared: 'Past data is not shared, so only new days will arrive.',
     membershipLapsed:
       '{{name}} shares data only with an active membership. Syncing resumes when it is renewed.',
     consentsMissing,
     stravaHidden:
-      'Workouts that came from Strava are missing, because Strava doesn’t let {{name}} pass them on.',
+      'Workouts that came from Strava are missing, because Strava does not let {{name}} pass them on.',
   },
 
   link: {
     connected: '{{name}} is connected',
     cancelled: 'Connecting was cancelled. Nothing has changed.',
-    refused: 'Access wasn’t allowed at {{name}}, so nothing has changed.',
-    expired: 'That took too long. Please connect again.',
-    failed: '{{name}} couldn’t be connected just now. Try again in a while.',
+    refused: 'Access was not allowed at {{name}}, so nothing has changed.',
+    expired: 'That took too long. Connect again.',
+    failed: '{{name}} could not be connected just now. Try again in a while.',
     tooManyTokens,
     consentsMissing,
     membershipLapsed:
