@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { AxeBuilder } from '@axe-core/playwright';
 import { expect, type Page } from '@playwright/test';
+import axe from 'axe-core';
 import { portsFrom, type Ports } from '../../../dev/ports';
 
 export function newEmail() {
@@ -38,10 +38,12 @@ export async function openDevPanel(page: Page, section: string) {
 }
 
 export async function expectAccessible(page: Page, onlyRule?: string) {
-  // The app has no frames, so axe needs no second page in which to merge their results.
-  const axe = new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] });
-  if (onlyRule) axe.withRules(onlyRule);
-  const { violations } = await axe.analyze();
+  // Sending axe is slow, so a page gets it once.
+  if (!(await page.evaluate(() => 'axe' in window))) await page.evaluate(axe.source);
+  const options = { resultTypes: ['violations'], runOnly: onlyRule };
+  const violations = await page.evaluate<axe.Result[]>(
+    `axe.run(${JSON.stringify(options)}).then(({ violations }) => violations)`,
+  );
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }
