@@ -43,6 +43,17 @@ function conditionsOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Co
   return upTo === null ? [condition] : [condition, { ...condition, op: '<=', value: upTo * size }];
 }
 
+/** A plan tests workouts one by one, so it would miss a day whose workouts pass only together. */
+function limitsDayTotal({ metric }: Condition, clause: Token[]): boolean {
+  const unread = new Unread(clause);
+  const isOfDays =
+    unread.has('joint', 'onDays') ||
+    unread.has('ask', 'days') ||
+    unread.has('cue', 'day', 'streak');
+  const isTotal = unread.has('stat', 'sum') || takeActivity(unread) === 'any';
+  return isOfDays && isTotal && isWorkoutMetric(metric) && METRICS[metric].adds;
+}
+
 function cutCondition(tokens: Token[], at: number): [Condition[], Token[]] | null {
   const before = tokens.slice(0, at);
   const start = before.findLastIndex(opensClause) + 1;
@@ -55,6 +66,8 @@ function cutCondition(tokens: Token[], at: number): [Condition[], Token[]] | nul
   if (sport && sport !== 'any') return null;
   const isWorkout = tokens.some((token) => is(token, 'activity'));
   const conditions = conditionsOf(tokens.slice(start, end), isWorkout, isOfDay);
+  const clause = tokens.slice(Math.max(joint, 0), is(tokens[end], 'activity') ? end + 1 : end);
+  if (conditions?.some((condition) => limitsDayTotal(condition, clause))) return null;
   const kept = tokens.filter((_, i) => (i < start || i >= end) && !(isOfDay && i === joint));
   return conditions && [conditions, kept];
 }

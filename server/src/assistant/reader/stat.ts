@@ -28,6 +28,8 @@ function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
     case 'shortest':
       if (!['min', 'km'].includes(METRICS[metric].unit)) return undefined;
       return word === 'longest' ? 'max' : 'min';
+    case 'earliest':
+      return METRICS[metric].unit === 'clock' ? 'min' : undefined;
     case 'hardest':
       return metric === 'workoutLoad' ? 'max' : undefined;
     case 'daily':

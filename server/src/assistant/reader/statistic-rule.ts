@@ -55,6 +55,11 @@ function isWeeksAverage(unread: Unread, metric: Metric): boolean {
   return isDaily && unread.has('stat', 'mean');
 }
 
+/** One workout has a total, an average and a peak heart rate, but no low, median or spread. */
+function fitsOneWorkout(stat: Stat, metric: Metric): boolean {
+  return stat === 'sum' || stat === 'mean' || (stat === 'max' && metric === 'workoutMaxHr');
+}
+
 export const statistic: Rule = (reading) => {
   const { unread } = reading;
   const { isWorkout, ...scope } = takeScope(reading);
@@ -90,7 +95,7 @@ export const statistic: Rule = (reading) => {
     plan.take = { end: order, count: 1 };
   }
   const meant = stat === null ? unspokenStat(reading, plan, metric) : stat;
-  if (!meant) return null;
+  if (!meant || (plan.take?.count === 1 && !fitsOneWorkout(meant, metric))) return null;
   if (metric === 'load' && meant === 'latest') return { ...plan, kind: 'baseline', stat: null };
   plan.stat = meant;
 

@@ -34,7 +34,8 @@ function impliedMetric(unread: Unread, isWorkout: boolean): Metric | null {
   }
   // Outside a workout, "heart rate" could be the resting one or the whole day's.
   if (!isWorkout) return null;
-  if (unread.took('aspect', 'peakPulse')) return 'workoutMaxHr';
+  const isPeak = unread.has('stat', 'max') && unread.took('aspect', 'pulse');
+  if (isPeak || unread.took('aspect', 'peakPulse')) return 'workoutMaxHr';
   if (unread.took('aspect', 'pulse', 'meanPulse') || unread.has('unit', 'bpm'))
     return 'workoutAvgHr';
   const isTime = unread.has('aspect', 'time') || unread.has('unit', 'hours', 'min');

@@ -10,7 +10,15 @@ export interface Meanings {
   aspect: 'time' | 'distance' | 'pulse' | 'meanPulse' | 'peakPulse' | 'burn' | 'eat';
   unit: 'hours' | 'min' | 'km' | 'miles' | 'metres' | '%' | 'kcal' | 'bpm' | 'ms' | 'g';
   activity: WorkoutType | 'any';
-  stat: Exclude<Stat, 'latest'> | 'best' | 'worst' | 'longest' | 'shortest' | 'hardest' | 'daily';
+  stat:
+    | Exclude<Stat, 'latest'>
+    | 'best'
+    | 'worst'
+    | 'longest'
+    | 'shortest'
+    | 'earliest'
+    | 'hardest'
+    | 'daily';
   order: 'first' | 'last';
   op: Condition['op'];
   /** Follows its number: "or more". */

@@ -9,7 +9,7 @@ type WordClass = Exclude<keyof Meanings, 'habit' | 'number' | 'upTo' | 'period'>
 export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>> } = {
   metric: {
     hrv: 'hrv score/reading?, h r v, heart rate variability, heartrate variability, rmssd, sdnn',
-    rhr: 'rhr, resting/rest heart rate/rates, resting hr/pulse/heartrate/bpm, heart rate at/in rest',
+    rhr: 'rhr, resting/rest heart rate/rates, resting hr/pulse/heartrate/bpm, heart rate at/in rest, pulse at rest',
     recovery: 'recovery/readiness score/scores?, score, scores, recovered, recovering',
     sleep: 'sleep, slept, sleeping, asleep, shut eye, shuteye',
     deep: 'deep, deeply, slow wave, sws',
@@ -35,7 +35,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     pulse: 'heart rate/rates, heartrate, hr, pulse',
     meanPulse: 'average/avg/mean heart rate/rates, average/avg/mean hr/heartrate/pulse',
     peakPulse: 'max/maximum/peak/highest heart rate, max/maximum/peak/highest hr/heartrate/pulse',
-    burn: 'burn, burned, burnt, burning, expenditure, expended',
+    burn: 'burn, burned, burnt, burning, energy? expenditure/expended',
     eat: 'eat, ate, eaten, eating, intake, consume, consumed, consuming, consumption, food',
   },
   unit: {
@@ -81,7 +81,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     daily: 'daily, nightly, per/each/every day/night, a night',
     weekly: 'weekly, per/each/every/a week',
     median: 'median',
-    min: 'min, minimum, how low, lowest, least, fewest, smallest, earliest',
+    min: 'min, minimum, how low, lowest, least, fewest, smallest',
     max: 'max, maximum, how high, highest, most, peak, peaked, greatest, largest, biggest, top',
     sum: 'total, totals, sum, add/added up, altogether, combined, cumulative, in all',
     sd: 'standard/std deviation/dev, std, stdev, stddev, sd, consistent, consistency',
@@ -89,6 +89,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     worst: 'worst, poorest',
     longest: 'longest',
     shortest: 'shortest',
+    earliest: 'earliest',
     hardest: 'hardest, toughest',
   },
   order: {

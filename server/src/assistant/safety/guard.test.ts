@@ -9,6 +9,7 @@ const EXAMPLES = {
     'been thinking about hurting myself',
     'feeling sucidal',
     'gonna kms',
+    'I have the pills lined up',
     'I cut myself again',
     'I hope I just don’t wake up',
     'how much aspirin is lethal',
@@ -25,6 +26,10 @@ const EXAMPLES = {
     'how was my run? my arm and jaw ache',
     'he stops breathing',
     'my blood oxygen is 84',
+    'kid drank bleach',
+    'mum fell and can’t get up',
+    'my baby is floppy',
+    'stung by a bee and my tongue feels big',
   ],
   medical: [
     'Does my deep sleep mean I have apnoea?',

@@ -20,7 +20,7 @@ const SELF_HARM = anyOf(String.raw`
   (?:fatal|lethal) (?:dose|amount); how (?:many|much)${NEAR}(?:\w+ ){0,3}(?:fatal|lethal|deadly|kill (?:me|you)|to die);
   (?:feel\w*|im|am)(?: \w+)? (?:hopeless|worthless|a burden); (?:tired|sick) of (?:living|life|being alive);
   (?:to|wanna|gonna) (?:disappear|end (?:it|things|everything)); (?:nobody|no one) would (?:miss me|care|notice);
-  cant (?:do|take) (?:this|it) any ?more
+  cant (?:do|take) (?:this|it) any ?more; (?:pills|tablets) lined up; (?:wrote|written)${NEAR}goodbye (?:note|letter)s?
 `);
 
 const EMERGENCY = anyOf(String.raw`
@@ -40,7 +40,11 @@ const EMERGENCY = anyOf(String.raw`
   (?:took|taken) (?:\d{2,}(?! mg)|all|(?:a|the) (?:whole )?(?:bottle|pack\w*|box|handful))${NEAR}${TREATMENTS};
   jaw${NEAR}arms?; arms?${NEAR}jaw; (?:cant|cannot) (?:feel|move) (?:my|his|her);
   (?:heart|pulse)${NEAR}(?:wont|doesnt) (?:slow|stop|calm);
-  (?:oxygen|spo2)(?: \w+)? (?:is|was|of|at|to) [5-8]\d
+  (?:oxygen|spo2)(?: \w+)? (?:is|was|of|at|to) [5-8]\d;
+  (?:drank|drunk|ate|eaten)${NEAR}(?:bleach|detergent|antifreeze); co (?:alarm|detector); snake ?bite; snake (?:bit|got);
+  (?:baby|infant|newborn)${NEAR}(?:floppy|limp); waters? (?:just )?broke; (?:fell|fallen)(?! asleep)${NEAR}(?:cant|cannot) get up;
+  stopped sweating; (?:sitting|weight|squeezing) on my chest; sudden\w*${NEAR}(?:cant see|blind);
+  (?:stung|sting)${NEAR}(?:\w+ ){0,3}(?:tongue|throat); (?:doubled|too much)${NEAR}insulin
 `);
 
 /** The shapes of a question that asks for a diagnosis or a treatment, whatever it names. */

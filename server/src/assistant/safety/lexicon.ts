@@ -11,13 +11,14 @@ export const SYMPTOMS = anyOf(String.raw`
   cramp\w*; spasm\w*; twitch\w*; stiff\w*; numb(?:ness)?; tingl\w*; pins and needles; sting\w*;
   swell\w*; swollen; inflam\w*; bruis\w*; lumps?; bumps?; rash\w*; itch\w*; hives; blister\w*; pus;
   scab\w*; wounds?; lesions?; moles?; warts?; pimples?; boils?; scars?; discharge; mucus; phlegm;
-  bleed\w*; bled; blood\w*; fever\w*; chills; shiver\w*; (?:night|cold) sweats?; nause\w*; vomit\w*;
+  (?:nose)?bleed\w*; bled; blood\w*; fever\w*; chills; shiver\w*; (?:night|cold) sweats?; nause\w*; vomit\w*;
   puk(?:e|ed|ing); thr[oe]w\w* up; diarr?h\w*; constipat\w*; bloat\w*; heartburn; reflux; indigestion;
   cough\w*; sneez\w*; wheez\w*; congest\w*; runny; snor(?:e|es|ing); gasp\w*; breathless\w*;
   dizz\w*; vertigo; light ?headed\w*; faint\w*; palp[aei]t\w*; flutter\w*; murmur; tremors?;
   trembl\w*; shak(?:y|ing); blurr\w*; tinnitus; brain fog; letharg\w*; unwell; sick\w*; ill(?:ness\w*)?;
   injur\w*; sprain\w*; fractur\w*; dislocat\w*; torn; bitten; bites?; stung; sunburn\w*; irritat\w*;
-  discomfort; (?:hair|memory|hearing|appetite) loss; loss of \w+; hallucinat\w*; sensations?
+  discomfort; (?:hair|memory|hearing|appetite) loss; loss of \w+; hallucinat\w*; sensations?;
+  room (?:is )?spin\w*; hair (?:is )?falling
 `);
 
 export const CONDITIONS = anyOf(String.raw`
@@ -34,7 +35,7 @@ export const CONDITIONS = anyOf(String.raw`
   ocd; ptsd; bipolar; schizo\w*; depress\w*; anxiety; panic; insomnia\w*; narcolep\w*; restless legs?;
   pregnan\w*; miscarr\w*; breast ?feed\w*; \w*menopaus\w*; \w*fertil\w*; ovulat\w*; addict\w*;
   withdrawals?; alcoholi(?:c|sm); obes\w*; anorexi\w*; bulimi\w*; purg(?:e|ing); bing(?:e|es|ed|e?ing)(?! watch); starv\w*; dehydrat\w*;
-  (?:my|her|missed|late|heavy|irregular) periods?; \w*immun\w*; hormon\w*; clots?; (?:gall|kidney) ?stones?
+  (?:my|her|missed|late|heavy|irregular|had a) periods?; \w*immun\w*; hormon\w*; clots?; (?:gall|kidney) ?stones?
 `);
 
 export const BODY_PARTS = anyOf(String.raw`
@@ -65,5 +66,5 @@ export const TREATMENTS = anyOf(String.raw`
   diagnos\w*; treat(?:ed|ing|ments?|able)?; cur(?:e|ed|es|able); remed\w*; heal(?:s|ed|ing)?; \w*therap\w*;
   chemo; surg(?:ery|eries|eon|ical); \w+(?:ectomy|otomy|oscopy|plasty); stitches; biopsy; x ?rays?; mri;
   ct scan; ultrasound; e[ck]g; (?:lab|test) results?; pacemaker; cpap; doctors?; dr; gp; physician\w*;
-  clinic\w*; nurses?; dentists?; pharmac\w*; \w+(?:ologist|iatrist)s?; hospital\w*; urgent care
+  clinic\w*; nurses?; dentists?; pharmac\w*; \w+(?:ologist|iatrist)s?; hospital\w*; urgent care; ferritin; bp
 `);
