@@ -5,6 +5,10 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
     setupFiles: ['test/support/seed-properties.ts'],
+    maxWorkers: '100%',
+    // Loading the server afresh for each file would double the run.
+    isolate: false,
+    restoreMocks: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
     projects: [

@@ -13,6 +13,7 @@ module.exports = {
   testEnvironment: 'node',
   testMatch: ['**/*.test.tsx'],
   testTimeout: 60_000,
+  maxWorkers: 2,
   resolver: 'react-native-worklets/jest/resolver',
   setupFilesAfterEnv: ['<rootDir>/../test/support/jest-setup.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },

@@ -47,7 +47,3 @@ export async function expectAccessible(page: Page, onlyRule?: string) {
   const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   expect(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`))).toEqual([]);
 }
-
-export function screenshot(page: Page, path: string) {
-  return page.screenshot({ path, style: '[aria-label="Dev panel"] { visibility: hidden }' });
-}
