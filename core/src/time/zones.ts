@@ -22,12 +22,32 @@ const wallClockIn = memoize(
   (timeZone) => timeZone.toLowerCase(),
 );
 
-/** Minutes east of UTC in an IANA zone. Read off its clocks, since Hermes cannot name an offset. */
-export function offsetInZone(instant: Instant, timeZone: string): number {
+/** Read off a zone's clocks, since Hermes cannot name an offset. */
+function readOffset(instant: Instant, timeZone: string): number {
   const shown = wallClockIn(timeZone).format(instant).match(/\d+/g) ?? [];
   const [month = NaN, day = NaN, year = NaN, hour = NaN, minute = NaN] = shown.map(Number);
   const wallClock = Date.UTC(year, month - 1, day, hour % 24, minute);
   return wallClock / MINUTE_MS - Math.floor(instant / MINUTE_MS);
+}
+
+const MIDNIGHTS_KEPT = 4096;
+const midnightOffsets = new Map<string, number>();
+
+function offsetAtUtcMidnight(day: number, timeZone: string): number {
+  const key = `${day} ${timeZone}`;
+  const known = midnightOffsets.get(key);
+  if (known !== undefined) return known;
+  if (midnightOffsets.size >= MIDNIGHTS_KEPT) midnightOffsets.clear();
+  const offset = readOffset(day * DAY_MS, timeZone);
+  midnightOffsets.set(key, offset);
+  return offset;
+}
+
+/** Minutes east of UTC in an IANA zone. Intl is slow, so a day without a clock change is read once. */
+export function offsetInZone(instant: Instant, timeZone: string): number {
+  const day = Math.floor(instant / DAY_MS);
+  const offset = offsetAtUtcMidnight(day, timeZone);
+  return offset === offsetAtUtcMidnight(day + 1, timeZone) ? offset : readOffset(instant, timeZone);
 }
 
 export function isTimeZone(name: string): boolean {

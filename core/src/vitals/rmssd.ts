@@ -1,4 +1,4 @@
-import { median, rootMeanSquare } from 'simple-statistics';
+import { medianSorted, rootMeanSquare } from 'simple-statistics';
 
 const PLAUSIBLE_MS = { min: 300, max: 2000 };
 const MAX_SHARE_FROM_MEDIAN = 0.3;
@@ -27,16 +27,31 @@ function isPlausible(interval: number | null): interval is number {
   return interval !== null && interval >= PLAUSIBLE_MS.min && interval <= PLAUSIBLE_MS.max;
 }
 
+/** Sorted by insertion, the quickest way for so few, since this runs for every beat. */
+function sortedNeighbours(intervals: Intervals, index: number): number[] {
+  const sorted: number[] = [];
+  const last = Math.min(intervals.length - 1, index + NEIGHBOURS_EACH_SIDE);
+  for (let at = Math.max(0, index - NEIGHBOURS_EACH_SIDE); at <= last; at++) {
+    const neighbour = intervals[at] ?? null;
+    if (at === index || !isPlausible(neighbour)) continue;
+    let place = sorted.length;
+    for (; place > 0; place--) {
+      const previous = sorted[place - 1] ?? 0;
+      if (previous <= neighbour) break;
+      sorted[place] = previous;
+    }
+    sorted[place] = neighbour;
+  }
+  return sorted;
+}
+
 /** Blanks missed, extra and ectopic beats. One of them can multiply a minute's RMSSD. */
 export function withoutArtefacts(intervals: Intervals): Intervals {
   return intervals.map((interval, index) => {
     if (!isPlausible(interval)) return null;
-    const neighbours = intervals
-      .slice(Math.max(0, index - NEIGHBOURS_EACH_SIDE), index)
-      .concat(intervals.slice(index + 1, index + 1 + NEIGHBOURS_EACH_SIDE))
-      .filter(isPlausible);
+    const neighbours = sortedNeighbours(intervals, index);
     if (neighbours.length === 0) return null;
-    const usual = median(neighbours);
+    const usual = medianSorted(neighbours);
     return Math.abs(interval - usual) <= usual * MAX_SHARE_FROM_MEDIAN ? interval : null;
   });
 }

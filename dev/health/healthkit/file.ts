@@ -49,12 +49,14 @@ export function quantityIn(
 }
 
 /** A sample as the library hands it over. */
-export function revived({ id, item }: Entry<SampleJson>, unit?: string): BaseSample {
+export function revived({ id, start, end, item }: Entry<SampleJson>, unit?: string): BaseSample {
+  // One with a malformed time is filed as an instant, so any other's times need no second parsing.
+  const isSpan = start !== end;
   const sample = {
     ...item,
     uuid: id,
-    startDate: new Date(item.startDate),
-    endDate: new Date(item.endDate),
+    startDate: new Date(isSpan ? start : item.startDate),
+    endDate: new Date(isSpan ? end : item.endDate),
   };
   sample.metadata ??= {};
   return (
