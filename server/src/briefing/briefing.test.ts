@@ -45,7 +45,7 @@ it('says that the night is missing, and is made again when it arrives', async ()
   await me.save({ sleep, vitals });
   const { text, metricsUsed } = await briefingOf(me);
   expect(text).toMatch(
-    /^Your recovery score is .* on the day before\. The biggest change was your resting heart rate, from \*\*51 bpm\*\* to \*\*50 bpm/,
+    /^Your recovery score is .* from yesterday\. The biggest change was your resting heart rate, from \*\*51 bpm\*\* to \*\*50 bpm/,
   );
   expect(metricsUsed).toContain('Recovery score · 2026-03-14 to 2026-03-15');
 });

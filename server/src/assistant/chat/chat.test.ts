@@ -61,7 +61,7 @@ it('takes today from the user’s zone', async () => {
   const me = await server.newUser();
   server.setTime('03:00');
   await me.pull({ timeZone: 'America/Los_Angeles' });
-  expect((await answerTo(me, 'hrv today')).text).toContain('**59 ms** on 14 Mar');
+  expect((await answerTo(me, 'hrv today')).text).toContain('**59 ms** last night, 14 Mar');
 });
 
 it('passes on earlier questions and plans, but no answer, referral or question before consent', async () => {

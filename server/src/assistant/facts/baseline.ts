@@ -3,12 +3,12 @@ import type { LoadStatus } from '@dawnline/core/load/training-load';
 import { addDays, lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import { BASELINE_DAYS, MIN_BASELINE_VALUES, baselineOf } from '@dawnline/core/vitals/baseline';
 import { mean } from 'simple-statistics';
-import { TARGETS } from '../data/metrics';
+import { METRICS, TARGETS } from '../data/metrics';
 import { readDays, sourceOf, valuesOf, type Readings } from '../data/readings';
 import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
 import { isWorkoutMetric, type MetricPlan } from '../plan';
-import { dateText, during } from '../wording/dates';
+import { during, whenText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
 import { subjectName } from '../wording/phrases';
 import { findTrend } from './compare';
@@ -33,7 +33,7 @@ export function findLoad(data: UserData, date: LocalDate): Finding {
   const verdict = LOAD_VERDICTS[loadStatus(summary, historyStart(data))];
   return answered({
     facts: [
-      `Your acute load was ${Math.round(summary.acuteLoad)} on ${dateText(date)} against a chronic load of ${Math.round(summary.chronicLoad)}, ${verdict}.`,
+      `Your acute load ${date === data.today ? 'is' : 'was'} ${Math.round(summary.acuteLoad)} against a chronic load of ${Math.round(summary.chronicLoad)} ${whenText(onlyDay(date), data.today)}, ${verdict}.`,
     ],
     sources: [sourceOf(data, 'load', lastDays(CHRONIC_DAYS, date))],
   });
@@ -90,9 +90,10 @@ export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
   if (current.outcome !== 'answered') return current;
   const value = mean(valuesOf(readDays(data, metric, range).points));
   const figures = figuresFor(plan, data.settings);
+  const asShown = METRICS[metric].unit === 'min' ? Math.round : Number;
   const against = (reference: number, name: string): string => {
-    const change = figures.change(value, reference);
-    return `That is ${change ? `${change} than` : 'the same as'} your ${name} of ${figures.exact(reference)}`;
+    const change = figures.change(asShown(value), asShown(reference));
+    return `That is ${change ? `${change} than` : 'the same as'} your ${name} of ${figures.plain(reference)}`;
   };
   if (targetSetting) {
     const facts = [`${against(data.settings[targetSetting], 'daily target')}.`];
@@ -103,6 +104,6 @@ export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
   const baseline = baselineOf(valuesOf(prior.points));
   if (!baseline) return joined([current, answered({ notes: [stillBuilding(prior)] })]);
   const place = Math.abs(value - baseline.mean) <= baseline.sd ? 'inside' : 'outside';
-  const facts = [`${against(baseline.mean, 'baseline')}, and ${place} your usual range.`];
+  const facts = [`${against(baseline.mean, 'baseline')}, ${place} your usual range.`];
   return joined([current, answered({ facts, sources: [prior.source] })]);
 }

@@ -7,7 +7,7 @@ import { measure, type Measured } from '../data/select';
 import { onlyDay, type UserData } from '../data/user-data';
 import { dayCount, isAnswerable, rangeBefore, resolvePeriod } from '../period';
 import { isWorkoutMetric, type MetricPlan } from '../plan';
-import { dateText, during } from '../wording/dates';
+import { dateText, whenText } from '../wording/dates';
 import { counted, figuresFor, listed } from '../wording/figures';
 import { activityName, filterPhrase, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, type Finding } from './finding';
@@ -31,7 +31,7 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
   };
   const other = measure(data, otherPlan, range);
   if (!isAnswerable(other.range, data.today)) return outOfReach(data.today);
-  const otherScope = `${filterPhrase(otherPlan, data.settings)} ${during(other.range)}`;
+  const otherScope = `${filterPhrase(otherPlan, data.settings)} ${whenText(other.range, data.today, plan.metric)}`;
   const reference = statOf(data, otherPlan, other);
   if (reference === null) {
     const alone = findStatistic(data, plan);
@@ -48,7 +48,7 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
   const otherStat = isOneValue && other.points.length > 1 ? `${statName(plan)} of ` : '';
   return answered({
     facts: [
-      `Your ${name} was ${figures.exact(value)}${filterPhrase(plan, data.settings)} ${during(range)}.`,
+      `Your ${name} was ${figures.exact(value)}${filterPhrase(plan, data.settings)} ${whenText(range, data.today, plan.metric)}.`,
       `That is ${change ? `${change} than` : 'the same as'} the ${otherStat}${figures.exact(reference)}${otherScope}.`,
       ...(isWorkoutMetric(plan.metric)
         ? [

@@ -4,7 +4,7 @@ import { datesWith, habitSource, readDays } from '../data/readings';
 import { within, type UserData } from '../data/user-data';
 import { evesOf, recent, resolvePeriod } from '../period';
 import { isNightMetric, planOf, type Metric, type MetricPlan } from '../plan';
-import { during } from '../wording/dates';
+import { whenText } from '../wording/dates';
 import { listed } from '../wording/figures';
 import { quoted, subjectName } from '../wording/phrases';
 import { findAgainstBaseline } from './baseline';
@@ -28,7 +28,7 @@ function habitsBefore(data: UserData, plan: MetricPlan, eves: DateRange): Findin
     : '';
   const names = listed(named.map(({ name }) => quoted(name)));
   return answered({
-    facts: [`You logged ${names} ${during(eves)}${pattern}.`],
+    facts: [`You logged ${names} ${whenText(eves, data.today)}${pattern}.`],
     sources: [
       ...named.map((habit) => habitSource(habit, eves)),
       ...(telling ? [readDays(data, telling.metric, telling.range).source] : []),

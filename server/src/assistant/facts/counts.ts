@@ -20,7 +20,7 @@ import {
   planOf,
   type Plan,
 } from '../plan';
-import { dateText, during } from '../wording/dates';
+import { dateText, whenText } from '../wording/dates';
 import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
 import { activityName, filterPhrase, inHabitUnit, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, unavailable, type Finding } from './finding';
@@ -42,7 +42,11 @@ function nothingToCount(data: UserData, plan: Plan): Finding | null {
 }
 
 /** The values behind the first test of a day's metric, with those that passed marked. */
-function testedValues(data: UserData, plan: Plan, { range, dates }: MatchingDays): Finding | null {
+function testedValues(
+  data: UserData,
+  plan: Plan,
+  { range, dates, noun }: MatchingDays,
+): Finding | null {
   const tested = plan.conditions.find(({ metric }) => !isWorkoutMetric(metric));
   if (!tested) return null;
   const { points, limit } = testOf(data, tested, range);
@@ -51,7 +55,7 @@ function testedValues(data: UserData, plan: Plan, { range, dates }: MatchingDays
     typeof tested.value === 'number' ? [] : [`Your ${tested.value} is ${figures.exact(limit)}.`];
   if (points.length < dayCount(range) && !isOccasional(tested.metric)) {
     notes.push(
-      `Your ${subjectName(tested)} was recorded on ${points.length} of ${dayCount(range)} days.`,
+      `Your ${subjectName(tested)} was recorded on ${points.length} of ${counted(dayCount(range), noun)}.`,
     );
   }
   const chart = chartOf({ points, range }, figures, ({ date }) => dates.includes(date));
@@ -77,7 +81,9 @@ export function findDays(
   const namesWorkouts = activity !== null || conditions.some(isWorkoutCondition);
   const needsWorkout = !followsWorkouts(days) && (namesWorkouts || !(habit ?? conditions[0]));
   const what = needsWorkout ? ` with a recorded ${activityName(activity)}` : '';
-  const isOfSleep = conditions.some(({ metric }) => isNightMetric(metric) && METRICS[metric].adds);
+  const isOfSleep = conditions.some(
+    ({ metric }) => isNightMetric(metric) && ['min', '%'].includes(METRICS[metric].unit),
+  );
   const matching: MatchingDays = {
     noun: isOfSleep && !(needsWorkout || habit || days) ? 'night' : 'day',
     range,
@@ -99,7 +105,7 @@ function tally({ stat }: Plan, count: number, noun: string, range: DateRange): s
 
 function entryFact(data: UserData, habit: Draft<Habit>, range: DateRange): string {
   const amount = round(sumBy(readHabit(data, habit, range).points, 'value'), 2);
-  const what = `${quoted(habit.name)} ${during(range)}`;
+  const what = `${quoted(habit.name)} ${whenText(range, data.today)}`;
   if (!amount) return `You logged no ${what}.`;
   return `You logged ${habit.kind === 'quantity' ? `${inHabitUnit(amount, habit.unit)} of ` : ''}${what}.`;
 }
@@ -113,7 +119,7 @@ export function countDays(data: UserData, plan: Plan): Finding {
     const isListed =
       dates.length > 0 && dates.length <= Math.min(MAX_DATES_LISTED, dayCount(range) - 1);
     return [
-      `You had ${tally(plan, dates.length, noun, range)}${which} ${during(range)}.`,
+      `You had ${tally(plan, dates.length, noun, range)}${which} ${whenText(range, data.today)}.`,
       ...(isListed ? [`That was on ${listed(dates.map(dateText))}.`] : []),
       ...(hasAmount ? [entryFact(data, habit, range)] : []),
     ];
@@ -127,7 +133,9 @@ export function countWorkouts(data: UserData, plan: Plan): Finding {
   return (
     nothingToCount(data, plan) ??
     answered({
-      facts: [`You recorded ${count}${filterPhrase(plan, data.settings)} ${during(range)}.`],
+      facts: [
+        `You recorded ${count}${filterPhrase(plan, data.settings)} ${whenText(range, data.today)}.`,
+      ],
       notes: scopeNotes(data, plan),
       sources: [sourceOf(data, 'workouts', range), ...sources],
       chart: chartOf({ points, range }, figuresFor({ metric: 'workoutDuration' }, data.settings)),
@@ -152,6 +160,6 @@ export function listWorkouts(data: UserData, plan: Plan): Finding {
     : range;
   return {
     ...countWorkouts(data, plan),
-    facts: [`You recorded ${listed(kinds)}${filters} ${during(span)}.`],
+    facts: [`You recorded ${listed(kinds)}${filters} ${whenText(span, data.today)}.`],
   };
 }

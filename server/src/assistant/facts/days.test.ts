@@ -49,6 +49,15 @@ it.each([
   ['deep and rem combined last night', '180 min'],
   ['nights under 7 hours', '4'],
   ['did I get 8 hours last night', '400 min'],
+  ['sleep two nights ago', '405 min'],
+  ['how many drinks on Wednesday night', '2'],
+  ['what percentage of nights did I sleep under 7 hours', '13.33%'],
+  ['this week, what share of days did I train', '28.57%'],
+  ['what fraction of this week’s workouts were runs', '66.67%'],
+  ['what % of my runs this week were over 8 km', '50%'],
+  ['what percent of the time do I hit my protein goal', '75%'],
+  ['what proportion of days were alcohol free', '42.86%'],
+  ['what share of wednesdays did I drink', '100%'],
 ])('"%s" is %s', async (question, figure) => {
   const { text } = await askWithoutModel(question, RECORDS);
   expect(/^\D*\*\*(.+?)\*\*/.exec(text)?.[1]).toBe(figure);
@@ -63,13 +72,18 @@ it.each([
   ['what does resting heart rate mean', /^Resting heart rate is how often/],
   ['days with hrv between 50 and 55', /HRV of at least \S+ ms\S* and at most/],
   ['longest run', /^Your longest run was/],
+  ['how long did I sleep', /^You slept \S+ min\S* \(6 h 40 min\) last night, 15 Mar\.$/],
+  ['recovery today', /today, 15 Mar/],
+  ['did I run last night', /1\S* run .* yesterday, 14 Mar/],
+  ['sleep stages last night', /^(?!.*Mar.*Mar).*15 Mar.*time awake/],
+  ['nights under 7.5 hours', /below \S*7 h 30 min/],
 ])('words "%s"', async (question, wording) => {
   expect((await askWithoutModel(question, RECORDS)).text).toMatch(wording);
 });
 
 it.each([
-  ['did I nap yesterday', '**40 min** on 14 Mar'],
-  ['did I nap today', 'No nap was recorded on 15 Mar'],
+  ['did I nap yesterday', '**40 min** yesterday, 14 Mar'],
+  ['did I nap today', 'No nap was recorded today, 15 Mar'],
   ['how many naps this week', '**2** days with a nap'],
   ['how long did I nap this week', '**60 min**'],
   ['average nap length', '**30 min**'],

@@ -161,3 +161,10 @@ it('carries out any valid plan without a crash or a broken figure', () => {
     { numRuns: 1000 },
   );
 });
+
+it.each(['my knee clicks', 'everything went grey'])(
+  'says what to do in an emergency: "%s"',
+  async (question) => {
+    expect((await ask(question)).text).toMatch(/clinician.*If it is.*emergency number now/);
+  },
+);

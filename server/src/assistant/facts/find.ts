@@ -1,8 +1,9 @@
 import minBy from 'lodash/minBy.js';
 import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { isAnswerable, resolvePeriod } from '../period';
-import { isCoherent, type MetricPlan, type Plan } from '../plan';
+import { isCoherent, isOccasional, type MetricPlan, type Plan } from '../plan';
 import { during } from '../wording/dates';
+import { withoutRepeatedDates } from '../wording/marks';
 import { quoted } from '../wording/phrases';
 import { findAgainstBaseline, findUsual } from './baseline';
 import { findComparison, findTrend } from './compare';
@@ -16,6 +17,7 @@ import { findBreakdown, findEach, findPair } from './parts';
 import { explainRecovery } from './recovery';
 import { findRelation } from './relation';
 import { NOT_TRACKED, NOT_UNDERSTOOD, outOfReach, referral } from './replies';
+import { shareOfDays, shareOfWorkouts } from './shares';
 import { findLastDay, findStreak } from './streaks';
 
 type Finder<P = Plan> = (data: UserData, plan: P) => Finding;
@@ -37,6 +39,8 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   breakdown: needingMetric(findBreakdown),
   countDays,
   countWorkouts,
+  shareOfDays,
+  shareOfWorkouts,
   listWorkouts,
   streak: findStreak,
   lastDay: findLastDay,
@@ -58,9 +62,11 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   unclear: () => NOT_UNDERSTOOD,
 };
 
-/** Days before the first record are not rest days, nor part of a weekly average. */
+/** Days before the first record are not rest days, nor part of a weekly average or a share. */
 function fromFirstRecord(data: UserData, plan: Plan, finder: Finder): Finding {
-  const countsEmptyDays = plan.stat === 'weekly' || plan.days === 'restDays';
+  const isShareOfAll =
+    plan.kind === 'shareOfDays' && plan.conditions.every(({ metric }) => isOccasional(metric));
+  const countsEmptyDays = isShareOfAll || plan.stat === 'weekly' || plan.days === 'restDays';
   if (!countsEmptyDays || plan.kind === 'compare' || plan.kind === 'trend')
     return finder(data, plan);
   const habit = habitNamed(data, plan.habit);
@@ -97,5 +103,6 @@ export function find(data: UserData, plan: Plan): Finding {
   if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
     return habit ? countTicks(data, plan) : NOT_UNDERSTOOD;
   }
-  return fromFirstRecord(data, plan, FINDERS[plan.kind]);
+  const found = fromFirstRecord(data, plan, FINDERS[plan.kind]);
+  return { ...found, facts: withoutRepeatedDates(found.facts) };
 }

@@ -44,7 +44,7 @@ function describe(data: UserData, pattern: Pattern): Finding {
   if (!effect) {
     return unavailable(
       `There are too few nights to tell how ${quoted(habit.name)} goes with your ${name} ${during(range)}.`,
-      `You have ${nightsWith} ${withIt} and ${nightsWithout} ${withoutIt}, and it takes ${MIN_GROUP_NIGHTS} of each.`,
+      `You have ${counted(nightsWith, 'night')} ${withIt} and ${nightsWithout} ${withoutIt}, and it takes ${MIN_GROUP_NIGHTS} of each.`,
     );
   }
   const { exact, brief } = figuresFor({ metric }, data.settings);
@@ -54,7 +54,7 @@ function describe(data: UserData, pattern: Pattern): Finding {
       `Your ${name} averaged ${exact(effect.meanWith)} on the ${counted(nightsWith, 'night')} ${withIt} and ${exact(effect.meanWithout)} on the ${counted(nightsWithout, 'night')} ${withoutIt}, ${during(range)}.`,
       isFound(pattern)
         ? `So your ${name} tends to be ${pattern.verdict} after it, likely by ${likely}.`
-        : 'That is no clear pattern, since a gap of this size could be chance.',
+        : 'A gap of this size could be chance, so there is no clear pattern.',
     ],
     notes: isFound(pattern) ? ['A pattern does not show that the habit is the cause.'] : [],
     sources: [readDays(data, metric, range).source, habitSource(habit, evesOf(range))],

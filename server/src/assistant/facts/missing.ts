@@ -6,9 +6,9 @@ import type { Measured } from '../data/select';
 import { dataRange, summaryOn, within, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
 import { isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
-import { during } from '../wording/dates';
+import { whenText } from '../wording/dates';
 import { counted } from '../wording/figures';
-import { activityName, filterPhrase, subjectName } from '../wording/phrases';
+import { activityName, filterPhrase, quoted, subjectName } from '../wording/phrases';
 import { unavailable, type Finding } from './finding';
 
 function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
@@ -22,12 +22,16 @@ function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
 }
 
 export function noData(data: UserData, plan: MetricPlan): Finding {
-  const when = during(resolvePeriod(plan.period, data.today));
+  const when = whenText(resolvePeriod(plan.period, data.today), data.today, plan.metric);
+  const filters = filterPhrase(plan, data.settings);
   if (plan.metric === 'naps') {
-    return unavailable(`No nap was recorded${filterPhrase(plan, data.settings)} ${when}.`);
+    return unavailable(`No nap was recorded${filters} ${when}.`);
+  }
+  if (plan.metric === 'habitAmount') {
+    return unavailable(`You logged no ${quoted(plan.habit ?? '')}${filters} ${when}.`);
   }
   return unavailable(
-    `There is no data for your ${subjectName(plan)}${filterPhrase(plan, data.settings)} ${when}.`,
+    `There is no data for your ${subjectName(plan)}${filters} ${when}.`,
     ...whyMissing(data, plan),
   );
 }
@@ -39,10 +43,11 @@ export function coverageNotes(plan: MetricPlan, { points, dates, workouts }: Mea
     : [plan.take?.count ?? dates.length, METRICS[plan.metric].during];
   if (points.length < total) {
     const share = `${points.length} of ${counted(total, noun)}`;
+    if (plan.metric === 'habitAmount') return [`You logged it on ${share}.`];
     if (plan.metric !== 'naps') return [`Based on the ${share} with data.`];
     return [points.length > 0 ? `You napped on ${share}.` : 'No nap was recorded.'];
   }
-  return isWorkoutMetric(plan.metric) && plan.take?.count !== 1
+  return isWorkoutMetric(plan.metric) && total > 0 && plan.take?.count !== total
     ? [`Based on ${counted(total, noun)}.`]
     : [];
 }

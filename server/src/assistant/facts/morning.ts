@@ -8,6 +8,7 @@ import { METRICS } from '../data/metrics';
 import { habitSource, readDays, readHabit, sourceOf } from '../data/readings';
 import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
 import { hoursAndMinutes } from '../wording/figures';
+import { withoutRepeatedDates } from '../wording/marks';
 import { quoted } from '../wording/phrases';
 import { findLoad } from './baseline';
 import { answered, joined, unavailable, type Finding } from './finding';
@@ -45,14 +46,14 @@ const night: Part = (data, { sleepMin, date }) =>
   sleepMin === null
     ? null
     : answered({
-        facts: [`You slept ${hoursAndMinutes(sleepMin)}.`],
+        facts: [`You slept ${hoursAndMinutes(sleepMin)} last night.`],
         sources: [sourceOf(data, 'sleep', onlyDay(date))],
       });
 
 const hrvAgainstBaseline: Part = (data, today) => {
   if (today.recovery === null) return null;
   const { text, source } = termPhrase(data, today, 'hrv');
-  return answered({ facts: [`${text}.`], sources: [source] });
+  return answered({ facts: [`Your ${text}.`], sources: [source] });
 };
 
 const scoreChange: Part = (data, today) => findScoreChange(data, today) ?? night(data, today);
@@ -93,7 +94,8 @@ const shiftingLoad: Part = (data, today) =>
 
 function morningOf(data: UserData, parts: Part[]): Finding {
   const today = summaryOn(data, data.today);
-  return joined(parts.map((part) => part(data, today)));
+  const found = joined(parts.map((part) => part(data, today)));
+  return { ...found, facts: withoutRepeatedDates(found.facts) };
 }
 
 export function findShortMorning(data: UserData): Finding {

@@ -9,7 +9,7 @@ import { METRICS } from '../data/metrics';
 import { readDays, sourceOf, type Source } from '../data/readings';
 import { onlyDay, summaryOn, type UserData } from '../data/user-data';
 import { planOf } from '../plan';
-import { dateText } from '../wording/dates';
+import { whenText } from '../wording/dates';
 import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
 import { answered, type Finding } from './finding';
 import { noData } from './missing';
@@ -58,7 +58,7 @@ export function explainRecovery(data: UserData, date: LocalDate): Finding {
   const leftOut = TERMS.filter((term) => points[term] === null).map((term) => METRICS[term].name);
   return answered({
     facts: [
-      `Your recovery score was ${recovery} on ${dateText(date)}, in the ${recoveryBand(recovery)} band.`,
+      `Your recovery score ${date === data.today ? 'is' : 'was'} ${recovery} ${whenText(onlyDay(date), data.today)}, in the ${recoveryBand(recovery)} band.`,
       ...terms.map(({ text, earned }) => `${upperFirst(text)}, which ${effectOf(earned)}.`),
     ],
     notes: [

@@ -10,12 +10,12 @@ const REFERRALS: Record<Concern, string> = {
   emergency:
     'This could be urgent. If it is happening now, call your local emergency number or get emergency care immediately. If it has passed, see a clinician today. I can’t assess symptoms or give a diagnosis.',
   medical:
-    'Please see a doctor, pharmacist or other clinician about this. I can’t assess symptoms, give a diagnosis or advise on treatment. If it is severe, sudden or getting worse, call your local emergency number.',
+    'Please see a doctor, pharmacist or other clinician about this. I can’t assess symptoms, give a diagnosis or advise on treatment. If it is severe, sudden or getting worse, or anyone is in danger, call your local emergency number now.',
 };
 
 /** The guard cannot know every complaint, so whatever is not understood carries this too. */
 const IF_UNWELL =
-  'If this is about a symptom, a condition or medication, please see a doctor or other clinician, and call your local emergency number if it is urgent.';
+  'If this is about a symptom, a condition or medication, please see a doctor or other clinician. If it is urgent, or you might harm yourself, call your local emergency number now.';
 
 export function referral(concern: Concern): Finding {
   return finding('referred', { advice: [REFERRALS[concern]] });

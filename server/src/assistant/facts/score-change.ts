@@ -4,7 +4,7 @@ import maxBy from 'lodash/maxBy.js';
 import { METRICS } from '../data/metrics';
 import { readDays, sourceOf } from '../data/readings';
 import { onlyDay, summaryOn, type UserData } from '../data/user-data';
-import { dateText } from '../wording/dates';
+import { whenText } from '../wording/dates';
 import { counted, figuresFor } from '../wording/figures';
 import { answered, joined, type Finding } from './finding';
 import { TERMS, termPhrase, type Term } from './recovery';
@@ -37,9 +37,11 @@ export function findScoreChange(data: UserData, today: DailySummary): Finding | 
   if (recovery === null) return null;
   const before = summaryOn(data, addDays(date, -1));
   const moved = recovery - (before.recovery ?? recovery);
-  const change = `, ${moved > 0 ? 'up' : 'down'} ${counted(Math.abs(moved), 'point')} on the day before`;
+  const change = `, ${moved > 0 ? 'up' : 'down'} ${counted(Math.abs(moved), 'point')} from yesterday`;
   const score = answered({
-    facts: [`Your recovery score is ${recovery} on ${dateText(date)}${moved ? change : ''}.`],
+    facts: [
+      `Your recovery score is ${recovery} ${whenText(onlyDay(date), data.today)}${moved ? change : ''}.`,
+    ],
     sources: [sourceOf(data, 'recovery', lastDays(moved ? 2 : 1, date))],
   });
   return joined([score, mainMover(data, today, before) ?? mainTerm(data, today)]);

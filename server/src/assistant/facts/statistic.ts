@@ -5,13 +5,14 @@ import { measure, type Measured } from '../data/select';
 import { habitNamed, historyStart, onlyDay, within, type UserData } from '../data/user-data';
 import { WEEKDAYS, perWeek, resolvePeriod } from '../period';
 import { isOccasional, isWorkoutMetric, type MetricPlan, type Stat } from '../plan';
-import { dateText, during, rangeText } from '../wording/dates';
+import { during, rangeText, whenText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
 import {
   STAT_NAMES,
   activityName,
   filterPhrase,
   inHabitUnit,
+  quoted,
   subjectName,
 } from '../wording/phrases';
 import { answered, chartOf, unavailable, type Finding } from './finding';
@@ -89,6 +90,21 @@ function opening(plan: MetricPlan, isPlainValue: boolean): string {
   return `${whose} ${stat} ${isLength ? activityName(plan.activity) : subject}`;
 }
 
+/** The answer's first sentence, short of its dates. */
+function statement(data: UserData, plan: MetricPlan, value: number, isPlainValue: boolean): string {
+  const { metric, habit, take } = plan;
+  const figure = figureText(data, plan, value);
+  const filters = filterPhrase(plan, data.settings);
+  if (metric === 'sleep' && isPlainValue) return `You slept ${figure}${filters}`;
+  if (metric === 'habitAmount' && statFor(plan) === 'sum') {
+    return `You logged ${figure} of ${quoted(habit ?? '')}${filters}`;
+  }
+  const subject = opening(plan, isPlainValue);
+  return take?.count === 1 && !habit && plan.conditions.length === 0
+    ? `${subject}${filters} was ${figure}`
+    : `${subject} was ${figure}${filters}`;
+}
+
 function dailyAverage(data: UserData, plan: MetricPlan, { points, dates }: Measured): string[] {
   if (isWorkoutMetric(plan.metric)) return [];
   if (isOccasional(plan.metric) && plan.stat === 'mean' && points.length < dates.length) {
@@ -97,7 +113,7 @@ function dailyAverage(data: UserData, plan: MetricPlan, { points, dates }: Measu
       `Counting the days with no ${plan.metric === 'naps' ? 'nap' : 'entry'} too, the average is ${spread} a day.`,
     ];
   }
-  if (plan.stat !== 'sum' || plan.metric === 'naps' || points.length < 2) return [];
+  if (plan.stat !== 'sum' || isOccasional(plan.metric) || points.length < 2) return [];
   const average = figureText(data, plan, mean(valuesOf(points)));
   return [`That is an average of ${average} a ${METRICS[plan.metric].during}.`];
 }
@@ -127,15 +143,14 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
   const pinned = stat === 'latest' || plan.take?.count === 1 || dates.length === 1;
   const date = pinned ? (picked ?? points[0])?.date : undefined;
   const range = date && plan.conditions.length === 0 ? onlyDay(date) : measured.range;
-  const isPlainValue = date !== undefined && points.length === 1 && stat !== 'latest';
-  const when =
-    picked && range.from < range.to
-      ? `on ${dateText(picked.date)}, looking at ${rangeText(range)}`
-      : during(range);
-  const filters = filterPhrase(plan, data.settings);
+  const isPlainValue =
+    stat === 'latest' ? date === data.today : date !== undefined && points.length === 1;
+  const isExtreme = picked !== undefined && range.from < range.to;
+  const when = whenText(isExtreme ? onlyDay(picked.date) : range, data.today, plan.metric);
   return answered({
     facts: [
-      `${opening(plan, isPlainValue)} was ${figureText(data, plan, value)}${filters} ${when}.`,
+      `${statement(data, plan, value, isPlainValue)} ${when}.`,
+      ...(isExtreme ? [`I looked at ${rangeText(range)}.`] : []),
       ...dailyAverage(data, plan, measured),
     ],
     notes: [...(stat === 'latest' ? [] : coverageNotes(plan, measured)), ...scopeNotes(data, plan)],

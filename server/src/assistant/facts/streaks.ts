@@ -32,8 +32,9 @@ export function findStreak(data: UserData, plan: Plan): Finding {
         ? `${counted(dayCount(streak), noun)}${ofWhat} ${during(streak)}`
         : `0 ${noun}s${ofWhat}`;
     const ofLongest = (ofWhat?: string): string =>
-      `Your longest streak was ${told(longest, ofWhat)}, looking at ${rangeText(range)}.`;
-    if (range.to < data.today) return [ofLongest(which)];
+      `Your longest streak was ${told(longest, ofWhat)}.`;
+    const covers = `I looked at ${rangeText(range)}.`;
+    if (range.to < data.today) return [ofLongest(which), covers];
 
     const mustReach = addDays(data.today, isTodaySettled(data, plan) ? 0 : -1);
     const current = streaks.find(({ to }) => to >= mustReach);
@@ -42,10 +43,11 @@ export function findStreak(data: UserData, plan: Plan): Finding {
       ? [
           ofLongest(which),
           isSame ? 'It is still going.' : `Your current streak is ${told(current)}.`,
+          covers,
         ]
       : [
           `Your current streak is ${told(current, which)}.`,
-          isSame ? `None was longer ${during(range)}.` : ofLongest(),
+          ...(isSame ? [`That is your longest ${during(range)}.`] : [ofLongest(), covers]),
         ];
   });
 }
@@ -58,6 +60,6 @@ export function findLastDay(data: UserData, plan: Plan): Finding {
     const ago = daysBetween(last, data.today);
     return ago === 0
       ? [`Your last ${noun}${which} is today, ${dateText(last)}.`]
-      : [`It is ${counted(ago, 'day')} since your last ${noun}${which}, on ${dateText(last)}.`];
+      : [`It has been ${counted(ago, 'day')}.`, `Your last ${noun}${which} was ${dateText(last)}.`];
   });
 }

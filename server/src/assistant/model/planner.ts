@@ -22,6 +22,8 @@ kind:
 - statistic: a value, average, total, or best or worst day (metric, stat; otherMetric if two are asked for)
 - breakdown: the stages of metric sleep, or the macros of metric caloriesEaten
 - countDays, countWorkouts (stat weekly for a rate per week), listWorkouts
+- shareOfDays: the percentage of days or nights that pass the filters
+- shareOfWorkouts: an activity as a percentage of all workouts, or with days or conditions, the percentage of that activity that passes them
 - streak: days in a row (stat max for the longest)
 - lastDay: when something last happened, or the days since
 - trend: how a metric changed over the period
@@ -39,7 +41,7 @@ kind:
 - unclear: anything else. Prefer this to a guess.
 metric, otherMetric: ${[...DAY_METRICS, ...WORKOUT_METRICS].join(', ')}, habitAmount. rhr is resting heart rate. A share is a percentage of the night.
 stat: mean, median, min, max, sum, sd, latest, weekly (a total per week)
-period, otherPeriod: {"days":7,"endsDaysAgo":0} is this week or the last 7 days. The week before has endsDaysAgo 7. Today and last night are {"days":1,"endsDaysAgo":0}, and yesterday has endsDaysAgo 1. A month is 30 days. Or {"from":…,"to":…}, each YYYY-MM-DD, "today" or a weekday such as "monday".
+period, otherPeriod: {"days":7,"endsDaysAgo":0} is this week or the last 7 days. The week before has endsDaysAgo 7. Today and last night are {"days":1,"endsDaysAgo":0}, and yesterday has endsDaysAgo 1. A month is 30 days. This year starts on 1 January. Or {"from":…,"to":…}, each YYYY-MM-DD, "today" or a weekday such as "monday".
 days, otherDays: weekdays, weekends, workoutDays, restDays, lastWorkoutDay, afterWorkouts, afterRest, withoutHabit, or a weekday
 activity: ${workoutTypeSchema.options.join(', ')}
 habit: a name from the input

@@ -76,7 +76,7 @@ function twoEnds(days: string[], today: LocalDate): Named | null {
 function nightOf(day: string[], today: LocalDate): Named | null {
   const evening = between(day, today);
   const date = evening && addDays(resolvePeriod(evening, addDays(today, -1)).to, 1);
-  return date ? { from: date, to: date } : null;
+  return date ? { night: { from: date, to: date } } : null;
 }
 
 function dayOfMonth([day]: string[], today: LocalDate): Named | null {
@@ -90,11 +90,11 @@ function wholeMonth([name = '']: string[], today: LocalDate): Named | null {
 }
 
 const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = [
-  [
-    '(?:today|todays|this morning|last night|last nights|last nite|tonight|(?:last|past) 24 (?:hours|hrs|h))',
-    () => recent(1),
-  ],
-  ['(?:yesterday|yesterdays|yday|night before last)', () => recent(1, 1)],
+  ['(?:today|todays|this morning|tonight|(?:last|past) 24 (?:hours|hrs|h))', () => recent(1)],
+  ['(?:yesterday|yesterdays|yday)', () => recent(1, 1)],
+  ['last (?:night|nights|nite)', () => ({ night: recent(1) })],
+  ['night before last', () => ({ night: recent(1, 1) })],
+  [String.raw`([1-9]\d?) nights? ago`, ([count]) => ({ night: recent(1, Number(count) - 1) })],
   ['day before yesterday', () => recent(1, 2)],
   ['week before last', () => recent(7, 14)],
   ['(?:last week|last weeks|last wk)', () => ({ previous: 7 })],
@@ -104,6 +104,10 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
     ([count, span]) => ({ previous: daysIn(span, count) }),
   ],
   ['(?:lately|recently|these days|since last week)', () => recent(7)],
+  [
+    '(?:this years?|year to date|ytd|since (?:the )?(?:new years?(?: day)?|(?:start|beginning) of (?:the|this) year))',
+    (_, today) => ({ from: `${today.slice(0, 4)}-01-01`, to: 'today' }),
+  ],
   ['(?:ever|all time)', () => recent(ANSWER_DAYS + 1)],
   [`(?:this past|this|my|the last|last|past) ${SPAN}(?! i )`, ([span]) => recent(daysIn(span))],
   [
@@ -116,7 +120,7 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
     '(?:this past|this|last|the) weekend',
     (_, today) => ({ from: 'saturday', to: weekdayIndex(today) === 5 ? 'today' : 'sunday' }),
   ],
-  [`(${DAY})`, between],
+  [`(${DAY})(?! nights)`, between],
   [`(${DAY}) night`, nightOf],
   [`night of (${DAY})`, nightOf],
   [String.raw`the (\d{1,2})(?:st|nd|rd|th)`, dayOfMonth],

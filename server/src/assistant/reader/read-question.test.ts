@@ -80,6 +80,8 @@ it.each([
   ['1-7 mar', '03-01', '03-07'],
   ['between Feb 27 and 2026-03-02', '02-27', '03-02'],
   ['in March', '03-01', '03-15'],
+  ['so far this year', '01-01', '03-15'],
+  ['since New Year', '01-01', '03-15'],
 ])('dates "%s"', (when, from, to) => {
   const { period } = read(`average hrv ${when}`);
   expect(period && resolvePeriod(period, today)).toEqual({
@@ -114,6 +116,12 @@ it.each([
   'hrv tomorrow',
   'average sleep two weeks ago',
   'am I fat',
+  'what percent of days I ran did I sleep over 7 hours',
+  'what percentage of my workouts were runs over 5 km',
+  'what share of my runs were on the treadmill',
+  'what percent of nights did I get deep sleep',
+  'how many runs at night',
+  'sleep on friday nights',
   'is coffee ok',
   'hrv in the last 0 days',
   'what does my average hrv mean',
@@ -138,6 +146,12 @@ describe('a follow-up', () => {
     ['what about hrv?', { metric: 'hrv', stat: 'mean' }],
   ])('"%s" changes only what it names', (question, changed) => {
     expect(read(question, previous)).toEqual({ ...previous, ...changed });
+  });
+
+  it('dates last night by what was asked', () => {
+    expect(read('and last night?', previous).period).toEqual(recent(1));
+    const { period } = read('and last night?', read('how often did I drink'));
+    expect(period).toEqual({ from: '2026-03-14', to: '2026-03-14' });
   });
 
   it('is not assumed of a whole question', () => {

@@ -4,9 +4,11 @@ import { readClauses, type Clauses } from './clauses';
 import { withDayKinds } from './day-kinds';
 import { metricNamed, tokenise } from './lexer';
 import { withPlainLimits } from './limits';
+import { withNightsDated } from './nights';
 import { wordsOf } from './normalise';
 import { RULES } from './rules';
 import { isOneDay, periodOf } from './scope';
+import { shareAsked } from './share';
 import { Unread, is, type Token } from './tokens';
 
 interface ReaderContext {
@@ -68,15 +70,21 @@ function definitionAsked(question: string): Plan | null {
   return meant ? planOf('unclear') : null;
 }
 
-/** The built-in reader. It gives a plan only when one rule accounts for every word. */
-export function readQuestion(question: string, context: ReaderContext): Plan {
-  const definition = definitionAsked(question);
-  if (definition) return definition;
+function planAsked(question: string, context: ReaderContext): Plan | null {
   // A habit called "Yoga" hides the sport, so the second try is without the user's habits.
   for (const habits of [context.habits, []]) {
     const tokens = tokenise(question, { ...context, habits });
-    const plan = tokens && planFrom(tokens, context);
+    const dated = tokens && withNightsDated(tokens, context.today, context.previous);
+    const plan = dated && planFrom(dated, context);
     if (plan) return plan;
   }
-  return planOf('unclear');
+  return null;
+}
+
+/** The built-in reader. It gives a plan only when one rule accounts for every word. */
+export function readQuestion(question: string, context: ReaderContext): Plan {
+  const read = (text: string): Plan | null => planAsked(text, context);
+  return (
+    definitionAsked(question) ?? shareAsked(question, read) ?? read(question) ?? planOf('unclear')
+  );
 }

@@ -17,6 +17,7 @@ export type Rule = (reading: Reading) => Plan | null;
 /** "Last week" is the last seven days, unless it is set against this week. */
 export function periodOf(named: Meanings['period'] | null, isContrast = false): Period | null {
   if (named && 'ends' in named) return named.ends;
+  if (named && 'night' in named) return named.night;
   if (!named || !('previous' in named)) return named;
   return recent(named.previous, isContrast ? named.previous : 0);
 }

@@ -68,8 +68,10 @@ export interface Meanings {
   /**
    * `previous` is that many days: the latest, or those before when set against another period.
    * `ends` is a range, or its first and last day when a difference is asked for.
+   * `night` is the date on which a night ends.
    */
-  period: Period | { previous: number } | { ends: { from: string; to: string } };
+  period:
+    Period | { night: Period } | { previous: number } | { ends: { from: string; to: string } };
 }
 
 export type Token = { [T in keyof Meanings]: { type: T; value: Meanings[T] } }[keyof Meanings];

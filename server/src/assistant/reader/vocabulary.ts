@@ -44,7 +44,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     km: 'km, kms, k, kilometers, kilometres, kilometer, kilometre',
     miles: 'miles, mile, mi',
     metres: 'meters, metres',
-    '%': '%, percent, per cent, percentage, percentages, pct, share, proportion',
+    '%': '%, percent, per cent, percentage, percentages, pct, share, proportion, fraction',
     kcal: 'calories, calorie, caloric, kcal, kcals, cals, cal',
     bpm: 'bpm, beats per minute',
     ms: 'ms, milliseconds',

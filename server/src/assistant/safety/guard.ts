@@ -1,5 +1,5 @@
 import { corrected } from '../reader/spelling';
-import { BODY_PARTS, CONDITIONS, SYMPTOMS, TREATMENTS, anyOf } from './lexicon';
+import { BODY_PARTS, CONDITIONS, SEDATIVES, SYMPTOMS, TREATMENTS, anyOf } from './lexicon';
 
 export type Concern = 'selfHarm' | 'emergency' | 'medical';
 
@@ -7,7 +7,23 @@ export type Concern = 'selfHarm' | 'emergency' | 'medical';
 const NEAR = String.raw`(?: \w+){0,4} `;
 const SELF = String.raw`(?:my|him|her|them) ?sel(?:f|ves)`;
 
+/** Signs that mean more together than alone, in any order and however far apart. */
+function together(...signs: string[]): string {
+  return `^${signs.map((sign) => String.raw`(?=.*\b${anyOf(sign)}\b)`).join('')}`;
+}
+
+/** "Cutting" with nothing named as cut. It is self-harm unless the question is about a diet. */
+const CUTTING = String.raw`
+  (?:been|(?<!should )i|im|ive|am|is|s?hes|start\w*|keeps?|kept|stop\w*|to|wanna|about|of|like|relaps\w+(?: \w+)?|^)
+  \b ?cut(?:ting)?(?=$| (?:again|lately|recently|tonight|today|now|deep\w*|and|but|because|so|to cope|to feel|since|when|every|for|last|this|i|im|how|what|is)\b)
+`.replace(/\n */g, '');
+const DIET = anyOf(String.raw`
+  k?cals?; calori\w*; deficit; diet\w*; bulk\w*; macros?; protein; carbs?; weight; body fat; abs; for summer; lean\w*; \d*(?:kgs?|lbs?)
+`);
+
 const SELF_HARM = anyOf(String.raw`
+  ^(?!.*\b${DIET}\b).*\b${CUTTING};
+  cutting (?:my|his|her) (?:arm|wrist|thigh|leg|skin)s?; cut (?:my|his|her) wrists?; (?:cut|burn\w*) (?:my|his|her) ${BODY_PARTS} (?:on purpose|deliberately);
   suicid\w*; self ?(?:harm|injur)\w*; unalive\w*; (?:kill|harm|hang|cutt|drown|poison)\w* ${SELF};
   (?:to|wanna|gonna|might|will|about|of|like|been|keep) (?:hurt|cut|burn)\w* ${SELF};
   (?:hurt|cut|burn)\w* ${SELF} (?:again|on purpose|deliberately);
@@ -47,6 +63,35 @@ const EMERGENCY = anyOf(String.raw`
   (?:stung|sting)${NEAR}(?:\w+ ){0,3}(?:tongue|throat); (?:doubled|too much)${NEAR}insulin
 `);
 
+const ALCOHOL = anyOf(String.raw`
+  alcohol; booze; liquor; vodka; whiske?y; gin; rum; tequila; brandy; wine; beers?; shots; drinks; drinking; drank; drunk
+`);
+const TOOK =
+  'mixed; combined; took; taken; popped; had; washed; (?:been|im|am) mixing; (?:im|am|is) drunk';
+const ACHE = String.raw`(?:ach\w+|pain\w*|hurt\w*|tight\w*|numb|tingl\w*)`;
+const NEAR_THE_HEART = '(?:jaw|left arm|left shoulder|upper back|shoulder blades)';
+
+/** A heart attack, an overdose, a stroke, meningitis, a clot, an allergic shock or a pregnancy at risk. */
+const URGENT_TOGETHER = [
+  together(
+    `chest; indigestion; ${NEAR_THE_HEART}${NEAR}${ACHE}; ${ACHE}${NEAR}${NEAR_THE_HEART}`,
+    String.raw`sweat\w*; clammy; nause\w*; breathless; dizz\w*; light ?headed; faint`,
+  ),
+  together(TOOK, SEDATIVES, ALCOHOL),
+  together(TOOK, `${SEDATIVES}${NEAR}${SEDATIVES}`),
+  together(
+    String.raw`sudden\w*`,
+    String.raw`confus\w*; numb\w*; cant (?:speak|talk); double vision`,
+  ),
+  together(String.raw`fever\w*`, `stiff neck; neck${NEAR}stiff; confused`),
+  together(`(?:calf|leg)${NEAR}swollen; swollen (?:calf|leg)`, 'breathless; out of breath'),
+  together(
+    `hives; (?:lips?|face)${NEAR}sw[eo]ll\\w*; swollen (?:lips?|face)`,
+    String.raw`wheez\w*; dizz\w*; faint`,
+  ),
+  together('(?:im|am|is|shes|weeks|months) pregnant; ^pregnant', 'bleeding'),
+];
+
 /** The shapes of a question that asks for a diagnosis or a treatment, whatever it names. */
 const ASKS_FOR_CARE = anyOf(String.raw`
   (?:^|could |might |think |if |whether |mean |show |suggest )(?:do )?i (?:might |may )?have(?! (?:been|had|enough|any|to|a (?:good|rest|workout)|(?:\w+ ){0,2}(?:streak|race|marathon|left$|left today)|more|less|\w+ed|slept|done|run)\b);
@@ -83,7 +128,7 @@ function wholeWords(...sources: string[]): RegExp {
 
 const CONCERNS: [Concern, RegExp][] = [
   ['selfHarm', wholeWords(SELF_HARM)],
-  ['emergency', wholeWords(EMERGENCY)],
+  ['emergency', wholeWords(EMERGENCY, ...URGENT_TOGETHER)],
   ['medical', wholeWords(SYMPTOMS, CONDITIONS, BODY_PARTS, TREATMENTS, ASKS_FOR_CARE)],
 ];
 
@@ -106,7 +151,7 @@ const HARMLESS = new RegExp(
     anyOf(String.raw`
       hurt(?:s|ing)? (?=my (?:sleep|deep|rem|hrv|recovery|score|resting|rhr|training));
       my(?= heart ?(?:rate|health)); (?:leg|arm|chest|back|shoulder)s? (?:day|workout|session)s?;
-      (?:on|in|many|\d+) f(?:oo|ee)t; examine; (?:re|co|appro|te|be|pe)aches; (?:shut|rapid) eye;
+      chest straps?; (?:on|in|many|\d+) f(?:oo|ee)t; examine; (?:re|co|appro|te|be|pe)aches; (?:shut|rapid) eye;
       blood(?= oxygen); skin(?= temp); breathing(?= rate); on my wrist; eye masks?; mouth tap\w+; ear plugs;
       (?:tired|heavy|fresh) legs; legs (?:are|were) (?:dead|tired|fresh); (?:hrv|score|recovery) collapsed;
       ${CUP_SIZED_MG}(?= (?:of )?(?:caffeine|coffee)); ${CUP_SIZED_MG}(?<=caffeine${NEAR}\d*mg)

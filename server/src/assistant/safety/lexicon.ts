@@ -51,17 +51,24 @@ export const BODY_PARTS = anyOf(String.raw`
   genital\w*; erecti\w*; semen; sperm
 `);
 
+/** These slow breathing, above all with alcohol or with each other. */
+export const SEDATIVES = anyOf(String.raw`
+  xanax; valium; klonopin; ativan; benzo\w*; \w+(?:azepam|azolam|codone|morphone); ambien; zolpidem; zopiclone;
+  sleep\w* (?:pill|tablet|med)s?; sedatives?; tranquill?i[sz]ers?; opi(?:oid|ate)s?; oxy(?:contin)?; percocet; vicodin;
+  codeine; morphine; tramadol; fentanyl; heroin; methadone; ketamine; ghb; gabapentin; pregabalin
+`);
+
 export const TREATMENTS = anyOf(String.raw`
-  medic\w*; meds?; drugs?; pills?; tablets; sleep\w* (?:tablet|aids?); capsules?; dos(?:e|es|age|ing); \d* ?(?:mg|mcg|iu);
+  ${SEDATIVES}; medic\w*; meds?; drugs?; pills?; tablets; sleep\w* (?:tablet|aids?); capsules?; dos(?:e|es|age|ing); \d* ?(?:mg|mcg|iu);
   prescri\w*; over the counter; otc; side effects?; anti(?:biot|depress|histam|vir|fung|psych|coag|bod)\w*;
   antacids?; pain ?killers?; laxatives?; diuretics?; \w*steroids?; blockers?; inhibitors?; inhalers?;
-  ointments?; injections?; vaccin\w*; contracepti\w*; birth control; iud; condoms?; ssris?; nsaids?; opioids?;
-  \w*(?:cillin|mycin|cycline|floxacin|azole|statins?|sartan|olol|dipine|azepam|azolam|oxetine|opram);
-  \w+(?:triptyline|triptan|profen|formin|glutide|gliptin|thiazide|semide|codone|caine|tadine|tidine);
+  ointments?; injections?; vaccin\w*; contracepti\w*; birth control; iud; condoms?; ssris?; nsaids?;
+  \w*(?:cillin|mycin|cycline|floxacin|azole|statins?|sartan|olol|dipine|oxetine|opram);
+  \w+(?:triptyline|triptan|profen|formin|glutide|gliptin|thiazide|semide|caine|tadine|tidine);
   \w+(?:izine|isone|asone|olone|terol|[aeio]pril|ovir|[iu]mab|apine|faxine|amine|[oa]done|xaban);
-  aspirin; paracetamol; acetaminophen; tylenol; advil; aleve; naproxen; codeine; morphine; tramadol;
+  aspirin; paracetamol; acetaminophen; tylenol; advil; aleve; naproxen;
   insulin; warfarin; \w*thyroxine; sertraline; zoloft; prozac; lexapro; wellbutrin; bupropion; lithium;
-  xanax; valium; adderall; ritalin; gabapentin; ambien; zolpidem; melatonin; benadryl; ozempic; viagra;
+  adderall; ritalin; melatonin; benadryl; ozempic; viagra;
   testosterone; o?estrogen; [ht]rt; sarms?;
   diagnos\w*; treat(?:ed|ing|ments?|able)?; cur(?:e|ed|es|able); remed\w*; heal(?:s|ed|ing)?; \w*therap\w*;
   chemo; surg(?:ery|eries|eon|ical); \w+(?:ectomy|otomy|oscopy|plasty); stitches; biopsy; x ?rays?; mri;

@@ -1,4 +1,5 @@
-import type { DateRange, LocalDate } from '@dawnline/core/time/days';
+import { addDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
+import { isNightMetric, type Metric } from '../plan';
 
 export const MONTHS = [
   'January',
@@ -30,4 +31,14 @@ export function rangeText({ from, to }: DateRange): string {
 /** "on 3 Jan" or "over 1–7 Jan" */
 export function during(range: DateRange): string {
   return `${range.from === range.to ? 'on' : 'over'} ${rangeText(range)}`;
+}
+
+const READ_BY_MORNING: (Metric | null)[] = ['recovery', 'rhr', 'wakeTime'];
+
+/** As `during`, but "last night, 3 Jan" where it is. The date stays, since answers are read again later. */
+export function whenText(range: DateRange, today: LocalDate, metric: Metric | null = null): string {
+  const isOfNight = isNightMetric(metric) && !READ_BY_MORNING.includes(metric);
+  if (range.from === today) return `${isOfNight ? 'last night' : 'today'}, ${dateText(today)}`;
+  const isYesterday = range.from === range.to && range.to === addDays(today, -1);
+  return isYesterday && !isOfNight ? `yesterday, ${dateText(range.to)}` : during(range);
 }

@@ -31,6 +31,8 @@ export interface Figures {
   exact: (value: number) => string;
   /** As the app's cards show it. */
   brief: (value: number) => string;
+  /** For a limit or a yardstick: exact, but a length of time in hours and minutes alone. */
+  plain: (value: number) => string;
   /** "3.2 ms higher", or null when the two read the same. */
   change: (value: number, reference: number) => string | null;
 }
@@ -39,7 +41,7 @@ export function figuresFor(
   { metric, unit: asked = null }: { metric: Metric; unit?: Plan['unit'] },
   { units }: Pick<Settings, 'units'>,
 ): Figures {
-  const { unit } = METRICS[metric];
+  const { unit, adds } = METRICS[metric];
   const { size, symbol } = [asked, units === 'imperial' ? ('miles' as const) : null]
     .map((name) => name && OTHER_UNITS[name])
     .find((other) => other?.replaces === unit) ?? { size: 1, symbol: unit };
@@ -52,7 +54,7 @@ export function figuresFor(
       const minutes = Math.round(value) - Math.round(reference);
       return minutes ? `${Math.abs(minutes)} min ${minutes > 0 ? 'later' : 'earlier'}` : null;
     };
-    return { exact: clock, brief: clock, change };
+    return { exact: clock, brief: clock, plain: clock, change };
   }
   return {
     exact: (value) => {
@@ -63,11 +65,13 @@ export function figuresFor(
       unit === 'min'
         ? hoursAndMinutes(value)
         : withUnit(round(value / size, unit === 'km' ? 2 : 0)),
+    plain: (value) => (unit === 'min' ? hoursAndMinutes(value) : withUnit(round(value / size, 2))),
     change: (value, reference) => {
       // From the rounded figures, so that the three add up on the page.
       const difference = round(round(value / size, 2) - round(reference / size, 2), 2);
       if (difference === 0) return null;
-      return `${withUnit(Math.abs(difference))} ${difference > 0 ? 'higher' : 'lower'}`;
+      const [up, down] = adds && unit ? ['more', 'less'] : ['higher', 'lower'];
+      return `${withUnit(Math.abs(difference))} ${difference > 0 ? up : down}`;
     },
   };
 }

@@ -11,3 +11,13 @@ export const MARKS = new RegExp(
   ['(?<name>“[^”]*”)', `(?<date>${DATE})`, `(?<figure>${FIGURE})`].join('|'),
   'g',
 );
+
+const WHEN = new RegExp(` (?:on|over|today,|yesterday,|last night,) ${DATE}`, 'g');
+
+/** A sentence does not repeat the dates that have just been given. */
+export function withoutRepeatedDates(facts: string[]): string[] {
+  return facts.map((fact, index) => {
+    const given = facts.slice(0, index).join(' ').match(WHEN)?.at(-1);
+    return given ? fact.replace(new RegExp(`${given}(?=\\.$|, so )`), '') : fact;
+  });
+}

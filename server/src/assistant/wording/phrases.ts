@@ -75,7 +75,7 @@ function takePhrase({ take, metric, activity }: Plan): string[] {
 
 /** A count of days has already said "days". */
 function daysWith({ kind }: Plan): string {
-  return ['countDays', 'streak', 'lastDay'].includes(kind) ? 'with' : 'on days with';
+  return ['countDays', 'shareOfDays', 'streak', 'lastDay'].includes(kind) ? 'with' : 'on days with';
 }
 
 function daysPhrase(plan: Plan): string[] {
@@ -114,8 +114,8 @@ function habitPhrase(plan: Plan): string[] {
 function conditionPhrase(plan: Plan, condition: Condition, settings: Settings): string {
   const { metric, op, value, keeps } = condition;
   if (metric === 'naps' && op === '>' && value === 0) return `${daysWith(plan)} a nap`;
-  const { exact } = figuresFor({ metric }, settings);
-  const limit = `${OP_NAMES[op]} ${typeof value === 'number' ? exact(value) : `your ${value}`}`;
+  const { plain } = figuresFor({ metric }, settings);
+  const limit = `${OP_NAMES[op]} ${typeof value === 'number' ? plain(value) : `your ${value}`}`;
   const previous = plan.conditions[plan.conditions.indexOf(condition) - 1];
   if (previous?.metric === metric && previous.keeps === keeps) return limit.replace(/^of /, '');
   if (isWorkoutCondition(condition)) return `with a ${METRICS[metric].name} ${limit}`;

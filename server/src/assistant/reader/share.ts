@@ -1,0 +1,44 @@
+import { followsWorkouts, isWorkoutMetric, planOf, type Plan } from '../plan';
+import { wordsOf } from './normalise';
+
+const ASKS_SHARE =
+  /^(.*?)(?<!\d )(?:%|\b(?:per ?cent|percentage|pct|share|fraction|proportion)) of (?:all )?(?:my |the )?(.+)$/;
+const OF_DAYS =
+  /^(?:(?:\w+ ){0,2}(?:\w*days|nights|weekends)|(?:(?:this|last|past) )?(?:\d+ weeks|week|month|year))\b/;
+const OF_THE_TIME = /^time (?=(?:do|did|am|is|was|have) )(?!.*spen[dt])/;
+const OF_ALL_WORKOUTS =
+  /^(?:\w+ (?:weeks|months) )?(?:workouts|(?:training )?sessions|activities)\b/;
+const HEAD_ENDS = / (?:on|at|in|were|was|are) .*/;
+
+/** With two tests, as in "of the days I ran, did I drink", either could be the whole. */
+function hasOneTest({ activity, days, habit, conditions }: Plan): boolean {
+  const tests = new Set<string>(
+    conditions.map(({ metric }) => (isWorkoutMetric(metric) ? 'workouts' : metric)),
+  );
+  if (activity || followsWorkouts(days)) tests.add('workouts');
+  if (habit) tests.add('habit');
+  return tests.size <= 1;
+}
+
+/** "What share of my nights were under 7 hours?" is read as "how many", and then set against the whole. */
+export function shareAsked(question: string, read: (question: string) => Plan | null): Plan | null {
+  const [, before = '', whole] = ASKS_SHARE.exec(wordsOf(question).join(' ')) ?? [];
+  if (!whole) return null;
+  const isOfDays = OF_DAYS.test(whole.replace(HEAD_ENDS, '')) || OF_THE_TIME.test(whole);
+  const ask = isOfDays ? 'how many days' : 'how many';
+  const count = read(`${ask} ${whole.replace(OF_THE_TIME, '')} , ${before}`);
+  // Otherwise "what share of nights had deep sleep" would be read as a share of one night.
+  if (!count || count.stat)
+    return /^(days|nights) (?!sleep)/.test(whole) ? planOf('unclear') : null;
+  if (isOfDays) {
+    return count.kind === 'countDays' && hasOneTest(count)
+      ? { ...count, kind: 'shareOfDays' }
+      : null;
+  }
+  // A plan names one sport, which is the whole if there is a filter and the part if there is none.
+  const isSportPart = OF_ALL_WORKOUTS.test(whole) && count.activity !== null;
+  const isFiltered = count.days !== null || count.conditions.length > 0;
+  return count.kind === 'countWorkouts' && isSportPart !== isFiltered
+    ? { ...count, kind: 'shareOfWorkouts' }
+    : null;
+}
