@@ -5,11 +5,12 @@ BEGIN TRANSACTION;
 CREATE TABLE health_days (
     stream text not null,
     day integer not null,
+    -- As packSamples gives them.
     samples text not null,
     primary key (stream, day)
   );
-INSERT INTO "health_days" VALUES('sleep',20766,'[{"id":"com.example.watch-light-1794261600000-1794276000000","source":"watch","writer":"com.example.watch","start":1794261600000,"end":1794276000000,"startZone":null,"endZone":null,"kind":"sleep","stages":[{"stage":"light","start":1794261600000,"end":1794276000000}]}]');
-INSERT INTO "health_days" VALUES('sleep',20767,'[{"id":"com.example.watch-deep-1794276000000-1794281400000","source":"watch","writer":"com.example.watch","start":1794276000000,"end":1794281400000,"startZone":null,"endZone":null,"kind":"sleep","stages":[{"stage":"deep","start":1794276000000,"end":1794281400000}]},{"id":"com.example.watch-rem-1794281400000-1794287400000","source":"watch","writer":"com.example.watch","start":1794281400000,"end":1794287400000,"startZone":null,"endZone":null,"kind":"sleep","stages":[{"stage":"rem","start":1794281400000,"end":1794287400000}]}]');
+INSERT INTO "health_days" VALUES('sleep',20766,'{"origin":1794261600000,"times":[[0,14400000,[["light",0,14400000]]]],"columns":[["id",["com.example.watch-light-1794261600000-1794276000000"]],["source",["watch"]],["writer",["com.example.watch"]],["startZone",[null]],["endZone",[null]],["kind",["sleep"]]]}');
+INSERT INTO "health_days" VALUES('sleep',20767,'{"origin":1794276000000,"times":[[0,5400000,[["deep",0,5400000]]],[5400000,11400000,[["rem",5400000,11400000]]]],"columns":[["id",["com.example.watch-deep-1794276000000-1794281400000","com.example.watch-rem-1794281400000-1794287400000"]],["source",["watch"]],["writer",["com.example.watch"]],["startZone",[null]],["endZone",[null]],["kind",["sleep"]]]}');
 CREATE TABLE health_ids (
     stream text not null,
     id text not null,

@@ -86,6 +86,7 @@ function energySample({ writer, kcal }: EnergyTotal, day: Day): Sample {
     type: 'active_energy_kcal',
     method: 'daily',
     value: Math.round(kcal),
+    writtenAt: null,
   };
 }
 

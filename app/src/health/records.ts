@@ -67,16 +67,18 @@ function sessionsOf(
   samples: SampleOf<'sleep'>[],
   context: RecordContext,
 ): { sessions: HealthDrafts['sleep']; skippedIds: string[] } {
-  const allPieces = samples.flatMap((sample) =>
-    sample.stages.map(({ stage, start, end }) => ({ stage, start, end, sample })),
-  );
+  const allPieces: (StageSpan & { sample: Sample })[] = [];
+  for (const sample of samples) {
+    for (const { stage, start, end } of sample.stages)
+      allPieces.push({ stage, start, end, sample });
+  }
   const [storable, endless] = partition(stitchSleep(withoutLongWaking(allPieces)), isStorable);
   const sessions = storable.map(({ sleep, pieces }): HealthDrafts['sleep'][number] => {
     const id = recordId(context.store, writer, sleep.start);
     const assumed = context.assumedZones({ id, writer, start: sleep.start, end: sleep.end });
     const endOffsetMin = offsetAt(
       sleep.end,
-      maxBy(pieces, 'end')?.sample.endZone ?? assumed.endZone,
+      maxBy(pieces, ({ end }) => end)?.sample.endZone ?? assumed.endZone,
     );
     return {
       ...sleep,

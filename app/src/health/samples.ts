@@ -57,7 +57,7 @@ const anySampleSchema = z.discriminatedUnion('kind', [
       kind: z.literal('vitals'),
       ...vitalSampleSchema.pick({ type: true, method: true, value: true }).shape,
       /** Only Health Connect tells. */
-      writtenAt: z.number().optional(),
+      writtenAt: z.number().nullable(),
     })
     .refine(
       (vital) => lengthOf(vital) >= 0 && vital.value <= HIGHEST_READING[VITAL_METRICS[vital.type]],

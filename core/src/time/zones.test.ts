@@ -13,6 +13,14 @@ describe('zones', () => {
     expect(offsetInZone(instant, 'America/St_Johns')).toBe(-150);
   });
 
+  it.each([
+    ['America/New_York', '2026-03-08T07:00Z', -300, -240],
+    ['Asia/Jerusalem', '2026-03-27T00:00Z', 120, 180],
+  ])('changes the offset of %s exactly at %s', (zone, time, before, after) => {
+    const change = Date.parse(time);
+    expect([offsetInZone(change - 1, zone), offsetInZone(change, zone)]).toEqual([before, after]);
+  });
+
   it('finds a clock time on the days the clocks change', () => {
     expect(iso(instantInZone('2026-03-08', 150, 'America/New_York'))).toBe('2026-03-08T07:30');
     expect(iso(instantInZone('2026-03-08', 420, 'America/New_York'))).toBe('2026-03-08T11:00');

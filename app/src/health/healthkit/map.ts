@@ -84,13 +84,27 @@ export function readingSample(
   type: VitalSample['type'],
   sample: BaseSample & { quantity: number },
 ): Sample {
-  return { kind: 'vitals', type, method: 'reading', value: sample.quantity, ...baseOf(sample) };
+  return {
+    kind: 'vitals',
+    type,
+    method: 'reading',
+    value: sample.quantity,
+    writtenAt: null,
+    ...baseOf(sample),
+  };
 }
 
 export function beatsSample(series: HeartbeatSeriesSample): Sample | null {
   const value = rmssdFromBeats(series.heartbeats);
   if (value === null) return null;
-  return { kind: 'vitals', type: 'hrv_rmssd_ms', method: 'beats', value, ...baseOf(series) };
+  return {
+    kind: 'vitals',
+    type: 'hrv_rmssd_ms',
+    method: 'beats',
+    value,
+    writtenAt: null,
+    ...baseOf(series),
+  };
 }
 
 export function workoutSample(workout: WorkoutSample & HeartRate): Sample {

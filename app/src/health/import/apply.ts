@@ -1,5 +1,6 @@
 import { clusterSpans, type Span } from '@dawnline/core/time/spans';
 import { localDateAt } from '@dawnline/core/time/zones';
+import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
@@ -15,9 +16,13 @@ import { noteSkipped, replaceSamples, samplesById, samplesStartingIn } from './s
 /** Far enough around these samples to hold every night that one of them is part of. */
 function surroundings(samples: Sample[]): Span {
   return {
-    start: (minBy(samples, 'start')?.start ?? 0) - MAX_SESSION_MS,
-    end: (maxBy(samples, 'end')?.end ?? 0) + MAX_SESSION_MS,
+    start: (minBy(samples, ({ start }) => start)?.start ?? 0) - MAX_SESSION_MS,
+    end: (maxBy(samples, ({ end }) => end)?.end ?? 0) + MAX_SESSION_MS,
   };
+}
+
+function idsOf(samples: Sample[]): string[] {
+  return samples.map(({ id }) => id);
 }
 
 function kindOf(stream: Stream): Sample['kind'] {
@@ -42,7 +47,7 @@ export async function restoreRecords(
   { samples, covered }: WindowRead,
 ): Promise<void> {
   const span = { start: covered.start - MAX_SESSION_MS, end: covered.end };
-  const readIds = new Set(samples.map(({ id }) => id));
+  const readIds = new Set(idsOf(samples));
   const held = (await samplesStartingIn(tx, stream, span)).filter(({ id }) => readIds.has(id));
   if (held.length === 0) return;
   const kind = kindOf(stream);
@@ -58,7 +63,7 @@ export async function applyChanges(
   changes: Batch & { deletedIds: string[] },
 ): Promise<boolean> {
   await noteSkipped(tx, changes.skippedIds);
-  const named = [...changes.samples.map(({ id }) => id), ...changes.deletedIds];
+  const named = idsOf(changes.samples).concat(changes.deletedIds);
   const outgoing = new Map((await samplesById(tx, stream, named)).map((held) => [held.id, held]));
   const incoming = new Set<Sample>();
   for (const sample of changes.samples) {
@@ -97,9 +102,8 @@ export async function applyWindow(
 ): Promise<boolean> {
   const { samples, skippedIds, covered } = read;
   if (samples.length + skippedIds.length === 0) return false;
-  const start = Math.max(covered.start, minBy(samples, 'start')?.start ?? covered.end);
-  const present = new Set([...samples.map(({ id }) => id), ...skippedIds]);
+  const start = Math.max(covered.start, minBy(samples, ({ start }) => start)?.start ?? covered.end);
   const held = await samplesStartingIn(tx, stream, { start, end: covered.end });
-  const deletedIds = held.map(({ id }) => id).filter((id) => !present.has(id));
+  const deletedIds = difference(idsOf(held), idsOf(samples), skippedIds);
   return applyChanges(tx, reader, stream, { ...read, deletedIds });
 }

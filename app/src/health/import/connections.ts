@@ -55,7 +55,7 @@ export function noteMetrics(
   const fromWatch = samples.filter(({ source }) => source === 'watch');
   state.storeMetrics = union(state.storeMetrics, metricsIn(stream, samples));
   state.watchMetrics = union(state.watchMetrics, metricsIn(stream, fromWatch));
-  const latest = Math.min(maxBy(fromWatch, 'end')?.end ?? 0, now);
+  const latest = Math.min(maxBy(fromWatch, ({ end }) => end)?.end ?? 0, now);
   if (latest > 0) state.lastWatchReadingAt = Math.max(latest, state.lastWatchReadingAt ?? 0);
 }
 

@@ -7,6 +7,7 @@ import type { Sql } from '@/data/database/database';
 import type { SqlValue } from '@/data/database/sqlite';
 import type { Sample } from '../samples';
 import type { Stream } from '../source';
+import { packSamples, unpackSamples } from './packed-samples';
 
 const IN_LIST = 'in (select value from json_each(?))';
 const ROWS_AT_ONCE = 300;
@@ -26,7 +27,7 @@ async function samplesOfDays(
     stream,
     ...params,
   );
-  return rows.flatMap(({ samples }) => JSON.parse(samples) as Sample[]);
+  return rows.flatMap(({ samples }) => unpackSamples(samples));
 }
 
 export async function samplesStartingIn(sql: Sql, stream: Stream, span: Span): Promise<Sample[]> {
@@ -44,6 +45,7 @@ export async function samplesById(sql: Sql, stream: Stream, ids: string[]): Prom
   const theirDays = `in (select day from json_each(?) cross join health_ids
                          on health_ids.stream = ? and health_ids.id = value)`;
   const near = await samplesOfDays(sql, stream, theirDays, JSON.stringify(ids), stream);
+  if (near.length === 0) return [];
   const wanted = new Set(ids);
   return near.filter(({ id }) => wanted.has(id));
 }
@@ -63,12 +65,14 @@ export async function replaceSamples(
     dayOf(start),
   );
 
-  await run(`delete from health_days where stream = ? and day ${IN_LIST}`, days);
+  const emptied = days.filter((day) => !byDay[day]);
+  if (emptied.length > 0)
+    await run(`delete from health_days where stream = ? and day ${IN_LIST}`, emptied);
   // Bound as text, which spares SQLite from parsing every sample.
   for (const rows of chunk(Object.entries(byDay), ROWS_AT_ONCE)) {
     await sql.run(
-      `insert into health_days values ${rows.map(() => '(?, ?, ?)').join()}`,
-      ...rows.flatMap(([day, samples]) => [stream, day, JSON.stringify(samples)]),
+      `insert or replace into health_days values ${rows.map(() => '(?, ?, ?)').join()}`,
+      ...rows.flatMap(([day, samples]) => [stream, day, packSamples(samples)]),
     );
   }
   if (gone.size > 0)

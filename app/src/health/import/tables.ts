@@ -3,6 +3,7 @@ export const HEALTH_TABLES = `
   create table health_days (
     stream text not null,
     day integer not null,
+    -- As packSamples gives them.
     samples text not null,
     primary key (stream, day)
   );
