@@ -21,7 +21,9 @@ export const push = implement(syncRoutes.push, async ({ services, user, body }) 
       entriesOf: (ids) =>
         readRecordsWhere(writer.tx, user.id, 'habitEntries', inArray(habitEntries.habitId, ids)),
     });
-    await writer.put(writes, stored);
+    // A merge also rewrites rows that were not pushed.
+    const mayHaveMerged = corrections.habits ?? corrections.habitEntries;
+    await writer.put(writes, mayHaveMerged ? await writer.storedFor(writes) : stored);
     return { corrections, refused, cursor: hadMissedNothing ? writer.version : body.cursor };
   });
   return { ...outcome, serverTime: services.now() };

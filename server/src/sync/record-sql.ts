@@ -42,17 +42,21 @@ function upsertRecords(
   collection: Collection,
   records: readonly SyncedRecord[],
   lastVersion: number,
+  areAllNew: boolean,
 ): SQL {
   const { names, typed, replaced } = COLUMN_LISTS[collection];
   const texts = records.map((record) => JSON.stringify(record));
   const sizes = texts.map((text) => Buffer.byteLength(text));
-  return sql`
+  const insert = sql`
     insert into ${TABLE_OF[collection]} (user_id, version, json_bytes, ${names})
     select ${userId}, * from rows from (
       generate_series(${lastVersion + 1}::bigint, ${lastVersion + records.length}),
       unnest(${`{${sizes.join()}}`}::integer[]),
       json_to_recordset(${`[${texts.join()}]`}) as (${typed})
-    )
+    )`;
+  // Allowing for a conflict costs PostgreSQL a second look at the key for every row.
+  if (areAllNew) return insert;
+  return sql`${insert}
     on conflict (user_id, id) do update
     set version = excluded.version, json_bytes = excluded.json_bytes, ${replaced}`;
 }
@@ -61,11 +65,18 @@ function upsertRecords(
 export function upsertChanges(
   userId: string,
   changes: Changes,
+  replaced: Changes,
   lastVersion: number,
 ): { statement: SQL; version: number } {
   let version = lastVersion;
   const upserts = listChanges(changes).map(([collection, records]) => {
-    const upsert = upsertRecords(userId, collection, records, version);
+    const upsert = upsertRecords(
+      userId,
+      collection,
+      records,
+      version,
+      !replaced[collection]?.length,
+    );
     version += records.length;
     return sql`${sql.identifier(`new_${collection}`)} as (${upsert})`;
   });

@@ -20,7 +20,7 @@ import type { ServerServices } from '../services';
 import { rangesOutdatedBy } from './outdated-dates';
 import { readRecordsById } from './read-records';
 import { upsertChanges } from './record-sql';
-import { replaceSummaries } from './summaries';
+import { upsertSummaries } from './summaries';
 import { summaryInputsAfter } from './summary-inputs';
 
 /** Writes one user's records inside a transaction that holds their lock. */
@@ -73,23 +73,31 @@ class RecordWriter {
     return stored;
   }
 
-  /** Stores stamped records as they are, and renews the summaries of their old and new dates. */
+  /**
+   * Stores stamped records as they are, and renews the summaries of their old and new dates.
+   * `replaced` must hold every stored row that has one of their ids.
+   */
   async put(changes: Changes, replaced: Changes): Promise<void> {
     const collections = listChanges(changes).map(([collection]) => collection);
     if (collections.length === 0) return;
     const { tx, user, now } = this;
     const ranges = await rangesOutdatedBy(tx, user.id, [changes, pick(replaced, collections)]);
     const inputs = await summaryInputsAfter(tx, user.id, changes, ranges);
-    const { statement, version } = upsertChanges(user.id, changes, this.version);
+    const { statement, version } = upsertChanges(user.id, changes, replaced, this.version);
     this.version = version;
     // Once the statement is on its way, this process derives while PostgreSQL writes.
-    const [, summaries] = await Promise.all([
+    const [, renewal] = await Promise.all([
       tx.execute(statement),
       setImmediate().then(() =>
-        inputs.flatMap(({ records, ...request }) => deriveSummaries(records, { ...request, now })),
+        upsertSummaries(
+          user.id,
+          inputs.flatMap(({ records, ...request }) =>
+            deriveSummaries(records, { ...request, now }),
+          ),
+        ),
       ),
     ]);
-    await replaceSummaries(tx, user.id, summaries);
+    if (ranges.length > 0) await tx.execute(renewal);
   }
 
   private stampAfter(held: Envelope | undefined): Pick<Envelope, 'updatedAt' | 'updatedBy'> {

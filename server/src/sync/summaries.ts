@@ -27,16 +27,12 @@ export async function readSummaries(
   return datesIn(range).map((date) => stored.get(date) ?? emptySummary(date, now));
 }
 
-export async function replaceSummaries(
-  tx: Executor,
-  userId: string,
-  summaries: DailySummary[],
-): Promise<void> {
-  if (summaries.length === 0) return;
+/** One statement that stores the summaries, and drops the rows of the empty ones. */
+export function upsertSummaries(userId: string, summaries: DailySummary[]): SQL {
   const [empty, filled] = partition(summaries, isEmptySummary);
   const datesOf = (list: DailySummary[]): SQL =>
     sql`${sql.param(list.map(({ date }) => date))}::date[]`;
-  await tx.execute(sql`
+  return sql`
     with emptied as (
       delete from ${dailySummaries} where user_id = ${userId} and date = any(${datesOf(empty)})
     )
@@ -45,5 +41,5 @@ export async function replaceSummaries(
       unnest(${datesOf(filled)}),
       json_array_elements(${JSON.stringify(filled)})
     )
-    on conflict (user_id, date) do update set summary = excluded.summary`);
+    on conflict (user_id, date) do update set summary = excluded.summary`;
 }
