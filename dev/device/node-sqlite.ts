@@ -1,15 +1,16 @@
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import Database from 'libsql';
 import type { Sqlite, SqliteConnection, SqlValue } from '@/data/database/sqlite';
 
-/** Runs a synchronous call as expo-sqlite would: later, and rejecting where it throws. */
-function later<T>(call: () => T): Promise<T> {
-  return Promise.resolve().then(call);
-}
-
-export function connectSqlite(path = ':memory:'): SqliteConnection {
+export function connectSqlite(
+  path = ':memory:',
+  pause = (): Promise<void> => Promise.resolve(),
+): SqliteConnection {
   const database = new Database(path);
+  // Runs a synchronous call as expo-sqlite would: later, and rejecting where it throws.
+  const later = <T>(call: () => T): Promise<T> => pause().then(call);
   return {
     execAsync: (source) => later(() => void database.exec(source)),
     runAsync: (source, params) => later(() => database.prepare(source).run(params)),
@@ -22,7 +23,9 @@ export function connectSqlite(path = ':memory:'): SqliteConnection {
 /** Stands in for expo-sqlite in Node, with its files in a folder. */
 export function sqliteIn(folder: string): Sqlite {
   return {
-    openDatabaseAsync: (name) => later(() => connectSqlite(join(folder, name))),
+    // On a phone SQLite has its own thread, so a long transaction holds up no request.
+    openDatabaseAsync: (name) =>
+      setImmediate().then(() => connectSqlite(join(folder, name), setImmediate)),
     async deleteDatabaseAsync(name) {
       for (const suffix of ['', '-wal', '-shm']) {
         await rm(join(folder, name + suffix), { force: true });

@@ -1,8 +1,8 @@
-import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { describeIssue } from '../api/issues';
 import type { Refusal } from '../api/sync';
 import { COLLECTIONS, recordSchemas, type Changes, type Collection } from '../records/collections';
+import { compiled } from '../records/compiled';
 import { addChange, type SyncedRecord } from './changes';
 import { supersedes } from './last-write';
 
@@ -14,7 +14,6 @@ export interface ScreenedPush {
   refused: Refusal[];
 }
 
-const compiledSchemas = mapValues(recordSchemas, (schema) => z.compile(schema));
 const claimedIdSchema = z.object({ id: z.string() }).catch({ id: '' });
 
 function wasCleaned(sent: Record<string, unknown>, record: Record<string, unknown>): boolean {
@@ -30,7 +29,7 @@ export function screenPush(changes: Partial<Record<Collection, unknown[]>>): Scr
   for (const collection of COLLECTIONS) {
     const latest = new Map<string, SyncedRecord>();
     for (const sent of changes[collection] ?? []) {
-      const parsed = compiledSchemas[collection].safeParse(sent);
+      const parsed = compiled(recordSchemas[collection]).safeParse(sent);
       if (!parsed.success) {
         const { id } = claimedIdSchema.parse(sent);
         const message = describeIssue(parsed.error);

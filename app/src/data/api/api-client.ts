@@ -4,6 +4,7 @@ import {
   type RouteInput,
   type RouteResponse,
 } from '@dawnline/core/api/route';
+import { compiled } from '@dawnline/core/records/compiled';
 import attempt from 'lodash/attempt.js';
 import type { z } from 'zod';
 import { ApiError } from './api-error';
@@ -40,7 +41,7 @@ interface Credentials {
 /** A proxy or a Wi-Fi sign-in page can answer in the server's place, with anything at all. */
 async function readJson<T>(response: Response, schema: z.ZodType<T>): Promise<T> {
   const text = await response.text();
-  const parsed = schema.safeParse(attempt((): unknown => JSON.parse(text)));
+  const parsed = compiled(schema).safeParse(attempt((): unknown => JSON.parse(text)));
   if (!parsed.success) throw new ApiError('unexpected', response.status, 'Unreadable reply');
   return parsed.data;
 }

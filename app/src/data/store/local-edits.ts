@@ -1,4 +1,5 @@
 import { recordSchemas, type Collection } from '@dawnline/core/records/collections';
+import { compiled } from '@dawnline/core/records/compiled';
 import type { Draft } from '@dawnline/core/records/fields';
 import { indexById, type SyncedRecord } from '@dawnline/core/sync/changes';
 import type { Instant } from '@dawnline/core/time/zones';
@@ -37,7 +38,7 @@ export async function editRecords(
 
   const records = [...latest.values()]
     .map((edit) =>
-      recordSchemas[collection].parse({
+      compiled(recordSchemas[collection]).parse({
         ...edit,
         deleted,
         updatedAt: Math.max(stamp, follows(edit.id) + 1),
@@ -70,24 +71,29 @@ export async function editRecords(
 export async function checkEditTimes(writer: Writer, reading: ClockReading): Promise<void> {
   const before = await lastClockReading.read(writer);
   await lastClockReading.write(writer, reading);
-  const unchecked = await writer.all<{ position: number; editedAt: Instant; follows: Instant }>(
-    'select position, edited_at as editedAt, follows from outbox where edited_at is not null',
+  const saves = await writer.all<{ editedAt: Instant; first: number; last: number }>(
+    `select edited_at as editedAt, min(position) as first, max(position) as last
+     from outbox where edited_at is not null group by edited_at`,
   );
-  if (unchecked.length === 0) return;
-  const stamps = unchecked.map(({ position, editedAt, follows }) => [
-    position,
-    Math.max(timeOfEdit(editedAt, before, reading), follows + 1),
-  ]);
+  if (saves.length === 0) return;
+  const timed = saves.map((save) => ({
+    ...save,
+    time: timeOfEdit(save.editedAt, before, reading),
+  }));
   await writer.run(
-    `with edits as materialized (
-       select records.rowid as target, value ->> 1 as stamp
-       from json_each(?) cross join outbox on position = value ->> 0
-       cross join records on records.collection = outbox.collection and records.id = outbox.id
-       where body ->> 'updatedAt' <> value ->> 1
+    `with saves (first, last, edited_at, time) as materialized (
+       select value ->> 'first', value ->> 'last', value ->> 'editedAt', value ->> 'time'
+       from json_each(?)
+     ), edits as materialized (
+       select records.rowid as target, max(time, follows + 1) as stamp
+       from saves cross join outbox
+       on position between first and last and +outbox.edited_at = saves.edited_at
+       cross join records using (collection, id)
+       where body ->> 'updatedAt' <> stamp
      )
      update records set body = json_set(body, '$.updatedAt', stamp)
      from edits where records.rowid = target`,
-    JSON.stringify(stamps),
+    JSON.stringify(timed),
   );
   await writer.run('update outbox set edited_at = null where edited_at is not null');
 }

@@ -47,16 +47,21 @@ export async function hasEditsToSend(sql: Sql): Promise<boolean> {
 }
 
 /** The oldest edits that are ready to go and fit the limits. The first goes whatever its size. */
-export function nextBatch(sql: Sql, limits: BatchLimits): Promise<OutboxEntry[]> {
+export function nextBatch(
+  sql: Sql,
+  limits: BatchLimits,
+  afterPosition = 0,
+): Promise<OutboxEntry[]> {
   return selectEntries(
     sql,
     `with oldest as (
        select position, records.rowid as target, octet_length(body) + 1 as bytes
        from outbox cross join records using (collection, id)
-       where edited_at is null and refusal is null order by position limit ?
+       where position > ? and edited_at is null and refusal is null order by position limit ?
      ), measured as (select *, sum(bytes) over (order by position) as total from oldest)
      select position, collection, body from measured cross join records on records.rowid = target
      where total <= max(?, bytes) order by position`,
+    afterPosition,
     limits.records,
     limits.bytes,
   );

@@ -65,7 +65,7 @@ describe('saving', () => {
   });
 
   test('a full disk refuses the save by name, keeps the rest readable and then recovers', async () => {
-    const big = ['b', 'c', 'd', 'e', 'f'].map((id) => loggedMeal({ id, notes: 'x'.repeat(1000) }));
+    const big = ['b', 'c', 'd', 'e', 'f'].map((id) => loggedMeal({ id, notes: '€'.repeat(1000) }));
     await store.save({ meals: [loggedMeal({ id: 'a' })] });
     await store.read((sql) => sql.all('pragma max_page_count = 1'));
 

@@ -9,6 +9,9 @@ import { storedRecords } from './record-queries';
 import type { Writer } from './record-writes';
 import { summariesIn } from './summary-cache';
 
+// Records run to kilobytes, and a pulled page must fit the cache (in KiB) or it is written twice.
+const PRAGMAS = 'pragma page_size = 16384; pragma cache_size = -8000; pragma journal_mode = wal';
+
 interface Edits {
   /** Creates, replaces or restores records, and queues them for the server. */
   save: (drafts: Drafts) => Promise<void>;
@@ -38,6 +41,7 @@ function transactionOn(writer: Writer, editor: Editor): Transaction {
       }
     },
     async remove(collection, ids) {
+      if (ids.length === 0) return;
       const records = await storedRecords(writer, collection, ids);
       await editRecords(writer, editor, collection, records, { deleted: true });
     },
@@ -48,7 +52,7 @@ export async function openStore(connection: SqliteConnection, editor: Editor): P
   const database = databaseOn(connection);
   const listeners = new Set<Listener>();
   try {
-    await connection.execAsync('pragma journal_mode = wal');
+    await connection.execAsync(PRAGMAS);
     await migrate(database);
   } catch (error) {
     await database.close();

@@ -123,6 +123,19 @@ describe('batches', () => {
     expect(server.records.stored().meals).toHaveLength(1300);
   });
 
+  test('that were read ahead lose no edit made before they leave', async () => {
+    await phone.store.save({ meals: [...longMeals(700), loggedMeal({ kcal: 100 })] });
+    api.network.carry = async (route, handle) => {
+      if (route === syncRoutes.push) await edit(phone, 200);
+      return handle();
+    };
+    await phone.sync();
+    expect([pushes().length, await phone.store.read(countUnsentEdits)]).toEqual([2, 1]);
+
+    await phone.sync();
+    expect(server.records.stored().meals.find(({ id }) => id === 'meal').kcal).toBe(200);
+  });
+
   test('shrink after a time-out, so that a slow link gets through', async () => {
     await phone.store.save({ meals: longMeals(300) });
     const { call } = phone.api;

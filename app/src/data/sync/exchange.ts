@@ -11,7 +11,7 @@ import type { Sql } from '../database/database';
 import { onServerClock, type ClockReading } from '../store/clock';
 import { advanceCursor, readCursor } from '../store/cursor';
 import { checkEditTimes } from '../store/local-edits';
-import { hasEditsToSend, nextBatch, settleBatch } from '../store/outbox';
+import { hasEditsToSend, nextBatch, settleBatch, type OutboxEntry } from '../store/outbox';
 import { applyServerChanges } from '../store/server-changes';
 import { knownHistoryId, requeueEverything } from '../store/server-history';
 import type { Store, Transaction } from '../store/store';
@@ -90,21 +90,28 @@ export function createExchange({
     return storePages(await fetchPage(await store.read(readCursor), refresh));
   }
 
-  async function push(): Promise<void> {
+  function readBatch(after?: OutboxEntry): Promise<OutboxEntry[]> {
     const limits = { records: SYNC_LIMITS.pushRecords, bytes: batchBytes };
-    const batch = await store.read((sql) => nextBatch(sql, limits));
+    return store.read((sql) => nextBatch(sql, limits, after?.position));
+  }
+
+  async function push(batch: OutboxEntry[]): Promise<void> {
     if (batch.length === 0) return;
     const changes = mapValues(groupBy(batch, 'collection'), (entries) =>
       entries.map(({ record }) => record),
     );
     const body = { cursor: await store.read(readCursor), changes };
-    const reply = await api.call(syncRoutes.push, { body });
+    // The next batch is read while this one travels.
+    const [reply, next] = await Promise.all([
+      api.call(syncRoutes.push, { body }),
+      readBatch(batch.at(-1)),
+    ]);
     await store.transaction(async (transaction) => {
       await settleBatch(transaction, batch, reply.refused);
       await applyServerChanges(transaction, reply.corrections);
       await advanceCursor(transaction, body.cursor, reply.cursor);
     });
-    return push();
+    return push(next.length > 0 ? next : await readBatch());
   }
 
   return async ({ refresh }) => {
@@ -113,7 +120,7 @@ export function createExchange({
     const refreshLast = refresh && (await store.read(hasEditsToSend));
     await pull(refresh && !refreshLast);
     try {
-      await push();
+      await push(await readBatch());
       batchBytes = LARGEST_BATCH_BYTES;
     } catch (error) {
       // On a slow link the same batch would time out forever.

@@ -88,7 +88,7 @@ test('a feature’s failing step is reported, and holds up neither records nor o
 
 test('a pull that does not fit the disk is named, and comes again once there is room', async () => {
   const { server, store, sync } = await setUp();
-  const meals = [...'abcdefgh'].map((id) => loggedMeal({ id, notes: 'x'.repeat(1000) }));
+  const meals = [...'abcdefgh'].map((id) => loggedMeal({ id, notes: '€'.repeat(1000) }));
   server.records.save({ meals });
   await store.read((sql) => sql.all('pragma max_page_count = 1'));
   await sync.run();
