@@ -41,11 +41,8 @@ export function statisticsBySlice(
   unit?: string,
 ): QueryStatisticsResponseFromSingleSource[] {
   const origin = anchor.getTime();
-  const slices = groupBy(
-    entries,
-    ({ start }) => origin + Math.floor((start - origin) / sliceMs) * sliceMs,
-  );
-  return Object.entries(slices).flatMap(([start, inSlice]) =>
+  const slices = groupBy(entries, ({ start }) => Math.floor((start - origin) / sliceMs));
+  return Object.entries(slices).flatMap(([index, inSlice]) =>
     sourcesOf(inSlice).map((source) => {
       const own = inSlice.filter(
         ({ item }) => item.sourceRevision?.source.bundleIdentifier === source.bundleIdentifier,
@@ -54,8 +51,8 @@ export function statisticsBySlice(
       return {
         ...statistics,
         source,
-        startDate: new Date(Number(start)),
-        endDate: new Date(Number(start) + sliceMs),
+        startDate: new Date(origin + Number(index) * sliceMs),
+        endDate: new Date(origin + (Number(index) + 1) * sliceMs),
       };
     }),
   );

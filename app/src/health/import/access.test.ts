@@ -70,6 +70,14 @@ describe.each(STORES)('%s', (kind) => {
     expect(historyLimit(await phone.state())).toBeNull();
   });
 
+  test('a history limit inside a wide window still gives the allowed weeks', async () => {
+    const phone = await phoneWith(kind, [night(130), night(100), night(0)]);
+    phone.phone.state.setState({ firstGrantAt: NOW - 90 * DAY_MS });
+    phone.phone.showSheet = async (types) => types.filter((type) => type !== HISTORY_PERMISSION);
+    await phone.connect();
+    expect(await phone.sleep()).toMatchObject([{ date: addDays(TODAY, -100) }, { date: TODAY }]);
+  });
+
   test('partial access is connected, and gives only what is allowed', async () => {
     const phone = await phoneWith(kind, [night(0), watch.restingHr(at(`${TODAY} 07:00`), 50)]);
     phone.phone.showSheet = async (types) => types.filter((type) => type.includes('Resting'));
