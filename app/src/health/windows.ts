@@ -1,6 +1,7 @@
 import { SESSION_GAP_MS } from '@dawnline/core/sleep/stitch';
 import { clusterSpans, type Span } from '@dawnline/core/time/spans';
 import type { Instant } from '@dawnline/core/time/zones';
+import flatten from 'lodash/flatten.js';
 import groupBy from 'lodash/groupBy.js';
 import { readEnergyDays, type Calendar } from './energy';
 import { MAX_SESSION_MS, type Batch, type Sample } from './samples';
@@ -14,9 +15,10 @@ export interface WindowRead extends Batch {
 /** The samples from an instant on, and all of a night that began before it. */
 export function samplesFrom(from: Instant, stream: Stream, samples: Sample[]): Sample[] {
   if (stream !== 'sleep') return samples.filter(({ start }) => start >= from);
-  return Object.values(groupBy(samples, 'writer'))
-    .flatMap((own) => clusterSpans(own, SESSION_GAP_MS))
-    .flatMap((night) => (night.some(({ end }) => end >= from) ? night : []));
+  const nights = Object.values(groupBy(samples, 'writer')).flatMap((own) =>
+    clusterSpans(own, SESSION_GAP_MS),
+  );
+  return flatten(nights.filter((night) => night.some(({ end }) => end >= from)));
 }
 
 /** One stream over a span, in whole nights and whole days. Null if the store refuses it. */

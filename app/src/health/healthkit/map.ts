@@ -76,8 +76,10 @@ export function sleepSample(sample: BaseSample & { value: number }): Sample | nu
   if (sample.value === IN_BED) return null;
   const stage = STAGES[sample.value];
   if (!stage) throw new RangeError(`Unknown sleep value ${sample.value}`);
-  const base = baseOf(sample);
-  return { kind: 'sleep', stages: [{ stage, start: base.start, end: base.end }], ...base };
+  // Spelled out, since most of an import is sleep and a spread is slow.
+  const { id, source, writer, start, end, startZone, endZone } = baseOf(sample);
+  const stages = [{ stage, start, end }];
+  return { kind: 'sleep', id, source, writer, start, end, startZone, endZone, stages };
 }
 
 export function readingSample(

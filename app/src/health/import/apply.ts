@@ -1,6 +1,5 @@
 import { clusterSpans, type Span } from '@dawnline/core/time/spans';
 import { localDateAt } from '@dawnline/core/time/zones';
-import difference from 'lodash/difference.js';
 import isEqual from 'lodash/isEqual.js';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
@@ -104,6 +103,7 @@ export async function applyWindow(
   if (samples.length + skippedIds.length === 0) return false;
   const start = Math.max(covered.start, minBy(samples, ({ start }) => start)?.start ?? covered.end);
   const held = await samplesStartingIn(tx, stream, { start, end: covered.end });
-  const deletedIds = difference(idsOf(held), idsOf(samples), skippedIds);
-  return applyChanges(tx, reader, stream, { ...read, deletedIds });
+  const absent = new Set(idsOf(held));
+  for (const id of idsOf(samples).concat(skippedIds)) absent.delete(id);
+  return applyChanges(tx, reader, stream, { ...read, deletedIds: [...absent] });
 }
