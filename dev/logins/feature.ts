@@ -1,4 +1,6 @@
 import { COLLECTIONS, type Drafts } from '@dawnline/core/records/collections';
+import { DEFAULT_SETTINGS, settingDrafts } from '@dawnline/core/records/settings';
+import { clockTimeInZone } from '@dawnline/core/time/zones';
 import { startSession } from '@dawnline/server/accounts/sessions';
 import { findOrCreateUser, updateUser } from '@dawnline/server/accounts/users';
 import type { Feature } from '@dawnline/server/feature';
@@ -35,7 +37,12 @@ export const testLogins: Feature = {
           premiumExpiresAt: null,
         }),
       });
-      if (days > 0) await topUp(services, user.id, demoHistory(days, timeZone, now));
+      if (days > 0) {
+        // So that Today is full in the small hours too.
+        const isEarly = clockTimeInZone(now, timeZone) < DEFAULT_SETTINGS.briefingTime;
+        const settings = isEarly ? settingDrafts({ briefingTime: '00:00' }) : [];
+        await topUp(services, user.id, { ...demoHistory(days, timeZone, now), settings });
+      }
       return startSession(services, user);
     }),
   ],

@@ -6,6 +6,7 @@ import { Text } from '@/ui/text';
 import { FONT } from '@/ui/tokens';
 
 const NO_BREAK_SPACE = '\u00a0';
+const WORD_JOINER = '\u2060';
 
 const wordsOnly: RenderFunction = ({ key }, children) => (
   <NativeText key={key}>{children}</NativeText>
@@ -32,8 +33,9 @@ const RULES: RenderRules = {
       {children}
     </Text>
   ),
-  // A value never wraps apart from its unit.
-  text: ({ content }) => content.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`),
+  // A value never wraps apart from its unit, nor a range at its dash.
+  text: ({ content }) =>
+    content.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`).replace(/\d–/g, `$&${WORD_JOINER}`),
   textgroup: wordsOnly,
   // An address could carry health data away, so nothing is loaded and nothing opens.
   link: wordsOnly,

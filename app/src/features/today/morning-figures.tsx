@@ -51,13 +51,17 @@ export function MorningFigures({ summary, provided, training, workouts }: Mornin
 
   return (
     <Columns
-      start={essentials}
+      start={
+        <>
+          {essentials}
+          {latestWorkout && <LatestWorkout workout={latestWorkout} />}
+        </>
+      }
       end={
         <>
           <BriefingCard />
           <LastNightCard date={summary.date} />
           <TopPattern />
-          {latestWorkout && <LatestWorkout workout={latestWorkout} />}
         </>
       }
     />
