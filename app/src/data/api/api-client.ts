@@ -13,9 +13,15 @@ const TIMEOUT_MS = 15_000;
 // For what the device cannot split into smaller requests: a file, or a reply that has begun.
 const TRANSFER_TIMEOUT_MS = 60_000;
 
-type InputOf<R extends Route> = unknown extends RouteInput<R> ? [] : [input: RouteInput<R>];
+/** For a body that is JSON already. */
+interface WrittenInput {
+  json: string;
+}
 
-interface AnyInput {
+type InputOf<R extends Route> =
+  unknown extends RouteInput<R> ? [] : [input: RouteInput<R> | WrittenInput];
+
+interface AnyInput extends Partial<WrittenInput> {
   params?: Record<string, string | number>;
   body?: unknown;
 }
@@ -66,7 +72,7 @@ export function createApi(apiUrl: string, credentials?: Credentials): Api {
     },
   });
 
-  async function call(route: Route, { params, body }: AnyInput = {}): Promise<unknown> {
+  async function call(route: Route, { params, body, json }: AnyInput = {}): Promise<unknown> {
     const { url, headers } = locate(route, params);
     const timeout = new AbortController();
     let timer = setTimeout(
@@ -77,7 +83,7 @@ export function createApi(apiUrl: string, credentials?: Credentials): Api {
       const response = await fetch(url, {
         method: route.method,
         headers,
-        body: route.bodyType ? (body as Uint8Array<ArrayBuffer>) : JSON.stringify(body),
+        body: route.bodyType ? (body as Uint8Array<ArrayBuffer>) : (json ?? JSON.stringify(body)),
         signal: timeout.signal,
       });
       clearTimeout(timer);

@@ -1,8 +1,6 @@
 import type { Refusal } from '@dawnline/core/api/sync';
 import type { Collection } from '@dawnline/core/records/collections';
-import type { SyncedRecord } from '@dawnline/core/sync/changes';
 import type { Sql } from '../database/database';
-import type { SqlValue } from '../database/sqlite';
 import type { Writer } from './record-writes';
 
 /** Touched whenever the outbox changes. */
@@ -14,26 +12,13 @@ export const EDITS_TOPIC = 'edits';
 export interface OutboxEntry {
   position: number;
   collection: Collection;
-  record: SyncedRecord;
+  /** The record as JSON. */
+  body: string;
 }
 
 interface BatchLimits {
   records: number;
   bytes: number;
-}
-
-/** Runs a query that gives `position`, `collection` and `body`. */
-export async function selectEntries(
-  sql: Sql,
-  source: string,
-  ...params: SqlValue[]
-): Promise<OutboxEntry[]> {
-  const rows = await sql.all<Omit<OutboxEntry, 'record'> & { body: string }>(source, ...params);
-  return rows.map(({ position, collection, body }) => ({
-    position,
-    collection,
-    record: JSON.parse(body) as SyncedRecord,
-  }));
 }
 
 /** Edits that exist only on this device, refused ones included. */
@@ -52,8 +37,7 @@ export function nextBatch(
   limits: BatchLimits,
   afterPosition = 0,
 ): Promise<OutboxEntry[]> {
-  return selectEntries(
-    sql,
+  return sql.all(
     `with oldest as (
        select position, records.rowid as target, octet_length(body) + 1 as bytes
        from outbox cross join records using (collection, id)

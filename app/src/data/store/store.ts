@@ -9,8 +9,8 @@ import { storedRecords } from './record-queries';
 import type { Writer } from './record-writes';
 import { summariesIn } from './summary-cache';
 
-// Records run to kilobytes, and a pulled page must fit the cache (in KiB) or it is written twice.
-const PRAGMAS = 'pragma page_size = 16384; pragma cache_size = -8000; pragma journal_mode = wal';
+// Records run to kilobytes, and a large write that spills from the cache is written twice.
+const PRAGMAS = 'pragma page_size = 16384; pragma cache_spill = off; pragma journal_mode = wal';
 
 interface Edits {
   /** Creates, replaces or restores records, and queues them for the server. */

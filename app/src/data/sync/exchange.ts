@@ -2,7 +2,6 @@ import type { RouteResponse } from '@dawnline/core/api/route';
 import { SYNC_LIMITS, syncRoutes } from '@dawnline/core/api/sync';
 import type { User } from '@dawnline/core/records/user';
 import groupBy from 'lodash/groupBy.js';
-import mapValues from 'lodash/mapValues.js';
 import noop from 'lodash/noop.js';
 import type { Api } from '../api/api-client';
 import { failureCode } from '../api/api-error';
@@ -36,6 +35,14 @@ interface Page extends RouteResponse<typeof syncRoutes.pull> {
 
 /** Brings the device and the server level. `refresh` also has the server read its sources. */
 export type Exchange = (options: { refresh: boolean }) => Promise<void>;
+
+/** Records leave as they are stored, which saves parsing each and writing it again. */
+function pushJson(cursor: number, batch: readonly OutboxEntry[]): string {
+  const lists = Object.entries(groupBy(batch, 'collection')).map(
+    ([collection, entries]) => `"${collection}":[${entries.map(({ body }) => body).join()}]`,
+  );
+  return `{"cursor":${cursor},"changes":{${lists.join()}}}`;
+}
 
 export function createExchange({
   store,
@@ -95,23 +102,31 @@ export function createExchange({
     return store.read((sql) => nextBatch(sql, limits, after?.position));
   }
 
-  async function push(batch: OutboxEntry[]): Promise<void> {
-    if (batch.length === 0) return;
-    const changes = mapValues(groupBy(batch, 'collection'), (entries) =>
-      entries.map(({ record }) => record),
-    );
-    const body = { cursor: await store.read(readCursor), changes };
-    // The next batch is read while this one travels.
-    const [reply, next] = await Promise.all([
-      api.call(syncRoutes.push, { body }),
+  /** While a batch travels, the one before it is settled and the one after it is read. */
+  async function pushFrom(
+    batch: OutboxEntry[],
+    cursor: number,
+    settlePrevious?: () => Promise<void>,
+  ): Promise<void> {
+    const [reply, , next] = await Promise.all([
+      api.call(syncRoutes.push, { json: pushJson(cursor, batch) }),
+      settlePrevious?.(),
       readBatch(batch.at(-1)),
     ]);
-    await store.transaction(async (transaction) => {
-      await settleBatch(transaction, batch, reply.refused);
-      await applyServerChanges(transaction, reply.corrections);
-      await advanceCursor(transaction, body.cursor, reply.cursor);
-    });
-    return push(next.length > 0 ? next : await readBatch());
+    const settle = (): Promise<void> =>
+      store.transaction(async (transaction) => {
+        await settleBatch(transaction, batch, reply.refused);
+        await applyServerChanges(transaction, reply.corrections);
+        await advanceCursor(transaction, cursor, reply.cursor);
+      });
+    return next.length > 0 ? pushFrom(next, reply.cursor, settle) : settle();
+  }
+
+  async function push(): Promise<void> {
+    const batch = await readBatch();
+    if (batch.length === 0) return;
+    await pushFrom(batch, await store.read(readCursor));
+    return push();
   }
 
   return async ({ refresh }) => {
@@ -120,7 +135,7 @@ export function createExchange({
     const refreshLast = refresh && (await store.read(hasEditsToSend));
     await pull(refresh && !refreshLast);
     try {
-      await push(await readBatch());
+      await push();
       batchBytes = LARGEST_BATCH_BYTES;
     } catch (error) {
       // On a slow link the same batch would time out forever.

@@ -3,8 +3,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAccount } from '@/data/hooks/use-session';
 import { useStoreQuery } from '@/data/hooks/use-store-query';
-import { OUTBOX_TOPIC, type OutboxEntry } from '@/data/store/outbox';
-import { discardRefusedEdits, refusedEdits, retryRefusedEdits } from '@/data/store/refused-edits';
+import { OUTBOX_TOPIC } from '@/data/store/outbox';
+import {
+  discardRefusedEdits,
+  refusedEdits,
+  retryRefusedEdits,
+  type RefusedEdit,
+} from '@/data/store/refused-edits';
 import { errorMessage } from '@/i18n/error-message';
 import { format } from '@/i18n/format';
 import { Button } from '@/ui/button';
@@ -17,7 +22,7 @@ import { Text } from '@/ui/text';
 
 const MOST_LISTED = 20;
 
-function RefusedRow({ collection, record }: OutboxEntry): ReactNode {
+function RefusedRow({ collection, record }: RefusedEdit): ReactNode {
   const { t } = useTranslation();
   return (
     <Row
