@@ -14,9 +14,14 @@ export type Call<R extends Route> = {
   body: R extends { body: z.ZodType } ? z.output<R['body']> : undefined;
 } & (R['access'] extends 'public' ? unknown : Session);
 
+/** An answer that is JSON already. It is sent as it is, so its writer must keep to the contract. */
+export class WrittenJson {
+  constructor(readonly text: string) {}
+}
+
 type Answer<R extends Route> = R extends { responseType: string }
   ? Uint8Array | NodeJS.ReadableStream
-  : RouteResponse<R>;
+  : RouteResponse<R> | WrittenJson;
 
 export interface Endpoint {
   route: Route;
@@ -73,6 +78,7 @@ export function implement<R extends Route>(
           body: checked(route.body, request.body),
         } as Call<R>);
         reply.header('cache-control', 'no-store').type(route.responseType ?? 'application/json');
+        if (answer instanceof WrittenJson) return reply.send(answer.text);
         // Parsing drops any field that the contract does not name.
         return reply.send(route.responseType ? answer : response.parse(answer));
       },

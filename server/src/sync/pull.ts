@@ -4,10 +4,12 @@ import { isTimeZone } from '@dawnline/core/time/zones';
 import { eq } from 'drizzle-orm';
 import { users } from '../accounts/tables';
 import { ofLivingUser, updateUser } from '../accounts/users';
-import { implement } from '../http/endpoint';
+import { implement, WrittenJson } from '../http/endpoint';
 import type { ServerServices } from '../services';
 import { limitSync } from './limit';
 import { readPage } from './read-page';
+
+const besideChanges = syncRoutes.pull.response.omit({ changes: true });
 
 async function inZone(services: ServerServices, user: User, timeZone: string): Promise<User> {
   if (timeZone === user.timeZone || !isTimeZone(timeZone)) return user;
@@ -40,5 +42,13 @@ export const pull = implement(syncRoutes.pull, async ({ services, user: caller, 
   await limitSync(services, user.id);
   const page = await readPage(database, user.id, cursor);
   const hasMore = cursor < page.cursor && page.cursor < version;
-  return { ...page, hasMore, historyId, user, serverTime: now() };
+  const rest = besideChanges.parse({
+    cursor: page.cursor,
+    hasMore,
+    historyId,
+    user,
+    serverTime: now(),
+  });
+  // The records were checked on their way in, so they leave as PostgreSQL wrote them.
+  return new WrittenJson(`{"changes":${page.changesJson},${JSON.stringify(rest).slice(1)}`);
 });

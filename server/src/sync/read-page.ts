@@ -1,9 +1,9 @@
 import { SYNC_LIMITS } from '@dawnline/core/api/sync';
-import { COLLECTIONS, type Changes, type Collection } from '@dawnline/core/records/collections';
+import { COLLECTIONS, type Collection } from '@dawnline/core/records/collections';
 import { sql } from 'drizzle-orm';
 import { inTransaction, type Database, type Executor } from '../db/database';
 import { TABLE_OF } from './collection-table';
-import { readRecordsWhere } from './read-records';
+import { selectRecordsJson } from './record-sql';
 
 type Share = { collection: Collection; lastVersion: number };
 
@@ -29,18 +29,23 @@ export function readPage(
   database: Database,
   userId: string,
   cursor: number,
-): Promise<{ changes: Changes; cursor: number }> {
+): Promise<{ changesJson: string; cursor: number }> {
   return inTransaction(
     database,
     async (tx) => {
       const shares = await planPage(tx, userId, cursor);
-      const changes: Changes = {};
+      const lists: string[] = [];
       for (const { collection, lastVersion } of shares) {
         const inPage = sql`version > ${cursor} and version <= ${lastVersion}`;
-        const records = await readRecordsWhere(tx, userId, collection, inPage);
-        Object.assign(changes, { [collection]: records });
+        const { rows } = await tx.execute<{ json: string }>(
+          selectRecordsJson(userId, collection, inPage),
+        );
+        lists.push(...rows.map(({ json }) => `"${collection}":${json}`));
       }
-      return { changes, cursor: Math.max(cursor, ...shares.map((share) => share.lastVersion)) };
+      return {
+        changesJson: `{${lists.join()}}`,
+        cursor: Math.max(cursor, ...shares.map((share) => share.lastVersion)),
+      };
     },
     { isolationLevel: 'repeatable read', accessMode: 'read only' },
   );

@@ -24,6 +24,7 @@ const COLUMN_LISTS = mapValues(TABLE_OF, (table: Table) => {
     names: list((_field, column) => column),
     typed: list((field, _column, type) => `${field} ${type}`),
     replaced: list((_field, column) => `${column} = excluded.${column}`),
+    renamed: list((field, column) => `${column} as ${field}`),
     // The driver reads a bigint as a string, and a float8 as a number.
     selected: list(
       (field, column, type) => `${column}${type === 'bigint' ? '::float8' : ''} as ${field}`,
@@ -35,6 +36,15 @@ export function selectRecords(userId: string, collection: Collection, where: SQL
   return sql`
     select ${COLUMN_LISTS[collection].selected} from ${TABLE_OF[collection]}
     where user_id = ${userId} and (${where})`;
+}
+
+/** The same records as one JSON array, in the text column `json`. */
+export function selectRecordsJson(userId: string, collection: Collection, where: SQL): SQL {
+  return sql`
+    select '[' || string_agg(row_to_json(record)::text, ',') || ']' as json from (
+      select ${COLUMN_LISTS[collection].renamed} from ${TABLE_OF[collection]}
+      where user_id = ${userId} and (${where})
+    ) as record`;
 }
 
 function upsertRecords(
