@@ -5,64 +5,17 @@ import type { Call, Session } from '@dawnline/server/wearables/provider/wearable
 import { WEARABLES } from '@dawnline/server/wearables/registry';
 import fc from 'fast-check';
 import mapValues from 'lodash/mapValues.js';
-import set from 'lodash/set.js';
 import { expect, it } from 'vitest';
 import { loadAccounts } from '../../dev/stand-ins/wearables/accounts';
 import { historyOf } from '../../dev/stand-ins/wearables/days';
 import { KEYS } from '../../dev/stand-ins/wearables/service';
 import { SUMMARY_TYPES } from '../../dev/stand-ins/wearables/services/garmin-summaries';
 import { SERVICES } from '../../dev/stand-ins/wearables/wearables';
+import { damaged } from '../support/damaged';
 import { contextWith } from '../support/map-context';
 
 const DATES = { from: '2026-03-12', to: '2026-03-14' };
 const NOW = Date.parse(`${DATES.to}T22:00Z`);
-
-const oddValue = fc.oneof(
-  fc.jsonValue({ maxDepth: 1 }),
-  fc.constantFrom(
-    undefined,
-    null,
-    0,
-    -1,
-    0.5,
-    1e15,
-    1e308,
-    -1e308,
-    Infinity,
-    '',
-    'NaN',
-    '\0',
-    '__proto__',
-    'x'.repeat(400),
-  ),
-  fc.constantFrom(
-    '0001-01-01T00:00:00+23:59',
-    '2099-12-31T00:00:00-18:00',
-    '2026-02-30',
-    '9999-12-31T23:59',
-    'P9999Y',
-    'Etc/Unknown',
-  ),
-);
-
-function pathsIn(value: unknown, path: string[] = []): string[][] {
-  const inner = typeof value === 'object' && value ? Object.entries(value) : [];
-  return inner
-    .slice(0, Array.isArray(value) ? 4 : 16)
-    .flatMap(([key, child]) => [[...path, key], ...pathsIn(child, [...path, key])]);
-}
-
-function damaged<T extends object>(sound: T): fc.Arbitrary<T> {
-  const damage = fc.tuple(fc.constantFrom(...pathsIn(sound)), oddValue);
-  return fc
-    .array(damage, { minLength: 1, maxLength: 6 })
-    .map((changes) =>
-      changes.reduce(
-        (copy, [path, value]) => set(copy, path, structuredClone(value)),
-        structuredClone(sound),
-      ),
-    );
-}
 
 function expectStorable(reading: Reading) {
   const stamp = { updatedAt: 1, updatedBy: 'server', deleted: false };

@@ -18,23 +18,24 @@ type AmountType = 'Distance' | 'ActiveCaloriesBurned' | 'TotalCaloriesBurned';
 
 interface Amount<Type extends AmountType> {
   recordType: Type;
-  ofRecord: (record: RecordResult<Type>) => number;
+  /** A malformed record may lack its amount, which must not fail the whole read. */
+  ofRecord: (record: RecordResult<Type>) => number | undefined;
   ofAggregate: (aggregate: AggregateResult<Type>) => number;
 }
 
 const KILOMETRES: Amount<'Distance'> = {
   recordType: 'Distance',
-  ofRecord: ({ distance }) => distance.inKilometers,
+  ofRecord: ({ distance }) => distance?.inKilometers,
   ofAggregate: ({ DISTANCE }) => DISTANCE.inKilometers,
 };
 const ACTIVE_KCAL: Amount<'ActiveCaloriesBurned'> = {
   recordType: 'ActiveCaloriesBurned',
-  ofRecord: ({ energy }) => energy.inKilocalories,
+  ofRecord: ({ energy }) => energy?.inKilocalories,
   ofAggregate: ({ ACTIVE_CALORIES_TOTAL }) => ACTIVE_CALORIES_TOTAL.inKilocalories,
 };
 const TOTAL_KCAL: Amount<'TotalCaloriesBurned'> = {
   recordType: 'TotalCaloriesBurned',
-  ofRecord: ({ energy }) => energy.inKilocalories,
+  ofRecord: ({ energy }) => energy?.inKilocalories,
   ofAggregate: ({ ENERGY_TOTAL }) => ENERGY_TOTAL.inKilocalories,
 };
 
