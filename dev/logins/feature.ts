@@ -1,6 +1,6 @@
 import { COLLECTIONS, type Drafts } from '@dawnline/core/records/collections';
 import { DEFAULT_SETTINGS, settingDrafts } from '@dawnline/core/records/settings';
-import { clockTimeInZone } from '@dawnline/core/nutrition/meal-time';
+import { clockTimeInZone } from '@dawnline/core/time/zones';
 import { startSession } from '@dawnline/server/accounts/sessions';
 import { findOrCreateUser, updateUser } from '@dawnline/server/accounts/users';
 import type { Feature } from '@dawnline/server/feature';

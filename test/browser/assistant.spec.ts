@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import type { Page } from '@playwright/test';
+import { button } from './support/buttons';
 import { addressOf, expectAccessible, openSignedIn } from './support/journeys';
 import { buyPremium } from './support/premium';
 import { expect, test } from './support/test';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const input = (page: Page) => page.getByRole('textbox', { name: 'Ask about your data' });
 const questions = (page: Page) => page.getByRole('group', { name: 'Your question' });
 const answers = (page: Page) => page.getByRole('group', { name: 'Answer', exact: true });

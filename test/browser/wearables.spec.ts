@@ -1,5 +1,5 @@
-import type { Page } from '@playwright/test';
 import { newAccountId } from '../../dev/stand-ins/wearables/accounts';
+import { button } from './support/buttons';
 import { expectAccessible, openDevPanel, openSignedIn } from './support/journeys';
 import { expect, test } from './support/test';
 import {
@@ -9,8 +9,6 @@ import {
   openConsent,
   sourceCard,
 } from './support/wearables';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 
 test('check 10: a revoked token asks for Reconnect, others still sync, and the gap is filled', async ({
   page,

@@ -8,7 +8,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { demoDay } from '../../dev/demo/day';
 import { revoke } from '../../dev/stand-ins/wearables/service';
 import { WEARER_ZONE, newWearer, type Wearer } from '../support/wearer';
-import { isRefresh, withSettings, world } from './setting';
+import { isRefresh, withSettings, world } from './shared-world';
 
 const WITH_TIMELINES = ['oura', 'polar', 'garmin', 'withings'];
 const WITH_REFRESH = without(WEARABLE_PROVIDERS, 'polar', 'intervals');

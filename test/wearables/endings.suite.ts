@@ -2,7 +2,7 @@ import { accountRoutes } from '@dawnline/core/api/accounts';
 import { DAY_MS } from '@dawnline/core/time/days';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { newWearer, type Wearer } from '../support/wearer';
-import { databaseText, pushFromGarmin, holdCall, isRefresh, world } from './setting';
+import { databaseText, pushFromGarmin, holdCall, isRefresh, world } from './shared-world';
 
 const runRetries = () => world.server.runJobs({ early: true });
 let me: Wearer;

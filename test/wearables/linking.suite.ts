@@ -7,7 +7,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { revoke } from '../../dev/stand-ins/wearables/service';
 import { REQUIRED_SETTINGS } from '../support/test-server';
 import { RETURN_URL, consentAt, newWearer, redirectOf, type Wearer } from '../support/wearer';
-import { databaseText, withSettings, world } from './setting';
+import { databaseText, withSettings, world } from './shared-world';
 
 const { beginWearableLink, completeWearableLink, listWearables } = wearableRoutes;
 const EXPIRED = { code: 'wearableLinkExpired' };

@@ -4,7 +4,7 @@ import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { KEYS } from '../../dev/stand-ins/wearables/service';
 import { consentAt, newWearer, redirectOf } from '../support/wearer';
-import { deliver, world } from './setting';
+import { deliver, world } from './shared-world';
 
 // Services call these routes, so they are not in the contract that the API's own fuzz test covers.
 

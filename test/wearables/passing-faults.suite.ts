@@ -10,7 +10,7 @@ import fc from 'fast-check';
 import compact from 'lodash/compact.js';
 import { expect, it, onTestFinished, vi } from 'vitest';
 import { newWearer } from '../support/wearer';
-import { withSettings, world } from './setting';
+import { withSettings, world } from './shared-world';
 
 type Fault = () => Response;
 

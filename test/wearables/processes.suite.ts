@@ -9,7 +9,7 @@ import { afterAll, beforeAll, expect, it } from 'vitest';
 import { REQUIRED_SETTINGS } from '../support/test-server';
 import { waitUntil } from '../support/wait-until';
 import { newWearer } from '../support/wearer';
-import { holdCall, isRefresh, withSettings, world } from './setting';
+import { holdCall, isRefresh, withSettings, world } from './shared-world';
 
 const THREE_WINDOWS_OF_DAYS = 130;
 const { database, settings } = world.server.services;

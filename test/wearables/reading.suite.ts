@@ -8,7 +8,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { THROTTLE_SECONDS } from '../../dev/stand-ins/wearables/service';
 import { waitUntil } from '../support/wait-until';
 import { newWearer, type Wearer } from '../support/wearer';
-import { holdCall, isRefresh, withSettings, world } from './setting';
+import { holdCall, isRefresh, withSettings, world } from './shared-world';
 
 const { database } = world.server.services;
 let me: Wearer;

@@ -1,5 +1,5 @@
 import { afterAll, afterEach, describe } from 'vitest';
-import { world } from './setting';
+import { world } from './shared-world';
 
 // Loading and starting the server costs more than most of these suites do, so they share one.
 const SUITES = {

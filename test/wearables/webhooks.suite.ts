@@ -6,7 +6,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import type { Account } from '../../dev/stand-ins/wearables/accounts';
 import { KEYS, revoke } from '../../dev/stand-ins/wearables/service';
 import { newWearer, type Wearer } from '../support/wearer';
-import { deliver, pushFromGarmin, withSettings, world } from './setting';
+import { deliver, pushFromGarmin, withSettings, world } from './shared-world';
 
 let me: Wearer;
 beforeEach(async () => void (me = await newWearer(world)));

@@ -22,7 +22,7 @@ describe.each(STORES)('%s', (kind) => {
   const watch = writerFor(kind, WATCH);
   const app = writerFor(kind, { id: 'com.example.sleepapp' });
 
-  test('trap 1: a watch and a sleep app are not added up, and the staged night is kept', async () => {
+  test('a watch and a sleep app are not added up, and the staged night is kept', async () => {
     const phone = await connectedPhone(kind, [
       app.sleep(stagesFrom('2026-11-09 22:50', { unstaged: 400 })),
       watch.sleep(NIGHT),
@@ -34,7 +34,7 @@ describe.each(STORES)('%s', (kind) => {
     expect(await phone.sleep()).toHaveLength(2);
   });
 
-  test('trap 2: a whole-night sample adds nothing to the stages under it', async () => {
+  test('a whole-night sample adds nothing to the stages under it', async () => {
     const phone = await connectedPhone(kind, [
       watch.sleep(NIGHT),
       watch.sleep(stagesFrom('2026-11-09 23:01', { unstaged: 379 })),
@@ -48,20 +48,17 @@ describe.each(STORES)('%s', (kind) => {
     [45, 1],
     [60, 1],
     [61, 2],
-  ])(
-    'trap 4: halves %i minutes apart make %i session(s), and neither is lost',
-    async (gap, count) => {
-      const second = at('2026-11-10 02:00') + gap * MINUTE_MS;
-      const phone = await connectedPhone(kind, [
-        watch.sleep(stagesFrom('2026-11-09 23:00', { light: 180 })),
-        watch.sleep(stagesFrom(second, { rem: 200 })),
-      ]);
-      expect(await phone.sleep()).toHaveLength(count);
-      expect((await phone.day()).sleepMin).toBe(380);
-    },
-  );
+  ])('halves %i minutes apart make %i session(s), and neither is lost', async (gap, count) => {
+    const second = at('2026-11-10 02:00') + gap * MINUTE_MS;
+    const phone = await connectedPhone(kind, [
+      watch.sleep(stagesFrom('2026-11-09 23:00', { light: 180 })),
+      watch.sleep(stagesFrom(second, { rem: 200 })),
+    ]);
+    expect(await phone.sleep()).toHaveLength(count);
+    expect((await phone.day()).sleepMin).toBe(380);
+  });
 
-  test('trap 5: ever longer copies of a night, read one by one, leave one night', async () => {
+  test('ever longer copies of a night, read one by one, leave one night', async () => {
     const copies = range(1, 7).map((hours) =>
       watch.sleep(stagesFrom('2026-11-09 23:30', { light: hours * 60 })),
     );
@@ -73,7 +70,7 @@ describe.each(STORES)('%s', (kind) => {
     expect(await phone.sleep()).toMatchObject([{ asleepMin: 360 }]);
   });
 
-  test('trap 6: stages written as a record each, under a whole-night record, are one night', async () => {
+  test('stages written as a record each, under a whole-night record, are one night', async () => {
     const phone = await connectedPhone(kind, [
       ...NIGHT.map((stage) => app.sleep([stage])),
       app.sleep(stagesFrom('2026-11-09 23:00', { unstaged: 380 })),
@@ -103,7 +100,7 @@ describe.each(STORES)('%s', (kind) => {
     );
   });
 
-  test('trap 7: a nap adds to the day’s sleep and does not move the wake time', async () => {
+  test('a nap adds to the day’s sleep and does not move the wake time', async () => {
     const phone = await connectedPhone(kind, [
       watch.sleep(NIGHT),
       watch.sleep(stagesFrom('2026-11-10 13:00', { light: 40 })),
@@ -114,7 +111,7 @@ describe.each(STORES)('%s', (kind) => {
     });
   });
 
-  test('trap 8: sleep counts at every hour of the day, on the date when it ends', async () => {
+  test('sleep counts at every hour of the day, on the date when it ends', async () => {
     for (const hour of range(24)) {
       const end = at('2026-11-08 00:30') + hour * 60 * MINUTE_MS;
       const file = watch.sleep(stagesFrom(end - 300 * MINUTE_MS, { light: 300 }));
@@ -123,7 +120,7 @@ describe.each(STORES)('%s', (kind) => {
     }
   });
 
-  test('trap 9: a night keeps the zone in which it was recorded, wherever it is read', async () => {
+  test('a night keeps the zone in which it was recorded, wherever it is read', async () => {
     const inTokyo = writerFor(kind, { ...WATCH, timeZone: 'Asia/Tokyo' });
     const night = inTokyo.sleep(stagesFrom(at('2026-11-04 23:00', 'Asia/Tokyo'), { light: 420 }));
     const phone = await connectedPhone(kind, [night], { timeZone: 'America/Los_Angeles' });
@@ -131,7 +128,7 @@ describe.each(STORES)('%s', (kind) => {
   });
 
   test.each([ZONE, undefined])(
-    'trap 10: the night the clocks change has both offsets (zone given: %s)',
+    'the night the clocks change has both offsets (zone given: %s)',
     async (timeZone) => {
       const writer = writerFor(kind, { ...WATCH, timeZone });
       const phone = await connectedPhone(kind, [
@@ -154,7 +151,7 @@ describe.each(STORES)('%s', (kind) => {
   });
 });
 
-test('trap 3: time in bed is not sleep, whoever writes it', async () => {
+test('time in bed is not sleep, whoever writes it', async () => {
   const [watch, handset] = [
     healthKitWriter(WATCH),
     healthKitWriter({ id: 'com.apple.health.phone' }),

@@ -29,7 +29,7 @@ const ROUTES = [
   watch.sdnn(asleep, 83),
 ];
 
-test('trap 11: RMSSD and SDNN each have their own baseline', async () => {
+test('RMSSD and SDNN each have their own baseline', async () => {
   const readings = DATES.flatMap((date) => [
     watch.rmssd(at(`${date} 02:00`), 40),
     watch.sdnn(at(`${date} 02:00`), 90),
@@ -46,7 +46,7 @@ test.each([
   [1, 'beatsRmssd', 125],
   [2, 'sdnn', 83],
 ])(
-  'trap 12: with %i better measures absent, HRV is %s, from sleep alone',
+  'with %i better measures absent, HRV is %s, from sleep alone',
   async (absent, measure, value) => {
     const daytime = watch.sdnn(at(`${TODAY} 10:00`), 20);
     const phone = await connectedPhone('healthKit', [...NIGHTS, ...ROUTES.slice(absent), daytime]);
@@ -54,7 +54,7 @@ test.each([
   },
 );
 
-test('trap 13: an app’s value under the SDNN type, stamped at waking, is its own series', async () => {
+test('an app’s value under the SDNN type, stamped at waking, is its own series', async () => {
   const app = healthKitWriter({ id: 'com.example.strap' });
   const readings = DATES.flatMap((date) => [
     watch.sdnn(at(`${date} 02:00`), 90),

@@ -101,7 +101,7 @@ describe('Health Connect', () => {
     ],
     ['its writer’s short records added up', [...halves, otherApp], 0, 450],
     ['the total where there is no active energy', [allDay], 600, 600],
-  ])('trap 17: a workout’s energy is %s', async (_case, files, totalKcal, kcal) => {
+  ])('a workout’s energy is %s', async (_case, files, totalKcal, kcal) => {
     const phone = await connectedPhone('healthConnect', [
       watch.workout({ ...RUN, kcal: totalKcal }),
       ...files,

@@ -7,7 +7,6 @@ import {
   minuteOfDayAt,
   offsetInZone,
   type ClockTime,
-  type Instant,
 } from '../time/zones';
 
 export type MealTime = Pick<Meal, 'date' | 'eatenAt' | 'offsetMin'>;
@@ -31,10 +30,6 @@ export function guessMealType(time: ClockTime): Meal['mealType'] {
 /** As the clocks showed it where the meal was eaten. */
 export function clockTimeOf({ eatenAt, offsetMin }: Omit<MealTime, 'date'>): ClockTime {
   return clockTimeOfMinute(minuteOfDayAt(eatenAt, offsetMin));
-}
-
-export function clockTimeInZone(instant: Instant, timeZone: string): ClockTime {
-  return clockTimeOf({ eatenAt: instant, offsetMin: offsetInZone(instant, timeZone) });
 }
 
 /** A time before the day's start lies in the small hours after `date`. */

@@ -79,6 +79,10 @@ export function clockTimeOfMinute(minuteOfDay: number): ClockTime {
   return new Date(minuteOfDay * MINUTE_MS).toISOString().slice(11, 16);
 }
 
+export function clockTimeInZone(instant: Instant, timeZone: string): ClockTime {
+  return clockTimeOfMinute(minuteOfDayAt(instant, offsetInZone(instant, timeZone)));
+}
+
 /** When a zone's clocks show this time: the first of a repeated hour, or just past a skipped one. */
 export function instantInZone(date: LocalDate, minuteOfDay: number, timeZone: string): Instant {
   const wallClock = dayNumber(date) * DAY_MS + minuteOfDay * MINUTE_MS;

@@ -7,7 +7,7 @@ import type { User } from '@dawnline/core/records/user';
 import { lastDays, type LocalDate } from '@dawnline/core/time/days';
 import { dateInZone } from '@dawnline/core/time/zones';
 import { z } from 'zod';
-import { assistantOf, loadUserData } from '../assistant/load';
+import { assistantOf, loadUserData } from '../assistant/from-services';
 import type { Executor } from '../db/database';
 import type { Feature } from '../feature';
 import { implement } from '../http/endpoint';

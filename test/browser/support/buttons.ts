@@ -1,9 +1,13 @@
-import type { Page } from '@playwright/test';
+import type { Locator, Page } from '@playwright/test';
+
+export function button(within: Page | Locator, name: string | RegExp) {
+  return within.getByRole('button', { name, exact: true });
+}
 
 export function press(page: Page, name: string | RegExp) {
-  return page.getByRole('button', { name, exact: true }).last().click();
+  return button(page, name).last().click();
 }
 
 export function pressInDialog(page: Page, name: string) {
-  return page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  return button(page.getByRole('dialog'), name).click();
 }

@@ -1,7 +1,7 @@
 import { blankMealForm, mealFormOf } from '@dawnline/core/nutrition/meal-form';
-import { clockTimeInZone } from '@dawnline/core/nutrition/meal-time';
 import type { Meal } from '@dawnline/core/records/meal';
 import type { LocalDate } from '@dawnline/core/time/days';
+import { clockTimeInZone } from '@dawnline/core/time/zones';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';

@@ -1,7 +1,8 @@
-import { clockTimeInZone, guessMealType } from '@dawnline/core/nutrition/meal-time';
+import { guessMealType } from '@dawnline/core/nutrition/meal-time';
 import { recentMeals, repeatMeal } from '@dawnline/core/nutrition/repeat';
 import type { Meal } from '@dawnline/core/records/meal';
 import type { LocalDate } from '@dawnline/core/time/days';
+import { clockTimeInZone } from '@dawnline/core/time/zones';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '@/data/hooks/use-device';

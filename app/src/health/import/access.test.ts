@@ -19,7 +19,7 @@ describe.each(STORES)('%s', (kind) => {
   const night = (daysAgo: number) =>
     watch.sleep(stagesFrom(`${addDays(TODAY, -daysAgo)} 00:00`, { light: 400 }));
 
-  test('trap 18: a refusal is denied, and allowing it in the settings brings the whole history', async () => {
+  test('a refusal is denied, and allowing it in the settings brings the whole history', async () => {
     const phone = await phoneWith(kind, [night(90), night(0)]);
     phone.phone.showSheet = async () => [];
     await phone.connect();
@@ -31,7 +31,7 @@ describe.each(STORES)('%s', (kind) => {
     expect(await phone.sleep()).toHaveLength(2);
   });
 
-  test('trap 19: a locked or busy store changes nothing, and the next read catches up', async () => {
+  test('a locked or busy store changes nothing, and the next read catches up', async () => {
     const phone = await connectedPhone(kind, [night(1)]);
     const before = await phone.state();
     await phone.takeQueued();
@@ -47,14 +47,14 @@ describe.each(STORES)('%s', (kind) => {
     expect((await phone.state()).failure).toBeNull();
   });
 
-  test('trap 19: an error at the very first read is no denial', async () => {
+  test('an error at the very first read is no denial', async () => {
     const phone = await phoneWith(kind, [night(0)]);
     phone.phone.state.setState({ isLocked: true });
     await phone.connect();
     expect(await phone.state()).toMatchObject({ status: 'checking', failure: 'passing' });
   });
 
-  test('trap 20: limited history gives the recent weeks, and the rest once it is allowed', async () => {
+  test('limited history gives the recent weeks, and the rest once it is allowed', async () => {
     const phone = await phoneWith(kind, [night(200), night(40), night(26), night(0)]);
     phone.phone.state.setState({ firstGrantAt: NOW + 1000 });
     phone.phone.showSheet = async (types) => types.filter((type) => type !== HISTORY_PERMISSION);
@@ -133,7 +133,7 @@ describe.each(STORES)('%s', (kind) => {
   });
 });
 
-test('trap 18: an empty HealthKit cannot be told from a refusal, until a sample comes', async () => {
+test('an empty HealthKit cannot be told from a refusal, until a sample comes', async () => {
   const phone = await connectedPhone('healthKit', []);
   expect((await phone.state()).status).toBe('denied');
   phone.write(writerFor('healthKit', WATCH).restingHr(NOW, 50));
@@ -141,7 +141,7 @@ test('trap 18: an empty HealthKit cannot be told from a refusal, until a sample 
   expect((await phone.state()).status).toBe('connected');
 });
 
-test('trap 21: when Android shows no more sheets, the status stays denied and the settings open', async () => {
+test('when Android shows no more sheets, the status stays denied and the settings open', async () => {
   const phone = await phoneWith('healthConnect', []);
   const system = Object.assign(phone.phone, { showSheet: vi.fn(async () => []), open: vi.fn() });
   for (let attempt = 0; attempt < 3; attempt++) await phone.connect();

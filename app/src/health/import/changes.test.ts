@@ -52,7 +52,7 @@ describe.each(STORES)('%s', (kind) => {
     expect(importProgress(await phone.state())).toBeNull();
   });
 
-  test('trap 16: a night across the edge of an import window is written once, and whole', async () => {
+  test('a night across the edge of an import window is written once, and whole', async () => {
     const edge = NOW - 27 * DAY_MS;
     const pieces = stagesFrom(edge - 3 * HOUR_MS, { light: 120, deep: 120, rem: 120 });
     const phone = await connectedPhone(
@@ -178,9 +178,9 @@ describe('Health Connect', () => {
   const band = writerFor('healthConnect', WATCH);
 
   test.each([
-    ['14: every page is read', false],
-    ['15: an empty last page token ends the read', true],
-  ])('trap %s', async (_trap, isOlderSystem) => {
+    ['every page is read', false],
+    ['an empty last page token ends the read', true],
+  ])('%s', async (_case, isOlderSystem) => {
     const phone = await phoneWith(
       'healthConnect',
       range(1100).map((index) => band.rmssd(NOW - index * MINUTE_MS, 50)),

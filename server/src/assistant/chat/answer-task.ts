@@ -6,7 +6,7 @@ import { defineTask, type Job } from '../../jobs/task';
 import type { ServerServices } from '../../services';
 import { writeRecords } from '../../sync/record-writer';
 import { answerQuestion, type Answer } from '../answer-question';
-import { assistantOf, loadUserData } from '../load';
+import { assistantOf, loadUserData } from '../from-services';
 import { readEarlierTurns, readMessage } from './messages';
 
 interface Asked {
