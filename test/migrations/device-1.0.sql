@@ -29,12 +29,14 @@ CREATE TABLE outbox (
     id text not null,
     -- The device's clock at the edit. Null once checked against the server's.
     edited_at integer,
+    -- The stamp given at the edit, so that the check reads only the records that it changes.
+    first_stamp integer,
     -- The stamp of the version that was edited, which this edit must follow.
     follows integer not null,
     refusal text,
     unique (collection, id)
   );
-INSERT INTO "outbox" VALUES(24,'meals','snack:2026-11-10',1794337200000,0,NULL);
+INSERT INTO "outbox" VALUES(24,'meals','snack:2026-11-10',1794337200000,1794337200000,0,NULL);
 CREATE TABLE photos (position integer primary key, key text not null unique, state text not null);
 INSERT INTO "photos" VALUES(1,'5d0c5a52-6f0e-4a53-9d1c-0d6f1c0a7e01','unsent');
 CREATE TABLE records (

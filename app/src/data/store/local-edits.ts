@@ -51,13 +51,13 @@ export async function editRecords(
   await putRecords(writer, collection, records);
   // The stamp of an unchecked edit may be far off, so the next edit follows what that one followed.
   await writer.run(
-    `insert or replace into outbox (collection, id, edited_at, follows)
-     select ?, value ->> 0, ?, coalesce(earlier.follows, value ->> 1)
+    `insert or replace into outbox (collection, id, edited_at, follows, first_stamp)
+     select ?, value ->> 0, ?, coalesce(earlier.follows, value ->> 1), value ->> 2
      from json_each(?) left join outbox as earlier
      on earlier.collection = ? and earlier.id = value ->> 0 and earlier.edited_at is not null`,
     collection,
     editedAt,
-    JSON.stringify(records.map(({ id }) => [id, follows(id)])),
+    JSON.stringify(records.map(({ id, updatedAt }) => [id, follows(id), updatedAt])),
     collection,
   );
   writer.touch(OUTBOX_TOPIC);
@@ -89,7 +89,7 @@ export async function checkEditTimes(writer: Writer, reading: ClockReading): Pro
        from saves cross join outbox
        on position between first and last and +outbox.edited_at = saves.edited_at
        cross join records using (collection, id)
-       where body ->> 'updatedAt' <> stamp
+       where first_stamp <> stamp
      )
      update records set body = json_set(body, '$.updatedAt', stamp)
      from edits where records.rowid = target`,

@@ -22,6 +22,8 @@ export const STORE_TABLES = `
     id text not null,
     -- The device's clock at the edit. Null once checked against the server's.
     edited_at integer,
+    -- The stamp given at the edit, so that the check reads only the records that it changes.
+    first_stamp integer,
     -- The stamp of the version that was edited, which this edit must follow.
     follows integer not null,
     refusal text,
