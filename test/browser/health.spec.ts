@@ -4,13 +4,13 @@ import type { Page } from '@playwright/test';
 import { mean, sampleStandardDeviation } from 'simple-statistics';
 import { demoDay, type DemoDay } from '../../dev/demo/day';
 import { watchNights } from '../../dev/health/nights';
+import { press } from './support/buttons';
 import { choosePhone, connectHealthStore, healthStoreRow } from './support/health';
 import { expectAccessible, openDevPanel, openSignedIn } from './support/journeys';
 import { expect, test } from './support/test';
 
 const ZONE = 'America/New_York';
 
-const press = (page: Page, name: string) => page.getByRole('button', { name, exact: true }).click();
 const row = (page: Page, name: string) => page.getByRole('group', { name, exact: true });
 
 function duration(minutes: number) {
