@@ -12,10 +12,15 @@ import { z } from 'zod';
 import { healthFileSchema } from '../health/contents';
 import { stageNameSchema } from './stage-names';
 
-const time = z.union(
+const isoTime = z.union(
   [z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })],
   'Expected a time with its offset, such as 2027-01-07T07:00:00+01:00',
 );
+// Logs and databases often write a space for the T, or an offset without its colon.
+const time = z
+  .string()
+  .overwrite((text) => text.replace(' ', 'T').replace(/([+-]\d\d)(\d\d)$/, '$1:$2'))
+  .pipe(isoTime);
 const amount = z.number().min(0).nullable().default(null);
 const origin = { source: providerSchema, writer: z.string().default('') };
 

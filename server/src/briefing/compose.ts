@@ -8,7 +8,7 @@ export type BriefingContent = Pick<
   'text' | 'metricsUsed' | 'chips' | 'wordedByAi' | 'shown'
 >;
 
-/** The short version is computed only. The full one is worded and checked as any answer is. */
+/** The short version is computed only. The full one is worded and checked like an answer. */
 export async function composeBriefing(
   assistant: Assistant,
   data: UserData,
