@@ -5,9 +5,11 @@ import { ensureDatabase } from '../database';
 import { DEFAULT_APP_PORT, portsFrom } from '../ports';
 import { startBackend } from './backend';
 import { runExpo } from './expo';
+import { buildFirstBundle } from './first-bundle';
 
 const host = process.env.DEV_HOST || 'localhost';
 const ports = portsFrom(Number(process.env.DEV_PORT || DEFAULT_APP_PORT));
+const appUrl = `http://${host}:${ports.app}`;
 
 async function requireFree(port: number): Promise<void> {
   const probe = createServer().listen(port, host);
@@ -26,11 +28,12 @@ async function run(): Promise<void> {
   const metro = runExpo('start', '--port', String(ports.app), reach);
   for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP']) process.on(signal, () => metro.kill());
   console.log(`
-  Dawnline is starting at http://${host}:${ports.app}
+  Dawnline is starting at ${appUrl}
   The tab on the page's right edge has test logins, mailed codes and scenarios.
   API: http://${host}:${ports.api}    Mail: http://${host}:${ports.standIns}/mail
-  Ctrl-C stops everything.
+  The first build takes a minute or two. Ctrl-C stops everything.
 `);
+  void buildFirstBundle(appUrl).then(() => console.log(`\n  Ready at ${appUrl}\n`));
 
   await once(metro, 'exit');
   await stopBackend();
