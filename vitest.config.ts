@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { fileURLToPath } from 'node:url';
 import { defineConfig } from 'vitest/config';
 
@@ -5,7 +6,8 @@ export default defineConfig({
   resolve: { alias: { '@': fileURLToPath(new URL('app/src', import.meta.url)) } },
   test: {
     setupFiles: ['test/support/seed-properties.ts'],
-    maxWorkers: '100%',
+    // More would outgrow PostgreSQL's default of 100 connections.
+    maxWorkers: Math.min(4, availableParallelism()),
     // Loading the server afresh for each file would double the run.
     isolate: false,
     restoreMocks: true,
