@@ -38,6 +38,12 @@ it('gives a free user the short version, with no model', async () => {
   expect(server.model.requests).toEqual([]);
 });
 
+it('reports a load spike once in the full version', async () => {
+  const { text } = await briefingOf(await server.newUser());
+  expect(text.match(/rising sharply|climbed fast/g)).toEqual(['rising sharply']);
+  expect(text).toContain('Keep the effort moderate.');
+});
+
 it('says that the night is missing, and is made again when it arrives', async () => {
   const { sleep, vitals } = steadyHistory();
   const me = await server.newUser({ records: { sleep: sleep.slice(1), vitals: vitals.slice(2) } });

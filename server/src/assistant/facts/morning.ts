@@ -29,18 +29,23 @@ type Part = (data: UserData, today: DailySummary) => Finding | null;
 const missingNight: Part = (_, { sleep }) =>
   sleep ? null : unavailable('Last night’s sleep has not arrived yet.');
 
-const advice: Part = (data, today) => {
+function findAdvice(data: UserData, today: DailySummary, spikeAdvice: string): Finding | null {
   const { recovery, baselineNights, hrv, sleep } = today;
   if (recovery !== null) {
     const band = recoveryBand(recovery);
     const isSpiking = loadStatus(today, historyStart(data)) === 'spiking';
-    const caution = 'Your load has climbed fast, so keep the effort moderate.';
-    return answered({ advice: [band === 'green' && isSpiking ? caution : ADVICE[band]] });
+    return answered({ advice: [band === 'green' && isSpiking ? spikeAdvice : ADVICE[band]] });
   }
   if (hrv === null) return sleep && answered({ advice: ['Without HRV there is no score today.'] });
   const progress = `${baselineNights}/${MIN_BASELINE_VALUES}`;
   return answered({ advice: [`Your baseline is still building (${progress}), so go by feel.`] });
-};
+}
+
+const findShortAdvice: Part = (data, today) =>
+  findAdvice(data, today, 'Your load has climbed fast, so keep the effort moderate.');
+
+/** Omits the load spike, which `shiftingLoad` already reports in the full briefing. */
+const findFullAdvice: Part = (data, today) => findAdvice(data, today, 'Keep the effort moderate.');
 
 const night: Part = (data, { sleepMin, date }) =>
   sleepMin === null
@@ -99,11 +104,11 @@ function morningOf(data: UserData, parts: Part[]): Finding {
 }
 
 export function findShortMorning(data: UserData): Finding {
-  return morningOf(data, [missingNight, night, hrvAgainstBaseline, advice]);
+  return morningOf(data, [missingNight, night, hrvAgainstBaseline, findShortAdvice]);
 }
 
 /** What changed overnight, why, and what to do about it. */
 export function findMorning(data: UserData): Finding {
-  const parts = [missingNight, scoreChange, advice, shortNight, tellingHabit, shiftingLoad];
+  const parts = [missingNight, scoreChange, findFullAdvice, shortNight, tellingHabit, shiftingLoad];
   return morningOf(data, parts);
 }
