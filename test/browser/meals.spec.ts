@@ -5,14 +5,32 @@ import { addressOf, expectAccessible, openSignedIn } from './support/journeys';
 import { dayTotal, fillIn } from './support/log';
 import { expect, test } from './support/test';
 
+const OATS = { Name: 'Oats', Calories: '400' };
+
 async function pickFromLibrary(page: Page, buffer: Buffer) {
   const chooser = page.waitForEvent('filechooser');
   await press(page, 'Library');
   await (await chooser).setFiles({ name: 'lunch.png', mimeType: 'image/png', buffer });
 }
 
-const photoOf = (page: Page, meal: string) =>
-  page.getByRole('group', { name: meal }).getByAltText(`Photo of ${meal}`);
+function getMealPhoto(page: Page, mealName: string) {
+  return page.getByRole('group', { name: mealName }).getByAltText(`Photo of ${mealName}`);
+}
+
+async function addOatsWithPhoto(page: Page) {
+  await press(page, 'Add meal');
+  await fillIn(page, OATS);
+  await pickFromLibrary(page, await plainImage(64, 64).png().toBuffer());
+  await page.getByAltText('Photo of the meal').waitFor();
+  await press(page, 'Save meal');
+  await dayTotal(page, OATS.Calories).waitFor();
+}
+
+async function saveOatsCalories(page: Page, calories: string) {
+  await press(page, /Oats/);
+  await fillIn(page, { Calories: calories });
+  await press(page, 'Save meal');
+}
 
 test('check 5: a meal and its photo, added offline, survive a reload and reach a second device', async ({
   page,
@@ -33,7 +51,7 @@ test('check 5: a meal and its photo, added offline, survive a reload and reach a
   await context.setOffline(false);
   await page.reload();
   await expect(dayTotal(page, '600')).toBeVisible();
-  await expect(photoOf(page, 'Salmon bowl')).toHaveJSProperty('naturalWidth', 1600);
+  await expect(getMealPhoto(page, 'Salmon bowl')).toHaveJSProperty('naturalWidth', 1600);
   await expect(page.getByText('Saved on this device')).toBeVisible();
 
   const uploaded = page.waitForResponse((response) => response.request().method() === 'PUT');
@@ -46,7 +64,7 @@ test('check 5: a meal and its photo, added offline, survive a reload and reach a
   const second = await newDevice();
   await openSignedIn(second, { email, path: '/log' });
   await expect(dayTotal(second, '600')).toBeVisible();
-  await expect(photoOf(second, 'Salmon bowl')).toHaveJSProperty('naturalWidth', 1600);
+  await expect(getMealPhoto(second, 'Salmon bowl')).toHaveJSProperty('naturalWidth', 1600);
   await expectAccessible(second);
 });
 
@@ -72,52 +90,104 @@ test('check 6: 6000 kcal blocks saving with an inline error, and "12,5" is 12.5 
   await expect(page.getByText('12.5 / 120 g')).toBeVisible();
 });
 
-test('a meal is photographed, copied, repeated, edited, deleted and brought back', async ({
-  page,
-  context,
-}) => {
-  await openSignedIn(page, { path: '/log' });
-  await press(page, 'Previous week');
-  await press(page, 'Add meal');
-  await fillIn(page, { Name: 'Oats', Calories: '400' });
-  await press(page, 'Close');
-  await press(page, 'Keep editing');
-
+test('an unreadable library photo shows an error', async ({ page }) => {
+  await openSignedIn(page, { path: '/meal' });
   await pickFromLibrary(page, Buffer.from('not a picture'));
   await expect(page.getByRole('alert')).toHaveText('That photo could not be used. Try another.');
+});
+
+test('a denied camera permission offers the system settings', async ({ page }) => {
+  await openSignedIn(page, { path: '/meal' });
   await press(page, 'Camera');
   await expect(page.getByRole('button', { name: 'Open settings' })).toBeVisible();
+});
+
+test('the camera takes a photo once a denied permission is granted', async ({ page, context }) => {
+  await openSignedIn(page, { path: '/meal' });
+  await fillIn(page, OATS);
+  await press(page, 'Camera');
+  await page.getByRole('button', { name: 'Open settings' }).waitFor();
   await press(page, 'Close');
+
   await context.grantPermissions(['camera']);
   await press(page, 'Camera');
   await expect(page.locator('video')).toHaveJSProperty('readyState', 4);
   await press(page, 'Take photo');
   await page.getByAltText('Photo of the meal').waitFor();
   await press(page, 'Save meal');
+  await expect(getMealPhoto(page, 'Oats')).toBeVisible();
+});
+
+test('"Keep editing" preserves unsaved input', async ({ page }) => {
+  await openSignedIn(page, { path: '/meal' });
+  await fillIn(page, OATS);
+  await press(page, 'Close');
+  await press(page, 'Keep editing');
+  await press(page, 'Save meal');
+  await expect(dayTotal(page, '400')).toBeVisible();
+});
+
+test('copying a past day adds its meals and photos to today', async ({ page }) => {
+  await openSignedIn(page, { path: '/log' });
+  await press(page, 'Previous week');
+  await addOatsWithPhoto(page);
 
   await press(page, 'Copy a day');
   await press(page, 'Copy 1 meal');
   await expect(page.getByRole('button', { name: 'Next week' })).toBeDisabled();
-  await press(page, 'Recent meals');
-  await press(page, /^Log Oats again/);
-  await expect(dayTotal(page, '800')).toBeVisible();
-  await press(page, 'Undo');
   await expect(dayTotal(page, '400')).toBeVisible();
+  await expect(getMealPhoto(page, 'Oats')).toBeVisible();
+});
 
-  await press(page, /Oats/);
-  await fillIn(page, { Calories: '450' });
-  await press(page, 'Save meal');
-  await expect(dayTotal(page, '450')).toBeVisible();
-  await press(page, /Oats/);
-  await expect(page.getByRole('textbox', { name: 'Calories' })).toHaveValue('450');
-  await fillIn(page, { Calories: '999' });
-  await press(page, 'Close');
-  await press(page, 'Discard');
+test.describe('a saved meal', () => {
+  test.beforeEach(async ({ page }) => {
+    await openSignedIn(page, { path: '/log' });
+    await addOatsWithPhoto(page);
+  });
 
-  await press(page, /Oats/);
-  await press(page, 'Delete meal');
-  await expect(page.getByText('Nothing logged yet')).toBeVisible();
-  await press(page, 'Undo');
-  await expect(dayTotal(page, '450')).toBeVisible();
-  await expect(photoOf(page, 'Oats')).toBeVisible();
+  test('is logged again from Recent meals, with Undo', async ({ page }) => {
+    await press(page, 'Recent meals');
+    await press(page, /^Log Oats again/);
+    await expect(dayTotal(page, '800')).toBeVisible();
+    await press(page, 'Undo');
+    await expect(dayTotal(page, '400')).toBeVisible();
+  });
+
+  test('updates the daily total when edited', async ({ page }) => {
+    await saveOatsCalories(page, '450');
+    await expect(dayTotal(page, '450')).toBeVisible();
+  });
+
+  test('reopens with its edited values', async ({ page }) => {
+    await saveOatsCalories(page, '450');
+    await dayTotal(page, '450').waitFor();
+    await press(page, /Oats/);
+    await expect(page.getByRole('textbox', { name: 'Calories' })).toHaveValue('450');
+  });
+
+  test('is unchanged by a discarded edit', async ({ page }) => {
+    await press(page, /Oats/);
+    await fillIn(page, { Calories: '999' });
+    await press(page, 'Close');
+    await press(page, 'Discard');
+    await press(page, /Oats/);
+    await expect(page.getByRole('textbox', { name: 'Calories' })).toHaveValue('400');
+  });
+
+  test('is restored with its photo by Undo after deletion', async ({ page }) => {
+    await press(page, /Oats/);
+    await press(page, 'Delete meal');
+    await expect(page.getByText('Nothing logged yet')).toBeVisible();
+    await press(page, 'Undo');
+    await expect(dayTotal(page, '400')).toBeVisible();
+    await expect(getMealPhoto(page, 'Oats')).toBeVisible();
+  });
+
+  test('keeps one photo URI when the photo query refetches', async ({ page }) => {
+    const expectedUri = await getMealPhoto(page, 'Oats').getAttribute('src');
+    // Opening the editor mounts a second observer of the query, which refetches it.
+    await saveOatsCalories(page, '450');
+    await dayTotal(page, '450').waitFor();
+    await expect(getMealPhoto(page, 'Oats')).toHaveAttribute('src', expectedUri!);
+  });
 });

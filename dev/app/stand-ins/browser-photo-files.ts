@@ -1,32 +1,49 @@
-import { createStore, del, delMany, get, keys, set } from 'idb-keyval';
+import { createStore, del, get, keys, set } from 'idb-keyval';
 import type { PhotoFiles, PhotoFolder } from '@/photos/photo-files';
 
 const store = createStore('dawnline-photos', 'files');
+const objectUrlsByPath = new Map<string, string>();
 
-function folderOf(userId: string): PhotoFolder {
-  const pathOf = (key: string): string => `${userId}/${key}`;
-  const read = async (key: string): Promise<Uint8Array<ArrayBuffer> | null> =>
-    (await get<Uint8Array<ArrayBuffer>>(pathOf(key), store)) ?? null;
-  const write: PhotoFolder['write'] = (key, jpeg) => set(pathOf(key), jpeg, store);
+async function readFile(path: string): Promise<Uint8Array<ArrayBuffer> | null> {
+  return (await get<Uint8Array<ArrayBuffer>>(path, store)) ?? null;
+}
+
+/** Returns the same URL for every call with `path`, as a phone does. A new URL reloads the image. */
+async function getObjectUrl(path: string): Promise<string | null> {
+  const jpeg = await readFile(path);
+  if (!jpeg) return null;
+  const url =
+    objectUrlsByPath.get(path) ?? URL.createObjectURL(new Blob([jpeg], { type: 'image/jpeg' }));
+  objectUrlsByPath.set(path, url);
+  return url;
+}
+
+async function deleteFile(path: string): Promise<void> {
+  await del(path, store);
+  const url = objectUrlsByPath.get(path);
+  if (url) URL.revokeObjectURL(url);
+  objectUrlsByPath.delete(path);
+}
+
+function openUserDirectory(userId: string): PhotoFolder {
+  const pathPrefix = `${userId}/`;
+  const write: PhotoFolder['write'] = (key, jpeg) => set(pathPrefix + key, jpeg, store);
 
   return {
-    read,
+    read: (key) => readFile(pathPrefix + key),
     write,
     adopt: async (key, temporaryUri) => write(key, await (await fetch(temporaryUri)).bytes()),
-    async uri(key) {
-      const jpeg = await read(key);
-      return jpeg && URL.createObjectURL(new Blob([jpeg], { type: 'image/jpeg' }));
-    },
-    remove: (key) => del(pathOf(key), store),
+    uri: (key) => getObjectUrl(pathPrefix + key),
+    remove: (key) => deleteFile(pathPrefix + key),
     async erase() {
-      const own = (await keys<string>(store)).filter((path) => path.startsWith(pathOf('')));
-      await delMany(own, store);
+      const userPaths = (await keys<string>(store)).filter((path) => path.startsWith(pathPrefix));
+      await Promise.all(userPaths.map(deleteFile));
     },
   };
 }
 
 /** Keeps photos in IndexedDB, so that they survive a reload as files would. */
 export const browserPhotoFiles: PhotoFiles = {
-  folderOf,
+  folderOf: openUserDirectory,
   discard: (temporaryUri) => URL.revokeObjectURL(temporaryUri),
 };
