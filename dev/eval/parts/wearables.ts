@@ -10,8 +10,11 @@ import type { Evaluate, Score } from '../score';
 import { differences } from '../wearables/differences';
 import { statementsIn, type Statement } from '../wearables/stated-values';
 
-/** Dawnline reads Polar through AccessLink v3, and asks Oura for no heart-rate series. */
-const NOT_READ = /\bv4\b|openapi|heartrate\.json/;
+/** Payloads that the server never requests. `pattern` matches their file names and their rows. */
+const OUT_OF_SCOPE: Partial<Record<WearableProvider, { pattern: RegExp; reason: string }>> = {
+  polar: { pattern: /\bv4\b/, reason: 'the server reads AccessLink v3' },
+  oura: { pattern: /\bheartrate\.json/, reason: 'no record type holds daytime heart rate' },
+};
 
 function replyIn(folder: string, provider: WearableProvider, file: string): ProviderReply {
   const content: unknown = JSON.parse(readFileSync(join(folder, file), 'utf8'));
@@ -22,43 +25,47 @@ function replyIn(folder: string, provider: WearableProvider, file: string): Prov
   return { provider, resource: file.replace(/\.json$/, ''), body };
 }
 
-function score(folder: string, provider: WearableProvider): Score[] {
-  const sourcesPage = join(folder, 'SOURCES.md');
-  if (!existsSync(sourcesPage)) return [];
-  const files = readdirSync(folder).filter(
-    (file) => file.endsWith('.json') && !NOT_READ.test(file),
-  );
-  const isCheckable = ({ text, file, about, figures }: Statement): boolean =>
-    !NOT_READ.test(text) &&
-    (file ? files.includes(file) : files.length > 0) &&
-    (about !== 'record' || figures.length > 0);
-  const [checked, passedOver] = partition(
-    statementsIn(readFileSync(sourcesPage, 'utf8')),
-    isCheckable,
-  );
+function describeRow({ text }: Statement, note: string): string {
+  return `${truncate(text, { length: 60 })}: ${note}`;
+}
 
-  const details = checked.flatMap((statement) => {
+function scoreProvider(directory: string, provider: WearableProvider): Score[] {
+  const sourcesPath = join(directory, 'SOURCES.md');
+  if (!existsSync(sourcesPath)) return [];
+  const exclusion = OUT_OF_SCOPE[provider];
+  const isInScope = (text: string): boolean => !exclusion?.pattern.test(text);
+  const files = readdirSync(directory).filter(
+    (file) => file.endsWith('.json') && !file.includes('openapi') && isInScope(file),
+  );
+  const isCheckable = ({ file, about, figures }: Statement): boolean =>
+    (file ? files.includes(file) : files.length > 0) && (about !== 'record' || figures.length > 0);
+  const statements = statementsIn(readFileSync(sourcesPath, 'utf8'));
+  const [inScope, outOfScope] = partition(statements, ({ text }) => isInScope(text));
+  const [checked, unchecked] = partition(inScope, isCheckable);
+
+  const mismatches = checked.flatMap((statement) => {
     const replies = (statement.file ? [statement.file] : files).map((file) =>
-      replyIn(folder, provider, file),
+      replyIn(directory, provider, file),
     );
     const found = differences(readProviderReplies(replies, 'UTC'), statement);
-    return found.length > 0
-      ? `${truncate(statement.text, { length: 60 })}: ${found.join('; ')}`
-      : [];
+    return found.length > 0 ? describeRow(statement, found.join('; ')) : [];
   });
-  const figures = sumBy(checked, (statement) => statement.figures.length);
-  const rest = passedOver.length > 0 ? `, ${passedOver.length} not checked` : '';
+  const figureCount = sumBy(checked, (statement) => statement.figures.length);
   return [
     {
       name: WEARABLE_NAMES[provider],
-      result: `${checked.length - details.length} of ${checked.length} rows match (${figures} figures)${rest}`,
-      passed: checked.length > 0 ? details.length === 0 : null,
-      details,
+      result: `${checked.length - mismatches.length} of ${checked.length} rows match (${figureCount} figures)`,
+      passed: checked.length > 0 ? mismatches.length === 0 : null,
+      details: [
+        ...mismatches,
+        ...unchecked.map((row) => describeRow(row, 'not checked, no payload or no figure found')),
+        ...outOfScope.map((row) => describeRow(row, `out of scope, ${exclusion?.reason}`)),
+      ],
     },
   ];
 }
 
 export const evaluate: Evaluate = (samples) =>
   Promise.resolve(
-    WEARABLE_PROVIDERS.flatMap((provider) => score(join(samples, provider), provider)),
+    WEARABLE_PROVIDERS.flatMap((provider) => scoreProvider(join(samples, provider), provider)),
   );
