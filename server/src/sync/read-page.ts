@@ -3,7 +3,7 @@ import { COLLECTIONS, type Collection } from '@dawnline/core/records/collections
 import { sql } from 'drizzle-orm';
 import { inTransaction, type Database, type Executor } from '../db/database';
 import { TABLE_OF } from './collection-table';
-import { selectRecordsJson } from './record-sql';
+import { readCollectionsJson, type RecordFilters } from './read-records';
 
 type Share = { collection: Collection; lastVersion: number };
 
@@ -34,16 +34,12 @@ export function readPage(
     database,
     async (tx) => {
       const shares = await planPage(tx, userId, cursor);
-      const lists: string[] = [];
+      const filters: RecordFilters = {};
       for (const { collection, lastVersion } of shares) {
-        const inPage = sql`version > ${cursor} and version <= ${lastVersion}`;
-        const { rows } = await tx.execute<{ json: string }>(
-          selectRecordsJson(userId, collection, inPage),
-        );
-        lists.push(...rows.map(({ json }) => `"${collection}":${json}`));
+        filters[collection] = sql`version > ${cursor} and version <= ${lastVersion}`;
       }
       return {
-        changesJson: `{${lists.join()}}`,
+        changesJson: await readCollectionsJson(tx, userId, filters),
         cursor: Math.max(cursor, ...shares.map((share) => share.lastVersion)),
       };
     },

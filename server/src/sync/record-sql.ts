@@ -38,13 +38,16 @@ export function selectRecords(userId: string, collection: Collection, where: SQL
     where user_id = ${userId} and (${where})`;
 }
 
-/** The same records as one JSON array, in the text column `json`. */
+/** The same records as one JSON array in the text column `json`. No match gives no row. */
 export function selectRecordsJson(userId: string, collection: Collection, where: SQL): SQL {
   return sql`
-    select '[' || string_agg(row_to_json(record)::text, ',') || ']' as json from (
+    select ${collection}::text as collection,
+      '[' || string_agg(row_to_json(record)::text, ',') || ']' as json
+    from (
       select ${COLUMN_LISTS[collection].renamed} from ${TABLE_OF[collection]}
       where user_id = ${userId} and (${where})
-    ) as record`;
+    ) as record
+    having count(*) > 0`;
 }
 
 function upsertRecords(

@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import {
   COLLECTIONS,
   recordSchemas,
@@ -16,10 +15,12 @@ import isEqual from 'lodash/isEqual.js';
 import pick from 'lodash/pick.js';
 import { lockUser } from '../accounts/users';
 import { inTransaction, type Executor } from '../db/database';
+import { executePipelined } from '../db/pipeline';
 import type { ServerServices } from '../services';
 import { rangesOutdatedBy } from './outdated-dates';
-import { readRecordsById } from './read-records';
+import { matchIds, readCollections, readRecordsById, type RecordFilters } from './read-records';
 import { upsertChanges } from './record-sql';
+import { splitForPipelining } from './split-changes';
 import { upsertSummaries } from './summaries';
 import { summaryInputsAfter } from './summary-inputs';
 
@@ -61,16 +62,13 @@ class RecordWriter {
   }
 
   /** The stored rows, tombstones too, that have the ids of these records. */
-  async storedFor(records: Drafts): Promise<Changes> {
-    const stored: Changes = {};
+  storedFor(records: Drafts): Promise<Changes> {
+    const filters: RecordFilters = {};
     for (const collection of COLLECTIONS) {
       const ids = records[collection]?.map(({ id }) => id);
-      if (!ids?.length) continue;
-      for (const held of await readRecordsById(this.tx, this.user.id, collection, ids)) {
-        addChange(stored, collection, held);
-      }
+      if (ids?.length) filters[collection] = matchIds(ids);
     }
-    return stored;
+    return readCollections(this.tx, this.user.id, filters);
   }
 
   /**
@@ -83,21 +81,20 @@ class RecordWriter {
     const { tx, user, now } = this;
     const ranges = await rangesOutdatedBy(tx, user.id, [changes, pick(replaced, collections)]);
     const inputs = await summaryInputsAfter(tx, user.id, changes, ranges);
-    const { statement, version } = upsertChanges(user.id, changes, replaced, this.version);
-    this.version = version;
-    // Once the statement is on its way, this process derives while PostgreSQL writes.
-    const [, renewal] = await Promise.all([
-      tx.execute(statement),
-      setImmediate().then(() =>
-        upsertSummaries(
-          user.id,
-          inputs.flatMap(({ records, ...request }) =>
-            deriveSummaries(records, { ...request, now }),
-          ),
-        ),
-      ),
-    ]);
-    if (ranges.length > 0) await tx.execute(renewal);
+    const builders = splitForPipelining(changes).map((part) => () => {
+      const { statement, version } = upsertChanges(user.id, part, replaced, this.version);
+      this.version = version;
+      return statement;
+    });
+    if (inputs.length > 0) {
+      builders.push(() => {
+        const summaries = inputs.flatMap(({ records, ...request }) =>
+          deriveSummaries(records, { ...request, now }),
+        );
+        return upsertSummaries(user.id, summaries);
+      });
+    }
+    await executePipelined(tx, builders);
   }
 
   private stampAfter(held: Envelope | undefined): Pick<Envelope, 'updatedAt' | 'updatedBy'> {

@@ -5,8 +5,9 @@ import type { SummaryRecords } from '@dawnline/core/summaries/derive';
 import { inputRange, SUMMARY_COLLECTIONS } from '@dawnline/core/summaries/reach';
 import { indexById } from '@dawnline/core/sync/changes';
 import { isInRange, type DateRange } from '@dawnline/core/time/days';
+import { sql } from 'drizzle-orm';
 import type { Executor } from '../db/database';
-import { readRecords } from './read-records';
+import { readCollections, type RecordFilters } from './read-records';
 
 interface SummaryInput {
   range: DateRange;
@@ -14,7 +15,11 @@ interface SummaryInput {
   records: SummaryRecords;
 }
 
-function liveAfter<T extends Envelope>(stored: T[], changed: T[] = []): T[] {
+function getInputDates(collection: keyof SummaryRecords, range: DateRange): DateRange {
+  return collection === 'meals' ? range : inputRange(range);
+}
+
+function liveAfter<T extends Envelope>(stored: T[] = [], changed: T[] = []): T[] {
   return [...indexById([...stored, ...changed]).values()].filter(({ deleted }) => !deleted);
 }
 
@@ -25,19 +30,22 @@ export async function summaryInputsAfter(
   changes: Changes,
   ranges: readonly DateRange[],
 ): Promise<SummaryInput[]> {
-  if (ranges.length === 0) return [];
-  const settings = settingsFrom(
-    liveAfter(await readRecords(tx, userId, 'settings'), changes.settings),
-  );
   const inputs: SummaryInput[] = [];
   for (const range of ranges) {
+    const filters: RecordFilters = { settings: sql`not deleted` };
+    for (const collection of SUMMARY_COLLECTIONS) {
+      const { from, to } = getInputDates(collection, range);
+      filters[collection] = sql`not deleted and date between ${from} and ${to}`;
+    }
+    const stored = await readCollections(tx, userId, filters);
+
     const records: SummaryRecords = {};
     for (const collection of SUMMARY_COLLECTIONS) {
-      const reach = collection === 'meals' ? range : inputRange(range);
-      const stored = await readRecords(tx, userId, collection, reach);
-      const live = liveAfter<RecordOf<typeof collection>>(stored, changes[collection]);
-      Object.assign(records, { [collection]: live.filter(({ date }) => isInRange(date, reach)) });
+      const dates = getInputDates(collection, range);
+      const live = liveAfter<RecordOf<typeof collection>>(stored[collection], changes[collection]);
+      Object.assign(records, { [collection]: live.filter(({ date }) => isInRange(date, dates)) });
     }
+    const settings = settingsFrom(liveAfter(stored.settings, changes.settings));
     inputs.push({ range, settings, records });
   }
   return inputs;

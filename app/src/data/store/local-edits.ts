@@ -1,9 +1,15 @@
-import { recordSchemas, type Collection } from '@dawnline/core/records/collections';
+import {
+  COLLECTIONS,
+  recordSchemas,
+  type Collection,
+  type Drafts,
+} from '@dawnline/core/records/collections';
 import { compiled } from '@dawnline/core/records/compiled';
-import type { Draft } from '@dawnline/core/records/fields';
+import type { Draft, Envelope } from '@dawnline/core/records/fields';
 import { indexById, type SyncedRecord } from '@dawnline/core/sync/changes';
 import type { Instant } from '@dawnline/core/time/zones';
 import isEqual from 'lodash/isEqual.js';
+import sortBy from 'lodash/sortBy.js';
 import { lastClockReading, onServerClock, timeOfEdit, type ClockReading } from './clock';
 import { EDITS_TOPIC, OUTBOX_TOPIC } from './outbox';
 import { storedRecords } from './record-queries';
@@ -21,47 +27,74 @@ function changes(record: SyncedRecord, stored: SyncedRecord | undefined): boolea
   return !stored || !isEqual(record, { ...stored, updatedAt, updatedBy });
 }
 
-/** Stamps, stores and queues edits. One that changes nothing is dropped, so it overrides no one. */
-export async function editRecords(
+interface OutboxRow {
+  collection: Collection;
+  record: SyncedRecord;
+  /** The `updatedAt` of the version that was edited, or 0 for a new record. */
+  follows: Instant;
+}
+
+/** Stamps and stores the edits that change their record. */
+async function storeEdits(
   writer: Writer,
-  { deviceId, now }: Editor,
   collection: Collection,
   edits: readonly Edit[],
-  { deleted }: { deleted: boolean },
-): Promise<void> {
-  if (edits.length === 0) return;
+  envelope: Omit<Envelope, 'id'>,
+): Promise<OutboxRow[]> {
   const latest = indexById(edits);
   const stored = indexById(await storedRecords(writer, collection, [...latest.keys()]));
-  const follows = (id: string): Instant => stored.get(id)?.updatedAt ?? 0;
-  const editedAt = now();
-  const stamp = onServerClock(editedAt, await lastClockReading.read(writer));
-
+  const getStoredStamp = (id: string): Instant => stored.get(id)?.updatedAt ?? 0;
   const records = [...latest.values()]
     .map((edit) =>
       compiled(recordSchemas[collection]).parse({
         ...edit,
-        deleted,
-        updatedAt: Math.max(stamp, follows(edit.id) + 1),
-        updatedBy: deviceId,
+        deleted: envelope.deleted,
+        updatedAt: Math.max(envelope.updatedAt, getStoredStamp(edit.id) + 1),
+        updatedBy: envelope.updatedBy,
       }),
     )
     .filter((record) => changes(record, stored.get(record.id)));
-  if (records.length === 0) return;
-
   await putRecords(writer, collection, records);
+  return records.map((record) => ({ collection, record, follows: getStoredStamp(record.id) }));
+}
+
+async function queueEdits(writer: Writer, rows: OutboxRow[], editedAt: Instant): Promise<void> {
+  if (rows.length === 0) return;
+  // In date order, consecutive push batches share few dates, so the server derives each summary once.
+  const entries = sortBy(rows, ({ record }) => ('date' in record ? record.date : '')).map(
+    ({ collection, record, follows }) => [collection, record.id, follows, record.updatedAt],
+  );
   // The stamp of an unchecked edit may be far off, so the next edit follows what that one followed.
   await writer.run(
     `insert or replace into outbox (collection, id, edited_at, follows, first_stamp)
-     select ?, value ->> 0, ?, coalesce(earlier.follows, value ->> 1), value ->> 2
+     select value ->> 0, value ->> 1, ?, coalesce(earlier.follows, value ->> 2), value ->> 3
      from json_each(?) left join outbox as earlier
-     on earlier.collection = ? and earlier.id = value ->> 0 and earlier.edited_at is not null`,
-    collection,
+     on earlier.collection = value ->> 0 and earlier.id = value ->> 1
+       and earlier.edited_at is not null`,
     editedAt,
-    JSON.stringify(records.map(({ id, updatedAt }) => [id, follows(id), updatedAt])),
-    collection,
+    JSON.stringify(entries),
   );
   writer.touch(OUTBOX_TOPIC);
   writer.touch(EDITS_TOPIC);
+}
+
+/** Stamps, stores and queues edits. One that changes nothing is dropped, so it overrides no one. */
+export async function editRecords(
+  writer: Writer,
+  { deviceId, now }: Editor,
+  drafts: Drafts,
+  { deleted }: { deleted: boolean },
+): Promise<void> {
+  const collections = COLLECTIONS.filter((collection) => drafts[collection]?.length);
+  if (collections.length === 0) return;
+  const editedAt = now();
+  const updatedAt = onServerClock(editedAt, await lastClockReading.read(writer));
+  const envelope = { updatedAt, updatedBy: deviceId, deleted };
+  let rows: OutboxRow[] = [];
+  for (const collection of collections) {
+    rows = rows.concat(await storeEdits(writer, collection, drafts[collection] ?? [], envelope));
+  }
+  await queueEdits(writer, rows, editedAt);
 }
 
 /**

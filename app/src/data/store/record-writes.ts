@@ -68,25 +68,24 @@ export async function putRecords(
 ): Promise<void> {
   if (records.length === 0) return;
   await outdateSummaries(writer, collection, records);
-  // Each record is keyed by its columns, so that SQLite reads those without parsing it again.
-  const entries = records.map((record) => {
-    const source = 'source' in record ? record.source : null;
-    const columns = [
-      record.id,
-      dateOf(record),
-      instantOf(record),
-      source,
-      metricOf(record),
-      record.deleted,
-    ];
-    return [JSON.stringify(columns), record];
-  });
+  const columns = records.map((record) => [
+    record.id,
+    dateOf(record),
+    instantOf(record),
+    'source' in record ? record.source : null,
+    metricOf(record),
+    record.deleted,
+  ]);
+  // Columns and bodies are joined by array index, because each `->>` on a body would parse it again.
   await writer.run(
-    `insert or replace into records
-     select ?, key ->> 0, key ->> 1, key ->> 2, key ->> 3, key ->> 4, key ->> 5, value
-     from json_each(?)`,
+    `with columns as materialized (select key, value as fields from json_each(?))
+     insert or replace into records
+     select ?, fields ->> 0, fields ->> 1, fields ->> 2, fields ->> 3, fields ->> 4, fields ->> 5,
+       body.value
+     from json_each(?) as body cross join columns using (key)`,
+    JSON.stringify(columns),
     collection,
-    JSON.stringify(Object.fromEntries(entries)),
+    JSON.stringify(records),
   );
   writer.touch(collection);
 }

@@ -2,22 +2,36 @@ import type { Changes, Collection } from '@dawnline/core/records/collections';
 import type { Envelope } from '@dawnline/core/records/fields';
 import { indexById, listChanges, type SyncedRecord } from '@dawnline/core/sync/changes';
 import { supersedes } from '@dawnline/core/sync/last-write';
+import type { Sql } from '../database/database';
 import { OUTBOX_TOPIC } from './outbox';
 import { putRecords, type Writer } from './record-writes';
 
-async function applyCollection(
-  writer: Writer,
+type EditStamp = Omit<Envelope, 'deleted'>;
+
+/** The stamps of the queued edits that have the id of an incoming record. */
+async function readUnsentStamps(
+  sql: Sql,
   collection: Collection,
   incoming: readonly SyncedRecord[],
-): Promise<void> {
-  const rows = await writer.all<Omit<Envelope, 'deleted'>>(
+): Promise<EditStamp[]> {
+  // The outbox is usually empty, which saves a lookup for each of a page's thousands of ids.
+  const queued = await sql.all('select 1 from outbox where collection = ? limit 1', collection);
+  if (queued.length === 0) return [];
+  return sql.all(
     `select id, body ->> 'updatedAt' as updatedAt, body ->> 'updatedBy' as updatedBy
      from outbox cross join records using (collection, id)
      where collection = ? and id in (select value from json_each(?))`,
     collection,
     JSON.stringify(incoming.map(({ id }) => id)),
   );
-  const unsent = indexById(rows);
+}
+
+async function applyCollection(
+  writer: Writer,
+  collection: Collection,
+  incoming: readonly SyncedRecord[],
+): Promise<void> {
+  const unsent = indexById(await readUnsentStamps(writer, collection, incoming));
   const taken = incoming.filter((record) => {
     const edit = unsent.get(record.id);
     return !edit || !supersedes(edit, record);

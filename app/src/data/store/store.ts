@@ -1,4 +1,4 @@
-import { COLLECTIONS, type Collection, type Drafts } from '@dawnline/core/records/collections';
+import type { Collection, Drafts } from '@dawnline/core/records/collections';
 import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import type { DateRange } from '@dawnline/core/time/days';
 import { databaseOn, type Database } from '../database/database';
@@ -35,15 +35,11 @@ export interface Store extends Edits, Pick<Database, 'read' | 'close'> {
 function transactionOn(writer: Writer, editor: Editor): Transaction {
   return {
     ...writer,
-    async save(drafts) {
-      for (const collection of COLLECTIONS) {
-        await editRecords(writer, editor, collection, drafts[collection] ?? [], { deleted: false });
-      }
-    },
+    save: (drafts) => editRecords(writer, editor, drafts, { deleted: false }),
     async remove(collection, ids) {
       if (ids.length === 0) return;
       const records = await storedRecords(writer, collection, ids);
-      await editRecords(writer, editor, collection, records, { deleted: true });
+      await editRecords(writer, editor, { [collection]: records }, { deleted: true });
     },
   };
 }
