@@ -7,6 +7,11 @@ import { ROOT, expo } from '../support/expo-cli';
 const APP = join(ROOT, 'app');
 const read = (path: string) => readFile(join(APP, 'dist', path), 'utf8');
 
+// Hermes 250829098.0.17 lacks these. Chromium has them, so no other test would fail.
+const MISSING_BUILTINS = /\.toSorted\(|\b(Object|Map)\.groupBy\(|\bArray\.fromAsync\(/;
+const MISSING_INTL =
+  /\bIntl\.(?!Collator|DateTimeFormat|NumberFormat|getCanonicalLocales)\w|\.formatRange\(/;
+
 beforeAll(async () => {
   // No bytecode, since the Hermes compiler has no build for Linux on Arm.
   const flags = ['--source-maps', '--no-minify', '--no-bytecode'];
@@ -18,10 +23,13 @@ describe.each([
   ['android', ['react-native-health-connect/', 'react-native-android-widget/']],
 ])('the %s bundle', (platform, nativeModules) => {
   let sources: string[];
+  let sourcesContent: string[];
+  const findSources = (pattern: RegExp) =>
+    sources.filter((_, index) => pattern.test(sourcesContent[index]!));
 
   beforeAll(async () => {
     const { bundle } = JSON.parse(await read('metadata.json')).fileMetadata[platform];
-    ({ sources } = JSON.parse(await read(`${bundle}.map`)));
+    ({ sources, sourcesContent } = JSON.parse(await read(`${bundle}.map`)));
   });
 
   test('holds the production entry and the real native modules', () => {
@@ -34,6 +42,15 @@ describe.each([
   test('holds nothing from dev/, the tests or the server', () => {
     const foreign = /^\/(dev|test|bench|server)\/|\.test\.|\/(msw|idb-keyval|react-native-web)\//;
     expect(sources.filter((source) => foreign.test(source))).toEqual([]);
+  });
+
+  test('calls no builtin that Hermes lacks', () => {
+    expect(findSources(MISSING_BUILTINS)).toEqual([]);
+  });
+
+  // Without Intl.PluralRules, i18next selects "one" for 1 and "other" otherwise, as English does.
+  test('uses the Intl APIs that Hermes lacks only in i18next', () => {
+    expect(findSources(MISSING_INTL)).toEqual([expect.stringContaining('/i18next/')]);
   });
 });
 
