@@ -2,7 +2,7 @@ import { cp, readFile, readdir, rm } from 'node:fs/promises';
 import { basename, join } from 'node:path';
 import { XcodeProject } from '@bacons/xcode';
 import plist from '@expo/plist';
-import { AndroidConfig } from 'expo/config-plugins.js';
+import { AndroidConfig, XML } from 'expo/config-plugins.js';
 import { beforeAll, describe, expect, test } from 'vitest';
 import { WIDGET_NAME } from '@/glance/snapshot';
 import { ROOT, expo } from '../support/expo-cli';
@@ -81,6 +81,13 @@ describe('the Xcode project', () => {
     expect(info.UIBackgroundModes).toContain('processing');
   });
 
+  test('adopts the scene life cycle, without which an Xcode 27 build crashes at launch', async () => {
+    expect(await readPlist('Dawnline/Info.plist')).toHaveProperty('UIApplicationSceneManifest');
+    expect(await read('ios/Dawnline/AppDelegate.swift')).toContain(
+      'ExpoReactNativeFactoryProvider',
+    );
+  });
+
   test('keeps the app’s documents out of backups', async () => {
     expect(await read('ios/Dawnline/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
   });
@@ -127,5 +134,14 @@ describe('the Android project', () => {
     const [application] = manifest.application;
     expect(application.receiver.map(nameOf)).toContain(`.widget.${WIDGET_NAME}`);
     expect(application.$['android:allowBackup']).toBe('false');
+  });
+
+  // From Android 12, allowBackup="false" does not disable device-to-device transfer.
+  test('limits device-to-device transfer to shared preferences', async () => {
+    const rulesName = manifest.application[0].$['android:dataExtractionRules'].slice(1);
+    const resourceDirectory = join(ROOT, 'node_modules/expo-secure-store/android/src/main/res');
+    const rules = await XML.readXMLAsync({ path: join(resourceDirectory, `${rulesName}.xml`) });
+    const [{ include }] = rules['data-extraction-rules']['device-transfer'];
+    expect(include.map(({ $ }) => $.domain)).toEqual(['sharedpref']);
   });
 });
