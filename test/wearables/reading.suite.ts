@@ -90,23 +90,39 @@ it('does not take a 403 from intervals.icu for a dead grant, or for deleted days
   expect((await me.records('intervals')).sleep).toHaveLength(2);
 });
 
-it('shows progress from the request until the last window is stored, newest dates first', async () => {
-  withSettings({ WEARABLE_HISTORY_DAYS: 240 });
-  const seen: unknown[] = [];
-  world.hooks.intercept = async ({ path }) => {
-    if (!path.endsWith('sleep')) return;
-    seen.push([(await me.connection('oura'))!.progress, (await me.records('oura')).sleep.length]);
-  };
-  await me.connect(me.accountAt('oura'));
-  expect(seen).toEqual([
-    [0, 0],
-    [0.25, 6],
-    [0.5, 6],
-    [0.75, 6],
-  ]);
-  expect((await me.refresh()).changes.connections).toMatchObject([{ progress: 0 }]);
-  await world.idle();
-  expect(await me.connection('oura')).toMatchObject({ progress: null });
+describe('sync progress', () => {
+  it('advances with each stored history window, newest dates first', async () => {
+    withSettings({ WEARABLE_HISTORY_DAYS: 240 });
+    const snapshots: unknown[] = [];
+    world.hooks.intercept = async ({ path }) => {
+      if (!path.endsWith('sleep')) return;
+      const { progress } = (await me.connection('oura'))!;
+      snapshots.push({ progress, nightCount: (await me.records('oura')).sleep.length });
+    };
+    await me.connect(me.accountAt('oura'));
+    expect(snapshots).toEqual([
+      { progress: 0, nightCount: 0 },
+      { progress: 0.25, nightCount: 6 },
+      { progress: 0.5, nightCount: 6 },
+      { progress: 0.75, nightCount: 6 },
+    ]);
+  });
+
+  it('is 0 in the response to a refresh request', async () => {
+    await me.connect(me.accountAt('oura'));
+    // Blocks the worker, which could otherwise finish the sync before the response is built.
+    const heldCall = holdCall();
+    const { changes } = await me.refresh();
+    heldCall.release();
+    await world.idle();
+    expect(changes.connections).toMatchObject([{ progress: 0 }]);
+  });
+
+  it('is null after the sync completes', async () => {
+    await me.connect(me.accountAt('oura'));
+    await me.sync();
+    expect(await me.connection('oura')).toMatchObject({ progress: null });
+  });
 });
 
 it('counts a night or a ride that arrives by three routes once', async () => {
