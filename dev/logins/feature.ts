@@ -9,6 +9,7 @@ import type { ServerServices } from '@dawnline/server/services';
 import { readRecordsById } from '@dawnline/server/sync/read-records';
 import { writeRecords } from '@dawnline/server/sync/record-writer';
 import differenceBy from 'lodash/differenceBy.js';
+import { createDemoConnections } from '../demo/connections';
 import { demoHistory } from '../demo/history';
 import { testLoginRoute } from './route';
 
@@ -41,7 +42,11 @@ export const testLogins: Feature = {
         // So that Today is full in the small hours too.
         const isEarly = clockTimeInZone(now, timeZone) < DEFAULT_SETTINGS.briefingTime;
         const settings = isEarly ? settingDrafts({ briefingTime: '00:00' }) : [];
-        await topUp(services, user.id, { ...demoHistory(days, timeZone, now), settings });
+        await topUp(services, user.id, {
+          ...demoHistory(days, timeZone, now),
+          connections: createDemoConnections(now),
+          settings,
+        });
       }
       return startSession(services, user);
     }),

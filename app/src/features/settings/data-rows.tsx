@@ -8,6 +8,7 @@ import { Pill } from '@/ui/pill';
 import { Row, RowGroup } from '@/ui/row';
 import { SectionLabel } from '@/ui/section-label';
 import { usePremium } from '../premium/use-premium';
+import { useConnectedElsewhere } from '../sources/use-connected-elsewhere';
 
 function SourcesRow(): ReactNode {
   const { t } = useTranslation();
@@ -17,12 +18,17 @@ function SourcesRow(): ReactNode {
     (connection) => connection.deviceId === null || connection.deviceId === deviceId,
   );
   const { connected = 0, error = 0, denied = 0 } = countBy(connections, 'status');
+  const isConnectedElsewhere = useConnectedElsewhere('healthStore');
+  const subtitle =
+    connected === 0 && isConnectedElsewhere
+      ? t('sources.onAnotherDevice')
+      : t('settings.data.connected', { count: connected });
   return (
     <Row
       chevron
       icon="watch"
       title={t('settings.data.sources')}
-      subtitle={connections && t('settings.data.connected', { count: connected })}
+      subtitle={connections && subtitle}
       trailing={
         error + denied > 0 && <Pill tone="worse" label={t('settings.data.needsAttention')} />
       }

@@ -6,6 +6,7 @@ import { importProgress } from '@/health/import/state';
 import { format } from '@/i18n/format';
 import { Skeleton } from '@/ui/skeleton';
 import { SourceRow } from './source-row';
+import { useConnectedElsewhere } from './use-connected-elsewhere';
 import { useHealthStore, type HealthStoreView } from './use-health-store';
 import { useSourceHistory } from './use-source-history';
 import { useStoreNote } from './use-store-note';
@@ -19,6 +20,7 @@ function StoreRow({ health }: Props): ReactNode {
   const today = useToday();
   const note = useStoreNote(health);
   const history = useSourceHistory('healthStore').data;
+  const isConnectedElsewhere = useConnectedElsewhere('healthStore');
   const lastReadAt = health.state?.lastReadAt;
   const subtitle =
     lastReadAt && history
@@ -26,7 +28,7 @@ function StoreRow({ health }: Props): ReactNode {
           nights: t('sources.nights', { count: history.sleep?.days ?? 0 }),
           when: format.moment(lastReadAt, today),
         })
-      : t('sources.store.offers');
+      : t(isConnectedElsewhere ? 'sources.onAnotherDevice' : 'sources.store.offers');
   return (
     <SourceRow
       provider="healthStore"
@@ -44,6 +46,18 @@ function StoreRow({ health }: Props): ReactNode {
 function WatchRow({ health: { name, watchName, watchStatus, state } }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const isConnectedElsewhere = useConnectedElsewhere('watch');
+  if (watchStatus === 'notConnected' && isConnectedElsewhere) {
+    return (
+      <SourceRow
+        provider="watch"
+        name={watchName}
+        subtitle={t('sources.onAnotherDevice')}
+        status={watchStatus}
+        trailing={false}
+      />
+    );
+  }
   const isAllRead = state?.status === 'connected' && importProgress(state) === null;
   const subtitle = state?.lastWatchReadingAt
     ? t('sources.watch.lastReading', { name, when: format.moment(state.lastWatchReadingAt, today) })

@@ -43,6 +43,8 @@ export const sources = {
     unshared: 'Not shared',
   },
 
+  onAnotherDevice: 'Connected on another device',
+
   store: {
     offers: 'Sleep stages, HRV, workouts',
     outdated: 'Install or update Health Connect, then come back to Dawnline.',
