@@ -12,13 +12,16 @@ interface ColumnsProps {
   endShare?: number;
 }
 
-/** Side by side on a tablet, one after the other on a phone. */
+/**
+ * Side by side on a tablet, one after the other on a phone. Pass `false` to omit a column: the
+ * other stays mounted, so its state survives a rotation.
+ */
 export function Columns({ start, end, endShare = 1 }: ColumnsProps): ReactNode {
   const { isWide } = useLayout();
   return (
     <Stack style={isWide && styles.sideBySide}>
-      <Stack style={isWide && styles.fill}>{start}</Stack>
-      <Stack style={isWide && { flex: endShare }}>{end}</Stack>
+      {start ? <Stack style={isWide && styles.fill}>{start}</Stack> : null}
+      {end ? <Stack style={isWide && { flex: endShare }}>{end}</Stack> : null}
     </Stack>
   );
 }

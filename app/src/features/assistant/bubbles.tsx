@@ -1,5 +1,5 @@
 import type { ChatMessage } from '@dawnline/core/records/assistant';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { Card } from '@/ui/card';
@@ -9,6 +9,7 @@ import { Text } from '@/ui/text';
 import { useColors } from '@/ui/theme';
 import { RADIUS } from '@/ui/tokens';
 import { AnswerChart } from './answer-chart';
+import { ModelRequestsSheet } from './model-requests-sheet';
 import { Provenance } from './provenance';
 import { ReplyText } from './reply-text';
 
@@ -28,6 +29,7 @@ export function QuestionBubble({ text }: { text: string }): ReactNode {
 
 export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
   const { t } = useTranslation();
+  const [isSheetOpen, setSheetOpen] = useState(false);
   return (
     <Card label={t('assistant.answer')} style={[styles.answer, styles.full]}>
       {answer.outcome === 'referred' && (
@@ -37,7 +39,12 @@ export function AnswerBubble({ answer }: { answer: ChatMessage }): ReactNode {
       )}
       <ReplyText>{answer.text}</ReplyText>
       <AnswerChart bars={answer.chart} />
-      {answer.chips.length + answer.shown.length > 0 && <Provenance {...answer} />}
+      {answer.chips.length + answer.shown.length > 0 && (
+        <Provenance {...answer} onOpenRequests={() => setSheetOpen(true)} />
+      )}
+      {isSheetOpen && (
+        <ModelRequestsSheet requests={answer.shown} onClose={() => setSheetOpen(false)} />
+      )}
     </Card>
   );
 }

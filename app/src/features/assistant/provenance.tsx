@@ -6,14 +6,16 @@ import { format } from '@/i18n/format';
 import { Chip, ChipRow } from '@/ui/chip';
 import { Inline, Stack } from '@/ui/stack';
 import { Text } from '@/ui/text';
+import { TextLink } from '@/ui/text-link';
 import { TARGET } from '@/ui/tokens';
-import { ShownLink } from './shown-link';
 import { useOpenChip } from './use-open-chip';
 
-type Props = Pick<ChatMessage, 'chips' | 'shown' | 'wordedByAi'>;
+interface Props extends Pick<ChatMessage, 'chips' | 'shown' | 'wordedByAi'> {
+  onOpenRequests: () => void;
+}
 
 /** The rows behind a reply, and the part that a model had in it. */
-export function Provenance({ chips, shown, wordedByAi }: Props): ReactNode {
+export function Provenance({ chips, shown, wordedByAi, onOpenRequests }: Props): ReactNode {
   const { t } = useTranslation();
   const open = useOpenChip();
   return (
@@ -33,7 +35,9 @@ export function Provenance({ chips, shown, wordedByAi }: Props): ReactNode {
         </>
       )}
       <Inline wrap spread style={styles.foot}>
-        {shown.length > 0 && <ShownLink shown={shown} />}
+        {shown.length > 0 && (
+          <TextLink label={t('assistant.shown.open')} onPress={onOpenRequests} />
+        )}
         {!wordedByAi && (
           <Text variant="caption" color="muted">
             {t(shown.length > 0 ? 'assistant.ownWords' : 'assistant.withoutAi')}

@@ -23,7 +23,7 @@ async function openAt(time: string, records = {}) {
   const app = await signedInApp({ records, services });
   const card = (
     <NavigationContainer>
-      <BriefingCard />
+      <BriefingCard onOpenRequests={jest.fn()} />
     </NavigationContainer>
   );
   render(card, { wrapper: app.wrapper });

@@ -1,4 +1,4 @@
-import type { Briefing } from '@dawnline/core/records/assistant';
+import type { Briefing, ModelRequest } from '@dawnline/core/records/assistant';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -62,7 +62,11 @@ function Body({ state }: { state: BriefingState }): ReactNode {
   }
 }
 
-export function BriefingCard(): ReactNode {
+interface Props {
+  onOpenRequests: (requests: ModelRequest[]) => void;
+}
+
+export function BriefingCard({ onOpenRequests }: Props): ReactNode {
   const { t } = useTranslation();
   const state = useBriefing();
   const title = (
@@ -73,7 +77,7 @@ export function BriefingCard(): ReactNode {
   return (
     <Card label={t('briefing.title')}>
       {state.status === 'ready' && state.briefing.full ? (
-        <FullBriefing briefing={state.briefing} title={title} />
+        <FullBriefing briefing={state.briefing} title={title} onOpenRequests={onOpenRequests} />
       ) : (
         <>
           {title}

@@ -1,4 +1,4 @@
-import type { Briefing } from '@dawnline/core/records/assistant';
+import type { Briefing, ModelRequest } from '@dawnline/core/records/assistant';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Provenance } from '@/features/assistant/provenance';
@@ -15,14 +15,14 @@ function gistOf({ text }: Briefing): string {
   return paragraphs.reverse().join(' ');
 }
 
-/** On a phone it starts closed, to leave last night's rows in view. */
-export function FullBriefing({
-  briefing,
-  title,
-}: {
+interface Props {
   briefing: Briefing;
   title: ReactNode;
-}): ReactNode {
+  onOpenRequests: (requests: ModelRequest[]) => void;
+}
+
+/** On a phone it starts closed, to leave last night's rows in view. */
+export function FullBriefing({ briefing, title, onOpenRequests }: Props): ReactNode {
   const [isOpen, setOpen] = useState(useLayout().isWide);
   return (
     <>
@@ -36,7 +36,7 @@ export function FullBriefing({
       {isOpen && (
         <>
           <ReplyText>{briefing.text}</ReplyText>
-          <Provenance {...briefing} />
+          <Provenance {...briefing} onOpenRequests={() => onOpenRequests(briefing.shown)} />
         </>
       )}
     </>

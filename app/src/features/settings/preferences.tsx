@@ -33,7 +33,7 @@ function Choice({ setting }: { setting: 'units' | 'appearance' }): ReactNode {
   );
 }
 
-export function Preferences(): ReactNode {
+export function DayPreferences(): ReactNode {
   const { t } = useTranslation();
   return (
     <>
@@ -50,6 +50,14 @@ export function Preferences(): ReactNode {
         <NumberRow setting="carbsTargetG" />
         <NumberRow setting="fatTargetG" />
       </RowGroup>
+    </>
+  );
+}
+
+export function GeneralPreferences(): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
       <SectionLabel>{t('settings.training')}</SectionLabel>
       <RowGroup>
         <NumberRow setting="maxHr" />

@@ -6,24 +6,15 @@ import { BackHeader } from '@/navigation/back-header';
 import { Screen } from '@/ui/screen';
 import { Columns } from '@/ui/split-view';
 import { Text } from '@/ui/text';
-import { useLayout } from '@/ui/use-layout';
 import { AboutRows } from './about-rows';
 import { AccountCard } from './account-card';
 import { AccountRows } from './account-rows';
 import { DataRows } from './data-rows';
-import { Preferences } from './preferences';
+import { DayPreferences, GeneralPreferences } from './preferences';
 
 export function SettingsScreen(): ReactNode {
   const { t } = useTranslation();
   const { id } = useUser();
-  const { isWide } = useLayout();
-  // Last on a phone. On a tablet they fill the shorter column.
-  const seldomUsed = (
-    <>
-      <AboutRows />
-      <AccountRows />
-    </>
-  );
   return (
     <Screen width="wide" header={<BackHeader title={t('common.settings')} />}>
       <Columns
@@ -31,13 +22,14 @@ export function SettingsScreen(): ReactNode {
           <>
             <AccountCard />
             <DataRows />
-            {isWide && seldomUsed}
+            <DayPreferences />
           </>
         }
         end={
           <>
-            <Preferences />
-            {!isWide && seldomUsed}
+            <GeneralPreferences />
+            <AboutRows />
+            <AccountRows />
           </>
         }
       />

@@ -40,11 +40,12 @@ export function SleepScreen({ navigation, route }: ScreenProps<'Sleep'>): ReactN
       first: view.first,
       onChange: (day: LocalDate) => navigation.setParams({ date: day }),
     };
-    const detail = <NightDetail {...choice} view={view} />;
-    return isWide ? (
-      <Columns start={<NightList {...choice} />} end={detail} endShare={1.6} />
-    ) : (
-      detail
+    return (
+      <Columns
+        start={isWide && <NightList {...choice} />}
+        end={<NightDetail {...choice} view={view} />}
+        endShare={1.6}
+      />
     );
   };
 

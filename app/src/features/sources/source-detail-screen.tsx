@@ -25,7 +25,7 @@ export function SourceDetailScreen({ route }: ScreenProps<'SourceDetail'>): Reac
       ];
   return (
     <Screen width="wide" header={<BackHeader title={name} />}>
-      {isWide ? <Columns start={<SourceList />} end={page} /> : page}
+      <Columns start={isWide && <SourceList />} end={page} />
     </Screen>
   );
 }

@@ -1,10 +1,12 @@
+import type { ModelRequest } from '@dawnline/core/records/assistant';
 import uniq from 'lodash/uniq.js';
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '@/ui/section-label';
 import { Columns } from '@/ui/split-view';
 import { Text } from '@/ui/text';
 import { useLayout } from '@/ui/use-layout';
+import { ModelRequestsSheet } from '../assistant/model-requests-sheet';
 import { BriefingCard } from '../briefing/briefing-card';
 import { GarminCredit } from '../origins/garmin-credit';
 import { TopPattern } from '../patterns/top-pattern';
@@ -29,41 +31,47 @@ export function MorningFigures({ summary, provided, training, workouts }: Mornin
     </Text>
   );
 
-  const essentials = (
-    <>
-      <RecoveryCard summary={summary} provided={provided} />
-      {!isWide && <BriefingCard />}
-      <SectionLabel trailing={onlySource}>{t('today.lastNight')}</SectionLabel>
-      {NIGHT_METRICS.map((metric) => (
-        <NightRow
-          key={metric}
-          metric={metric}
-          reading={shownReading(summary, metric)}
-          namesSource={!onlySource}
-          isProvided={provided.includes(metric)}
-        />
-      ))}
-      <LoadRow training={training} workouts={workouts} />
-      <GarminCredit origins={[...readings.map(({ origin }) => origin), ...training.workouts]} />
-    </>
-  );
-  if (!isWide) return essentials;
+  // The card remounts when a rotation moves it between columns, so its sheet's state is held here.
+  const [openRequests, setOpenRequests] = useState<ModelRequest[] | null>(null);
+  const briefingCard = <BriefingCard onOpenRequests={setOpenRequests} />;
 
   return (
-    <Columns
-      start={
-        <>
-          {essentials}
-          {latestWorkout && <LatestWorkout workout={latestWorkout} />}
-        </>
-      }
-      end={
-        <>
-          <BriefingCard />
-          <LastNightCard date={summary.date} />
-          <TopPattern />
-        </>
-      }
-    />
+    <>
+      <Columns
+        start={
+          <>
+            <RecoveryCard summary={summary} provided={provided} />
+            {!isWide && briefingCard}
+            <SectionLabel trailing={onlySource}>{t('today.lastNight')}</SectionLabel>
+            {NIGHT_METRICS.map((metric) => (
+              <NightRow
+                key={metric}
+                metric={metric}
+                reading={shownReading(summary, metric)}
+                namesSource={!onlySource}
+                isProvided={provided.includes(metric)}
+              />
+            ))}
+            <LoadRow training={training} workouts={workouts} />
+            <GarminCredit
+              origins={[...readings.map(({ origin }) => origin), ...training.workouts]}
+            />
+            {isWide && latestWorkout && <LatestWorkout workout={latestWorkout} />}
+          </>
+        }
+        end={
+          isWide && (
+            <>
+              {briefingCard}
+              <LastNightCard date={summary.date} />
+              <TopPattern />
+            </>
+          )
+        }
+      />
+      {openRequests && (
+        <ModelRequestsSheet requests={openRequests} onClose={() => setOpenRequests(null)} />
+      )}
+    </>
   );
 }

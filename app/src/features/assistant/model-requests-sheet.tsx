@@ -29,18 +29,19 @@ function Request({ purpose, input, instructions }: ModelRequest): ReactNode {
   );
 }
 
-export function ShownLink({ shown }: { shown: ModelRequest[] }): ReactNode {
+interface Props {
+  requests: ModelRequest[];
+  onClose: () => void;
+}
+
+export function ModelRequestsSheet({ requests, onClose }: Props): ReactNode {
   const { t } = useTranslation();
-  const [isOpen, setOpen] = useState(false);
   return (
-    <>
-      <TextLink label={t('assistant.shown.open')} onPress={() => setOpen(true)} />
-      <Sheet visible={isOpen} title={t('assistant.shown.title')} onClose={() => setOpen(false)}>
-        <Text color="muted">{t('assistant.shown.intro')}</Text>
-        {shown.map((request, index) => (
-          <Request key={index} {...request} />
-        ))}
-      </Sheet>
-    </>
+    <Sheet visible title={t('assistant.shown.title')} onClose={onClose}>
+      <Text color="muted">{t('assistant.shown.intro')}</Text>
+      {requests.map((request, index) => (
+        <Request key={index} {...request} />
+      ))}
+    </Sheet>
   );
 }
