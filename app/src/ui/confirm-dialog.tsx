@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions } from 'react-native';
-import { Dialog } from 'react-native-paper';
+import { Modal, useTheme } from 'react-native-paper';
 import { Button } from './button';
 import { Stack } from './stack';
 import { SystemModal } from './system-modal';
@@ -26,13 +26,22 @@ const MAX_WIDTH = 380;
 export function ConfirmDialog(props: Props): ReactNode {
   const { visible, title, message, confirmLabel, cancelLabel, onConfirm, onCancel } = props;
   const { t } = useTranslation();
+  const { colors } = useTheme();
   // In points, since on iOS Paper gives a width and its limit to different views.
   const screen = useWindowDimensions();
   const width = Math.min(MAX_WIDTH, screen.width - 2 * GUTTER);
   return (
     <SystemModal visible={visible} label={title} onClose={onCancel}>
-      {/* Mounted open, since Paper's fade warns in a browser. */}
-      <Dialog visible onDismiss={onCancel} style={[styles.dialog, { width }]}>
+      {/* Paper's Dialog wraps this Modal, but does not forward `overlayAccessibilityLabel`. */}
+      <Modal
+        visible
+        overlayAccessibilityLabel={t('common.closeDialog')}
+        onDismiss={onCancel}
+        contentContainerStyle={[
+          styles.dialog,
+          { width, backgroundColor: colors.surface, borderColor: colors.outline },
+        ]}
+      >
         <ScrollView
           style={{ maxHeight: screen.height * 0.8 }}
           contentContainerStyle={styles.content}
@@ -56,13 +65,13 @@ export function ConfirmDialog(props: Props): ReactNode {
             />
           </Stack>
         </ScrollView>
-      </Dialog>
+      </Modal>
     </SystemModal>
   );
 }
 
 const styles = StyleSheet.create({
-  dialog: { alignSelf: 'center', marginHorizontal: 0, borderRadius: RADIUS.sheet },
-  content: { padding: 22, paddingTop: 0, gap: GAP },
+  dialog: { alignSelf: 'center', borderWidth: 1, borderRadius: RADIUS.sheet },
+  content: { padding: 22, gap: GAP },
   actions: { marginTop: GAP },
 });

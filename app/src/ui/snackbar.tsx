@@ -1,10 +1,9 @@
 import noop from 'lodash/noop.js';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import uniqueId from 'lodash/uniqueId.js';
+import { createContext, use, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
-import { Button, Surface, useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { Rising } from './rising';
+import { AccessibilityInfo, StyleSheet, useWindowDimensions } from 'react-native';
+import { Snackbar } from 'react-native-paper';
 import { Text } from './text';
 import { GUTTER, RADIUS, TARGET } from './tokens';
 import { useLayout } from './use-layout';
@@ -15,14 +14,16 @@ interface SnackbarControls {
 }
 
 interface Message {
+  id: string;
   text: string;
   onUndo?: () => void;
 }
 
-const READING_MS = 4000;
-const UNDO_MS = 8000;
+const DURATION_MS = 4000;
+const UNDO_DURATION_MS = 8000;
+const MAX_WIDTH = 440;
 /** Clears a screen's footer button, and on a phone the tab bar beneath it. */
-const LIFT = { phone: 140, tablet: 80 };
+const BOTTOM_OFFSET = { phone: 132, tablet: 72 };
 
 const SnackbarContext = createContext<SnackbarControls>({ show: noop, showUndo: noop });
 
@@ -30,67 +31,61 @@ export function useSnackbar(): SnackbarControls {
   return use(SnackbarContext);
 }
 
-function Snackbar({ text, onUndo }: Message): ReactNode {
+function MessageSnackbar({ text, onUndo }: Message): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const insets = useSafeAreaInsets();
-  const lift = useLayout().isWide ? LIFT.tablet : LIFT.phone;
+  const [isVisible, setVisible] = useState(true);
+  const { isWide, isCramped } = useLayout();
+  const bottom = isWide ? BOTTOM_OFFSET.tablet : BOTTOM_OFFSET.phone;
+  const width = Math.min(MAX_WIDTH, useWindowDimensions().width - 2 * GUTTER);
+  const undoAction = onUndo && {
+    label: t('common.undo'),
+    onPress: onUndo,
+    // Prevents a second `onUndo` call during the fade-out.
+    disabled: !isVisible,
+    maxFontSizeMultiplier: 2,
+    contentStyle: styles.action,
+  };
   return (
-    <View style={[styles.place, { bottom: insets.bottom + lift }]}>
-      <Rising style={styles.width}>
-        <Surface elevation={2} style={[styles.bar, { backgroundColor: colors.inverseSurface }]}>
-          <Text role="alert" color="onInk" style={styles.text}>
-            {text}
-          </Text>
-          {onUndo && (
-            <Button textColor={colors.inversePrimary} contentStyle={styles.undo} onPress={onUndo}>
-              {t('common.undo')}
-            </Button>
-          )}
-        </Surface>
-      </Rising>
-    </View>
+    <Snackbar
+      visible={isVisible}
+      duration={onUndo ? UNDO_DURATION_MS : DURATION_MS}
+      action={undoAction}
+      onDismiss={() => setVisible(false)}
+      // iOS has no live regions, so the provider announces `text` on both platforms.
+      accessibilityLiveRegion="none"
+      wrapperStyle={{ bottom }}
+      style={[styles.surface, isCramped && styles.stacked, { width }]}
+      contentStyle={isCramped && styles.stackedContent}
+    >
+      <Text role="alert" color="onInk">
+        {text}
+      </Text>
+    </Snackbar>
   );
 }
 
 export function SnackbarProvider({ children }: { children: ReactNode }): ReactNode {
   const [message, setMessage] = useState<Message | null>(null);
-  const [controls] = useState<SnackbarControls>({
-    show: (text) => setMessage({ text }),
-    showUndo: (text, undo) => {
-      const onUndo = (): void => {
-        setMessage(null);
-        undo();
-      };
-      setMessage({ text, onUndo });
-    },
+  const [controls] = useState((): SnackbarControls => {
+    const showMessage = (text: string, onUndo?: () => void): void => {
+      AccessibilityInfo.announceForAccessibility(text);
+      setMessage({ id: uniqueId(), text, onUndo });
+    };
+    return { show: (text) => showMessage(text), showUndo: showMessage };
   });
-
-  useEffect(() => {
-    if (!message) return;
-    AccessibilityInfo.announceForAccessibility(message.text);
-    const timer = setTimeout(() => setMessage(null), message.onUndo ? UNDO_MS : READING_MS);
-    return () => clearTimeout(timer);
-  }, [message]);
 
   return (
     <SnackbarContext value={controls}>
       {children}
-      {message && <Snackbar {...message} />}
+      {/* The key restarts Paper's dismiss timer for each message. */}
+      {message && <MessageSnackbar key={message.id} {...message} />}
     </SnackbarContext>
   );
 }
 
 const styles = StyleSheet.create({
-  place: {
-    position: 'absolute',
-    left: GUTTER,
-    right: GUTTER,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  width: { width: '100%', maxWidth: 440 },
-  bar: { flexDirection: 'row', alignItems: 'center', paddingRight: 6, borderRadius: RADIUS.button },
-  text: { flex: 1, paddingVertical: 14, paddingLeft: 16, paddingRight: 10 },
-  undo: { minHeight: TARGET },
+  surface: { alignSelf: 'center', borderRadius: RADIUS.button },
+  stacked: { flexDirection: 'column' },
+  stackedContent: { flex: 0, flexBasis: 'auto' },
+  action: { minHeight: TARGET },
 });

@@ -6,12 +6,16 @@ export { expect };
 const NETWORK_NOISE = /Failed to load resource|ERR_INTERNET_DISCONNECTED|Disconnected from Metro/;
 /** Reanimated's development build remarks on the setting that these tests run with. */
 const MOTION_NOTICE = /Reduced motion setting is enabled/;
+/** Paper's TextInput and Snackbar set `useNativeDriver: true`, which react-native-web lacks. */
+const NATIVE_DRIVER_NOTICE =
+  /^Animated: `useNativeDriver` is not supported because the native animated module is missing\. Falling back to JS-based animation\./;
+const KNOWN_MESSAGES = [NETWORK_NOISE, MOTION_NOTICE, NATIVE_DRIVER_NOTICE];
 
 function watchConsole(page: Page, complaints: string[]) {
   page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
   page.on('console', (message) => {
     const isComplaint = ['error', 'warning'].includes(message.type());
-    const isExpected = [NETWORK_NOISE, MOTION_NOTICE].some((known) => known.test(message.text()));
+    const isExpected = KNOWN_MESSAGES.some((known) => known.test(message.text()));
     if (isComplaint && !isExpected) complaints.push(message.text());
   });
 }

@@ -30,10 +30,12 @@ export function MealInputs({ control, isNew, focus }: Props): ReactNode {
   const { field: date } = useController({ control, name: 'date' });
   const { field: time } = useController({ control, name: 'time' });
   const [isTypeGuessed, setTypeGuessed] = useState(isNew);
-  const leadsTo = (
+  const getReturnKeyProps = (
     next: keyof MealForm | undefined,
-  ): Pick<TextInputProps, 'enterKeyHint' | 'onSubmitEditing'> =>
-    next ? { enterKeyHint: 'next', onSubmitEditing: () => focus(next) } : { enterKeyHint: 'done' };
+  ): Pick<TextInputProps, 'enterKeyHint' | 'submitBehavior' | 'onSubmitEditing'> =>
+    next
+      ? { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: () => focus(next) }
+      : { enterKeyHint: 'done' };
 
   return (
     <Stack gap={14}>
@@ -44,7 +46,7 @@ export function MealInputs({ control, isNew, focus }: Props): ReactNode {
         placeholder={t('log.editor.namePlaceholder')}
         limit={MEAL_LIMITS.nameLength}
         whenEmpty={t('log.editor.nameMissing')}
-        {...leadsTo('kcal')}
+        {...getReturnKeyProps('kcal')}
       />
       <NumberField
         control={control}
@@ -52,7 +54,7 @@ export function MealInputs({ control, isNew, focus }: Props): ReactNode {
         label={t('log.nutrients.kcal')}
         unit={t('units.kcal')}
         rule={NUTRIENT_RULES.kcal}
-        {...leadsTo('proteinG')}
+        {...getReturnKeyProps('proteinG')}
       />
       <FieldRow minWidth={84}>
         {MACROS.map((macro, index) => (
@@ -63,7 +65,7 @@ export function MealInputs({ control, isNew, focus }: Props): ReactNode {
             label={t(`log.nutrients.${macro}`)}
             unit={t('units.g')}
             rule={NUTRIENT_RULES[macro]}
-            {...leadsTo(MACROS[index + 1])}
+            {...getReturnKeyProps(MACROS[index + 1])}
           />
         ))}
       </FieldRow>

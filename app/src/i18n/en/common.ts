@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  closeDialog: 'Close dialog',
   continue: 'Continue',
   delete: 'Delete',
   done: 'Done',
