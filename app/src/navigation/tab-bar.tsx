@@ -67,7 +67,12 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
   const { isWide, isExtraWide } = useLayout();
   const frame = isWide
     ? { borderRightWidth: 1, paddingTop: insets.top, paddingLeft: insets.left }
-    : { borderTopWidth: 1, paddingBottom: insets.bottom };
+    : {
+        borderTopWidth: 1,
+        paddingBottom: insets.bottom,
+        paddingLeft: insets.left,
+        paddingRight: insets.right,
+      };
 
   const open = (name: string, target: string): void => {
     const event = navigation.emit({ type: 'tabPress', target, canPreventDefault: true });

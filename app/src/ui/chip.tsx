@@ -69,7 +69,13 @@ export function ChipRow({ wrap, reveal, children }: ChipRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: TARGET, maxWidth: '100%', justifyContent: 'center', borderRadius: 22 },
+  target: {
+    minHeight: TARGET,
+    maxWidth: '100%',
+    paddingVertical: 3,
+    justifyContent: 'center',
+    borderRadius: 22,
+  },
   face: {
     minHeight: 36,
     paddingHorizontal: 14,

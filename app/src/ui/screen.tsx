@@ -39,8 +39,11 @@ export function Screen({
   const { isWide, isShort } = useLayout();
   const isTab = use(BottomTabBarHeightContext) !== undefined;
   const [isScrolled, setScrolled] = useState(false);
+  const [viewportHeight, setViewportHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const hasAside = isWide && Boolean(aside);
+  const hasOverflow = scroll && Math.round(contentHeight) > Math.round(viewportHeight);
   const hasColumns = isWide && width === 'wide';
   const headerScrolls = isShort && isTab && scroll;
   // At the foot of a tablet, a button would be stranded far from its form.
@@ -48,7 +51,7 @@ export function Screen({
   const column = [styles.column, { maxWidth: MAX_WIDTHS[width] }];
   // The tab bar or the rail already covers the inset on its own edge.
   const safeArea = {
-    paddingTop: insets.top + (isWide ? GAP : 0),
+    paddingTop: insets.top + (isWide && !isShort ? GAP : 0),
     paddingRight: insets.right,
     paddingBottom: isTab && !isWide ? 0 : insets.bottom,
     paddingLeft: isTab && isWide ? 0 : insets.left,
@@ -76,6 +79,8 @@ export function Screen({
               refreshControl={refresh}
               scrollEventThrottle={16}
               onScroll={({ nativeEvent }) => setScrolled(nativeEvent.contentOffset.y > 0)}
+              onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+              onContentSizeChange={(_width, height) => setContentHeight(height)}
               style={hugsContent && styles.hugging}
               contentContainerStyle={styles.grow}
             >
@@ -86,8 +91,15 @@ export function Screen({
             <View style={[column, styles.fill]}>{children}</View>
           )}
           {footer ? (
-            <View style={[column, styles.footer, isShort && styles.tight]}>
-              <Stack style={hasColumns && styles.underEndColumn}>{footer}</Stack>
+            <View
+              style={[
+                styles.footerEdge,
+                { borderColor: hasOverflow ? colors.hairline : colors.canvas },
+              ]}
+            >
+              <View style={[column, styles.footer, isShort && styles.tight]}>
+                <Stack style={hasColumns && styles.underEndColumn}>{footer}</Stack>
+              </View>{' '}
             </View>
           ) : null}
         </View>
@@ -108,6 +120,7 @@ const styles = StyleSheet.create({
   // As wide on every screen, so that Back, the title and the avatar never move.
   header: { maxWidth: MAX_WIDTHS.wide, paddingTop: 16, paddingBottom: 11 },
   content: { paddingBottom: GUTTER },
+  footerEdge: { borderTopWidth: 1 },
   footer: { paddingTop: GAP, paddingBottom: 12 },
   underEndColumn: { marginLeft: '50%', paddingLeft: COLUMN_GAP / 2 },
   tight: { paddingTop: 6, paddingBottom: 6 },

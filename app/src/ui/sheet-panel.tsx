@@ -3,7 +3,7 @@ import { KeyboardAvoidingView, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Rising } from './rising';
 import { useColors } from './theme';
-import { GUTTER, RADIUS } from './tokens';
+import { GAP, GUTTER, RADIUS } from './tokens';
 import { useLayout } from './use-layout';
 
 interface Props {
@@ -15,19 +15,25 @@ interface Props {
 export function SheetPanel({ onClose, children }: Props): ReactNode {
   const colors = useColors();
   const insets = useSafeAreaInsets();
-  const { isWide } = useLayout();
-  const place = isWide ? styles.floating : [styles.docked, { paddingBottom: insets.bottom }];
+  const { isWide, isShort } = useLayout();
+  const margin = isShort ? GAP : GUTTER;
+  const placement = isWide
+    ? [styles.floating, { marginBottom: Math.max(margin, insets.bottom) }]
+    : [
+        styles.docked,
+        { paddingBottom: insets.bottom, paddingLeft: insets.left, paddingRight: insets.right },
+      ];
   const look = { backgroundColor: colors.canvas, borderColor: colors.hairline };
   return (
     <KeyboardAvoidingView
       behavior="padding"
       style={[
         isWide ? styles.centre : styles.bottom,
-        { backgroundColor: colors.scrim, paddingTop: insets.top + GUTTER },
+        { backgroundColor: colors.scrim, paddingTop: insets.top + margin },
       ]}
     >
       <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
-      <Rising style={[styles.panel, place, look]}>{children}</Rising>
+      <Rising style={[styles.panel, placement, look]}>{children}</Rising>
     </KeyboardAvoidingView>
   );
 }
@@ -42,6 +48,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.sheet,
     overflow: 'hidden',
   },
-  floating: { maxWidth: 460, marginBottom: GUTTER },
+  floating: { maxWidth: 460 },
   docked: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
 });

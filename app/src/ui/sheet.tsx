@@ -46,25 +46,34 @@ function Handle({ onClose }: Pick<SheetProps, 'onClose'>): ReactNode {
 
 export function Sheet({ visible, title, onClose, footer, children }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
+  // In a short window the header scrolls, so that an input and the footer fit above the keyboard.
+  const header = (
+    <Inline style={isShort ? styles.scrollingHeader : styles.pinnedHeader}>
+      <Text variant="headline" heading={2} style={styles.title}>
+        {title}
+      </Text>
+      <IconButton icon="x" variant="plain" label={t('common.close')} onPress={onClose} />
+    </Inline>
+  );
   return (
     <SystemModal visible={visible} label={title} onClose={onClose}>
       <SheetPanel onClose={onClose}>
-        {!isWide && <Handle onClose={onClose} />}
-        <Inline style={styles.top}>
-          <Text variant="headline" heading={2} style={styles.title}>
-            {title}
-          </Text>
-          <IconButton icon="x" variant="plain" label={t('common.close')} onPress={onClose} />
-        </Inline>
+        {!isWide && !isShort && <Handle onClose={onClose} />}
+        {!isShort && header}
         <ScrollView
           tabIndex={0}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[styles.padded, Boolean(footer) && styles.aboveFooter]}
         >
+          {isShort && header}
           {children}
         </ScrollView>
-        {footer ? <Stack style={[styles.padded, styles.footer]}>{footer}</Stack> : null}
+        {footer ? (
+          <Stack style={[styles.padded, styles.footer, isShort && styles.compactFooter]}>
+            {footer}
+          </Stack>
+        ) : null}
       </SheetPanel>
     </SystemModal>
   );
@@ -81,9 +90,11 @@ const styles = StyleSheet.create({
     ...KEEPS_DRAGS,
   },
   handle: { marginTop: 8, width: 38, height: 4, borderRadius: RADIUS.pill },
-  top: { paddingTop: 16, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 8 },
+  scrollingHeader: { marginTop: GAP, marginRight: -12 },
+  pinnedHeader: { paddingTop: 16, paddingBottom: 6, paddingLeft: GUTTER, paddingRight: 8 },
   title: { flex: 1 },
   padded: { gap: GAP, paddingHorizontal: GUTTER, paddingBottom: GUTTER },
   aboveFooter: { paddingBottom: GAP },
   footer: { paddingTop: GAP },
+  compactFooter: { paddingTop: 6, paddingBottom: 14 },
 });

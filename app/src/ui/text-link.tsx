@@ -19,6 +19,7 @@ const styles = StyleSheet.create({
   target: {
     minHeight: TARGET,
     minWidth: TARGET,
+    maxWidth: '100%',
     alignSelf: 'flex-start',
     alignItems: 'center',
     justifyContent: 'center',

@@ -5,6 +5,7 @@ import { Button } from '@/ui/button';
 import { hapticSaved } from '@/ui/haptics';
 import { Sheet } from '@/ui/sheet';
 import { Stack } from '@/ui/stack';
+import { useLayout } from '@/ui/use-layout';
 import { SaveFailure } from '../log/save-failure';
 import { DiscardChoice } from './discard-choice';
 
@@ -13,7 +14,7 @@ interface Props<Form extends FieldValues, Fields> {
   form: UseFormReturn<Form, unknown, Fields>;
   saveLabel: string;
   save: (fields: Fields) => Promise<void>;
-  /** Beneath the Save button. */
+  /** Beneath the Save button, or in a short window beneath the fields. */
   otherAction?: ReactNode;
   onClose: () => void;
   children: (submit: () => void) => ReactNode;
@@ -22,6 +23,7 @@ interface Props<Form extends FieldValues, Fields> {
 /** Closes once saved, stays open on a failure, and asks before dropping what was typed. */
 export function FormSheet<Form extends FieldValues, Fields>(props: Props<Form, Fields>): ReactNode {
   const { title, form, saveLabel, save, otherAction, onClose, children } = props;
+  const { isShort } = useLayout();
   const { isDirty } = useFormState({ control: form.control });
   const [isAsking, setAsking] = useState(false);
   const saving = useMutation({
@@ -45,12 +47,13 @@ export function FormSheet<Form extends FieldValues, Fields>(props: Props<Form, F
           <>
             <SaveFailure error={saving.error} />
             <Button label={saveLabel} busy={saving.isPending} onPress={submit} />
-            {otherAction}
+            {!isShort && otherAction}
           </>
         )
       }
     >
       <Stack gap={14}>{children(submit)}</Stack>
+      {isShort && otherAction}
     </Sheet>
   );
 }

@@ -19,10 +19,11 @@ interface Props {
 export function PhotoPreview({ photoKey, onRemove }: Props): ReactNode {
   const { t } = useTranslation();
   const { inset } = useColors();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
+  const aspectRatio = isWide && !isShort ? 1 : 16 / 9;
   const uri = usePhoto(photoKey);
   return (
-    <View style={[styles.frame, { aspectRatio: isWide ? 1 : 16 / 9, backgroundColor: inset }]}>
+    <View style={[styles.frame, { aspectRatio, backgroundColor: inset }]}>
       {uri ? (
         <Image
           source={{ uri }}

@@ -13,7 +13,7 @@ import type { PhotoIntake } from './use-photo-intake';
 export function PhotoWell({ intake }: { intake: PhotoIntake }): ReactNode {
   const { t } = useTranslation();
   const { inset, outline, muted } = useColors();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const [showsCamera, setShowsCamera] = useState(false);
 
   function openCamera(): void {
@@ -26,7 +26,7 @@ export function PhotoWell({ intake }: { intake: PhotoIntake }): ReactNode {
       gap={4}
       style={[
         styles.well,
-        isWide && styles.square,
+        isWide && !isShort && styles.square,
         { backgroundColor: inset, borderColor: outline },
       ]}
     >

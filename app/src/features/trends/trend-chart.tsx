@@ -29,7 +29,7 @@ const MARKER_ROOM = 0.1;
 
 export function TrendChart({ layers, scrubbed, onScrub }: Props): ReactNode {
   const colors = useColors();
-  const { isWide } = useLayout();
+  const { isWide, isShort } = useLayout();
   const { trend, overlays, companions } = layers;
   const { points } = trend;
   const dates = points.map(({ summary }) => summary.date);
@@ -46,7 +46,7 @@ export function TrendChart({ layers, scrubbed, onScrub }: Props): ReactNode {
   return (
     <Chart
       {...axis}
-      height={isWide ? 260 : 190}
+      height={isWide && !isShort ? 260 : 190}
       summary={chartSummary(trend, overlays)}
       xDomain={[0, points.length - 1]}
       yDomain={[low - (high - low) * MARKER_ROOM, high]}

@@ -24,7 +24,7 @@ const POINTS = [
 
 export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): ReactNode {
   const { t } = useTranslation();
-  const { isWide } = useLayout();
+  const { isWide, isNarrow } = useLayout();
   const { api } = useAccount();
   const { updateUser, signOut } = useSession();
   const hasAccepted = useUser().disclaimerAcceptedAt !== null;
@@ -39,9 +39,29 @@ export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): Rea
   }, [hasAccepted, navigation]);
 
   return (
-    <Screen width="form" aside={<DawnPanel />}>
+    <Screen
+      width="form"
+      aside={<DawnPanel />}
+      footer={
+        <>
+          {' '}
+          <StepProblem error={accepting.error ?? leaving.error} />
+          <Button
+            label={t('welcome.disclaimer.accept')}
+            busy={accepting.isPending}
+            onPress={() => accepting.mutate()}
+          />
+          <Button
+            small
+            variant="plain"
+            label={t('welcome.disclaimer.signOut')}
+            onPress={() => leaving.mutate()}
+          />
+        </>
+      }
+    >
       <Stack gap={24} style={styles.points}>
-        {!isWide && <Mark width={84} />}
+        {!isWide && !isNarrow && <Mark width={84} />}
         <Headline
           size="title"
           lead={t('welcome.disclaimer.lead')}
@@ -57,17 +77,6 @@ export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): Rea
           </Inline>
         ))}
       </Stack>
-      <StepProblem error={accepting.error ?? leaving.error} />
-      <Button
-        label={t('welcome.disclaimer.accept')}
-        busy={accepting.isPending}
-        onPress={() => accepting.mutate()}
-      />
-      <Button
-        variant="plain"
-        label={t('welcome.disclaimer.signOut')}
-        onPress={() => leaving.mutate()}
-      />
     </Screen>
   );
 }
