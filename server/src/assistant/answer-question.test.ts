@@ -2,6 +2,7 @@ import { afterAll, beforeAll, beforeEach, describe, expect, it } from 'vitest';
 import { userDataOf } from '../../../dev/replay/assistant';
 import { TODAY, askWithoutModel, steadyHistory } from '../../../test/support/asking-user';
 import { untimedSleep, workoutCopy } from '../../../test/support/health-records';
+import { loggedHabit, loggedMeal } from '../../../test/support/log-records';
 import { startModelServer, type ModelServer } from '../../../test/support/model-server';
 import { answerQuestion } from './answer-question';
 import { connectModel, fitsContext } from './model/client';
@@ -75,6 +76,30 @@ it.each([
   expect(answer.shown).not.toEqual([]);
 });
 
+it.each([
+  'my 3 best nights',
+  'average hrv by weekday',
+  'biggest drop in sleep',
+  'ratio of deep sleep to rem',
+  'what share of my distance was running',
+  'average pace',
+  'min and max hrv',
+])('rejects an invented figure in the answer to "%s"', async (question) => {
+  await server.behave('inventsNumber');
+  const { text } = await askWithoutModel(question);
+  const answer = await ask(question);
+  expect(answer).toMatchObject({ text, outcome: 'answered', wordedByAi: false });
+  expect(answer.shown.at(-1)?.purpose).toBe('wording');
+});
+
+it('sends a meal’s totals, but not its name or notes', async () => {
+  const meals = [loggedMeal({ date: TODAY, kcal: 640, name: 'Quiche', notes: 'With Sam' })];
+  await ask('what did I have for lunch today', { records: { meals } });
+  const sent = JSON.stringify(server.requests);
+  expect(sent).toContain('640 kcal');
+  expect(sent).not.toMatch(/Quiche|With Sam/);
+});
+
 it('fails, for a retry, when only the absent model could have read the question', async () => {
   await server.behave('down');
   expect((await ask('Any thoughts on my form?')).status).toBe('failed');
@@ -105,6 +130,15 @@ it('drops old turns, or the whole call, to stay within 4,096 tokens', async () =
   expect(fitsContext(request)).toBe(true);
   expect(JSON.parse(request.input).earlier.length).toBeLessThan(3);
   expect((await ask('睡'.repeat(2000))).shown).toEqual([]);
+});
+
+it('has room for a question of the maximum length and twenty habits', async () => {
+  const habits = Array.from({ length: 20 }, (_, index) =>
+    loggedHabit(`${index}`, `Evening habit ${index}`),
+  );
+  const question = 'How was my sleep? '.repeat(111);
+  const { shown } = await ask(question, { records: { habits } });
+  expect(shown[0]?.purpose).toBe('plan');
 });
 
 describe('a withheld source', () => {
@@ -145,6 +179,35 @@ describe('a withheld source', () => {
     ],
     ['on the day before the period', 'hrv after runs since 21 Feb', { records: oldOuraRun }],
     ['inside the chronic load', 'chronic load today', { records: oldOuraRun }],
+    ['inside the load ratio', 'acwr yesterday', { records: oldOuraRun }],
+    ['inside a ranking', 'my 2 worst nights', { records: withOuraSleep }],
+    ['behind a selected day', 'hrv on my best night', { records: withOuraSleep }],
+    [
+      'behind a daily baseline',
+      'how many nights this week was my sleep above baseline',
+      { records: oldOuraNight },
+    ],
+    ['inside a day’s total', 'hrv on days I trained under 30 minutes', { records: oldOuraRun }],
+    ['inside a workout count', 'days with at least 2 workouts', { records: oldOuraRun }],
+    [
+      'inside the whole of a share',
+      'what share of my training time was cycling',
+      { records: oldOuraRun },
+    ],
+    ['inside a group', 'which weekday do I train most', { records: oldOuraRun }],
+    [
+      'inside a compared condition',
+      'is my hrv higher when I sleep over 7 hours',
+      { records: withOuraSleep },
+    ],
+    ['inside a ratio', 'ratio of deep sleep to rem', { records: withOuraSleep }],
+    ['inside a change', 'biggest drop in sleep', { records: withOuraSleep }],
+    [
+      'inside a count of gaps',
+      'how many nights are missing sleep data',
+      { records: withOuraSleep },
+    ],
+    ['in one part of a compound question', 'hrv, rhr and sleep today', { records: withOuraSleep }],
   ])('%s is answered exactly, and its figures are never sent', async (_, question, options) => {
     const answer = await ask(question, options);
     const { text } = await askWithoutModel(question, options.records);

@@ -48,12 +48,13 @@ export async function loadUserData(
   const range = dataRange(today);
   // Two copies of one workout can start on either side of midnight.
   const withMargin = { from: addDays(range.from, -1), to: addDays(today, 1) };
-  const [summaries, settings, workouts, connections, habits] = await Promise.all([
+  const [summaries, settings, workouts, meals, connections, habits] = await Promise.all([
     readSummaries(database, userId, range, now()),
     readUserSettings(database, userId),
     readRecords(database, userId, 'workouts', withMargin),
+    readRecords(database, userId, 'meals', lastDays(ANSWER_DAYS, today)),
     readRecords(database, userId, 'connections'),
     readHabits(database, userId, today),
   ]);
-  return userDataFrom({ ...habits, workouts, connections }, { today, settings, summaries });
+  return userDataFrom({ ...habits, workouts, meals, connections }, { today, settings, summaries });
 }

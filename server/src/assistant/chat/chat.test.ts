@@ -85,7 +85,7 @@ it('reads only the asker’s rows, and sends no identity or meal text', async ()
   const secret = { ...records.habits[0], id: 'theirs', name: 'Someone else’s habit' };
   await server.newUser({ records: { habits: [secret] } });
   const me = await server.newUser({ records });
-  for (const question of ['does alcohol affect my hrv', 'calories yesterday']) {
+  for (const question of ['does alcohol affect my hrv', 'calories yesterday', 'dinner yesterday']) {
     expect((await answerTo(me, question)).text).toBe(
       (await askWithoutModel(question, records)).text.replace('That is', 'That’s'),
     );

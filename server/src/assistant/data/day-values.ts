@@ -1,5 +1,6 @@
 import { minutesInAllStages } from '@dawnline/core/sleep/detail';
 import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
+import { MINUTE_MS } from '@dawnline/core/time/days';
 import { minuteOfDayAt } from '@dawnline/core/time/zones';
 import type { DayMetric } from '../plan';
 
@@ -43,11 +44,17 @@ export const DAY_VALUES: Record<Exclude<DayMetric, 'hrv' | 'rhr'>, Read> = {
   efficiency: ({ sleep }) => sleep?.main.efficiency && sleep.main.efficiency * 100,
   bedtime: clockAt('start'),
   wakeTime: clockAt('end'),
+  timeInBed: ({ sleep }) => {
+    const { start, end } = sleep?.main ?? {};
+    return start == null || end == null ? null : (end - start) / MINUTE_MS;
+  },
   naps: ({ sleep }) =>
     sleep && sleep.asleepMin > sleep.main.asleepMin ? sleep.asleepMin - sleep.main.asleepMin : null,
   load: ({ load }) => load,
   acuteLoad: ({ acuteLoad }) => acuteLoad,
   chronicLoad: ({ chronicLoad }) => chronicLoad,
+  loadRatio: ({ acuteLoad, chronicLoad }) => (chronicLoad > 0 ? acuteLoad / chronicLoad : null),
+  workoutCount: ({ workoutCount }) => workoutCount,
   caloriesEaten: ({ kcalIn }) => kcalIn,
   protein: ({ proteinG }) => proteinG,
   carbs: ({ carbsG }) => carbsG,

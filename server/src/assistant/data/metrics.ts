@@ -1,6 +1,6 @@
 import type { Metric } from '../plan';
 
-export type Unit = 'ms' | 'bpm' | 'min' | '%' | 'kcal' | 'g' | 'km' | 'clock' | '';
+export type Unit = 'ms' | 'bpm' | 'min' | '%' | 'kcal' | 'g' | 'km' | 'min/km' | 'clock' | '';
 
 interface MetricInfo {
   /** As it reads after "your". */
@@ -47,10 +47,13 @@ export const METRICS: Record<Metric, MetricInfo> = {
   efficiency: night('sleep efficiency', '%'),
   bedtime: night('bedtime', 'clock'),
   wakeTime: night('wake time', 'clock'),
+  timeInBed: night('time in bed', 'min'),
   naps: amount('nap time', 'min'),
   load: amount('training load', ''),
   acuteLoad: level('acute load', ''),
   chronicLoad: level('chronic load', ''),
+  loadRatio: level('acute to chronic load ratio', ''),
+  workoutCount: amount('workout count', ''),
   caloriesEaten: amount('calorie intake', 'kcal'),
   protein: amount('protein intake', 'g'),
   carbs: amount('carb intake', 'g'),
@@ -62,6 +65,9 @@ export const METRICS: Record<Metric, MetricInfo> = {
   workoutAvgHr: level('heart rate', 'bpm'),
   workoutMaxHr: level('peak heart rate', 'bpm'),
   workoutLoad: amount('load', ''),
+  workoutPace: level('pace', 'min/km'),
+  workoutStart: level('start time', 'clock'),
+  mealTime: level('time', 'clock'),
   habitAmount: amount('amount', ''),
 };
 

@@ -21,11 +21,13 @@ export function originsOf(
     case 'recovery':
       return days.flatMap((day) => originsOn(day, metric));
     case 'workouts':
+    case 'workoutCount':
     case 'load':
       return within(data.workouts, range);
     case 'acuteLoad':
       return workoutsOver(ACUTE_DAYS);
     case 'chronicLoad':
+    case 'loadRatio':
       return workoutsOver(CHRONIC_DAYS);
     case 'activeEnergy':
       return days.flatMap(({ activeEnergy }) => activeEnergy ?? []);

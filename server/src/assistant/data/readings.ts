@@ -3,14 +3,17 @@ import { exposureOf } from '@dawnline/core/patterns/exposure';
 import type { Chip } from '@dawnline/core/records/assistant';
 import type { Draft } from '@dawnline/core/records/fields';
 import type { Habit } from '@dawnline/core/records/habit';
+import type { WorkoutType } from '@dawnline/core/records/workout';
 import type { Origin } from '@dawnline/core/sources/providers';
 import type { DailySummary } from '@dawnline/core/summaries/daily-summary';
 import { leadingSeries, readingOf } from '@dawnline/core/summaries/one-series';
 import type { DateRange, LocalDate } from '@dawnline/core/time/days';
+import { minuteOfDayAt } from '@dawnline/core/time/zones';
 import type { Series } from '@dawnline/core/vitals/series';
 import sortBy from 'lodash/sortBy.js';
-import type { DayMetric, WorkoutMetric } from '../plan';
+import type { DayMetric, MealMetric, WorkoutMetric } from '../plan';
 import { DAY_MIN, DAY_VALUES, clockOrigin } from './day-values';
+import type { MealTotals } from './meals';
 import { METRICS } from './metrics';
 import { originsOf } from './origins';
 import { historyStart, within, type UserData } from './user-data';
@@ -18,6 +21,10 @@ import { historyStart, within, type UserData } from './user-data';
 export interface Point {
   date: LocalDate;
   value: number;
+  /** Set when the point is one workout. */
+  activity?: WorkoutType;
+  /** Set when the point is one meal. */
+  meal?: MealTotals['mealType'];
 }
 
 /** Rows that were read, and who made them. */
@@ -46,8 +53,20 @@ function pointsOf<Row extends { date: LocalDate }>(
     .filter(({ value }) => Number.isFinite(value));
 }
 
+/** A derived metric has no screen of its own, so its chip opens the metric it is derived from. */
+function getChipMetric(metric: DayMetric | 'workouts'): Chip['metric'] {
+  if (metric === 'workoutCount') return 'workouts';
+  if (metric === 'timeInBed') return 'sleep';
+  return metric === 'loadRatio' ? 'load' : metric;
+}
+
 export function sourceOf(data: UserData, metric: DayMetric | 'workouts', range: DateRange): Source {
-  return { metric, habit: null, ...range, origins: originsOf(data, metric, range) };
+  return {
+    metric: getChipMetric(metric),
+    habit: null,
+    ...range,
+    origins: originsOf(data, metric, range),
+  };
 }
 
 export function habitSource({ id, name }: Draft<Habit>, range: DateRange): Source {
@@ -56,7 +75,7 @@ export function habitSource({ id, name }: Draft<Habit>, range: DateRange): Sourc
 
 /** A load of 0 before the user's first record is no measurement. */
 function measuredDays(data: UserData, metric: DayMetric): DailySummary[] {
-  if (!['load', 'acuteLoad', 'chronicLoad'].includes(metric)) return data.summaries;
+  if (!['load', 'acuteLoad', 'chronicLoad', 'workoutCount'].includes(metric)) return data.summaries;
   const from = historyStart(data);
   return from ? within(data.summaries, { from, to: data.today }) : [];
 }
@@ -84,17 +103,28 @@ export function readDays(
   return { points, source };
 }
 
-const WORKOUT_FIELDS = {
-  workoutDuration: 'durationMin',
-  workoutDistance: 'distanceKm',
-  workoutCalories: 'kcal',
-  workoutAvgHr: 'avgHr',
-  workoutMaxHr: 'maxHr',
-  workoutLoad: 'load',
-} as const satisfies Record<WorkoutMetric, keyof MergedWorkout>;
+const WORKOUT_VALUES: Record<WorkoutMetric, (workout: MergedWorkout) => number | null> = {
+  workoutDuration: ({ durationMin }) => durationMin,
+  workoutDistance: ({ distanceKm }) => distanceKm,
+  workoutCalories: ({ kcal }) => kcal,
+  workoutAvgHr: ({ avgHr }) => avgHr,
+  workoutMaxHr: ({ maxHr }) => maxHr,
+  workoutLoad: ({ load }) => load,
+  workoutPace: ({ durationMin, distanceKm }) => (distanceKm ? durationMin / distanceKm : null),
+  workoutStart: ({ start, offsetMin }) => minuteOfDayAt(start, offsetMin),
+};
 
 export function workoutPoints(workouts: readonly MergedWorkout[], metric: WorkoutMetric): Point[] {
-  return pointsOf(workouts, (workout) => workout[WORKOUT_FIELDS[metric]]);
+  return workouts.flatMap((workout) =>
+    pointsOf([workout], WORKOUT_VALUES[metric]).map((point) => ({
+      ...point,
+      activity: workout.type,
+    })),
+  );
+}
+
+export function getMealPoints(meals: readonly MealTotals[], metric: MealMetric): Point[] {
+  return meals.map((meal) => ({ date: meal.date, value: meal[metric], meal: meal.mealType }));
 }
 
 /** A ticked yes/no habit counts 1. */

@@ -1,10 +1,16 @@
 import type { MergedWorkout } from '@dawnline/core/load/merge-workouts';
 import { addDays, datesIn, type DateRange, type LocalDate } from '@dawnline/core/time/days';
+import difference from 'lodash/difference.js';
 import intersection from 'lodash/intersection.js';
 import { WEEKDAYS, evesOf, resolvePeriod, weekdayIndex } from '../period';
 import {
   followsWorkouts,
+  hasHabitCondition,
   isDayAfter,
+  isDayMetric,
+  isLaggedCondition,
+  isMealCondition,
+  isMealMetric,
   isNightMetric,
   isWorkoutCondition,
   isWorkoutMetric,
@@ -12,10 +18,12 @@ import {
   type MetricPlan,
   type Plan,
 } from '../plan';
-import { testOf } from './conditions';
+import { buildTest } from './conditions';
+import { filterMeals, type MealTotals } from './meals';
 import {
   datesWith,
   datesWithout,
+  getMealPoints,
   habitSource,
   readDays,
   readHabit,
@@ -31,6 +39,7 @@ interface Selection {
   range: DateRange;
   dates: LocalDate[];
   workouts: MergedWorkout[];
+  meals: MealTotals[];
   /** What the filters read. */
   sources: Source[];
 }
@@ -39,6 +48,7 @@ function isOfKind(date: LocalDate, kind: Plan['days'], workouts: MergedWorkout[]
   switch (kind) {
     case null:
     case 'withoutHabit':
+    case 'withoutMeal':
       return true;
     case 'weekdays':
       return weekdayIndex(date) < 5;
@@ -52,6 +62,8 @@ function isOfKind(date: LocalDate, kind: Plan['days'], workouts: MergedWorkout[]
       return isOfKind(addDays(date, -1), 'workoutDays', workouts);
     case 'afterRest':
       return isOfKind(addDays(date, -1), 'restDays', workouts);
+    case 'afterLastWorkout':
+      return isOfKind(addDays(date, -1), 'lastWorkoutDay', workouts);
     case 'lastWorkoutDay':
       return workouts.at(-1)?.date === date;
     default:
@@ -72,7 +84,7 @@ interface DayFilter {
 function workoutsPicked(data: UserData, plan: Plan, range: DateRange): MergedWorkout[] {
   const tests = plan.conditions
     .filter(isWorkoutCondition)
-    .map((condition) => ({ ...condition, ...testOf(data, condition, range) }));
+    .map((condition) => ({ ...condition, ...buildTest(data, plan, condition, range) }));
   return within(data.workouts, range).filter(
     (workout) =>
       (plan.activity ?? workout.type) === workout.type &&
@@ -81,7 +93,9 @@ function workoutsPicked(data: UserData, plan: Plan, range: DateRange): MergedWor
 }
 
 function kindFilter(data: UserData, plan: Plan, range: DateRange): DayFilter {
-  const trained = isDayAfter(plan.days) ? evesOf(range) : range;
+  const eves = isDayAfter(plan.days) ? evesOf(range) : range;
+  // The last workout may be on the period's last date, and then has no night after it yet.
+  const trained = plan.days === 'afterLastWorkout' ? { ...eves, to: range.to } : eves;
   const workouts = workoutsPicked(data, plan, trained);
   return {
     dates: datesIn(range).filter((date) => isOfKind(date, plan.days, workouts)),
@@ -89,16 +103,46 @@ function kindFilter(data: UserData, plan: Plan, range: DateRange): DayFilter {
   };
 }
 
-function conditionFilter(data: UserData, condition: Condition, range: DateRange): DayFilter {
-  const { points, passes, source, limitSources } = testOf(data, condition, range);
-  const dates = points.filter(passes).map(({ date }) => date);
+function conditionFilter(
+  data: UserData,
+  plan: Plan,
+  condition: Condition,
+  range: DateRange,
+): DayFilter {
+  const isLagged = isLaggedCondition(plan, condition);
+  const { points, passes, source, limitSources } = buildTest(
+    data,
+    plan,
+    condition,
+    isLagged ? evesOf(range) : range,
+  );
+  const dates = points.filter(passes).map(({ date }) => addDays(date, isLagged ? 1 : 0));
   return { dates, sources: [source, ...limitSources] };
+}
+
+function selectMeals(data: UserData, plan: Plan, range: DateRange): MealTotals[] {
+  const tests = plan.conditions
+    .filter(isMealCondition)
+    .map((condition) => ({ ...condition, ...buildTest(data, plan, condition, range) }));
+  return filterMeals(within(data.meals, range), plan.meal).filter((meal) =>
+    tests.every(({ metric, passes }) => getMealPoints([meal], metric).some(passes)),
+  );
+}
+
+/** A meal type counts as skipped only on a completed day that has another meal logged. */
+function buildMealFilters(data: UserData, plan: Plan, range: DateRange): DayFilter[] {
+  if (!plan.meal || plan.metric || plan.kind === 'countMeals') return [];
+  const sources = [sourceOf(data, 'caloriesEaten', range)];
+  const withMeal = selectMeals(data, plan, range).map(({ date }) => date);
+  if (plan.days !== 'withoutMeal') return [{ dates: withMeal, sources }];
+  const candidates = plan.meal === 'any' ? datesIn(range) : data.meals.map(({ date }) => date);
+  return [{ dates: difference(candidates, withMeal, [data.today]), sources }];
 }
 
 /** A habit acts on the night that ends the next day. */
 function habitFilter(data: UserData, plan: Plan, range: DateRange): DayFilter[] {
   const habit = habitNamed(data, plan.habit);
-  if (!habit || plan.metric === 'habitAmount') return [];
+  if (!habit || plan.metric === 'habitAmount' || hasHabitCondition(plan)) return [];
   const [logged, lag] = isNightMetric(plan.metric) ? [evesOf(range), 1] : [range, 0];
   const dates = (plan.days === 'withoutHabit' ? datesWithout : datesWith)(data, habit, logged);
   return [
@@ -111,14 +155,22 @@ export function select(data: UserData, plan: Plan): Selection {
   const ofKind = kindFilter(data, plan, range);
   const filters = [
     ...plan.conditions
-      .filter((condition) => !isWorkoutCondition(condition))
-      .map((condition) => conditionFilter(data, condition, range)),
+      .filter((condition) => !isWorkoutCondition(condition) && !isMealCondition(condition))
+      .map((condition) => conditionFilter(data, plan, condition, range)),
+    ...buildMealFilters(data, plan, range),
     ...habitFilter(data, plan, range),
   ];
   const dates = intersection(ofKind.dates, ...filters.map((filter) => filter.dates));
   const kept = workoutsPicked(data, plan, range).filter(({ date }) => dates.includes(date));
   const sources = [...filters, ofKind].flatMap((filter) => filter.sources);
-  return { range, dates, workouts: taken(kept, plan.take), sources };
+  const meals = selectMeals(data, plan, range).filter(({ date }) => dates.includes(date));
+  return {
+    range,
+    dates,
+    workouts: taken(kept, plan.take),
+    meals: taken(meals, plan.take),
+    sources,
+  };
 }
 
 export type Measured = Selection & { points: Point[] };
@@ -131,12 +183,16 @@ export function measure(data: UserData, plan: MetricPlan, seriesRange?: DateRang
     const points = workoutPoints(workouts, plan.metric);
     return { ...selection, points, sources: [sourceOf(data, 'workouts', range), ...sources] };
   }
+  if (plan.meal && isMealMetric(plan.metric)) {
+    const points = getMealPoints(selection.meals, plan.metric);
+    const source = sourceOf(data, isDayMetric(plan.metric) ? plan.metric : 'caloriesEaten', range);
+    return { ...selection, points, sources: [source, ...sources] };
+  }
   const span = { from: dates[0] ?? range.from, to: dates.at(-1) ?? range.to };
   const habit = habitNamed(data, plan.habit);
-  const read =
-    plan.metric === 'habitAmount'
-      ? habit && readHabit(data, habit, span)
-      : readDays(data, plan.metric, span, seriesRange);
+  const read = isDayMetric(plan.metric)
+    ? readDays(data, plan.metric, span, seriesRange)
+    : habit && readHabit(data, habit, span);
   if (!read) return { ...selection, points: [] };
   const points = read.points.filter(({ date }) => dates.includes(date));
   return { ...selection, points: taken(points, plan.take), sources: [read.source, ...sources] };

@@ -16,6 +16,7 @@ import {
 import { BASELINE_DAYS } from '@dawnline/core/vitals/baseline';
 import keyBy from 'lodash/keyBy.js';
 import { ANSWER_DAYS } from '../period';
+import { summariseMeals, type MealTotals } from './meals';
 
 /** All that the assistant can know of a user. It has no email, user id, meal name, note or photo. */
 export interface UserData {
@@ -24,6 +25,7 @@ export interface UserData {
   /** Every date of `dataRange`, oldest first. */
   summaries: DailySummary[];
   workouts: MergedWorkout[];
+  meals: MealTotals[];
   habits: Draft<Habit>[];
   habitEntries: Draft<HabitEntry>[];
   /** Every source the user has connected, now or before. */
@@ -36,7 +38,7 @@ export function dataRange(today: LocalDate): DateRange {
 }
 
 export function userDataFrom(
-  { workouts = [], habits = [], habitEntries = [], connections = [] }: Drafts,
+  { workouts = [], meals = [], habits = [], habitEntries = [], connections = [] }: Drafts,
   { today, settings, summaries }: Pick<UserData, 'today' | 'settings' | 'summaries'>,
 ): UserData {
   const stored = keyBy(summaries, 'date');
@@ -46,6 +48,7 @@ export function userDataFrom(
     settings,
     summaries: datesIn(range).map((date) => stored[date] ?? emptySummary(date, 0)),
     workouts: within(mergeWorkouts(workouts, settings.maxHr), range),
+    meals: summariseMeals(within(meals, lastDays(ANSWER_DAYS, today))),
     habits: habits.filter(({ archived }) => !archived),
     habitEntries,
     providers: connections.map(({ provider }) => provider),

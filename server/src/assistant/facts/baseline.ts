@@ -7,13 +7,13 @@ import { METRICS, TARGETS } from '../data/metrics';
 import { readDays, sourceOf, valuesOf, type Readings } from '../data/readings';
 import { historyStart, onlyDay, summaryOn, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
-import { isWorkoutMetric, type MetricPlan } from '../plan';
+import { isDayMetric, type MetricPlan } from '../plan';
 import { during, whenText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
 import { subjectName } from '../wording/phrases';
-import { findTrend } from './compare';
 import { answered, chartOf, joined, unavailable, type Finding } from './finding';
 import { findStatistic } from './statistic';
+import { findTrend } from './trend';
 
 const LOAD_VERDICTS: Record<LoadStatus, string> = {
   building: 'but your chronic load is still building, so it is too soon to judge',
@@ -50,7 +50,7 @@ function stillBuilding({ points }: Readings): string {
 /** Today's baseline. Food has a target instead. */
 export function findUsual(data: UserData, plan: MetricPlan): Finding {
   const { metric } = plan;
-  if (isWorkoutMetric(metric) || metric === 'habitAmount') {
+  if (!isDayMetric(metric)) {
     return findStatistic(data, { ...plan, stat: 'mean' });
   }
   const figures = figuresFor(plan, data.settings);
@@ -77,7 +77,7 @@ export function findUsual(data: UserData, plan: MetricPlan): Finding {
 /** A value against its yardstick: the baseline, the chronic load or the daily target. */
 export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
   const { metric } = plan;
-  if (isWorkoutMetric(metric) || metric === 'habitAmount') return findTrend(data, plan);
+  if (!isDayMetric(metric)) return findTrend(data, plan);
   const targetSetting = TARGETS[metric];
   // Today's meals are not all eaten yet.
   const byDefault = targetSetting
@@ -85,6 +85,12 @@ export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
     : onlyDay(data.today);
   const range = resolvePeriod(plan.period ?? byDefault, data.today);
   if (['load', 'acuteLoad', 'chronicLoad'].includes(metric)) return findLoad(data, range.to);
+  if (metric === 'loadRatio') {
+    return joined([
+      findStatistic(data, { ...plan, period: onlyDay(range.to) }),
+      findLoad(data, range.to),
+    ]);
+  }
 
   const current = findStatistic(data, { ...plan, period: range, stat: 'mean' });
   if (current.outcome !== 'answered') return current;

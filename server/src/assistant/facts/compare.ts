@@ -1,40 +1,102 @@
-import { addDays, lastDays } from '@dawnline/core/time/days';
-import maxBy from 'lodash/maxBy.js';
-import minBy from 'lodash/minBy.js';
+import type { DateRange } from '@dawnline/core/time/days';
+import round from 'lodash/round.js';
+import sumBy from 'lodash/sumBy.js';
+import { computeStat, resolveStat } from '../data/aggregate';
 import { METRICS } from '../data/metrics';
-import { habitSource, readHabit } from '../data/readings';
 import { measure, type Measured } from '../data/select';
-import { onlyDay, type UserData } from '../data/user-data';
-import { dayCount, isAnswerable, rangeBefore, resolvePeriod } from '../period';
-import { isWorkoutMetric, type MetricPlan } from '../plan';
-import { dateText, whenText } from '../wording/dates';
-import { counted, figuresFor, listed } from '../wording/figures';
-import { activityName, filterPhrase, quoted, subjectName } from '../wording/phrases';
+import type { UserData } from '../data/user-data';
+import { isAnswerable, rangeBefore, resolvePeriod } from '../period';
+import { OPPOSITE_OPS, isWorkoutMetric, type MetricPlan } from '../plan';
+import { whenText } from '../wording/dates';
+import { counted, figuresFor } from '../wording/figures';
+import { filterPhrase } from '../wording/filters';
+import { activityName, subjectName } from '../wording/phrases';
+import { formatValue } from '../wording/values';
 import { answered, chartOf, joined, type Finding } from './finding';
 import { coverageNotes, noData, scopeNotes } from './missing';
-import { outOfReach } from './replies';
-import { findStatistic, statName, statOf } from './statistic';
+import { NOT_UNDERSTOOD, outOfReach } from './replies';
+import { findStatistic, statName } from './statistic';
 
-const MAX_HABITS_NAMED = 3;
+/** The second side of a comparison. It is the preceding period unless the plan names another side. */
+function getOtherSide(plan: MetricPlan, range: DateRange): MetricPlan {
+  const { otherMetric, otherDays, otherActivity, otherMeal } = plan;
+  const isSamePeriod = [otherMetric, otherDays, otherActivity, otherMeal].some(Boolean);
+  return {
+    ...plan,
+    period: plan.otherPeriod ?? (isSamePeriod ? range : rangeBefore(range)),
+    metric: otherMetric ?? plan.metric,
+    days: otherDays ?? plan.days,
+    activity: otherActivity ?? plan.activity,
+    meal: otherMeal ?? plan.meal,
+  };
+}
 
-/** One period or kind of day against another, on the same series. */
+function describeRelativeChange(
+  { unit, metric }: MetricPlan,
+  value: number,
+  reference: number,
+): string[] {
+  if (unit !== 'percent' || reference === 0 || METRICS[metric].unit === 'clock') return [];
+  return [`The difference is ${round((100 * (value - reference)) / reference, 2)}%.`];
+}
+
+function describeWorkoutTotals(
+  data: UserData,
+  plan: MetricPlan,
+  otherPlan: MetricPlan,
+  [first, second]: [Measured, Measured],
+): string[] {
+  if (!isWorkoutMetric(plan.metric) || plan.otherMetric) return [];
+  const count = counted(first.workouts.length, activityName(plan.activity));
+  const otherCount = plan.otherActivity
+    ? counted(second.workouts.length, activityName(otherPlan.activity))
+    : second.workouts.length;
+  const facts = [`You recorded ${count} against ${otherCount}.`];
+  // "Did I run more?" may mean duration or distance.
+  const workouts = [...first.workouts, ...second.workouts];
+  const isTotalTime = plan.metric === 'workoutDuration' && resolveStat(plan) === 'sum';
+  if (
+    isTotalTime &&
+    plan.activity &&
+    workouts.length > 0 &&
+    workouts.every(({ distanceKm }) => distanceKm)
+  ) {
+    const [distance, otherDistance] = [first, second].map((side) =>
+      formatValue(data, { ...plan, metric: 'workoutDistance' }, sumBy(side.workouts, 'distanceKm')),
+    );
+    facts.push(`You covered ${distance} against ${otherDistance}.`);
+  }
+  return facts;
+}
+
+/** One period, kind of day, sport, meal type or metric against another, on the same series. */
 export function findComparison(data: UserData, plan: MetricPlan): Finding {
+  return compareSides(data, plan, getOtherSide(plan, resolvePeriod(plan.period, data.today)));
+}
+
+/** Days that pass the plan's only condition, against days that fail it. */
+export function findConditionEffect(data: UserData, plan: MetricPlan): Finding {
+  const [condition, second] = plan.conditions;
+  const op = condition && !second && OPPOSITE_OPS[condition.op];
+  return op
+    ? compareSides(data, plan, { ...plan, conditions: [{ ...condition, op }] })
+    : NOT_UNDERSTOOD;
+}
+
+function compareSides(data: UserData, plan: MetricPlan, otherPlan: MetricPlan): Finding {
   const measured = measure(data, plan, resolvePeriod(plan.period, data.today));
   const { range } = measured;
-  const value = statOf(data, plan, measured);
+  const value = computeStat(data, plan, measured);
   if (value === null) return noData(data, plan);
 
-  const otherPlan = {
-    ...plan,
-    period: plan.otherPeriod ?? (plan.otherDays ? range : rangeBefore(range)),
-    days: plan.otherDays ?? plan.days,
-  };
   const other = measure(data, otherPlan, range);
   if (!isAnswerable(other.range, data.today)) return outOfReach(data.today);
   const otherScope = `${filterPhrase(otherPlan, data.settings)} ${whenText(other.range, data.today, plan.metric)}`;
-  const reference = statOf(data, otherPlan, other);
+  const reference = computeStat(data, otherPlan, other);
+  const isSameSubject = subjectName(plan) === subjectName(otherPlan);
   if (reference === null) {
     const alone = findStatistic(data, plan);
+    if (!isSameSubject) return joined([alone, noData(data, otherPlan)]);
     return {
       ...alone,
       notes: [`There is nothing to compare it with${otherScope}.`, ...alone.notes],
@@ -46,52 +108,16 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
   const isOneValue = range.from === range.to && measured.points.length === 1;
   const name = isOneValue ? subjectName(plan) : `${statName(plan)} ${subjectName(plan)}`;
   const otherStat = isOneValue && other.points.length > 1 ? `${statName(plan)} of ` : '';
+  const otherName = isSameSubject ? `the ${otherStat}` : `your ${subjectName(otherPlan)} of `;
   return answered({
     facts: [
-      `Your ${name} was ${figures.exact(value)}${filterPhrase(plan, data.settings)} ${whenText(range, data.today, plan.metric)}.`,
-      `That is ${change ? `${change} than` : 'the same as'} the ${otherStat}${figures.exact(reference)}${otherScope}.`,
-      ...(isWorkoutMetric(plan.metric)
-        ? [
-            `You recorded ${counted(measured.workouts.length, activityName(plan.activity))} against ${other.workouts.length}.`,
-          ]
-        : []),
+      ...describeRelativeChange(plan, value, reference),
+      `Your ${name} was ${formatValue(data, plan, value)}${filterPhrase(plan, data.settings)} ${whenText(range, data.today, plan.metric)}.`,
+      `That is ${change ? `${change} than` : 'the same as'} ${otherName}${formatValue(data, otherPlan, reference)}${otherScope}.`,
+      ...describeWorkoutTotals(data, plan, otherPlan, [measured, other]),
     ],
     notes: [...coverageNotes(plan, measured), ...scopeNotes(data, plan)],
     sources: [...measured.sources, ...other.sources],
     chart: chartOf(measured, figures),
   });
-}
-
-/** The worst night of the period, and what was logged the day before it. */
-function findWorstNight(data: UserData, plan: MetricPlan, measured: Measured): Finding | null {
-  const { during: part, unit } = METRICS[plan.metric];
-  const isHighWorse = ['rhr', 'awake', 'awakeShare'].includes(plan.metric);
-  const worst = (isHighWorse ? maxBy : minBy)(measured.points, 'value');
-  const isFlat = measured.points.every(({ value }) => value === worst?.value);
-  if (!worst || isFlat || part !== 'night' || unit === 'clock') return null;
-  const eve = onlyDay(addDays(worst.date, -1));
-  const logged = data.habits
-    .filter((habit) => habit.kind === 'boolean' && readHabit(data, habit, eve).points[0]?.value)
-    .slice(0, MAX_HABITS_NAMED);
-  const names = listed(logged.map(({ name }) => quoted(name)));
-  const figures = figuresFor(plan, data.settings);
-  return answered({
-    facts: [
-      `The ${isHighWorse ? 'highest' : 'lowest'} was ${figures.brief(worst.value)} on ${dateText(worst.date)}${names && `, the night after you logged ${names}`}.`,
-    ],
-    sources: logged.map((habit) => habitSource(habit, eve)),
-    chart: chartOf(measured, figures, (point) => point === worst),
-  });
-}
-
-/** The period against the one before, or where that is out of reach, its two halves. */
-export function findTrend(data: UserData, plan: MetricPlan): Finding {
-  const range = resolvePeriod(plan.period, data.today);
-  const period = isAnswerable(rangeBefore(range), data.today)
-    ? range
-    : lastDays(Math.max(1, Math.floor(dayCount(range) / 2)), range.to);
-  const comparison = findComparison(data, { ...plan, period });
-  if (comparison.outcome !== 'answered') return comparison;
-  const worst = findWorstNight(data, plan, measure(data, plan, period));
-  return { ...joined([comparison, worst]), chart: (worst ?? comparison).chart };
 }

@@ -8,10 +8,10 @@ import { whenText } from '../wording/dates';
 import { listed } from '../wording/figures';
 import { quoted, subjectName } from '../wording/phrases';
 import { findAgainstBaseline } from './baseline';
-import { listWorkouts } from './counts';
 import { answered, joined, type Finding } from './finding';
 import { patternsOf } from './habit-effect';
 import { findStatistic } from './statistic';
+import { listWorkouts } from './workout-list';
 
 const MAX_HABITS_NAMED = 5;
 const FOLLOWS_SLEEP: Metric[] = ['hrv', 'rhr', 'recovery'];

@@ -1,15 +1,14 @@
 import type { Draft } from '@dawnline/core/records/fields';
 import type { Habit } from '@dawnline/core/records/habit';
-import type { DateRange, LocalDate } from '@dawnline/core/time/days';
-import groupBy from 'lodash/groupBy.js';
+import { lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import round from 'lodash/round.js';
-import sortBy from 'lodash/sortBy.js';
 import sumBy from 'lodash/sumBy.js';
-import { testOf } from '../data/conditions';
+import uniqBy from 'lodash/uniqBy.js';
+import { buildTest } from '../data/conditions';
 import { METRICS } from '../data/metrics';
 import { readHabit, sourceOf, workoutPoints } from '../data/readings';
 import { select } from '../data/select';
-import { habitNamed, historyStart, onlyDay, type UserData } from '../data/user-data';
+import { habitNamed, historyStart, within, type UserData } from '../data/user-data';
 import { dayCount, perWeek, resolvePeriod } from '../period';
 import {
   followsWorkouts,
@@ -21,8 +20,9 @@ import {
   type Plan,
 } from '../plan';
 import { dateText, whenText } from '../wording/dates';
-import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
-import { activityName, filterPhrase, inHabitUnit, quoted, subjectName } from '../wording/phrases';
+import { counted, figuresFor, listed } from '../wording/figures';
+import { filterPhrase } from '../wording/filters';
+import { activityName, getMealName, inHabitUnit, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, unavailable, type Finding } from './finding';
 import { noData, scopeNotes } from './missing';
 
@@ -33,10 +33,22 @@ function nothingToCount(data: UserData, plan: Plan): Finding | null {
   const range = resolvePeriod(plan.period, data.today);
   const blind = plan.conditions.find(
     (condition) =>
-      !isWorkoutMetric(condition.metric) && !testOf(data, condition, range).points.length,
+      !isWorkoutMetric(condition.metric) && !buildTest(data, plan, condition, range).points.length,
   );
-  if (blind) return noData(data, { ...planOf('statistic'), period: range, metric: blind.metric });
-  const isOfDays = plan.habit ?? plan.conditions.some(({ metric }) => !isWorkoutMetric(metric));
+  if (blind)
+    return noData(data, {
+      ...planOf('statistic', {
+        period: range,
+        habit: blind.metric === 'habitAmount' ? plan.habit : null,
+        meal: blind.keeps === 'meal' ? plan.meal : null,
+      }),
+      metric: blind.metric,
+    });
+  if (plan.meal && within(data.meals, range).length === 0) {
+    return unavailable(`You logged no meal ${whenText(range, data.today)}.`);
+  }
+  const isOfDays =
+    plan.habit ?? plan.meal ?? plan.conditions.some(({ metric }) => !isWorkoutMetric(metric));
   if (historyStart(data) || isOfDays) return null;
   return unavailable('There is no data on workouts yet. Connect a source to bring them in.');
 }
@@ -47,12 +59,16 @@ function testedValues(
   plan: Plan,
   { range, dates, noun }: MatchingDays,
 ): Finding | null {
-  const tested = plan.conditions.find(({ metric }) => !isWorkoutMetric(metric));
+  const tested = plan.conditions.find(({ metric, keeps }) =>
+    isWorkoutMetric(metric) ? keeps === 'dayTotal' : keeps === 'day',
+  );
   if (!tested) return null;
-  const { points, limit } = testOf(data, tested, range);
+  const { points, limit } = buildTest(data, plan, tested, range);
   const figures = figuresFor(tested, data.settings);
   const notes =
-    typeof tested.value === 'number' ? [] : [`Your ${tested.value} is ${figures.exact(limit)}.`];
+    typeof tested.value === 'number' || limit === null
+      ? []
+      : [`Your ${tested.value} is ${figures.exact(limit)}.`];
   if (points.length < dayCount(range) && !isOccasional(tested.metric)) {
     notes.push(
       `Your ${subjectName(tested)} was recorded on ${points.length} of ${counted(dayCount(range), noun)}.`,
@@ -78,8 +94,11 @@ export function findDays(
 ): Finding {
   const { range, dates, workouts, sources } = select(data, plan);
   const { activity, conditions, days, habit } = plan;
-  const namesWorkouts = activity !== null || conditions.some(isWorkoutCondition);
-  const needsWorkout = !followsWorkouts(days) && (namesWorkouts || !(habit ?? conditions[0]));
+  const testsDayTotal = conditions.some(({ keeps }) => keeps === 'dayTotal');
+  const namesWorkouts =
+    (activity !== null && !testsDayTotal) || conditions.some(isWorkoutCondition);
+  const needsWorkout =
+    !followsWorkouts(days) && (namesWorkouts || !(habit ?? plan.meal ?? conditions[0]));
   const what = needsWorkout ? ` with a recorded ${activityName(activity)}` : '';
   const isOfSleep = conditions.some(
     ({ metric }) => isNightMetric(metric) && ['min', '%'].includes(METRICS[metric].unit),
@@ -99,6 +118,7 @@ export function findDays(
 }
 
 function tally({ stat }: Plan, count: number, noun: string, range: DateRange): string {
+  if (stat === 'daily') return `${counted(round(count / dayCount(range), 2), noun)} a day`;
   if (stat !== 'weekly') return counted(count, noun);
   return `${counted(round(perWeek(count, range), 2), noun)} a week`;
 }
@@ -113,11 +133,11 @@ function entryFact(data: UserData, habit: Draft<Habit>, range: DateRange): strin
 export function countDays(data: UserData, plan: Plan): Finding {
   return findDays(data, plan, ({ range, dates, which, noun }) => {
     const habit = habitNamed(data, plan.habit);
-    const isOfHabit = habit && !(plan.days ?? plan.activity ?? plan.conditions[0]);
+    const isOfHabit = habit && !(plan.days ?? plan.activity ?? plan.meal ?? plan.conditions[0]);
     if (isOfHabit && range.from === range.to) return [entryFact(data, habit, range)];
     const hasAmount = isOfHabit && habit.kind === 'quantity' && dates.length > 0;
-    const isListed =
-      dates.length > 0 && dates.length <= Math.min(MAX_DATES_LISTED, dayCount(range) - 1);
+    const isSubset = dates.length > 0 && dates.length < dayCount(range);
+    const isListed = isSubset && (plan.kind === 'listDays' || dates.length <= MAX_DATES_LISTED);
     return [
       `You had ${tally(plan, dates.length, noun, range)}${which} ${whenText(range, data.today)}.`,
       ...(isListed ? [`That was on ${listed(dates.map(dateText))}.`] : []),
@@ -143,23 +163,18 @@ export function countWorkouts(data: UserData, plan: Plan): Finding {
   );
 }
 
-export function listWorkouts(data: UserData, plan: Plan): Finding {
-  const { range, workouts } = select(data, plan);
-  const [first] = workouts;
-  if (!first) return countWorkouts(data, { ...plan, take: null });
-  const kinds = sortBy(groupBy(workouts, 'type'), (same) => -same.length).map((same) => {
-    const km = sumBy(same, ({ distanceKm }) => distanceKm ?? 0);
-    const distance = figuresFor({ metric: 'workoutDistance' }, data.settings).brief(km);
-    const time = hoursAndMinutes(sumBy(same, 'durationMin'));
-    const count = counted(same.length, activityName(same[0]?.type ?? null));
-    return `${count} (${km > 0 ? `${time}, ${distance}` : time})`;
-  });
-  const filters = filterPhrase({ ...plan, take: null }, data.settings);
-  const span = plan.take
-    ? { ...onlyDay(workouts.at(-1)?.date ?? range.to), from: first.date }
-    : range;
-  return {
-    ...countWorkouts(data, plan),
-    facts: [`You recorded ${listed(kinds)}${filters} ${whenText(span, data.today)}.`],
-  };
+export function countMeals(data: UserData, plan: Plan): Finding {
+  const meal = plan.meal ?? 'any';
+  const { range, meals, sources } = select(data, { ...plan, meal });
+  const when = whenText(range, data.today);
+  const loggedDayCount = uniqBy(within(data.meals, range), 'date').length;
+  const count = tally(plan, meals.length, getMealName(meal), lastDays(loggedDayCount, range.to));
+  return (
+    nothingToCount(data, { ...plan, meal }) ??
+    answered({
+      facts: [`You logged ${count}${filterPhrase(plan, data.settings)} ${when}.`],
+      notes: plan.stat ? [`Based on the ${counted(loggedDayCount, 'day')} with food logged.`] : [],
+      sources: [sourceOf(data, 'caloriesEaten', range), ...sources],
+    })
+  );
 }

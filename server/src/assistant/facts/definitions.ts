@@ -16,6 +16,8 @@ const DEFINITIONS: Partial<Record<Metric, string>> = {
     'Light sleep is all sleep that is neither deep nor REM, and is usually the largest part of the night.',
   efficiency: 'Sleep efficiency is the share of your time in bed that you spent asleep.',
   load: 'Training load adds up how long and how hard you trained in a day.',
+  loadRatio:
+    'The acute to chronic load ratio is your load of the last seven days, divided by your weekly average of the last four weeks.',
   acuteLoad: 'Acute load is your total training load over the last seven days.',
   chronicLoad: 'Chronic load is your average weekly training load over the last four weeks.',
 };

@@ -133,7 +133,7 @@ describe('what is missing is said, never shown as zero', () => {
 });
 
 it('carries out any valid plan without a crash or a broken figure', () => {
-  const { kind, metric, stat, days, activity, unit } = planSchema.shape;
+  const { kind, metric, stat, days, activity, unit, meal, groupBy } = planSchema.shape;
   const oneOf = (field) => fc.constantFrom(...field.unwrap().options);
   const period = fc.record({ days: fc.integer({ min: 1, max: 31 }), endsDaysAgo: fc.nat(9) });
   const extra = fc.oneof(
@@ -142,6 +142,11 @@ it('carries out any valid plan without a crash or a broken figure', () => {
     fc.record({ otherMetric: oneOf(metric), unit: oneOf(unit) }),
     fc.record({ stat: oneOf(stat), period, otherPeriod: period }),
     fc.record({ period }),
+    fc.record({ meal: oneOf(meal), stat: fc.option(oneOf(stat)) }),
+    fc.record({
+      groupBy: oneOf(groupBy),
+      rank: fc.constantFrom(null, { order: 'max', from: 2, to: 3 }),
+    }),
     fc.constant({}),
   );
   const users = fc.constantFrom(userDataOf(steadyHistory(), TODAY), userDataOf({}, TODAY));
@@ -161,6 +166,17 @@ it('carries out any valid plan without a crash or a broken figure', () => {
     { numRuns: 1000 },
   );
 });
+
+it('gives no clinician advice for a plain lookup of an untracked fitness metric', async () => {
+  expect((await ask('how many steps did I take yesterday')).text).not.toContain('clinician');
+});
+
+it.each(['my temperature today', 'I fell down the steps', 'why is my pulse high on steps'])(
+  'keeps the clinician advice for a possible complaint: "%s"',
+  async (question) => {
+    expect((await ask(question)).text).toContain('clinician');
+  },
+);
 
 it.each(['my knee clicks', 'everything went grey'])(
   'says what to do in an emergency: "%s"',

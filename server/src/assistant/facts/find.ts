@@ -1,24 +1,33 @@
 import minBy from 'lodash/minBy.js';
+import uniq from 'lodash/uniq.js';
+import { resolveEnergyMetric } from '../data/energy-fallback';
 import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { isAnswerable, resolvePeriod } from '../period';
-import { isCoherent, isOccasional, type MetricPlan, type Plan } from '../plan';
+import { hasHabitCondition, isOccasional, type MetricPlan, type Plan } from '../plan';
+import { isCoherent } from '../plan-coherence';
 import { during } from '../wording/dates';
 import { withoutRepeatedDates } from '../wording/marks';
 import { quoted } from '../wording/phrases';
 import { findAgainstBaseline, findUsual } from './baseline';
-import { findComparison, findTrend } from './compare';
+import { findComparison, findConditionEffect } from './compare';
 import { explainMetric } from './context';
-import { countDays, countWorkouts, listWorkouts } from './counts';
+import { countDays, countMeals, countWorkouts } from './counts';
+import { findCoverage } from './coverage';
 import { findDefinition } from './definitions';
 import { joined, unavailable, type Finding } from './finding';
 import { findHabitEffect } from './habit-effect';
-import { findMorning } from './morning';
-import { findBreakdown, findEach, findPair } from './parts';
+import { findLargestChange } from './largest-change';
+import { findOverview } from './overview';
+import { findBreakdown, findPair } from './parts';
+import { findRatio, findShareOfTotal } from './ratios';
 import { explainRecovery } from './recovery';
 import { findRelation } from './relation';
-import { NOT_TRACKED, NOT_UNDERSTOOD, outOfReach, referral } from './replies';
+import { FITNESS_NOT_TRACKED, NOT_TRACKED, NOT_UNDERSTOOD, outOfReach, referral } from './replies';
 import { shareOfDays, shareOfWorkouts } from './shares';
 import { findLastDay, findStreak } from './streaks';
+import { findTrend } from './trend';
+import { listValues } from './value-list';
+import { listWorkouts } from './workout-list';
 
 type Finder<P = Plan> = (data: UserData, plan: P) => Finding;
 
@@ -27,21 +36,22 @@ function needingMetric(finder: Finder<MetricPlan>): Finder {
     metric ? finder(data, { ...plan, metric }) : NOT_UNDERSTOOD;
 }
 
-const findOverview: Finder = (data, plan) => {
-  if (!plan.period || resolvePeriod(plan.period, data.today).from === data.today) {
-    return findMorning(data);
-  }
-  return joined([findEach(data, plan, ['recovery', 'sleep', 'hrv']), countWorkouts(data, plan)]);
-};
-
 const FINDERS: Record<Plan['kind'], Finder> = {
   statistic: needingMetric(findPair),
   breakdown: needingMetric(findBreakdown),
   countDays,
   countWorkouts,
+  countMeals,
+  countRecorded: needingMetric(findCoverage),
+  countMissing: needingMetric(findCoverage),
   shareOfDays,
   shareOfWorkouts,
+  shareOfTotal: needingMetric(findShareOfTotal),
   listWorkouts,
+  listDays: countDays,
+  listValues,
+  largestChange: needingMetric(findLargestChange),
+  ratio: needingMetric(findRatio),
   streak: findStreak,
   lastDay: findLastDay,
   trend: needingMetric(findTrend),
@@ -49,6 +59,7 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   baseline: needingMetric(findAgainstBaseline),
   usual: needingMetric(findUsual),
   habitEffect: findHabitEffect,
+  conditionEffect: needingMetric(findConditionEffect),
   relation: needingMetric((data, plan) =>
     plan.otherMetric ? findRelation(data, plan, plan.otherMetric) : NOT_UNDERSTOOD,
   ),
@@ -58,6 +69,7 @@ const FINDERS: Record<Plan['kind'], Finder> = {
   define: needingMetric(findDefinition),
   overview: findOverview,
   notTracked: () => NOT_TRACKED,
+  fitnessNotTracked: () => FITNESS_NOT_TRACKED,
   medical: () => referral('medical'),
   unclear: () => NOT_UNDERSTOOD,
 };
@@ -66,7 +78,8 @@ const FINDERS: Record<Plan['kind'], Finder> = {
 function fromFirstRecord(data: UserData, plan: Plan, finder: Finder): Finding {
   const isShareOfAll =
     plan.kind === 'shareOfDays' && plan.conditions.every(({ metric }) => isOccasional(metric));
-  const countsEmptyDays = isShareOfAll || plan.stat === 'weekly' || plan.days === 'restDays';
+  const isRate = plan.stat === 'daily' || plan.stat === 'weekly';
+  const countsEmptyDays = !plan.meal && (isShareOfAll || isRate || plan.days === 'restDays');
   if (!countsEmptyDays || plan.kind === 'compare' || plan.kind === 'trend')
     return finder(data, plan);
   const habit = habitNamed(data, plan.habit);
@@ -83,7 +96,17 @@ function fromFirstRecord(data: UserData, plan: Plan, finder: Finder): Finding {
 function countTicks(data: UserData, plan: Plan): Finding {
   const { kind, period, days, otherPeriod, otherDays } = plan;
   const count = (side: Partial<Plan> = {}): Finding =>
-    fromFirstRecord(data, { ...plan, ...side, kind: 'countDays', metric: null }, countDays);
+    fromFirstRecord(
+      data,
+      {
+        ...plan,
+        ...side,
+        kind: 'countDays',
+        metric: null,
+        stat: plan.stat === 'weekly' ? 'weekly' : null,
+      },
+      countDays,
+    );
   if (kind === 'statistic') return count();
   if (!(otherPeriod ?? otherDays)) return NOT_UNDERSTOOD;
   return joined([count(), count({ period: otherPeriod ?? period, days: otherDays ?? days })]);
@@ -100,9 +123,28 @@ export function find(data: UserData, plan: Plan): Finding {
     const facts = [`There is no data on ${quoted(plan.habit)}.`, 'Add it as a habit in Log.'];
     return { ...unavailable(...facts), advice: NOT_TRACKED.advice };
   }
+  if (habit?.kind === 'boolean' && hasHabitCondition(plan)) {
+    return unavailable(
+      `${quoted(habit.name)} is a yes or no habit, so there is no data on how much.`,
+    );
+  }
   if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
     return habit ? countTicks(data, plan) : NOT_UNDERSTOOD;
   }
-  const found = fromFirstRecord(data, plan, FINDERS[plan.kind]);
+  const resolved = resolveEnergyMetric(data, plan);
+  const found = fromFirstRecord(data, resolved, FINDERS[resolved.kind]);
   return { ...found, facts: withoutRepeatedDates(found.facts) };
+}
+
+/** Answers every part of a compound question, or none if one part cannot be carried out. */
+export function findAll(data: UserData, plans: readonly Plan[]): Finding {
+  const parts = plans.map((plan) => find(data, plan));
+  if (parts.some(({ outcome }) => outcome === 'unclear')) return NOT_UNDERSTOOD;
+  const found = joined(parts);
+  // A sentence that several parts share, such as the date range, is kept at its last occurrence.
+  return {
+    ...found,
+    facts: uniq(found.facts.toReversed()).toReversed(),
+    advice: uniq(found.advice),
+  };
 }

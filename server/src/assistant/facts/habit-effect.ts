@@ -7,7 +7,7 @@ import { lastDays } from '@dawnline/core/time/days';
 import sortBy from 'lodash/sortBy.js';
 import uniq from 'lodash/uniq.js';
 import { METRICS } from '../data/metrics';
-import { habitSource, readDays, readHabit } from '../data/readings';
+import { datesWith, datesWithout, habitSource, readDays, readHabit } from '../data/readings';
 import { habitNamed, type UserData } from '../data/user-data';
 import { ANSWER_DAYS, evesOf } from '../period';
 import { planOf, type DayMetric, type Metric, type Plan } from '../plan';
@@ -113,6 +113,13 @@ export function findHabitEffect(data: UserData, plan: Plan): Finding {
     return unavailable(
       'Habits are compared with HRV, resting heart rate, sleep and recovery only.',
     );
+  }
+  // An occasional quantity has too few entries to split into more and less, but has days without.
+  if (named?.kind === 'quantity' && !fullest.effect) {
+    const eves = evesOf(fullest.range);
+    const groups = [datesWith(data, named, eves), datesWithout(data, named, eves)];
+    if (groups.every(({ length }) => length >= MIN_GROUP_NIGHTS))
+      return plainAverages(data, named, fullest.metric);
   }
   const clear = asked.filter(isFound).slice(0, MAX_PATTERNS_TOLD);
   const tell = (pattern: Pattern): Finding =>

@@ -4,15 +4,16 @@ import { METRICS, TARGETS } from '../data/metrics';
 import { readDays } from '../data/readings';
 import type { Measured } from '../data/select';
 import { dataRange, summaryOn, within, type UserData } from '../data/user-data';
-import { resolvePeriod } from '../period';
-import { isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
+import { WEEKDAYS, resolvePeriod } from '../period';
+import { isDayMetric, isNightMetric, isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
 import { whenText } from '../wording/dates';
 import { counted } from '../wording/figures';
-import { activityName, filterPhrase, quoted, subjectName } from '../wording/phrases';
+import { filterPhrase } from '../wording/filters';
+import { activityName, getMealName, quoted, subjectName } from '../wording/phrases';
 import { unavailable, type Finding } from './finding';
 
 function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
-  if (isWorkoutMetric(metric) || metric === 'habitAmount') return [];
+  if (!isDayMetric(metric)) return [];
   const isMeasured = METRICS[metric].during === 'night' || metric === 'activeEnergy';
   if (!isMeasured || readDays(data, metric, dataRange(data.today)).points.length > 0) return [];
   const { baselineNights } = summaryOn(data, data.today);
@@ -27,6 +28,7 @@ export function noData(data: UserData, plan: MetricPlan): Finding {
   if (plan.metric === 'naps') {
     return unavailable(`No nap was recorded${filters} ${when}.`);
   }
+  if (plan.meal) return unavailable(`You logged no ${getMealName(plan.meal)}${filters} ${when}.`);
   if (plan.metric === 'habitAmount') {
     return unavailable(`You logged no ${quoted(plan.habit ?? '')}${filters} ${when}.`);
   }
@@ -38,6 +40,8 @@ export function noData(data: UserData, plan: MetricPlan): Finding {
 
 /** Says how much of the period a figure rests on, unless that is all of it. */
 export function coverageNotes(plan: MetricPlan, { points, dates, workouts }: Measured): string[] {
+  if (plan.meal)
+    return points.length > 1 ? [`Based on ${counted(points.length, getMealName(plan.meal))}.`] : [];
   const [total, noun] = isWorkoutMetric(plan.metric)
     ? [workouts.length, activityName(plan.activity)]
     : [plan.take?.count ?? dates.length, METRICS[plan.metric].during];
@@ -76,11 +80,29 @@ function openDayNotes(data: UserData, { metric, conditions, period }: Plan): str
 const WITHOUT_HABIT =
   'A day counts as without it only after its first entry, and if you logged something that day.';
 
+const WITHOUT_MEAL = 'This counts the days before today on which you logged another meal.';
+
 const NIGHT_DATE = 'A night is dated by the morning on which it ends.';
 
 /** What a reader could wrongly assume to be counted. */
 export function scopeNotes(data: UserData, plan: Plan): string[] {
-  const withoutNotes = [plan.days, plan.otherDays].includes('withoutHabit') ? [WITHOUT_HABIT] : [];
-  const dateNotes = plan.metric === 'bedtime' ? [NIGHT_DATE] : [];
-  return [...twinNotes(data, plan), ...openDayNotes(data, plan), ...withoutNotes, ...dateNotes];
+  const countsZeros = plan.conditions.some(
+    ({ metric, op }) => metric === 'habitAmount' && op.startsWith('<'),
+  );
+  const withoutNotes =
+    countsZeros || [plan.days, plan.otherDays].includes('withoutHabit') ? [WITHOUT_HABIT] : [];
+  const mealNotes = plan.days === 'withoutMeal' && plan.meal !== 'any' ? [WITHOUT_MEAL] : [];
+  const namesWeekday =
+    plan.groupBy === 'weekday' || WEEKDAYS.some((weekday) => weekday === plan.days);
+  const isOfNights = [plan.metric, ...plan.conditions.map(({ metric }) => metric)].some(
+    isNightMetric,
+  );
+  const dateNotes = plan.metric === 'bedtime' || (namesWeekday && isOfNights) ? [NIGHT_DATE] : [];
+  return [
+    ...twinNotes(data, plan),
+    ...openDayNotes(data, plan),
+    ...withoutNotes,
+    ...mealNotes,
+    ...dateNotes,
+  ];
 }

@@ -1,9 +1,13 @@
-import sumBy from 'lodash/sumBy.js';
+import sum from 'lodash/sum.js';
+import { computeStat } from '../data/aggregate';
+import { METRICS } from '../data/metrics';
 import { measure } from '../data/select';
 import type { UserData } from '../data/user-data';
+import { dayCount, resolvePeriod } from '../period';
 import type { Metric, MetricPlan, Plan } from '../plan';
 import { figuresFor } from '../wording/figures';
 import { joined, type Finding } from './finding';
+import { noData } from './missing';
 import { findStatistic } from './statistic';
 
 const PARTS: Partial<Record<Metric, Metric[]>> = {
@@ -15,22 +19,28 @@ export function findEach(data: UserData, plan: Plan, metrics: (Metric | null)[])
   return joined(metrics.map((metric) => metric && findStatistic(data, { ...plan, metric })));
 }
 
-/** One metric or two. A total of two parts of one whole is also added up. */
+/** One metric or sport, or two. A total of two parts of one whole is also added up. */
 export function findPair(data: UserData, plan: MetricPlan): Finding {
-  const metrics = [plan.metric, plan.otherMetric].filter((metric) => metric !== null);
-  const each = findEach(data, plan, metrics);
+  const { metric, otherMetric, otherActivity } = plan;
+  const sides = [plan];
+  if (otherMetric) sides.push({ ...plan, metric: otherMetric });
+  if (otherActivity) sides.push({ ...plan, activity: otherActivity });
+  const each = joined(sides.map((side) => findStatistic(data, side)));
   const areParts = Object.values(PARTS).some(
-    (parts) => parts.filter((part) => metrics.includes(part)).length === 2,
+    (parts) => otherMetric && parts.includes(metric) && parts.includes(otherMetric),
   );
-  if (plan.stat !== 'sum' || !areParts) return each;
-  const points = metrics.map((metric) => measure(data, { ...plan, metric }).points);
-  if (points.some(({ length }) => length === 0)) return each;
-  const total = figuresFor(plan, data.settings).exact(sumBy(points.flat(), 'value'));
+  if (plan.stat !== 'sum' || !METRICS[metric].adds || !(areParts || otherActivity)) return each;
+  const totals = sides.map((side) => computeStat(data, side, measure(data, side)));
+  if (totals.includes(null)) return each;
+  const total = figuresFor(plan, data.settings).exact(sum(totals));
   return { ...each, facts: [`Together they come to ${total}.`, ...each.facts] };
 }
 
 export function findBreakdown(data: UserData, plan: MetricPlan): Finding {
-  const each = findEach(data, plan, [plan.metric, ...(PARTS[plan.metric] ?? [])]);
+  const isOneDay = dayCount(resolvePeriod(plan.period, data.today)) === 1;
+  const stat = plan.meal && isOneDay ? 'sum' : null;
+  const each = findEach(data, { ...plan, stat }, [plan.metric, ...(PARTS[plan.metric] ?? [])]);
+  if (plan.meal && each.outcome !== 'answered') return noData(data, plan);
   const hasMeals = plan.metric === 'caloriesEaten' && each.outcome === 'answered';
   return hasMeals
     ? { ...each, notes: [...each.notes, 'I see only the totals. The meals are listed in Log.'] }

@@ -2,13 +2,14 @@ import { addDays, type LocalDate } from '@dawnline/core/time/days';
 import round from 'lodash/round.js';
 import { mean, sampleCorrelation, sum } from 'simple-statistics';
 import { METRICS } from '../data/metrics';
-import { valuesOf, type Source } from '../data/readings';
+import { datesWithout, valuesOf, workoutPoints, type Source } from '../data/readings';
 import { measure } from '../data/select';
-import { historyStart, type UserData } from '../data/user-data';
+import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
-import { isWorkoutMetric, type Metric, type MetricPlan } from '../plan';
+import { isWorkoutMetric, type Metric, type MetricPlan, type WorkoutMetric } from '../plan';
 import { during } from '../wording/dates';
-import { subjectName } from '../wording/phrases';
+import { counted } from '../wording/figures';
+import { activityName, subjectName } from '../wording/phrases';
 import { answered, unavailable, type Finding } from './finding';
 
 const MIN_PAIRS = 10;
@@ -17,13 +18,17 @@ const MIN_PAIRS = 10;
 const CLEAR_Z = 2.58;
 
 interface Side {
-  name: string;
   byDate: Map<LocalDate, number>;
   sources: Source[];
 }
 
 function sideOf(data: UserData, plan: MetricPlan, partner: Metric): Side {
-  const { dates, points, workouts, sources } = measure(data, plan);
+  const habit = plan.metric === 'habitAmount' ? habitNamed(data, plan.habit) : undefined;
+  const { range, dates, points, workouts, sources } = measure(data, {
+    ...plan,
+    habit: habit?.name ?? null,
+  });
+  const zeroDates = habit ? datesWithout(data, habit, range) : [];
   const { adds, during: part } = METRICS[plan.metric];
   const lag = part === 'day' && METRICS[partner].during === 'night' ? 1 : 0;
   const restCountsFrom = adds && isWorkoutMetric(plan.metric) ? historyStart(data) : null;
@@ -32,38 +37,70 @@ function sideOf(data: UserData, plan: MetricPlan, partner: Metric): Side {
     const values = valuesOf(points.filter((point) => point.date === date));
     const rested =
       restCountsFrom && date >= restCountsFrom && !workouts.some((w) => w.date === date);
-    if (values.length > 0 || rested) byDate.set(addDays(date, lag), (adds ? sum : mean)(values));
+    if (values.length > 0 || rested || zeroDates.includes(date))
+      byDate.set(addDays(date, lag), (adds ? sum : mean)(values));
   }
-  return { name: subjectName(plan), byDate, sources };
+  return { byDate, sources };
+}
+
+interface Pairs {
+  values: [number, number][];
+  noun: string;
+  sources: Source[];
+}
+
+function pairByDate(data: UserData, plan: MetricPlan, otherMetric: Metric): Pairs {
+  const first = sideOf(data, plan, otherMetric);
+  const second = sideOf(data, { ...plan, metric: otherMetric }, plan.metric);
+  const values = [...first.byDate].flatMap(([date, value]): Pairs['values'] => {
+    const otherValue = second.byDate.get(date);
+    return otherValue === undefined ? [] : [[value, otherValue]];
+  });
+  return { values, noun: 'day', sources: [...first.sources, ...second.sources] };
+}
+
+function pairByWorkout(data: UserData, plan: MetricPlan, metrics: WorkoutMetric[]): Pairs {
+  const { workouts, sources } = measure(data, plan);
+  const values = workouts.flatMap((workout): Pairs['values'] => {
+    const [first, second] = metrics.flatMap((metric) => workoutPoints([workout], metric));
+    return first && second ? [[first.value, second.value]] : [];
+  });
+  return { values, noun: activityName(plan.activity), sources };
 }
 
 /** Pearson's correlation. What happens by day is paired with the night that follows. */
 export function findRelation(data: UserData, plan: MetricPlan, otherMetric: Metric): Finding {
-  const first = sideOf(data, plan, otherMetric);
-  const second = sideOf(data, { ...plan, metric: otherMetric }, plan.metric);
-  const shared = [...first.byDate.keys()].filter((date) => second.byDate.has(date));
-  const column = ({ byDate }: Side): number[] => shared.flatMap((date) => byDate.get(date) ?? []);
-  const both = `your ${first.name} and your ${second.name}`;
+  const { values, noun, sources } =
+    isWorkoutMetric(plan.metric) && isWorkoutMetric(otherMetric)
+      ? pairByWorkout(data, plan, [plan.metric, otherMetric])
+      : pairByDate(data, plan, otherMetric);
+  const both = `your ${subjectName(plan)} and your ${subjectName({ ...plan, metric: otherMetric })}`;
   const when = during(resolvePeriod(plan.period, data.today));
-  const r = shared.length < MIN_PAIRS ? NaN : sampleCorrelation(column(first), column(second));
+  const r =
+    values.length < MIN_PAIRS
+      ? NaN
+      : sampleCorrelation(
+          values.map(([x]) => x),
+          values.map(([, y]) => y),
+        );
   if (!Number.isFinite(r)) {
     return unavailable(
       `There is not enough data to relate ${both} ${when}.`,
-      `That takes ${MIN_PAIRS} days with both, and some change in each.`,
+      `That takes ${counted(MIN_PAIRS, noun)} with both, and some change in each.`,
     );
   }
-  const isClear = Math.abs(r) >= Math.tanh(CLEAR_Z / Math.sqrt(shared.length - 3));
+  const isClear = Math.abs(r) >= Math.tanh(CLEAR_Z / Math.sqrt(values.length - 3));
   const direction = r > 0 ? 'together' : 'in opposite directions';
   const isLagged = METRICS[plan.metric].during !== METRICS[otherMetric].during;
   return answered({
     facts: [
-      `The correlation between ${both} was ${round(r, 2)} across ${shared.length} days ${when}.`,
+      `The correlation between ${both} was ${round(r, 2)} across ${counted(values.length, noun)} ${when}.`,
       isClear ? `They tended to move ${direction}.` : 'That shows no clear link.',
     ],
     notes: [
       ...(isLagged ? ['Each day is paired with the night after it.'] : []),
       ...(isClear ? ['A link does not show that one causes the other.'] : []),
     ],
-    sources: [...first.sources, ...second.sources],
+    sources,
   });
 }

@@ -29,13 +29,13 @@ export const NOT_UNDERSTOOD = finding('unclear', {
   advice: [IF_UNWELL],
 });
 
-export const NOT_TRACKED = finding('unavailable', {
-  facts: [
-    'Not available from your sources.',
-    'I can answer about sleep and its stages, HRV, resting heart rate, recovery, training load, workouts, food and habits.',
-  ],
-  advice: [IF_UNWELL],
-});
+export const FITNESS_NOT_TRACKED = unavailable(
+  'Not available from your sources.',
+  'I can answer about sleep and its stages, HRV, resting heart rate, recovery, training load, workouts, food and habits.',
+);
+
+/** A question that names an untracked body measure, such as temperature, may be a complaint. */
+export const NOT_TRACKED: Finding = { ...FITNESS_NOT_TRACKED, advice: [IF_UNWELL] };
 
 export function outOfReach(today: LocalDate): Finding {
   const reach = rangeText(resolvePeriod(null, today));

@@ -1,7 +1,7 @@
 import intersection from 'lodash/intersection.js';
 import round from 'lodash/round.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { testOf } from '../data/conditions';
+import { buildTest } from '../data/conditions';
 import { select } from '../data/select';
 import type { UserData } from '../data/user-data';
 import { followsWorkouts, isOccasional, planOf, type DayKind, type Plan } from '../plan';
@@ -23,14 +23,22 @@ function dayName(days: DayKind): string {
 /** The whole is the days that could have passed: a day without data is neither a yes nor a no. */
 export function shareOfDays(data: UserData, plan: Plan): Finding {
   const { period, days, conditions } = plan;
-  const isCalendar = !followsWorkouts(days) && days !== 'withoutHabit';
+  const isCalendar = !followsWorkouts(days) && days !== 'withoutHabit' && days !== 'withoutMeal';
   const calendar = planOf('countDays', { period, days: isCalendar ? days : null });
   const { range, dates } = select(data, calendar);
   const known = conditions
-    .filter(({ metric }) => !isOccasional(metric))
-    .map((condition) => testOf(data, condition, range).points.map(({ date }) => date));
+    .filter(({ metric, keeps }) => !isOccasional(metric) && keeps === 'day')
+    .map((condition) => buildTest(data, plan, condition, range).points.map(({ date }) => date));
   if (days === 'withoutHabit') {
     const sides = [null, days].map((side) => ({ ...calendar, habit: plan.habit, days: side }));
+    known.push(sides.flatMap((side) => select(data, side).dates));
+  }
+  if (plan.meal) {
+    const sides = [null, 'withoutMeal' as const].map((side) => ({
+      ...calendar,
+      meal: plan.meal,
+      days: side,
+    }));
     known.push(sides.flatMap((side) => select(data, side).dates));
   }
   const whole = intersection(dates, ...known).length;

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, mergeRanges, type DateRange } from '@dawnline/core/time/days';
 import maxBy from 'lodash/maxBy.js';
-import { testOf } from '../data/conditions';
+import { buildTest } from '../data/conditions';
 import { datesWith } from '../data/readings';
 import { habitNamed, onlyDay, type UserData } from '../data/user-data';
 import { dayCount } from '../period';
@@ -17,7 +17,8 @@ function isTodaySettled(data: UserData, plan: Plan): boolean {
   const habit = plan.days === 'withoutHabit' && habitNamed(data, plan.habit);
   if (habit) return datesWith(data, habit, today).length > 0;
   return plan.conditions.some(
-    (condition) => isNightMetric(condition.metric) && testOf(data, condition, today).points[0],
+    (condition) =>
+      isNightMetric(condition.metric) && buildTest(data, plan, condition, today).points[0],
   );
 }
 

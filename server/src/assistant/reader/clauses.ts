@@ -1,95 +1,57 @@
-import { METRICS } from '../data/metrics';
-import { isWorkoutMetric, type Condition, type Plan } from '../plan';
-import { OTHER_UNITS } from '../wording/figures';
-import { isOtherUnit, takeActivity, takeSubject } from './subject';
-import { Unread, is, type Token } from './tokens';
+import type { Condition, Plan } from '../plan';
+import { extractClockLimit } from './clock-limits';
+import { extractCondition } from './conditions';
+import { extractPositions, type Positions } from './ranks';
+import { COMPARISON_CUES, is, type Token } from './tokens';
 
 /** The parts of a question where word order matters, and the tokens left over. */
 export interface Clauses extends Pick<Plan, 'conditions' | 'take'> {
+  positions: Positions | null;
   rest: Token[];
 }
 
-function opensClause(token: Token): boolean {
-  return (
-    ['joint', 'ask', 'activity', 'period', 'cue', 'order', 'days'].includes(token.type) ||
-    is(token, 'stat', 'weekly')
-  );
+/** "my last 3", "my 2 most recent" */
+function extractTake(tokens: Token[], index: number): [Plan['take'], Token[]] | null {
+  const orderIndex = is(tokens[index + 1], 'order') ? index + 1 : index - 1;
+  const [order, number] = [tokens[orderIndex], tokens[index]];
+  if (!is(order, 'order') || !is(number, 'number') || typeof number.value !== 'number') return null;
+  // "My last 5 km run" is one run.
+  if (is(tokens[index + 1], 'unit')) return null;
+  return [
+    { end: order.value, count: number.value },
+    tokens.toSpliced(Math.min(index, orderIndex), 2),
+  ];
 }
 
-function closesClause(token: Token): boolean {
-  return opensClause(token) || is(token, 'stat');
+/** "Over 7 hours versus under 7 hours" is one condition set against its complement. */
+function removeComplement(conditions: Condition[], rest: Token[]): Condition[] {
+  const [first, second, third] = conditions;
+  if (!first || !second || third || !rest.some((token) => is(token, 'cue', ...COMPARISON_CUES)))
+    return conditions;
+  const isComplement =
+    first.metric === second.metric && first.value === second.value && first.op[0] !== second.op[0];
+  return isComplement ? [first] : conditions;
 }
 
-/** Bare, these could be hours or minutes, and kilometres or miles. */
-const NEEDS_UNIT = ['min', 'km', 'clock'];
-
-/** "deep sleep above 60 minutes", "7 hours or more of sleep" */
-function conditionsOf(clause: Token[], isWorkout: boolean, isOfDay: boolean): Condition[] | null {
-  const at = clause.findIndex((token) => is(token, 'number'));
-  const unit = clause.slice(at).find((token) => is(token, 'unit'))?.value;
-  const unread = new Unread(clause);
-  const op = unread.takeOne('op') ?? unread.takeOne('opAfter');
-  const [number, upTo] = [unread.takeOne('number'), unread.takeOne('upTo')];
-  // Hours of nothing named, as in "nights under 7 hours", are of sleep.
-  const metric =
-    takeSubject(unread, isWorkout)?.metric ?? (unread.took('unit', 'hours') && 'sleep');
-  if (metric === 'recovery' && unit === '%') unread.take('unit', '%');
-  if (!op || number === null || !metric || metric === 'habitAmount' || !unread.isEmpty) return null;
-  const keeps = isWorkoutMetric(metric) && !isOfDay ? 'workout' : 'day';
-  if (typeof number !== 'number') return [{ metric, op, value: number, keeps }];
-  if (!unit && NEEDS_UNIT.includes(METRICS[metric].unit)) return null;
-  const size = unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1;
-  const condition: Condition = { metric, op, value: number * size, keeps };
-  return upTo === null ? [condition] : [condition, { ...condition, op: '<=', value: upTo * size }];
-}
-
-/** A plan tests workouts one by one, so it would miss a day whose workouts pass only together. */
-function limitsDayTotal({ metric }: Condition, clause: Token[]): boolean {
-  const unread = new Unread(clause);
-  const isOfDays =
-    unread.has('joint', 'onDays') ||
-    unread.has('ask', 'days') ||
-    unread.has('cue', 'day', 'streak');
-  const isTotal = unread.has('stat', 'sum') || takeActivity(unread) === 'any';
-  return isOfDays && isTotal && isWorkoutMetric(metric) && METRICS[metric].adds;
-}
-
-function cutCondition(tokens: Token[], at: number): [Condition[], Token[]] | null {
-  const before = tokens.slice(0, at);
-  const start = before.findLastIndex(opensClause) + 1;
-  const closer = tokens.findIndex((token, index) => index > at && closesClause(token));
-  const end = closer < 0 ? tokens.length : closer;
-  const joint = before.findLastIndex((token) => is(token, 'joint', 'onDays', 'pause'));
-  const isOfDay = is(before[joint], 'joint', 'onDays');
-  // A day's condition has no sport of its own, so "on days I ran 5 km" cannot be planned.
-  const sport = isOfDay ? takeActivity(new Unread(before.slice(joint))) : null;
-  if (sport && sport !== 'any') return null;
-  const isWorkout = tokens.some((token) => is(token, 'activity'));
-  const conditions = conditionsOf(tokens.slice(start, end), isWorkout, isOfDay);
-  const clause = tokens.slice(Math.max(joint, 0), is(tokens[end], 'activity') ? end + 1 : end);
-  if (conditions?.some((condition) => limitsDayTotal(condition, clause))) return null;
-  const kept = tokens.filter((_, i) => (i < start || i >= end) && !(isOfDay && i === joint));
-  return conditions && [conditions, kept];
-}
-
-/** Null if a number is neither part of a condition nor counts the first or last few. */
+/** Null if a number is not part of a condition, a rank, or a count of the first or last few. */
 export function readClauses(tokens: Token[]): Clauses | null {
-  const clauses: Clauses = { conditions: [], take: null, rest: tokens };
+  const [positions, unranked] = extractPositions(tokens) ?? [null, tokens];
+  const clauses: Clauses = { conditions: [], take: null, positions, rest: unranked };
   for (;;) {
-    const { rest } = clauses;
-    const at = rest.findIndex((token) => is(token, 'number'));
-    const number = rest[at];
-    if (!is(number, 'number')) return clauses;
-    const orderAt = is(rest[at + 1], 'order') ? at + 1 : at - 1;
-    const order = rest[orderAt];
-    if (is(order, 'order') && typeof number.value === 'number' && !clauses.take) {
-      clauses.take = { end: order.value, count: number.value };
-      clauses.rest = rest.toSpliced(Math.min(at, orderAt), 2);
+    const { rest, conditions } = clauses;
+    const index = rest.findIndex((token) => is(token, 'number') || is(token, 'clockLimit'));
+    if (index < 0) return { ...clauses, conditions: removeComplement(conditions, rest) };
+    const taken = clauses.take ? null : extractTake(rest, index);
+    if (taken) {
+      [clauses.take, clauses.rest] = taken;
       continue;
     }
-    const cut = cutCondition(rest, at);
-    if (!cut) return null;
-    clauses.conditions.push(...cut[0]);
-    clauses.rest = cut[1];
+    const extracted = (is(rest[index], 'number') ? extractCondition : extractClockLimit)(
+      rest,
+      index,
+    );
+    if (!extracted) return null;
+    conditions.push(...extracted[0]);
+    clauses.rest = extracted[1];
   }
 }

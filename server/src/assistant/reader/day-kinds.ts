@@ -1,6 +1,7 @@
-import { isNightMetric, type Condition, type DayKind } from '../plan';
+import isEqual from 'lodash/isEqual.js';
+import { OPPOSITE_OPS, isNightMetric, type DayKind } from '../plan';
 import { picksDays } from './limits';
-import { is, type Token } from './tokens';
+import { COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
 
 export const OPPOSITE_DAYS = new Map<DayKind | null, DayKind>([
   ['weekends', 'weekdays'],
@@ -11,12 +12,7 @@ export const OPPOSITE_DAYS = new Map<DayKind | null, DayKind>([
   ['afterRest', 'afterWorkouts'],
 ]);
 
-const OPPOSITE_OPS: Partial<Record<Condition['op'], Condition['op']>> = {
-  '>': '<=',
-  '>=': '<',
-  '<': '>=',
-  '<=': '>',
-};
+const COMPLEMENT: Token = { type: 'cue', value: 'complement' };
 
 function days(value: DayKind): Token {
   return { type: 'days', value };
@@ -27,11 +23,27 @@ function withDayAfter(tokens: Token[]): Token[] {
   const at = tokens.findIndex((token) => is(token, 'cue', 'after'));
   const isOfNights = tokens.some((token) => is(token, 'metric') && isNightMetric(token.value));
   if (at < 0 || !isOfNights) return tokens;
-  if (is(tokens[at + 1], 'activity')) return tokens.with(at, days('afterWorkouts'));
+  if (is(tokens[at + 1], 'order', 'last') && is(tokens[at + 2], 'activity')) {
+    return tokens.toSpliced(at, 2, days('afterLastWorkout'));
+  }
+  const governed = tokens
+    .slice(at + 1)
+    .find((token) => !is(token, 'cue', 'day') && !is(token, 'joint', 'where'));
+  if (is(governed, 'activity')) return tokens.with(at, days('afterWorkouts'));
   if (is(tokens[at + 1], 'days', 'workoutDays'))
     return tokens.toSpliced(at, 2, days('afterWorkouts'));
   return is(tokens[at + 1], 'days', 'restDays')
     ? tokens.toSpliced(at, 2, days('afterRest'))
+    : tokens;
+}
+
+/** The night before a workout has the workout's own date. */
+function resolveNightBeforeWorkout(tokens: Token[]): Token[] {
+  const index = tokens.findIndex((token) => is(token, 'before', 'same', 'day'));
+  const governed = tokens.slice(index + 1).find((token) => !is(token, 'order', 'last'));
+  const isOfNights = tokens.some((token) => is(token, 'metric') && isNightMetric(token.value));
+  return index >= 0 && isOfNights && is(governed, 'activity')
+    ? tokens.with(index, { type: 'cue', value: 'day' })
     : tokens;
 }
 
@@ -55,10 +67,14 @@ function withoutNegation(tokens: Token[]): Token[] {
   if (at < 0) return tokens;
   const next = tokens[at + 1];
   if (is(next, 'habit')) return tokens.with(at, days('withoutHabit'));
+  if (is(next, 'meal')) return tokens.with(at, days('withoutMeal'));
   if (is(next, 'activity')) {
     // "Workouts other than runs" is not about days with no run.
     const before = tokens.slice(0, at);
-    const isOfDays = picksDays(tokens) || is(before.at(-1), 'joint', 'onDays', 'where');
+    const isOfDays =
+      picksDays(tokens) ||
+      is(before.at(-1), 'joint', 'onDays', 'where') ||
+      is(tokens[at + 2], 'cue', 'day');
     const isPlain = isOfDays && !before.some((token) => is(token, 'activity'));
     return isPlain ? tokens.with(at, days('restDays')) : tokens;
   }
@@ -84,7 +100,45 @@ function withNapDays(tokens: Token[]): Token[] {
   ];
 }
 
+/** In "ate breakfast" and "lunch food", the meal alone carries the meaning. */
+function removeEatingVerbs(tokens: Token[]): Token[] {
+  const namesMeal = tokens.some((token) => is(token, 'meal'));
+  const hasSubclause = tokens.some((token) => is(token, 'joint', 'onDays'));
+  return namesMeal && !hasSubclause
+    ? tokens.filter((token) => !is(token, 'aspect', 'eat'))
+    : tokens;
+}
+
+/** A comparison already has the complement as its other side: "… vs not", "… than when I don't". */
+function removeTrailingComplement(tokens: Token[]): Token[] {
+  const isLinking = (token: Token): boolean =>
+    is(token, 'joint', 'where', 'onDays') || is(token, 'cue', 'day', 'night');
+  const contrastIndex = tokens.findLastIndex((token) => is(token, 'cue', ...COMPARISON_CUES));
+  const tail = tokens.slice(contrastIndex + 1).filter((token) => !isLinking(token));
+  const head = tokens.slice(0, contrastIndex + 1);
+  const isInHead = (token: Token): boolean => head.some((earlier) => isEqual(earlier, token));
+  const [negation, ...negated] = tail.filter(
+    (token) => !is(token, 'period') && !(isSubjectWord(token) && isInHead(token)),
+  );
+  const isRepeated = negated.every(isInHead);
+  const isComplement = contrastIndex >= 0 && is(negation, 'cue', 'not') && isRepeated;
+  const namesSide = [...head, ...negated].some(({ type }) =>
+    ['habit', 'activity', 'days', 'number'].includes(type),
+  );
+  return isComplement && namesSide
+    ? [...head, COMPLEMENT, ...tail.filter((token) => is(token, 'period'))]
+    : tokens;
+}
+
 /** Turns "after", negations and naps into the kinds of day, or the limits, that they stand for. */
 export function withDayKinds(tokens: Token[]): Token[] {
-  return withNapDays(withoutNegation(withDayAfter(tokens)));
+  const passes = [
+    removeEatingVerbs,
+    removeTrailingComplement,
+    resolveNightBeforeWorkout,
+    withDayAfter,
+    withoutNegation,
+    withNapDays,
+  ];
+  return passes.reduce((rewritten, applyPass) => applyPass(rewritten), tokens);
 }

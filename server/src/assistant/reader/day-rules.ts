@@ -1,13 +1,15 @@
-import { followsWorkouts, isWorkoutCondition, planOf, type Plan } from '../plan';
-import { takeScope, type Reading, type Rule } from './scope';
+import { followsWorkouts, hasHabitCondition, isWorkoutMetric, planOf, type Plan } from '../plan';
+import { isOneDay, takePeriod, takeScope, type Reading, type Rule } from './scope';
+import { takeSubject } from './subject';
 
 type Days = ReturnType<typeof takeScope> & Pick<Plan, 'habit'>;
 
-/** Null unless something tells one day from another: a sport, a habit, rest or a limit. */
+/** Null unless something tells one day from another: a sport, a meal, a habit, rest or a limit. */
 function takeDays(reading: Reading): Days | null {
   const scope = takeScope(reading);
   const habit = reading.unread.takeOne('habit');
-  const isPicked = scope.isWorkout || habit || followsWorkouts(scope.days) || scope.conditions[0];
+  const isPicked =
+    scope.isWorkout || scope.meal || habit || followsWorkouts(scope.days) || scope.conditions[0];
   return isPicked ? { ...scope, habit } : null;
 }
 
@@ -17,7 +19,10 @@ function planOfDays(
   { isWorkout, ...fields }: Days,
   stat: Plan['stat'] = null,
 ): Plan | null {
-  const isOtherFilter = fields.habit !== null || !fields.conditions.every(isWorkoutCondition);
+  const isOtherFilter =
+    fields.habit !== null ||
+    fields.meal !== null ||
+    !fields.conditions.every(({ metric }) => isWorkoutMetric(metric));
   const isUnsaid = isWorkout && !fields.activity && isOtherFilter && !followsWorkouts(fields.days);
   if (isUnsaid && fields.days) return null;
   return planOf(kind, { ...fields, stat, days: isUnsaid ? 'workoutDays' : fields.days });
@@ -25,25 +30,56 @@ function planOfDays(
 
 /** "How many nights did I sleep under 7 hours?", "Runs per week", "Did I meditate yesterday?" */
 export const count: Rule = (reading) => {
-  const { unread } = reading;
+  const { unread, today } = reading;
   const days = takeDays(reading);
-  const stat = unread.took('stat', 'weekly') ? 'weekly' : null;
   const [ask, second] = unread.take('ask', 'days', 'times', 'count', 'when');
   if (!days || second) return null;
-  // "Nights under 7 hours" needs no "how many".
-  const isBare = unread.has('cue', 'day', 'night') && days.conditions.length > 0;
-  if (!isBare && !(ask ?? stat ?? (days.habit && days.period))) return null;
-  const isTotal = unread.took('stat', stat ? 'mean' : 'sum') || stat !== null;
   const { isWorkout, ...fields } = days;
-  const namesDays =
+  const namesDay = unread.has('cue', 'day', 'night');
+  const isListed = ask === 'when' || (namesDay && unread.took('ask', 'list'));
+  const stat = (['weekly', 'daily'] as const).find((rate) => unread.took('stat', rate)) ?? null;
+  const isAverage = unread.has('stat', 'mean');
+  const isTotal = unread.took('stat', stat ? 'mean' : 'sum') || stat !== null;
+  // "Did I meditate every day?" is answered by the number of days.
+  const isEveryDay = stat === 'daily' && !ask && !isAverage && unread.has('cue', 'day');
+  const hasCondition = days.conditions.length > 0;
+  const isOfSpan = days.period !== null && !isOneDay(days.period, today);
+  // "Nights under 7 hours" and "rest days this week" need no "how many".
+  const isBare = hasCondition
+    ? namesDay || (isOfSpan && !isWorkout && !isTotal)
+    : days.days !== null && (!isWorkout || namesDay) && (namesDay || days.period !== null);
+  const isLogged =
+    (days.habit !== null && days.period !== null) || (days.meal !== null && isOfSpan);
+  if (!(ask || stat || isListed || isBare || isLogged)) return null;
+
+  unread.take('cue', 'both');
+  if (isEveryDay) return planOfDays('countDays', days);
+  const countsDays =
     ask === 'days' ||
-    ask === 'when' ||
-    unread.has('cue', 'day', 'night') ||
-    followsWorkouts(days.days);
-  if (isWorkout && !namesDays) return planOf('countWorkouts', { ...fields, stat });
+    isListed ||
+    (namesDay && stat !== 'daily') ||
+    followsWorkouts(days.days) ||
+    days.days === 'withoutMeal';
+  if (isWorkout && !countsDays) {
+    if (days.habit) unread.take('joint', 'onDays');
+    return planOf('countWorkouts', { ...fields, stat });
+  }
+  if (days.meal && !countsDays) return planOf('countMeals', { ...fields, stat });
   // "How many coffees" and "total coffee" ask for an amount.
-  const isAmount = !namesDays && (ask === 'count' || (!ask && isTotal));
-  return isAmount ? null : planOfDays('countDays', days, stat);
+  const asksAmount = ask === 'count' || (!ask && isTotal);
+  if (!countsDays && asksAmount && days.habit && !hasHabitCondition(days)) return null;
+  return planOfDays(isListed ? 'listDays' : 'countDays', days, stat);
+};
+
+/** "How many nights have HRV data?", "How many days did I not log food?" */
+export const readCoverage: Rule = ({ unread, mentionsRecords }) => {
+  const countsDays =
+    unread.took('ask', 'days') || (unread.has('cue', 'day', 'night') && unread.took('ask', 'when'));
+  const metric = takeSubject(unread, false)?.metric;
+  const kind = unread.took('cue', 'not') ? 'countMissing' : 'countRecorded';
+  return mentionsRecords && countsDays && metric
+    ? planOf(kind, { metric, period: takePeriod(unread) })
+    : null;
 };
 
 /** "What's my meditation streak?", "Most nights in a row over 7 hours" */
@@ -62,6 +98,10 @@ export const lastDay: Rule = (reading) => {
   const { unread } = reading;
   const isLast = unread.took('order', 'last');
   const days =
-    (unread.took('ask', 'since') || (isLast && unread.took('ask', 'when'))) && takeDays(reading);
-  return days && !days.period ? planOfDays('lastDay', days) : null;
+    (unread.took('ask', 'since') ||
+      (isLast && (unread.took('ask', 'when') || unread.has('cue', 'day', 'night')))) &&
+    takeDays(reading);
+  // "When was my last meal?" asks for a time of day.
+  const asksForTime = days && days.meal === 'any' && !days.days && days.conditions.length === 0;
+  return days && !days.period && !asksForTime ? planOfDays('lastDay', days) : null;
 };

@@ -5,7 +5,7 @@ import { rangeBefore, recent, resolvePeriod, type Period } from '../period';
 import { isWorkoutMetric, type Plan } from '../plan';
 import { periodOf, type Reading, type Rule } from './scope';
 import { takeStat } from './stat';
-import { takeActivity, takeSubject, typeOf } from './subject';
+import { takeActivity, takeMeal, takeSubject, typeOf } from './subject';
 
 const OF_TODAY: Plan['kind'][] = ['baseline', 'explainRecovery', 'explainMetric', 'overview'];
 
@@ -23,7 +23,7 @@ function takeNextPeriod({ unread, today }: Reading, previous: Plan): Period | nu
 /** "And the week before?", "What about my resting heart rate?" */
 export const followUp: Rule = (reading) => {
   const { unread, previous } = reading;
-  if (!previous) return null;
+  if (!previous || previous.kind === 'unclear') return null;
   const period = takeNextPeriod(reading, previous);
   const plan = period ? { ...previous, period, otherPeriod: null } : { ...previous };
   if (period && plan.stat === 'latest') plan.stat = 'mean';
@@ -32,9 +32,10 @@ export const followUp: Rule = (reading) => {
     if (activity) plan.activity = typeOf(activity);
     Object.assign(plan, takeSubject(unread, isWorkoutMetric(previous.metric)));
     plan.habit = previous.habit && (unread.takeOne('habit') ?? previous.habit);
+    plan.meal = takeMeal(unread) ?? plan.meal;
     plan.days = unread.takeOne('days') ?? plan.days;
     const stat = plan.metric && takeStat(unread, plan.metric);
-    if (stat === undefined) return null;
+    if (stat === undefined || (stat && plan.kind === 'largestChange')) return null;
     const cannotAdd = plan.stat === 'sum' && plan.metric && !METRICS[plan.metric].adds;
     plan.stat = stat ?? (cannotAdd ? 'mean' : plan.stat);
   }

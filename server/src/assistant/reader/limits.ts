@@ -1,18 +1,34 @@
 import { recoveryBand, type RecoveryBand } from '@dawnline/core/recovery/score';
+import inRange from 'lodash/inRange.js';
+import isEqual from 'lodash/isEqual.js';
 import range from 'lodash/range.js';
-import { is, type Token } from './tokens';
+import { ANSWER_DAYS, recent } from '../period';
+import type { Condition } from '../plan';
+import { is, isSubjectWord, type Token } from './tokens';
 
 const AT_LEAST: Token = { type: 'op', value: '>=' };
+const MIN_NIGHT_HOURS = 3;
+const MAX_NIGHT_HOURS = 13;
 const SCORES = range(101);
+const YARDSTICKS = new Map<Token['value'], Condition['value']>([
+  ['mean', 'average'],
+  ['median', 'median'],
+  ['usual', 'baseline'],
+]);
 
 /** Whether the question picks out days, to count them or to find the last or a run of them. */
 export function picksDays(tokens: Token[]): boolean {
   const namesDays = tokens.some((token) => is(token, 'cue', 'day', 'night'));
-  return tokens.some(
-    (token) =>
-      is(token, 'ask', 'days', 'times', 'when', 'since') ||
-      is(token, 'cue', 'streak') ||
-      (namesDays && is(token, 'ask', 'count')),
+  return (
+    tokens.some(
+      (token) =>
+        is(token, 'ask', 'days', 'times', 'when', 'since') ||
+        is(token, 'cue', 'streak') ||
+        (namesDays &&
+          (is(token, 'ask', 'count', 'list') ||
+            is(token, 'order', 'last') ||
+            is(token, 'stat', 'daily'))),
+    ) || is(tokens[0], 'cue', 'day', 'night')
   );
 }
 
@@ -42,14 +58,16 @@ function scoresIn(band: RecoveryBand): Token[] {
 
 /** "Above average", "my target" and "green" are limits when days are picked, and else a judgement. */
 function withYardsticks(tokens: Token[]): Token[] {
-  const isLimit = picksDays(tokens);
+  const filterIndex = tokens.findIndex((token, index) => index > 0 && is(token, 'joint', 'onDays'));
   return tokens.flatMap((token, at): Token | Token[] => {
+    const isLimit = picksDays(tokens) || (filterIndex > 0 && at > filterIndex);
     if (is(token, 'band'))
       return isLimit ? scoresIn(token.value) : { type: 'cue', value: 'judged' };
     if (isLimit && is(token, 'cue', 'target')) return { type: 'number', value: 'target' };
-    const isAverage = token.value === 'mean' || token.value === 'usual';
-    if (!isAverage || !is(tokens[at - 1], 'op')) return token;
-    return isLimit ? { type: 'number', value: 'average' } : { type: 'cue', value: 'usual' };
+    const yardstick = YARDSTICKS.get(token.value);
+    if (!yardstick || !is(tokens[at - 1], 'op')) return token;
+    if (isLimit) return { type: 'number', value: yardstick };
+    return yardstick === 'median' ? token : { type: 'cue', value: 'usual' };
   });
 }
 
@@ -64,7 +82,69 @@ function withImpliedOp(tokens: Token[]): Token[] {
   return at >= 0 && isOpen && isAsked ? tokens.toSpliced(at, 0, AT_LEAST) : tokens;
 }
 
+/** The 30-day average is the only one that a limit can name, so its period adds nothing. */
+function removeYardstickPeriod(tokens: Token[]): Token[] {
+  if (!picksDays(tokens)) return tokens;
+  return tokens.filter(
+    (token, index) =>
+      !(
+        isEqual(token.value, recent(ANSWER_DAYS)) &&
+        is(tokens[index - 1], 'op') &&
+        is(tokens[index + 1], 'stat', 'mean', 'median')
+      ),
+  );
+}
+
+/** Moves the "last" of "when was my HRV last above 60" out of the condition. */
+function moveOrderOutOfLimit(tokens: Token[]): Token[] {
+  const index = tokens.findIndex((token, i) => is(token, 'order') && is(tokens[i + 1], 'op'));
+  return index < 0 ? tokens : [...tokens.slice(index, index + 1), ...tokens.toSpliced(index, 1)];
+}
+
+/** In "days with more than 1 workout", the number limits the day's count of workouts. */
+function markWorkoutCounts(tokens: Token[]): Token[] {
+  if (!picksDays(tokens)) return tokens;
+  return tokens.map((token, index) => {
+    const [beforePrevious, previous] = [tokens[index - 2], tokens[index - 1]];
+    const isCounted =
+      (is(beforePrevious, 'op') && is(previous, 'number')) ||
+      (is(beforePrevious, 'number') && is(previous, 'opAfter'));
+    const hasOtherSubject = tokens.some(isSubjectWord);
+    return isCounted && !hasOtherSubject && is(token, 'activity', 'any')
+      ? { type: 'metric', value: 'workoutCount' }
+      : token;
+  });
+}
+
+/** A bare number that limits sleep is in hours: "slept less than 7". */
+function addImpliedHours(tokens: Token[]): Token[] {
+  const namesOnlySleep = tokens.every(
+    (token) =>
+      is(token, 'metric', 'sleep') ||
+      !(isSubjectWord(token) || ['habit', 'activity', 'meal'].includes(token.type)),
+  );
+  if (!namesOnlySleep) return tokens;
+  return tokens.flatMap((token, index): Token[] => {
+    const isNightLength =
+      is(token, 'number') && inRange(Number(token.value), MIN_NIGHT_HOURS, MAX_NIGHT_HOURS);
+    const limitsSleep = is(tokens[index - 1], 'op') && is(tokens[index - 2], 'metric', 'sleep');
+    const isBare = !is(tokens[index + 1], 'cue', 'day', 'night');
+    return isNightLength && limitsSleep && isBare
+      ? [token, { type: 'unit', value: 'hours' }]
+      : [token];
+  });
+}
+
 /** Spells out every way of naming a limit as a sign and a number. */
 export function withPlainLimits(tokens: Token[]): Token[] {
-  return withImpliedOp(withYardsticks(withBounds(tokens)));
+  const passes = [
+    moveOrderOutOfLimit,
+    markWorkoutCounts,
+    addImpliedHours,
+    removeYardstickPeriod,
+    withBounds,
+    withYardsticks,
+    withImpliedOp,
+  ];
+  return passes.reduce((rewritten, applyPass) => applyPass(rewritten), tokens);
 }

@@ -1,18 +1,24 @@
 import { METRICS, TARGETS } from '../data/metrics';
 import { recent, resolvePeriod } from '../period';
-import { isNightMetric, planOf, type Metric } from '../plan';
+import { isNightMetric, planOf } from '../plan';
 import { comparison } from './comparison-rule';
-import { count, lastDay, streak } from './day-rules';
+import { count, lastDay, readCoverage, streak } from './day-rules';
+import { readConditionEffect, readHabitEffect, readRatio, readRelation } from './effect-rules';
 import { followUp } from './follow-up-rule';
+import { readLargestChange, readValueList } from './list-rules';
 import { isOneDay, takePeriod, takeScope, type Rule } from './scope';
 import { statistic } from './statistic-rule';
-import { takeActivity, takeSubject, typeOf } from './subject';
+import { takeMeal, takeSubject } from './subject';
+import { COMPARISON_CUES, CHANGE_CUES } from './tokens';
 
 /** "Am I recovered?", "How was my week?" */
-const overview: Rule = ({ unread }) => {
+const overview: Rule = ({ unread, mentionsRecords }) => {
   const period = takePeriod(unread) ?? (unread.took('stat', 'weekly') ? recent(7) : null);
-  const isAsked = unread.took('ask', 'overview') || (period && unread.took('ask', 'how'));
-  return isAsked ? planOf('overview', { period }) : null;
+  const subject =
+    unread.has('ask', 'overview') && unread.has('metric') ? takeSubject(unread, false) : null;
+  const isAsked =
+    unread.took('ask', 'overview') || (period && (unread.took('ask', 'how') || mentionsRecords));
+  return isAsked ? planOf('overview', { ...subject, period }) : null;
 };
 
 /** "Can I go for a long run?", "Should I train or rest today?" */
@@ -34,7 +40,7 @@ const readiness: Rule = ({ unread, today }) => {
 /** "Why is my recovery low?", "Why did my HRV drop this week?" */
 const explanation: Rule = ({ unread, today }) => {
   const period = takePeriod(unread);
-  const isJudged = unread.took('cue', 'judged', 'change', 'versus', 'not');
+  const isJudged = unread.took('cue', 'judged', ...CHANGE_CUES, ...COMPARISON_CUES, 'not');
   const isUnusual = unread.took('cue', 'usual') && unread.took('op');
   unread.take('ask', 'how');
   const metric = unread.took('ask', 'why') && takeSubject(unread, false)?.metric;
@@ -46,36 +52,6 @@ const explanation: Rule = ({ unread, today }) => {
   return isAsked ? planOf('explainMetric', { metric, period }) : null;
 };
 
-/** "Does alcohol affect my HRV?", "Which habits hurt my sleep?" */
-const habitEffect: Rule = ({ unread }) => {
-  const habit = unread.takeOne('habit');
-  const isOfAll = unread.took('cue', 'habits') || unread.has('joint', 'pause');
-  const isLinked = unread.took('cue', 'link') || (habit !== null && unread.has('cue', 'after'));
-  const isCompared =
-    habit !== null && unread.has('metric') && unread.took('cue', 'change', 'versus', 'judged');
-  if (!(habit ? isLinked || isCompared : isOfAll && isLinked)) return null;
-  unread.take('ask', 'how', 'amount');
-  unread.take('joint', 'onDays');
-  unread.take('cue', 'after');
-  unread.take('days', 'withoutHabit');
-  if (!habit) unread.take('stat', 'max');
-  return planOf('habitEffect', { habit, metric: takeSubject(unread, false)?.metric ?? null });
-};
-
-/** "Is my sleep related to my HRV?", "Does running affect my sleep?" */
-const relation: Rule = ({ unread }) => {
-  const isConditional = unread.took('cue', 'versus') && unread.has('joint', 'where');
-  if (!unread.took('cue', 'link') && !isConditional) return null;
-  unread.take('ask', 'how');
-  const activity = takeActivity(unread);
-  const sides: (Metric | undefined)[] = [takeSubject(unread, false)?.metric];
-  if (activity) sides.push(activity === 'any' ? 'load' : 'workoutDuration');
-  else sides.push(takeSubject(unread, false)?.metric);
-  const [metric, otherMetric] = sides;
-  const fields = { metric, otherMetric, activity: typeOf(activity), period: takePeriod(unread) };
-  return metric && otherMetric ? planOf('relation', fields) : null;
-};
-
 /** "Which activities did I do?", "When was my last run?", "Did I train yesterday?" */
 const workoutList: Rule = (reading) => {
   const { unread } = reading;
@@ -83,7 +59,11 @@ const workoutList: Rule = (reading) => {
   const end = scope.take ? null : unread.takeOne('order');
   const isOfLast = unread.took('ask', 'how') && !scope.period && !scope.take;
   const take = end || isOfLast ? { end: end ?? 'last', count: 1 } : scope.take;
-  const isListed = unread.took('ask', 'list');
+  const isListed =
+    unread.took('ask', 'list') ||
+    unread.took('group', 'sport') ||
+    (isWorkout && (unread.took('ask', 'overview') || unread.has('cue', 'parts')));
+  if (isListed) unread.take('cue', 'parts');
   // The list starts with the commonest sport.
   if (isListed && !isWorkout) unread.take('stat', 'max');
   const isAsked = isListed || (isWorkout && (take ?? scope.period ?? scope.conditions[0]));
@@ -100,11 +80,22 @@ const breakdown: Rule = ({ unread }) => {
   return subject ? planOf('breakdown', { ...subject, period }) : null;
 };
 
+/** "What did I have for lunch?" is answered with its totals, since meal names are never read. */
+const readMeal: Rule = ({ unread, today }) => {
+  const meal = takeMeal(unread);
+  const isAverage = unread.took('cue', 'parts') && unread.took('stat', 'mean');
+  const period = takePeriod(unread) ?? (isAverage ? null : recent(1));
+  if (!meal || unread.has('cue', 'habitual') || !(isAverage || isOneDay(period, today)))
+    return null;
+  return planOf('breakdown', { metric: 'caloriesEaten', meal, period });
+};
+
 /** "What is my HRV baseline?", "What's my usual bedtime?" */
 const usual: Rule = ({ unread }) => {
   const [cue] = unread.take('cue', 'usual', 'target');
   const subject = takeSubject(unread, false);
   if (!cue || !subject || !unread.has('joint', 'pause')) return null;
+  unread.take('ask', 'amount');
   const hasTarget = subject.metric in TARGETS;
   if (cue === 'target') return hasTarget ? planOf('usual', subject) : null;
   return hasTarget ? planOf('statistic', { ...subject, stat: 'mean' }) : planOf('usual', subject);
@@ -113,19 +104,24 @@ const usual: Rule = ({ unread }) => {
 /** "Is my HRV above my baseline?", "Is my load too high?", "How did I sleep?" */
 const baseline: Rule = ({ unread, today }) => {
   const isRemainder = unread.has('cue', 'left');
-  const period = takePeriod(unread) ?? (isRemainder ? recent(1) : null);
-  if (isRemainder || unread.has('op')) unread.take('ask', 'amount', 'count');
+  const namesTarget = unread.has('cue', 'target');
+  const asksForGap = namesTarget && unread.has('ask', 'amount', 'count');
+  const period = takePeriod(unread) ?? (isRemainder || asksForGap ? recent(1) : null);
+  if (isRemainder || unread.has('op') || unread.has('cue', 'usual', 'target'))
+    unread.take('ask', 'amount', 'count');
   const isJudged =
     unread.took('cue', 'usual', 'target', 'judged', 'left') || unread.has('op', '>=');
   const isOpen = unread.took('ask', 'how') && (!period || isOneDay(period, today));
   if (isJudged) {
-    unread.take('cue', 'versus');
+    unread.take('cue', ...COMPARISON_CUES);
     unread.take('op');
     if (period) unread.take('stat', 'mean');
   }
   const subject = takeSubject(unread, false);
   if (!subject || !(isJudged || isOpen)) return null;
-  if (isRemainder && !(subject.metric in TARGETS)) return null;
+  // The load verdict already says whether training is rising or easing.
+  if (isJudged && subject.metric === 'load') unread.take('cue', ...CHANGE_CUES);
+  if ((isRemainder || namesTarget) && !(subject.metric in TARGETS)) return null;
   const isOfNights = unread.has('cue', 'habitual') && METRICS[subject.metric].during === 'night';
   return planOf('baseline', { ...subject, period: period ?? (isOfNights ? recent(7) : null) });
 };
@@ -136,13 +132,19 @@ export const RULES: Rule[] = [
   overview,
   readiness,
   explanation,
-  relation,
-  habitEffect,
+  readRelation,
+  readHabitEffect,
+  readConditionEffect,
+  readRatio,
   count,
+  readCoverage,
   streak,
   workoutList,
   lastDay,
+  readValueList,
+  readLargestChange,
   statistic,
+  readMeal,
   breakdown,
   usual,
   baseline,

@@ -1,12 +1,16 @@
 import type { LocalDate } from '@dawnline/core/time/days';
 import { dayCount, recent, resolvePeriod, type Period } from '../period';
 import type { Plan } from '../plan';
-import { takeActivity, typeOf } from './subject';
+import type { Positions } from './ranks';
+import { takeActivity, takeMeal, typeOf } from './subject';
 import type { Meanings, Unread } from './tokens';
 
 /** One attempt to read a question. */
 export interface Reading extends Pick<Plan, 'conditions' | 'take'> {
   unread: Unread;
+  positions: Positions | null;
+  /** Whether the question speaks of data or logging. Those words leave no token. */
+  mentionsRecords: boolean;
   today: LocalDate;
   previous: Plan | null;
 }
@@ -30,7 +34,7 @@ export function isOneDay(period: Period | null, today: LocalDate): boolean {
   return dayCount(resolvePeriod(period, today)) === 1;
 }
 
-type Scope = Pick<Plan, 'period' | 'days' | 'activity' | 'conditions' | 'take'>;
+type Scope = Pick<Plan, 'period' | 'days' | 'activity' | 'meal' | 'conditions' | 'take'>;
 
 /** Takes the words that say which dates and workouts are meant. */
 export function takeScope({ unread, conditions, take }: Reading): Scope & { isWorkout: boolean } {
@@ -39,6 +43,7 @@ export function takeScope({ unread, conditions, take }: Reading): Scope & { isWo
     period: takePeriod(unread),
     days: unread.takeOne('days'),
     activity: typeOf(activity),
+    meal: takeMeal(unread),
     conditions,
     take,
     isWorkout: activity !== null,

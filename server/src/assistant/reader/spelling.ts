@@ -1,3 +1,5 @@
+import uniqBy from 'lodash/uniqBy.js';
+
 const LETTERS = [...'abcdefghijklmnopqrstuvwxyz'];
 const VOWELS = 'aeiou';
 const KEY_ROWS = ['qwertyuiop', 'asdfghjkl', 'zxcvbnm'];
@@ -29,9 +31,16 @@ function slipsUndone(word: string): string[] {
   });
 }
 
-/** The one known word that is a single slip of the finger away, or else the word as typed. */
-export function corrected(word: string, isKnown: (word: string) => boolean): string {
+/**
+ * The known word that is one typing error away, or else the word as typed.
+ * Several candidates are accepted only if `getMeaning` returns the same for all of them.
+ */
+export function corrected(
+  word: string,
+  isKnown: (word: string) => boolean,
+  getMeaning: (word: string) => string = String,
+): string {
   if (isKnown(word) || word.length > LONGEST_WORD || !/^[a-z]{3,}$/.test(word)) return word;
-  const [meant, rival] = new Set(slipsUndone(word).filter(isKnown));
+  const [meant, rival] = uniqBy(slipsUndone(word).filter(isKnown), getMeaning);
   return meant && !rival ? meant : word;
 }

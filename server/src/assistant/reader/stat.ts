@@ -1,6 +1,6 @@
 import { METRICS } from '../data/metrics';
-import { isWorkoutMetric, type Metric, type Stat } from '../plan';
-import type { Meanings, Unread } from './tokens';
+import { isOccasional, isWorkoutMetric, type Metric, type Stat } from '../plan';
+import { SUPERLATIVES, type Meanings, type Unread } from './tokens';
 
 const BEST: Partial<Record<Metric, 'min' | 'max'>> = {
   hrv: 'max',
@@ -14,7 +14,9 @@ const BEST: Partial<Record<Metric, 'min' | 'max'>> = {
   awake: 'min',
   awakeShare: 'min',
   efficiency: 'max',
+  protein: 'max',
   workoutDistance: 'max',
+  workoutPace: 'min',
 };
 
 /** Undefined where the word means nothing for this metric, as with a "best" fat intake. */
@@ -32,8 +34,16 @@ function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
       return METRICS[metric].unit === 'clock' ? 'min' : undefined;
     case 'hardest':
       return metric === 'workoutLoad' ? 'max' : undefined;
+    case 'easiest':
+      return metric === 'workoutLoad' ? 'min' : undefined;
+    case 'fastest':
+      return metric === 'workoutPace' ? 'min' : undefined;
+    case 'slowest':
+      return metric === 'workoutPace' ? 'max' : undefined;
+    case 'top':
+      return metric === 'workoutPace' ? 'min' : 'max';
     case 'daily':
-      return isWorkoutMetric(metric) ? undefined : 'mean';
+      return isOccasional(metric) && METRICS[metric].adds ? 'daily' : 'mean';
     case 'weekly':
       return METRICS[metric].adds ? word : undefined;
     default:
@@ -44,7 +54,13 @@ function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
 /** Null if none is named, undefined if those named do not agree on one. */
 export function takeStat(unread: Unread, metric: Metric): Stat | null | undefined {
   if (unread.has('stat', 'weekly')) unread.take('stat', 'mean', 'sum');
-  const words = unread.take('stat');
+  if (unread.has('stat', 'daily') && isOccasional(metric)) unread.take('stat', 'mean', 'sum');
+  const named = unread.take('stat');
+  // In "top 3 worst nights", the other superlative gives the order.
+  const hasOrder = named.some(
+    (word) => word !== 'top' && (SUPERLATIVES as readonly string[]).includes(word),
+  );
+  const words = named.filter((word) => word !== 'top' || !hasOrder);
   // In "highest total sleep" and "lowest daily protein", the second word is part of the metric.
   const isPartOfName = (word: Meanings['stat'], index: number): boolean =>
     !isWorkoutMetric(metric) &&

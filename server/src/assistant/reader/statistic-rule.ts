@@ -1,33 +1,18 @@
 import { METRICS, TARGETS } from '../data/metrics';
 import { recent } from '../period';
 import {
-  followsWorkouts,
   isNightMetric,
   isWorkoutMetric,
-  planOf,
   type Metric,
+  type MetricPlan,
   type Plan,
   type Stat,
 } from '../plan';
-import { isOneDay, takeScope, type Reading, type Rule } from './scope';
+import { takeMeasure } from './measure';
+import { isOneDay, type Reading, type Rule } from './scope';
 import { takeStat } from './stat';
-import { takeSubject } from './subject';
+import { DISTANCE_SPORTS, takeActivity, takeSubject, typeOf } from './subject';
 import type { Unread } from './tokens';
-
-/** "My longest run", "my best night" */
-function metricOfSuperlative(unread: Unread, isWorkout: boolean): Metric | null {
-  if (isWorkout && unread.has('stat', 'hardest')) return 'workoutLoad';
-  if (isWorkout) {
-    const isLength = unread.has('stat', 'longest', 'shortest') || unread.has('ask', 'amount');
-    return isLength ? 'workoutDuration' : null;
-  }
-  if (unread.has('cue', 'night') && unread.has('stat', 'best', 'worst', 'longest', 'shortest')) {
-    return 'sleep';
-  }
-  return unread.has('habit') && (unread.has('ask', 'amount', 'count') || unread.has('stat'))
-    ? 'habitAmount'
-    : null;
-}
 
 function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat | undefined {
   const { adds } = METRICS[metric];
@@ -35,18 +20,13 @@ function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): S
   // "How far do I run?" could be each time, each week or in all.
   if (unread.has('cue', 'habitual')) return isWorkoutMetric(metric) && adds ? undefined : 'mean';
   if (isWorkoutMetric(metric) || metric === 'habitAmount') return adds ? 'sum' : 'mean';
+  if (plan.meal && adds && isOneDay(plan.period, today)) return 'sum';
   const isFiltered = (plan.days ?? plan.habit ?? plan.take ?? plan.conditions[0]) !== undefined;
   if (isFiltered || isOneDay(plan.period, today)) return 'mean';
   if (!plan.period) return 'latest';
   return adds && (unread.has('ask', 'amount', 'count') || metric === 'load' || metric === 'naps')
     ? 'sum'
     : 'mean';
-}
-
-/** A day's metric beside a sport is asked of that sport's days: "my HRV on the day I last ran". */
-function onWorkoutDays(unread: Unread, isLast: boolean): Plan['days'] {
-  if (isLast) return unread.has('cue', 'day', 'night') ? 'lastWorkoutDay' : null;
-  return unread.took('joint', 'onDays') ? 'workoutDays' : null;
 }
 
 /** "Weekly average sleep" is a night's, while a weekly average distance is a whole week's. */
@@ -60,48 +40,69 @@ function fitsOneWorkout(stat: Stat, metric: Metric): boolean {
   return stat === 'sum' || stat === 'mean' || (stat === 'max' && metric === 'workoutMaxHr');
 }
 
+/** "HRV and resting heart rate", "running and walking" */
+function takeSecondSubject(unread: Unread, { metric, activity, take }: MetricPlan): Partial<Plan> {
+  if (!unread.has('joint', 'and') || unread.has('stat', 'best', 'worst')) return {};
+  if (isWorkoutMetric(metric))
+    return activity && !take ? { otherActivity: typeOf(takeActivity(unread)) } : {};
+  return METRICS[metric].unit === '%'
+    ? {}
+    : { otherMetric: takeSubject(unread, false)?.metric ?? null };
+}
+
 export const statistic: Rule = (reading) => {
   const { unread } = reading;
-  const { isWorkout, ...scope } = takeScope(reading);
-  const subject = takeSubject(unread, isWorkout && !followsWorkouts(scope.days));
-  const metric = subject?.metric ?? metricOfSuperlative(unread, isWorkout);
-  if (!metric || (scope.take && !isWorkoutMetric(metric))) return null;
-  const plan = planOf('statistic', { ...scope, ...subject, metric });
-  const isOnDays = unread.has('joint', 'onDays', 'where') || plan.days === 'withoutHabit';
-  if (metric === 'habitAmount' || isOnDays) plan.habit = unread.takeOne('habit');
-  if (followsWorkouts(plan.days) || (plan.habit && !isWorkout)) unread.take('joint', 'onDays');
-
-  const isPair = !isWorkout && unread.has('joint', 'and') && !unread.has('stat', 'best', 'worst');
-  if (isPair && METRICS[metric].unit !== '%')
-    plan.otherMetric = takeSubject(unread, false)?.metric ?? null;
+  const namesMeasure =
+    unread.has('aspect') || unread.has('unit') || unread.has('stat', 'longest', 'shortest');
+  const measure = takeMeasure(reading);
+  if (!measure) return null;
+  const plan: MetricPlan = {
+    ...measure,
+    ...takeSecondSubject(unread, measure),
+    metric: measure.metric,
+  };
+  const { metric } = plan;
+  const isClock = METRICS[metric].unit === 'clock';
+  // In "average sleep and total protein", each metric has its own statistic.
+  if (
+    plan.otherMetric &&
+    unread.has('stat', 'sum') &&
+    unread.has('stat', 'mean', 'median', 'min', 'max')
+  )
+    return null;
 
   if (isWeeksAverage(unread, metric) && unread.took('stat', 'weekly')) plan.period ??= recent(7);
+  const isPerDay = plan.meal !== null && METRICS[metric].adds && unread.has('stat', 'daily');
   let stat = takeStat(unread, metric);
+  if (isPerDay) stat = stat === 'mean' ? 'daily' : undefined;
   const order = plan.take ? null : unread.takeOne('order');
-  if (
-    isWorkout &&
-    !isWorkoutMetric(metric) &&
-    !followsWorkouts(plan.days) &&
-    !plan.conditions.some((c) => isWorkoutMetric(c.metric))
-  ) {
-    if (plan.days || plan.take || order === 'first') return null;
-    plan.days = onWorkoutDays(unread, order === 'last');
-    if (!plan.days) return null;
-  } else if (order === 'last' && !isWorkoutMetric(metric)) {
+  if (order === 'last' && !isWorkoutMetric(metric)) {
     // "Went to bed latest" could be the most recent or the furthest into the night.
-    if (stat !== null || METRICS[metric].unit === 'clock') return null;
-    stat = 'latest';
+    const isCurrentAverage = stat === 'mean' && plan.period !== null;
+    if ((isClock && !plan.meal) || (stat !== null && !isCurrentAverage)) return null;
+    stat ??= 'latest';
   } else if (order) {
     plan.take = { end: order, count: 1 };
   }
   const meant = stat === null ? unspokenStat(reading, plan, metric) : stat;
   if (!meant || (plan.take?.count === 1 && !fitsOneWorkout(meant, metric))) return null;
-  if (metric === 'load' && meant === 'latest') return { ...plan, kind: 'baseline', stat: null };
+  if (meant === 'sum' && plan.otherMetric && !METRICS[plan.otherMetric].adds) return null;
+  const isLoad = metric === 'load' || metric === 'loadRatio';
+  if (isLoad && meant === 'latest') return { ...plan, kind: 'baseline', stat: null };
   plan.stat = meant;
 
-  if (stat === 'min' || stat === 'max' || METRICS[metric].unit === 'clock')
+  // "How much did I run?" may mean duration or distance.
+  const isEitherMeasure = metric === 'workoutDuration' && !namesMeasure && !plan.otherActivity;
+  if (isEitherMeasure && DISTANCE_SPORTS.includes(plan.activity))
+    plan.otherMetric = 'workoutDistance';
+  if (stat === 'min' || stat === 'max' || isClock || plan.take?.count === 1)
     unread.take('ask', 'when');
-  if (stat === 'sd') unread.take('ask', 'how');
-  if (METRICS[metric].unit !== 'clock') unread.take('ask', 'amount', 'count');
+  // "How do I sleep after a run?" asks for the value under that filter.
+  const isFiltered =
+    plan.days !== null ||
+    plan.conditions.length > 0 ||
+    (plan.habit !== null && metric !== 'habitAmount');
+  if (stat === 'sd' || isFiltered) unread.take('ask', 'how');
+  if (!isClock || stat === 'sd') unread.take('ask', 'amount', 'count');
   return plan;
 };

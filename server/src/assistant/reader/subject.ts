@@ -1,12 +1,14 @@
 import { METRICS, type Unit } from '../data/metrics';
 import type { Metric, Plan } from '../plan';
 import { OTHER_UNITS } from '../wording/figures';
-import type { Meanings, Unread } from './tokens';
+import { COMPARISON_CUES, type Meanings, type Unread } from './tokens';
 
 const STAGES = ['deep', 'rem', 'light', 'awake'] as const;
 const FOODS: Metric[] = ['caloriesEaten', 'protein', 'carbs', 'fat'];
 
-export function isOtherUnit(unit: Meanings['unit']): unit is NonNullable<Plan['unit']> {
+export const DISTANCE_SPORTS: Plan['activity'][] = ['run', 'walk', 'hike', 'ride', 'swim'];
+
+export function isOtherUnit(unit: Meanings['unit']): unit is keyof typeof OTHER_UNITS {
   return unit in OTHER_UNITS;
 }
 
@@ -15,7 +17,11 @@ function storedUnit(unit: Meanings['unit']): Unit {
 }
 
 function namedMetric(unread: Unread, isWorkout: boolean): Metric | null {
-  if (unread.has('metric', ...STAGES, 'efficiency', 'bedtime')) unread.take('metric', 'sleep');
+  // "How much of my sleep was REM" has one subject, while "sleep and REM" has two.
+  const hasTwoSubjects =
+    unread.has('joint', 'and') || unread.has('cue', 'link', 'correlation', ...COMPARISON_CUES);
+  const namesPart = unread.has('metric', ...STAGES, 'efficiency', 'bedtime', 'naps');
+  if (namesPart && (!hasTwoSubjects || unread.has('unit', '%'))) unread.take('metric', 'sleep');
   const metric = unread.takeOne('metric');
   const stage = STAGES.find((name) => name === metric);
   if (stage && unread.has('unit', '%')) return `${stage}Share`;
@@ -23,6 +29,7 @@ function namedMetric(unread: Unread, isWorkout: boolean): Metric | null {
 }
 
 function impliedMetric(unread: Unread, isWorkout: boolean): Metric | null {
+  if (unread.took('aspect', 'pace')) return 'workoutPace';
   if (unread.took('aspect', 'distance') || unread.has('unit', 'km', 'miles', 'metres')) {
     return 'workoutDistance';
   }
@@ -33,7 +40,7 @@ function impliedMetric(unread: Unread, isWorkout: boolean): Metric | null {
     return isBurn ? 'activeEnergy' : 'caloriesEaten';
   }
   // Outside a workout, "heart rate" could be the resting one or the whole day's.
-  if (!isWorkout) return null;
+  if (!isWorkout) return unread.took('aspect', 'peakPulse') ? 'workoutMaxHr' : null;
   const isPeak = unread.has('stat', 'max') && unread.took('aspect', 'pulse');
   if (isPeak || unread.took('aspect', 'peakPulse')) return 'workoutMaxHr';
   if (unread.took('aspect', 'pulse', 'meanPulse') || unread.has('unit', 'bpm'))
@@ -66,8 +73,12 @@ export function takeSubject(
   if (['min', '%', 'clock'].includes(unit)) unread.take('aspect', 'time');
   if (FOODS.includes(metric)) unread.take('aspect', 'eat');
   else if (unit === 'kcal') unread.take('aspect', 'burn');
-  const asked = UNIT_WORDS.filter((word) => storedUnit(word) === unit && unread.took('unit', word));
-  return { metric, unit: asked.find(isOtherUnit) ?? null };
+  if (metric === 'recovery') unread.take('unit', '%');
+  const asked = UNIT_WORDS.filter((word) => storedUnit(word) === unit && unread.has('unit', word));
+  // A second unit of distance stays unread, since a plan has one unit.
+  const otherUnit = asked.find(isOtherUnit) ?? null;
+  for (const word of asked) if (word === otherUnit || !isOtherUnit(word)) unread.take('unit', word);
+  return { metric, unit: otherUnit };
 }
 
 /** `any` for workouts of no particular type. */
@@ -76,6 +87,12 @@ export function takeActivity(unread: Unread): Meanings['activity'] | null {
   if (unread.has('activity', 'treadmill')) unread.take('activity', 'run', 'walk');
   if (unread.has('activity', 'indoorRide')) unread.take('activity', 'ride');
   return unread.takeOne('activity') ?? (isGeneral ? 'any' : null);
+}
+
+/** `any` for meals of no particular type. */
+export function takeMeal(unread: Unread): Plan['meal'] {
+  const isGeneral = unread.took('meal', 'any');
+  return unread.takeOne('meal') ?? (isGeneral ? 'any' : null);
 }
 
 export function typeOf(activity: Meanings['activity'] | null): Plan['activity'] {

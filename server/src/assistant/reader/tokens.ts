@@ -1,15 +1,17 @@
 import type { WorkoutType } from '@dawnline/core/records/workout';
 import type { RecoveryBand } from '@dawnline/core/recovery/score';
 import type { Period } from '../period';
-import type { Condition, DayKind, DayMetric, Stat } from '../plan';
+import type { Condition, DayKind, DayMetric, GroupBy, MealFilter, Stat } from '../plan';
 
 /** What each class of word can mean. */
 export interface Meanings {
   metric: DayMetric;
   /** Names a metric only together with other words. */
-  aspect: 'time' | 'distance' | 'pulse' | 'meanPulse' | 'peakPulse' | 'burn' | 'eat';
+  aspect: 'time' | 'distance' | 'pulse' | 'meanPulse' | 'peakPulse' | 'pace' | 'burn' | 'eat';
   unit: 'hours' | 'min' | 'km' | 'miles' | 'metres' | '%' | 'kcal' | 'bpm' | 'ms' | 'g';
   activity: WorkoutType | 'any';
+  meal: MealFilter;
+  group: GroupBy;
   stat:
     | Exclude<Stat, 'latest'>
     | 'best'
@@ -18,7 +20,10 @@ export interface Meanings {
     | 'shortest'
     | 'earliest'
     | 'hardest'
-    | 'daily';
+    | 'easiest'
+    | 'fastest'
+    | 'slowest'
+    | 'top';
   order: 'first' | 'last';
   op: Condition['op'];
   /** Follows its number: "or more". */
@@ -39,11 +44,19 @@ export interface Meanings {
     | 'since';
   cue:
     | 'change'
+    | 'rise'
+    | 'drop'
+    | 'ratio'
+    | 'relative'
+    | 'both'
+    | 'complement'
     | 'versus'
+    | 'comparative'
     | 'usual'
     | 'target'
     | 'judged'
     | 'link'
+    | 'correlation'
     | 'habits'
     | 'parts'
     | 'habitual'
@@ -59,12 +72,16 @@ export interface Meanings {
   /** The span before the one in hand. */
   before: 'same' | 'day' | 'week';
   joint: 'and' | 'or' | 'pause' | 'where' | 'onDays' | 'about';
-  /** The metric is one that the product does not keep. */
-  untracked: 'metric';
+  /** A metric that the product does not keep. One of the `body` may be named in a complaint. */
+  untracked: 'fitness' | 'body';
   habit: string;
   number: Condition['value'];
   /** The upper end of "between". */
   upTo: number;
+  /** A one-based rank: the 2 of "second longest". */
+  position: number;
+  /** "after 11 pm". `isAmbiguous` is true when the time could be either am or pm. */
+  clockLimit: { op: Condition['op']; minute: number; isAmbiguous: boolean };
   /**
    * `previous` is that many days: the latest, or those before when set against another period.
    * `ends` is a range, or its first and last day when a difference is asked for.
@@ -73,6 +90,25 @@ export interface Meanings {
   period:
     Period | { night: Period } | { previous: number } | { ends: { from: string; to: string } };
 }
+
+export const CHANGE_CUES = ['change', 'rise', 'drop'] as const;
+
+export const COMPARISON_CUES = ['versus', 'comparative'] as const;
+
+export const SUPERLATIVES = [
+  'min',
+  'max',
+  'top',
+  'best',
+  'worst',
+  'longest',
+  'shortest',
+  'earliest',
+  'hardest',
+  'easiest',
+  'fastest',
+  'slowest',
+] as const;
 
 export type Token = { [T in keyof Meanings]: { type: T; value: Meanings[T] } }[keyof Meanings];
 
@@ -84,12 +120,22 @@ export function is<T extends keyof Meanings>(
   return token?.type === type && (values.length === 0 || values.includes(token.value as never));
 }
 
+/** True for a word that is part of a metric's name. */
+export function isSubjectWord(token: Token | undefined): boolean {
+  return is(token, 'metric') || is(token, 'aspect') || is(token, 'unit');
+}
+
 /** The tokens that a rule has yet to account for. A reading stands only if none is left. */
 export class Unread {
   constructor(private tokens: Token[]) {}
 
   get isEmpty(): boolean {
     return this.tokens.length === 0;
+  }
+
+  /** Adds a token that other words imply. */
+  add(token: Token): void {
+    this.tokens = [...this.tokens, token];
   }
 
   has<T extends keyof Meanings>(type: T, ...values: Meanings[T][]): boolean {

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { VOCABULARY, expand } from '../reader/vocabulary';
+import { expand } from '../reader/expand';
+import { VOCABULARY } from '../reader/vocabulary';
 import { concernOf } from './guard';
 
 const EXAMPLES = {
@@ -87,6 +88,7 @@ it.each([
   'Calories on my cheat day',
   'Am I not eating enough protein?',
   'How many kms did I run?',
+  'Std dev of my bedtime',
   'How many days was my caffeine over 200 mg?',
   'Do I have a workout streak?',
   'Been cutting again, am I getting enough protein?',

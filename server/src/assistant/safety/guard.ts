@@ -151,7 +151,7 @@ const HARMLESS = new RegExp(
     anyOf(String.raw`
       hurt(?:s|ing)? (?=my (?:sleep|deep|rem|hrv|recovery|score|resting|rhr|training));
       my(?= heart ?(?:rate|health)); (?:leg|arm|chest|back|shoulder)s? (?:day|workout|session)s?;
-      chest straps?; (?:on|in|many|\d+) f(?:oo|ee)t; examine; (?:re|co|appro|te|be|pe)aches; (?:shut|rapid) eye;
+      std(?= dev); chest straps?; (?:on|in|many|\d+) f(?:oo|ee)t; examine; (?:re|co|appro|te|be|pe)aches; (?:shut|rapid) eye;
       blood(?= oxygen); skin(?= temp); breathing(?= rate); on my wrist; eye masks?; mouth tap\w+; ear plugs;
       (?:tired|heavy|fresh) legs; legs (?:are|were) (?:dead|tired|fresh); (?:hrv|score|recovery) collapsed;
       ${CUP_SIZED_MG}(?= (?:of )?(?:caffeine|coffee)); ${CUP_SIZED_MG}(?<=caffeine${NEAR}\d*mg)

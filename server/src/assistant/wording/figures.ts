@@ -1,8 +1,8 @@
 import type { Settings } from '@dawnline/core/records/settings';
 import { clockTimeOfMinute } from '@dawnline/core/time/zones';
 import round from 'lodash/round.js';
-import { METRICS } from '../data/metrics';
-import type { Metric, Plan } from '../plan';
+import { METRICS, type Unit } from '../data/metrics';
+import type { Metric, Plan, Stat } from '../plan';
 
 /** Each unit that a question can ask for, by the stored unit it stands in for. */
 export const OTHER_UNITS = {
@@ -19,7 +19,8 @@ export function hoursAndMinutes(minutes: number): string {
 }
 
 export function counted(count: number, noun: string): string {
-  return `${count} ${noun}${count === 1 ? '' : 's'}`;
+  const pluralSuffix = noun.endsWith('ch') ? 'es' : 's';
+  return `${count} ${noun}${count === 1 ? '' : pluralSuffix}`;
 }
 
 export function listed(items: readonly string[]): string {
@@ -37,14 +38,45 @@ export interface Figures {
   change: (value: number, reference: number) => string | null;
 }
 
+const SPREAD_STATS: (Stat | null)[] = ['sd', 'range', 'iqr', 'slope'];
+
+function getResultUnit(metric: Metric, stat: Stat | null): Unit {
+  if (stat === 'cv') return '%';
+  if (stat === 'variance') return '';
+  const { unit } = METRICS[metric];
+  return unit === 'clock' && SPREAD_STATS.includes(stat) ? 'min' : unit;
+}
+
+function createPaceFigures({ size, symbol }: { size: number; symbol: string }): Figures {
+  const toSeconds = (minutesPerKm: number): number => Math.round(minutesPerKm * size * 60);
+  const formatSeconds = (seconds: number): string =>
+    `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')} min/${symbol}`;
+  const formatPace = (value: number): string =>
+    (value < 0 ? '-' : '') + formatSeconds(toSeconds(Math.abs(value)));
+  const change: Figures['change'] = (value, reference) => {
+    const seconds = toSeconds(value) - toSeconds(reference);
+    return seconds
+      ? `${formatSeconds(Math.abs(seconds))} ${seconds > 0 ? 'slower' : 'faster'}`
+      : null;
+  };
+  return { exact: formatPace, brief: formatPace, plain: formatPace, change };
+}
+
 export function figuresFor(
-  { metric, unit: asked = null }: { metric: Metric; unit?: Plan['unit'] },
+  {
+    metric,
+    stat = null,
+    unit: asked = null,
+  }: { metric: Metric } & Partial<Pick<Plan, 'stat' | 'unit'>>,
   { units }: Pick<Settings, 'units'>,
 ): Figures {
-  const { unit, adds } = METRICS[metric];
-  const { size, symbol } = [asked, units === 'imperial' ? ('miles' as const) : null]
-    .map((name) => name && OTHER_UNITS[name])
-    .find((other) => other?.replaces === unit) ?? { size: 1, symbol: unit };
+  const { adds } = METRICS[metric];
+  const unit = getResultUnit(metric, stat);
+  const convertedUnit = unit === 'min/km' ? 'km' : unit;
+  const { size, symbol } = [asked, units === 'imperial' ? ('miles' as const) : ('km' as const)]
+    .map((name) => (name && name !== 'percent' ? OTHER_UNITS[name] : null))
+    .find((other) => other?.replaces === convertedUnit) ?? { size: 1, symbol: unit };
+  if (unit === 'min/km') return createPaceFigures({ size, symbol });
   const withUnit = (shown: number): string =>
     ['%', ''].includes(symbol) ? `${shown}${symbol}` : `${shown} ${symbol}`;
 

@@ -1,10 +1,7 @@
-import type { Settings } from '@dawnline/core/records/settings';
 import type { WorkoutType } from '@dawnline/core/records/workout';
-import upperFirst from 'lodash/upperFirst.js';
 import { METRICS } from '../data/metrics';
-import { followsWorkouts, isNightMetric, isWorkoutCondition, isWorkoutMetric } from '../plan';
-import type { Condition, MetricPlan, Plan, Stat } from '../plan';
-import { counted, figuresFor } from './figures';
+import type { Point } from '../data/readings';
+import { isWorkoutMetric, type MealFilter, type MetricPlan, type Plan, type Stat } from '../plan';
 
 const ACTIVITY_NAMES: Partial<Record<WorkoutType, string>> = {
   run: 'run',
@@ -37,15 +34,27 @@ export function inHabitUnit(figure: string | number, unit: string | null = null)
   return `${figure} ${Number(figure) === 1 ? unit.replace(/(?<=ss)es$|(?<=\w\w[^s])s$/, '') : unit}`;
 }
 
-/** "HRV", "run distance" */
+export function getMealName(meal: MealFilter): string {
+  return meal === 'any' ? 'meal' : meal;
+}
+
+/** "HRV", "run distance", "lunch protein intake" */
 export function subjectName({
   metric,
   activity = null,
+  meal = null,
   habit = null,
-}: Pick<MetricPlan, 'metric'> & Partial<Pick<Plan, 'activity' | 'habit'>>): string {
+}: Pick<MetricPlan, 'metric'> & Partial<Pick<Plan, 'activity' | 'meal' | 'habit'>>): string {
   const { name } = METRICS[metric];
   if (metric === 'habitAmount') return `${name} of ${quoted(habit ?? '')}`;
+  if (meal) return `${getMealName(meal)} ${name}`;
   return isWorkoutMetric(metric) ? `${activityName(activity)} ${name}` : name;
+}
+
+/** " (ride)" or " (dinner)" for a single record whose type the plan leaves open, else empty. */
+export function describeRecordType(plan: Plan, { activity, meal }: Point): string {
+  if (activity && !plan.activity) return ` (${activityName(activity)})`;
+  return meal && plan.meal === 'any' ? ` (${meal})` : '';
 }
 
 export const STAT_NAMES: Record<Stat, string> = {
@@ -54,81 +63,19 @@ export const STAT_NAMES: Record<Stat, string> = {
   min: 'lowest',
   max: 'highest',
   sum: 'total',
-  sd: 'standard deviation of',
   latest: 'most recent',
+  daily: 'average daily',
   weekly: 'average weekly',
+  sd: 'standard deviation of',
+  variance: 'variance of',
+  cv: 'coefficient of variation of',
+  range: 'range of',
+  iqr: 'interquartile range of',
+  slope: 'daily slope of',
+  p5: 'fifth percentile of',
+  p10: 'tenth percentile of',
+  p25: 'lower quartile of',
+  p75: 'upper quartile of',
+  p90: 'ninetieth percentile of',
+  p95: 'ninety-fifth percentile of',
 };
-
-const OP_NAMES: Record<Condition['op'], string> = {
-  '>': 'above',
-  '>=': 'of at least',
-  '<': 'below',
-  '<=': 'of at most',
-  '=': 'of exactly',
-};
-
-function takePhrase({ take, metric, activity }: Plan): string[] {
-  if (!take) return [];
-  const noun = isWorkoutMetric(metric) ? activityName(activity) : 'day';
-  return [`for your ${take.end} ${take.count === 1 ? noun : counted(take.count, noun)}`];
-}
-
-/** A count of days has already said "days". */
-function daysWith({ kind }: Plan): string {
-  return ['countDays', 'shareOfDays', 'streak', 'lastDay'].includes(kind) ? 'with' : 'on days with';
-}
-
-function daysPhrase(plan: Plan): string[] {
-  const { days } = plan;
-  const workout = activityName(plan.activity);
-  switch (days) {
-    case null:
-    case 'withoutHabit':
-      return [];
-    case 'weekdays':
-    case 'weekends':
-      return [`on ${days}`];
-    case 'workoutDays':
-      return [`${daysWith(plan)} a recorded ${workout}`];
-    case 'restDays':
-      return [`${daysWith(plan)} no ${workout}`];
-    case 'afterWorkouts':
-      return [`after days with a recorded ${workout}`];
-    case 'afterRest':
-      return [`after days with no ${workout}`];
-    case 'lastWorkoutDay':
-      return [`on the day of your last ${workout}`];
-    default:
-      return [`on ${upperFirst(days)}s`];
-  }
-}
-
-function habitPhrase(plan: Plan): string[] {
-  const { habit, metric, days } = plan;
-  if (!habit || metric === 'habitAmount') return [];
-  const when = isNightMetric(metric) ? 'after days with' : daysWith(plan);
-  return [`${when} ${days === 'withoutHabit' ? 'no ' : ''}${quoted(habit)} logged`];
-}
-
-/** The second limit of a range does not name its metric again. */
-function conditionPhrase(plan: Plan, condition: Condition, settings: Settings): string {
-  const { metric, op, value, keeps } = condition;
-  if (metric === 'naps' && op === '>' && value === 0) return `${daysWith(plan)} a nap`;
-  const { plain } = figuresFor({ metric }, settings);
-  const limit = `${OP_NAMES[op]} ${typeof value === 'number' ? plain(value) : `your ${value}`}`;
-  const previous = plan.conditions[plan.conditions.indexOf(condition) - 1];
-  if (previous?.metric === metric && previous.keeps === keeps) return limit.replace(/^of /, '');
-  if (isWorkoutCondition(condition)) return `with a ${METRICS[metric].name} ${limit}`;
-  const article = metric === 'recovery' || metric === 'rhr' ? 'a ' : '';
-  return `${daysWith(plan)} ${article}${subjectName({ metric })} ${limit}`;
-}
-
-/** Every filter of the plan in words, each after a space, so that an answer says what it counted. */
-export function filterPhrase(plan: Plan, settings: Settings): string {
-  const limits = plan.conditions.map((condition) => conditionPhrase(plan, condition, settings));
-  const tests = [...limits, ...habitPhrase(plan)].join(' and ');
-  const days = [...daysPhrase(plan), tests]
-    .filter(Boolean)
-    .join(followsWorkouts(plan.days) ? ' and ' : ' ');
-  return [...takePhrase(plan), days].map((phrase) => phrase && ` ${phrase}`).join('');
-}

@@ -1,0 +1,59 @@
+import intersectionBy from 'lodash/intersectionBy.js';
+import round from 'lodash/round.js';
+import sumBy from 'lodash/sumBy.js';
+import { METRICS } from '../data/metrics';
+import { measure } from '../data/select';
+import type { UserData } from '../data/user-data';
+import type { Metric, MetricPlan } from '../plan';
+import { whenText } from '../wording/dates';
+import { subjectName } from '../wording/phrases';
+import { formatValue } from '../wording/values';
+import { answered, type Finding } from './finding';
+import { noData, scopeNotes } from './missing';
+import { NOT_UNDERSTOOD } from './replies';
+
+const KCAL_PER_GRAM: Partial<Record<Metric, number>> = { protein: 4, carbs: 4, fat: 9 };
+
+function describeTotal(data: UserData, plan: MetricPlan, total: number): string {
+  return `total ${subjectName(plan)} was ${formatValue(data, plan, total)}`;
+}
+
+/** A sport's or a meal type's share of a metric's total. With neither, a macro's share of calories. */
+export function findShareOfTotal(data: UserData, plan: MetricPlan): Finding {
+  const isFiltered = plan.activity !== null || plan.meal !== null;
+  const factor = isFiltered ? 1 : KCAL_PER_GRAM[plan.metric];
+  if (!factor || !METRICS[plan.metric].adds) return NOT_UNDERSTOOD;
+  const wholePlan: MetricPlan = isFiltered
+    ? { ...plan, activity: null, meal: null }
+    : { ...plan, metric: 'caloriesEaten' };
+  const [part, whole] = [measure(data, plan), measure(data, wholePlan)];
+  const [partTotal, wholeTotal] = [sumBy(part.points, 'value'), sumBy(whole.points, 'value')];
+  if (wholeTotal === 0) return noData(data, wholePlan);
+  if (plan.activity && part.workouts.length > 0 && part.points.length === 0)
+    return noData(data, plan);
+  return answered({
+    facts: [
+      `It comes to ${round((100 * factor * partTotal) / wholeTotal, 2)}% ${whenText(whole.range, data.today)}.`,
+      `Your ${describeTotal(data, plan, partTotal)}, and your ${describeTotal(data, wholePlan, wholeTotal)}.`,
+    ],
+    notes: [...(isFiltered ? [] : [`A gram counts as ${factor} kcal.`]), ...scopeNotes(data, plan)],
+    sources: [...part.sources, ...whole.sources],
+  });
+}
+
+/** The total of `plan.metric` over that of `plan.otherMetric`, on the dates that have both. */
+export function findRatio(data: UserData, plan: MetricPlan): Finding {
+  if (!plan.otherMetric || !METRICS[plan.metric].adds) return NOT_UNDERSTOOD;
+  const otherPlan = { ...plan, metric: plan.otherMetric };
+  const [first, second] = [measure(data, plan), measure(data, otherPlan)];
+  const numerator = sumBy(intersectionBy(first.points, second.points, 'date'), 'value');
+  const denominator = sumBy(intersectionBy(second.points, first.points, 'date'), 'value');
+  if (denominator === 0) return noData(data, first.points.length > 0 ? otherPlan : plan);
+  return answered({
+    facts: [
+      `The ratio was ${round(numerator / denominator, 2)} ${whenText(first.range, data.today, plan.metric)}.`,
+      `Your ${describeTotal(data, plan, numerator)}, and your ${describeTotal(data, otherPlan, denominator)}.`,
+    ],
+    sources: [...first.sources, ...second.sources],
+  });
+}

@@ -1,0 +1,50 @@
+import { addDays, lastDays } from '@dawnline/core/time/days';
+import maxBy from 'lodash/maxBy.js';
+import minBy from 'lodash/minBy.js';
+import { METRICS } from '../data/metrics';
+import { habitSource, readHabit } from '../data/readings';
+import { measure, type Measured } from '../data/select';
+import { onlyDay, type UserData } from '../data/user-data';
+import { dayCount, isAnswerable, rangeBefore, resolvePeriod } from '../period';
+import type { MetricPlan } from '../plan';
+import { dateText } from '../wording/dates';
+import { figuresFor, listed } from '../wording/figures';
+import { quoted } from '../wording/phrases';
+import { findComparison } from './compare';
+import { answered, chartOf, joined, type Finding } from './finding';
+
+const MAX_HABITS_NAMED = 3;
+
+/** The worst night of the period, and what was logged the day before it. */
+function findWorstNight(data: UserData, plan: MetricPlan, measured: Measured): Finding | null {
+  const { during: part, unit } = METRICS[plan.metric];
+  const isHighWorse = ['rhr', 'awake', 'awakeShare'].includes(plan.metric);
+  const worst = (isHighWorse ? maxBy : minBy)(measured.points, 'value');
+  const isFlat = measured.points.every(({ value }) => value === worst?.value);
+  if (!worst || isFlat || part !== 'night' || unit === 'clock') return null;
+  const eve = onlyDay(addDays(worst.date, -1));
+  const logged = data.habits
+    .filter((habit) => habit.kind === 'boolean' && readHabit(data, habit, eve).points[0]?.value)
+    .slice(0, MAX_HABITS_NAMED);
+  const names = listed(logged.map(({ name }) => quoted(name)));
+  const figures = figuresFor(plan, data.settings);
+  return answered({
+    facts: [
+      `The ${isHighWorse ? 'highest' : 'lowest'} was ${figures.brief(worst.value)} on ${dateText(worst.date)}${names && `, the night after you logged ${names}`}.`,
+    ],
+    sources: logged.map((habit) => habitSource(habit, eve)),
+    chart: chartOf(measured, figures, (point) => point === worst),
+  });
+}
+
+/** The period against the one before, or where that is out of reach, its two halves. */
+export function findTrend(data: UserData, plan: MetricPlan): Finding {
+  const range = resolvePeriod(plan.period, data.today);
+  const period = isAnswerable(rangeBefore(range), data.today)
+    ? range
+    : lastDays(Math.max(1, Math.floor(dayCount(range) / 2)), range.to);
+  const comparison = findComparison(data, { ...plan, period });
+  if (comparison.outcome !== 'answered') return comparison;
+  const worst = findWorstNight(data, plan, measure(data, plan, period));
+  return { ...joined([comparison, worst]), chart: (worst ?? comparison).chart };
+}

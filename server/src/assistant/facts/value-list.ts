@@ -1,0 +1,107 @@
+import orderBy from 'lodash/orderBy.js';
+import { computeStat, resolveStat } from '../data/aggregate';
+import { METRICS } from '../data/metrics';
+import type { Point } from '../data/readings';
+import { measure, type Measured } from '../data/select';
+import type { UserData } from '../data/user-data';
+import { isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
+import { dateText, rangeText } from '../wording/dates';
+import { counted, figuresFor, listed } from '../wording/figures';
+import { filterPhrase } from '../wording/filters';
+import { STAT_NAMES, activityName, describeRecordType, subjectName } from '../wording/phrases';
+import { ORDINALS } from '../wording/ordinals';
+import { formatValue } from '../wording/values';
+import { answered, chartOf, unavailable, type Finding } from './finding';
+import { splitIntoGroups } from './groups';
+import { coverageNotes, noData, scopeNotes } from './missing';
+import { statName } from './statistic';
+
+interface Entry {
+  value: number;
+  /** The figure and its label: "57 ms on 3 Jan". */
+  text: string;
+  points: Point[];
+}
+
+/** Without a metric the plan counts workouts, each of which has exactly one duration. */
+function toMetricPlan(plan: Plan): MetricPlan {
+  const metric = plan.metric ?? 'workoutDuration';
+  const isDayTotal = plan.groupBy === 'day' && METRICS[metric].adds;
+  return { ...plan, metric, stat: plan.stat ?? (isDayTotal ? 'sum' : null) };
+}
+
+function buildEntries(data: UserData, plan: Plan, measured: Measured): Entry[] {
+  const metricPlan = toMetricPlan(plan);
+  if (!plan.groupBy) {
+    return measured.points.map((point) => ({
+      value: point.value,
+      text: `${formatValue(data, metricPlan, point.value)}${describeRecordType(plan, point)} on ${dateText(point.date)}`,
+      points: [point],
+    }));
+  }
+  return splitIntoGroups(measured, plan.groupBy).flatMap(({ label, measured: group }) => {
+    const value = plan.metric ? computeStat(data, metricPlan, group) : group.points.length;
+    if (value === null) return [];
+    const figure = plan.metric ? formatValue(data, metricPlan, value) : value;
+    return { value, text: `${figure} ${label}`, points: group.points };
+  });
+}
+
+function describeSubject(plan: Plan): string {
+  if (!plan.metric) return `${activityName(plan.activity)} count`;
+  const metricPlan = toMetricPlan(plan);
+  const hasOneValuePerDay = !isWorkoutMetric(plan.metric) && !plan.meal;
+  const isAggregated = plan.groupBy !== null && !(plan.groupBy === 'day' && hasOneValuePerDay);
+  const subject = subjectName(metricPlan);
+  return isAggregated ? `${STAT_NAMES[resolveStat(metricPlan)]} ${subject}` : subject;
+}
+
+function describeRanking(
+  data: UserData,
+  plan: Plan,
+  { order, from }: NonNullable<Plan['rank']>,
+  [first, ...others]: string[],
+): string[] {
+  const position = from > 1 ? `${ORDINALS[from - 1]} ` : '';
+  const isTotal = plan.groupBy !== null && resolveStat(toMetricPlan(plan)) === 'sum';
+  const extreme =
+    plan.metric && !isTotal ? statName({ ...toMetricPlan(plan), stat: order }) : STAT_NAMES[order];
+  const filters = filterPhrase(plan, data.settings);
+  return [
+    `Your ${position}${extreme} ${describeSubject(plan)} was ${first}${filters && `,${filters}`}.`,
+    ...(others.length > 0 ? [`Next came ${listed(others)}.`] : []),
+  ];
+}
+
+/** Lists each value, or each group's aggregate. With `plan.rank`, only those positions, in order. */
+export function listValues(data: UserData, plan: Plan): Finding {
+  const { rank } = plan;
+  const metricPlan = toMetricPlan(plan);
+  const measured = measure(data, metricPlan);
+  const entries = buildEntries(data, plan, measured);
+  if (entries.length === 0) return noData(data, metricPlan);
+  const shown = rank
+    ? orderBy(entries, 'value', rank.order === 'max' ? 'desc' : 'asc').slice(rank.from - 1, rank.to)
+    : entries;
+  const scope = `I looked at ${rangeText(measured.range)}.`;
+  if (shown.length === 0) {
+    return unavailable(
+      `There is not enough data: your ${describeSubject(plan)} has only ${counted(entries.length, 'value')}.`,
+      scope,
+    );
+  }
+  const texts = shown.map(({ text }) => text);
+  const filters = filterPhrase(plan, data.settings);
+  const facts = rank
+    ? describeRanking(data, plan, rank, texts)
+    : [`Your ${describeSubject(plan)} was ${listed(texts)}${filters && `,${filters}`}.`];
+  const marked = shown.length < entries.length ? shown.flatMap(({ points }) => points) : [];
+  return answered({
+    facts: [...facts, scope],
+    notes: [...coverageNotes(metricPlan, measured), ...scopeNotes(data, plan)],
+    sources: measured.sources,
+    chart: chartOf(measured, figuresFor(metricPlan, data.settings), (point) =>
+      marked.includes(point),
+    ),
+  });
+}

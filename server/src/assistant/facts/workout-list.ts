@@ -1,0 +1,47 @@
+import type { MergedWorkout } from '@dawnline/core/load/merge-workouts';
+import groupBy from 'lodash/groupBy.js';
+import sortBy from 'lodash/sortBy.js';
+import sumBy from 'lodash/sumBy.js';
+import { select } from '../data/select';
+import type { UserData } from '../data/user-data';
+import type { Plan } from '../plan';
+import { dateText, whenText } from '../wording/dates';
+import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
+import { filterPhrase } from '../wording/filters';
+import { activityName } from '../wording/phrases';
+import { countWorkouts } from './counts';
+import type { Finding } from './finding';
+
+const MAX_WORKOUTS_ITEMISED = 10;
+
+function formatTotals(data: UserData, workouts: MergedWorkout[]): string[] {
+  const km = sumBy(workouts, ({ distanceKm }) => distanceKm ?? 0);
+  const distance = figuresFor({ metric: 'workoutDistance' }, data.settings).brief(km);
+  const time = hoursAndMinutes(sumBy(workouts, 'durationMin'));
+  return km > 0 ? [time, distance] : [time];
+}
+
+/** Totals by sport, most frequent first. A few workouts of one sport are also itemised. */
+export function listWorkouts(data: UserData, plan: Plan): Finding {
+  const { range, workouts } = select(data, plan);
+  const [first] = workouts;
+  if (!first) return countWorkouts(data, { ...plan, take: null });
+  const sports = sortBy(groupBy(workouts, 'type'), (group) => -group.length).map((group) => {
+    const count = counted(group.length, activityName(group[0]?.type ?? null));
+    return `${count} (${formatTotals(data, group).join(', ')})`;
+  });
+  const filters = filterPhrase({ ...plan, take: null }, data.settings);
+  const span = plan.take ? { from: first.date, to: workouts.at(-1)?.date ?? range.to } : range;
+  const items = workouts.map(
+    (workout) => `${formatTotals(data, [workout]).join(' for ')} on ${dateText(workout.date)}`,
+  );
+  const isItemised =
+    sports.length === 1 && items.length > 1 && items.length <= MAX_WORKOUTS_ITEMISED;
+  return {
+    ...countWorkouts(data, plan),
+    facts: [
+      `You recorded ${listed(sports)}${filters} ${whenText(span, data.today)}.`,
+      ...(isItemised ? [`They were ${listed(items)}.`] : []),
+    ],
+  };
+}

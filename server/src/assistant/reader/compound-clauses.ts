@@ -1,0 +1,58 @@
+import type { Plan } from '../plan';
+import { parseAll, type Parse } from './parse';
+import { COMPARISON_CUES, SUPERLATIVES, is, isSubjectWord, type Token } from './tokens';
+
+const LOOKUPS: Plan['kind'][] = ['statistic', 'baseline', 'countDays', 'countWorkouts'];
+
+/** A filter or an extreme may be meant for both clauses: "my worst night, and my HRV then". */
+function isUnfiltered({ days, habit, metric, kind, conditions, take }: Plan): boolean {
+  const filtersByHabit = habit !== null && metric !== 'habitAmount' && kind !== 'countDays';
+  return !days && !filtersByHabit && !take && conditions.length === 0;
+}
+
+/** A clause inherits the other's period, and the second inherits whatever else it leaves out. */
+function shareContext(first: Token[], second: Token[]): Token[][] {
+  const inherit = (clause: Token[], source: Token[], type: Token['type']): Token[] =>
+    clause.some((token) => token.type === type)
+      ? []
+      : source.filter((token) => token.type === type);
+  const hasOwnSubject = second.some(
+    (token) => ['metric', 'habit', 'meal'].includes(token.type) || is(token, 'aspect', 'eat'),
+  );
+  const isBareStatistic = second.every((token) => is(token, 'stat') || is(token, 'joint'));
+  const hasOwnAsk = second.some((token) => is(token, 'ask'));
+  return [
+    [...first, ...inherit(first, second, 'period')],
+    [
+      ...second,
+      ...(hasOwnSubject ? [] : inherit(second, first, 'activity')),
+      ...(isBareStatistic ? first.filter(isSubjectWord) : []),
+      ...(hasOwnAsk ? [] : inherit(second, first, 'stat')),
+      ...inherit(second, first, 'period'),
+    ],
+  ];
+}
+
+/** "How many runs did I do this week, and how far?", "Average sleep and total protein" */
+export function readTwoClauses(tokens: Token[], parse: Parse): Plan[] | null {
+  const index = tokens.findIndex((token) => is(token, 'joint', 'and'));
+  const [first, second] = [tokens.slice(0, index), tokens.slice(index + 1)];
+  const hasExtreme = (clause: Token[]): boolean =>
+    clause.some((token) => is(token, 'stat', ...SUPERLATIVES));
+  const isRelational = tokens.some(
+    (token) =>
+      is(token, 'cue', ...COMPARISON_CUES, 'link', 'correlation', 'both') ||
+      is(token, 'joint', 'where') ||
+      is(token, 'meal'),
+  );
+  const isFullClause = second.some(
+    (token) => ['ask', 'stat', 'period'].includes(token.type) || is(token, 'joint', 'pause'),
+  );
+  if (index < 1 || isRelational || !isFullClause || hasExtreme(first) !== hasExtreme(second))
+    return null;
+  const plans = parseAll(shareContext(first, second), parse);
+  const countsDays =
+    plans?.some(({ kind }) => kind === 'countDays') && !second.some((token) => is(token, 'ask'));
+  const isLookup = (plan: Plan): boolean => LOOKUPS.includes(plan.kind) && isUnfiltered(plan);
+  return plans?.every(isLookup) && !countsDays ? plans : null;
+}

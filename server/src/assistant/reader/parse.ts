@@ -1,0 +1,135 @@
+import type { LocalDate } from '@dawnline/core/time/days';
+import isEqual from 'lodash/isEqual.js';
+import uniqWith from 'lodash/uniqWith.js';
+import { isDayMetric, planSchema, type Condition, type Plan } from '../plan';
+import { isCoherent } from '../plan-coherence';
+import { markRecordCounts, mergesTwoClauses, mergesTwoSides } from './ambiguity';
+import { readClauses, type Clauses } from './clauses';
+import { withDayKinds } from './day-kinds';
+import { tokenise, type LexerContext } from './lexer';
+import { withPlainLimits } from './limits';
+import { withNightsDated } from './nights';
+import { extractExtreme, selectsNightBySleep } from './ranks';
+import { RULES } from './rules';
+import { isOneDay, periodOf } from './scope';
+import { Unread, is, type Token } from './tokens';
+import { readUntracked } from './untracked';
+
+export interface ReaderContext extends LexerContext {
+  previous: Plan | null;
+}
+
+const RECORD_WORDS =
+  /\b(?:data|stats|numbers|readings?|record(?:ed)?|track(?:ed)?|log(?:ged)?|missing)\b/i;
+
+/** "Did I sleep over 7 hours last night?" is answered by that night's value. */
+function toValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
+  const [condition, secondCondition] = clauses.conditions;
+  const [when, extra] = clauses.rest.filter(
+    (token) => !is(token, 'joint', 'where', 'pause') && !is(token, 'habit'),
+  );
+  const isOfOneDay = is(when, 'period') && isOneDay(periodOf(when.value), today);
+  if (!condition || secondCondition || extra || !isOfOneDay) return clauses;
+  if (condition.metric === 'habitAmount') return { ...clauses, conditions: [] };
+  if (!isDayMetric(condition.metric)) return clauses;
+  return {
+    ...clauses,
+    conditions: [],
+    rest: [{ type: 'metric', value: condition.metric }, ...clauses.rest],
+  };
+}
+
+/** The number in "Why is my score 62?" only repeats the card. */
+function removeQuotedScore(tokens: Token[]): Token[] {
+  const [ask, metric, number] = tokens;
+  const isQuoted =
+    is(ask, 'ask', 'why') && is(metric, 'metric', 'recovery', 'hrv') && is(number, 'number');
+  return isQuoted ? tokens.toSpliced(2, 1) : tokens;
+}
+
+function applyRules(
+  question: string,
+  tokens: Token[],
+  extremes: Condition[],
+  { today, previous }: ReaderContext,
+): Plan | null {
+  const clauses = readClauses(
+    withDayKinds(withPlainLimits(markRecordCounts(removeQuotedScore(tokens)))),
+  );
+  if (!clauses) return null;
+  const { rest, take, positions, conditions: limits } = toValueQuestion(clauses, today);
+  // An extreme is taken over the whole period, so it cannot be combined with another filter.
+  if (extremes.length > 0 && (limits.length > 0 || take)) return null;
+  const conditions = [...extremes, ...limits];
+  const mentionsRecords = RECORD_WORDS.test(question);
+  for (const rule of RULES) {
+    const unread = new Unread(rest);
+    const plan = rule({ unread, conditions, take, positions, mentionsRecords, today, previous });
+    unread.take('joint', 'and', 'pause', 'where', 'about');
+    unread.take('cue', 'habitual', 'night', 'day');
+    if (!plan || !unread.isEmpty) continue;
+    if (mergesTwoSides(rest, plan) || mergesTwoClauses(rest, plan)) continue;
+    const usesClauses =
+      conditions.every((condition) => plan.conditions.includes(condition)) &&
+      (!take || plan.take === take) &&
+      (!positions || plan.rank?.to === positions.to);
+    if (usesClauses && isCoherent(plan) && planSchema.safeParse(plan).success) return plan;
+  }
+  return null;
+}
+
+function applyRulesWithExtreme(
+  question: string,
+  tokens: Token[],
+  context: ReaderContext,
+): Plan | null {
+  const [condition, rest] = extractExtreme(tokens) ?? [];
+  const plan =
+    condition && rest && applyRules(question, rest, [condition], { ...context, previous: null });
+  if (plan?.kind !== 'statistic' && plan?.kind !== 'listWorkouts') return null;
+  const isOfOneRecord = [null, 'workoutDays', 'afterWorkouts'].includes(plan.days);
+  return isOfOneRecord &&
+    (plan.stat !== 'max' || plan.metric === 'workoutMaxHr') &&
+    [null, 'mean', 'sum', 'max'].includes(plan.stat)
+    ? plan
+    : null;
+}
+
+/** The plan of `tokens`, which are all or part of `question`. Null unless one rule reads every token. */
+export function parseTokens(
+  question: string,
+  tokens: Token[],
+  context: ReaderContext,
+): Plan | null {
+  const dated = withNightsDated(tokens, context.today, context.previous);
+  if (!dated) return null;
+  const opened = is(dated[0], 'joint', 'and')
+    ? dated.with(0, { type: 'joint', value: 'about' })
+    : dated;
+  const untracked = readUntracked(opened);
+  if (untracked) return untracked;
+  const plan = selectsNightBySleep(opened) ? null : applyRules(question, opened, [], context);
+  return plan ?? applyRulesWithExtreme(question, opened, context);
+}
+
+/** The first result of `read`. A habit called "Yoga" hides the sport, so the second try has no habits. */
+export function readWithEachLexicon<T>(
+  question: string,
+  context: ReaderContext,
+  read: (tokens: Token[]) => T | null,
+): T | null {
+  for (const habits of [context.habits, []]) {
+    const tokens = tokenise(question, { ...context, habits });
+    const result = tokens && read(tokens);
+    if (result) return result;
+  }
+  return null;
+}
+
+export type Parse = (tokens: Token[]) => Plan | null;
+
+/** Null unless there are several `parts` and each has a plan of its own. */
+export function parseAll(parts: Token[][], parse: Parse): Plan[] | null {
+  const plans = uniqWith(parts.map(parse), isEqual).filter((plan) => plan !== null);
+  return plans.length > 1 && plans.length === parts.length ? plans : null;
+}

@@ -1,0 +1,56 @@
+import { IDIOMS, type Idiom } from './idioms';
+import { STANDARD_FORMS } from './variants';
+import { rewriteYesNoQuestion } from './yes-no';
+
+/** Every word of the text and of a pattern is preceded by a space. */
+const WILDCARDS = new Map([
+  ['^', '^'],
+  ['$', '$'],
+  ['#', String.raw` [\d.]+`],
+  ['_', String.raw` \S+`],
+  ['...', String.raw`(?: \S+)*`],
+]);
+const WORD_END = '(?= |$)';
+
+function compileSlot(slot: string): string {
+  if (slot.endsWith('?')) return `(?:${compileSlot(slot.slice(0, -1))})?`;
+  return WILDCARDS.get(slot) ?? ` (?:${slot.replaceAll('/', '|').replace('comma', ',')})`;
+}
+
+function compilePattern(pattern: string): string {
+  const phrases = pattern.split(', ').map((phrase) => phrase.split(' ').map(compileSlot).join(''));
+  return `(?:${phrases.join('|')})${WORD_END}`;
+}
+
+function compileIdiom({ after, notAfter, words, before, notBefore }: Idiom): RegExp {
+  const parts = [
+    // Keeps the lookbehinds from running at every character of a long word.
+    WORD_END,
+    after && `(?<=${compilePattern(after)})`,
+    notAfter && `(?<!${compilePattern(notAfter)})`,
+    compilePattern(words),
+    before && `(?=${compilePattern(before)})`,
+    notBefore && `(?!${compilePattern(notBefore)})`,
+  ];
+  return new RegExp(parts.filter(Boolean).join(''), 'g');
+}
+
+const COMPILED_IDIOMS = IDIOMS.map((idiom) => ({
+  pattern: compileIdiom(idiom),
+  replacement: ` ${idiom.as}`,
+}));
+
+/** Exempt from spelling correction, since the patterns must see them as typed. */
+export const REWRITE_WORDS = new Set([
+  ...STANDARD_FORMS.keys(),
+  ...IDIOMS.flatMap(({ words }) => words.match(/[a-z]+/g) ?? []),
+]);
+
+/** Replaces nonstandard and context-dependent words, so that each phrase has one meaning. */
+export function rewriteWords(words: string[]): string[] {
+  let text = words.map((word) => ` ${STANDARD_FORMS.get(word) ?? word}`).join('');
+  for (const { pattern, replacement } of COMPILED_IDIOMS) {
+    text = text.replace(pattern, replacement).replace(/ {2,}/g, ' ').trimEnd();
+  }
+  return rewriteYesNoQuestion(text.trim()).split(' ').filter(Boolean);
+}

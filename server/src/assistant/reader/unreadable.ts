@@ -1,0 +1,24 @@
+/** Known words that together say something which no plan expresses. */
+const UNREADABLE = [
+  // A general question, not one about the user's data.
+  /^(whats|what is|what are)(?!.* (my|i|me|the|today\w*|yesterday\w*|last|past|this)\b)/,
+  // An interval between events.
+  /\bbetween\b(?! meals$|.* (and|to|vs) )/,
+  // A limit that is approximate, or that could be an upper one.
+  /\b(about|around|roughly|approximately|(only|just)( \w+)?) [\d.]+ (h|hrs?|hours?|g|grams)\b/,
+  // A reference to a day that another clause selects.
+  /\b(and|,) .*\b(that (day|night|morning)|then)\b/,
+  // A judgement with no yardstick.
+  /\btoo (many|few|long|short|late|early|far|often)\b/,
+  // An exclusive filter.
+  /\b(days|times)\b.* i only (?!have|had|get|got|sleep|slept|eat|ate)/,
+  // An unspecified part of a period.
+  /(?<!(bed|bedtime|sleep|wake|waking|woke|up) .*)\b(earlier|later) (today|this|in|on)\b/,
+  // Sleeping late.
+  /\b(sleep|slept) in(?=$| on\b| at\b)/,
+];
+
+export function isUnreadable(words: string[]): boolean {
+  const text = words.join(' ');
+  return UNREADABLE.some((pattern) => pattern.test(text));
+}
