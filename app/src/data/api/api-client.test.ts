@@ -1,4 +1,5 @@
 import { accountRoutes } from '@dawnline/core/api/accounts';
+import { photoRoutes } from '@dawnline/core/api/photos';
 import { bytesSchema, type Route } from '@dawnline/core/api/route';
 import { HttpResponse } from 'msw';
 import { afterAll, afterEach, expect, test, vi } from 'vitest';
@@ -64,4 +65,13 @@ test('bytes travel as they are, and a parameter stays one path segment', async (
   const body = Uint8Array.of(255, 216, 0);
   expect(await api.call(echo, { params: { name: '../a?b' }, body })).toEqual(body);
   expect(paths).toEqual(['/echo/..%2Fa%3Fb']);
+});
+
+test('a binary body shorter than its content-length is a connection failure', async () => {
+  const { downloadPhoto } = photoRoutes;
+  const headers = { 'content-length': '1000' };
+  server.use(onRoute(downloadPhoto, () => new Response(Uint8Array.of(255, 216), { headers })));
+
+  const download = api.call(downloadPhoto, { params: { key: 'photo' } });
+  await expect(download).rejects.toMatchObject({ code: 'unreachable' });
 });

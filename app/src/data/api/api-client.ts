@@ -52,14 +52,22 @@ async function readJson<T>(response: Response, schema: z.ZodType<T>): Promise<T>
   return parsed.data;
 }
 
+/** On Android, Expo's fetch resolves with a truncated body when the connection drops. */
+async function readBytes(response: Response): Promise<Uint8Array> {
+  const bytes = new Uint8Array(await response.arrayBuffer());
+  const contentLength = Number(response.headers.get('content-length'));
+  if (bytes.length < contentLength) {
+    throw new Error(`Response body has ${bytes.length} of ${contentLength} bytes`);
+  }
+  return bytes;
+}
+
 async function readReply(route: Route, response: Response): Promise<unknown> {
   if (!response.ok) {
     const { code, message } = await readJson(response, apiErrorSchema);
     throw new ApiError(code, response.status, message);
   }
-  return route.responseType
-    ? new Uint8Array(await response.arrayBuffer())
-    : readJson(response, route.response);
+  return route.responseType ? readBytes(response) : readJson(response, route.response);
 }
 
 export function createApi(apiUrl: string, credentials?: Credentials): Api {
