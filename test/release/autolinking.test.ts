@@ -7,7 +7,7 @@ import { ROOT } from '../support/expo-cli';
 
 const AUTOLINKING_CLI = createRequire(import.meta.url).resolve('expo/bin/autolinking');
 const WATCH_LIBRARY = 'react-native-watch-connectivity';
-const PROJECTS = ['app'];
+const PROJECTS = ['app', 'dev'];
 
 /** Runs the command from which Gradle and CocoaPods get the libraries to compile. */
 async function listLinkedLibraries(project: string, platform: 'ios' | 'android') {
