@@ -15,7 +15,7 @@ module.exports = {
   testTimeout: 60_000,
   maxWorkers: 2,
   resolver: 'react-native-worklets/jest/resolver',
-  setupFilesAfterEnv: ['<rootDir>/../test/support/jest-setup.ts'],
+  setupFilesAfterEnv: ['<rootDir>/../test/support/jest-setup.ts', '<rootDir>/jest.setup.ts'],
   transform: { '\\.mjs$': preset.transform['\\.[jt]sx?$'] },
   transformIgnorePatterns: [untransformed.replace('(?!(', `(?!(${MODULES}|`), ...otherPatterns],
 };

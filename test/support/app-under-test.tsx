@@ -1,7 +1,6 @@
 import type { Drafts } from '@dawnline/core/records/collections';
 import type { User } from '@dawnline/core/records/user';
-import { notifyManager } from '@tanstack/react-query';
-import { act, cleanup, configure } from '@testing-library/react-native';
+import { cleanup } from '@testing-library/react-native';
 import merge from 'lodash/merge.js';
 import type { ReactNode } from 'react';
 import { DataProvider } from '@/data/hooks/data-provider';
@@ -12,12 +11,6 @@ import { UiProvider } from '@/ui/ui-provider';
 import { nodeServices, type NodeServices } from '../../dev/device/node-services';
 import { startMemoryApi } from './memory-api/memory-api';
 import { memoryPhotoFiles } from './memory-photo-files';
-
-// The default of 1000 ms for `findBy` and `waitFor` is too short on a loaded machine.
-configure({ asyncUtilTimeout: 20_000 });
-
-// React Query notifies components from a timer, which can fire between a test's `act` scopes.
-notifyManager.setNotifyFunction((notify) => act(notify));
 
 export const api = startMemoryApi();
 const closers: (() => Promise<void>)[] = [];
