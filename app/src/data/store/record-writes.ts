@@ -6,11 +6,11 @@ import {
   outdatedRanges,
 } from '@dawnline/core/summaries/reach';
 import type { SyncedRecord } from '@dawnline/core/sync/changes';
-import type { LocalDate } from '@dawnline/core/time/days';
+import { isInRange, type LocalDate } from '@dawnline/core/time/days';
 import type { Instant } from '@dawnline/core/time/zones';
 import type { Sql } from '../database/database';
 import type { RecordedMetric } from './history-queries';
-import { dropAllSummaries, dropSummaries } from './summary-cache';
+import { dropAllSummaries, dropSummaries, readCachedInputRange } from './summary-cache';
 
 /** SQL inside a transaction, which names what it changed so that readers hear of it on commit. */
 export interface Writer extends Sql {
@@ -48,13 +48,23 @@ async function outdateSummaries(
     await dropAllSummaries(sql);
   }
   if (!SUMMARY_COLLECTIONS.some((name) => name === collection)) return;
+  const cachedInput = await readCachedInputRange(sql);
+  if (!cachedInput) return;
+  // EXISTS runs once. It skips the lookup of each id until a first sync reaches the cached dates.
   const before = await sql.all<{ date: LocalDate }>(
     `select distinct date from json_each(?) cross join records
-     on collection = ? and records.id = value`,
+     on collection = ? and records.id = value
+     where exists (
+       select 1 from records where collection = ? and deleted = 0 and date between ? and ?)`,
     JSON.stringify(ids),
     collection,
+    collection,
+    cachedInput.from,
+    cachedInput.to,
   );
-  const dates = [...before.map(({ date }) => date), ...records.flatMap((r) => dateOf(r) ?? [])];
+  const dates = [...before.map(({ date }) => date), ...records.map(dateOf)]
+    .filter((date) => date !== null)
+    .filter((date) => isInRange(date, cachedInput));
   const touched =
     collection === 'meals' ? { health: [], meals: dates } : { health: dates, meals: [] };
   await dropSummaries(sql, outdatedRanges(touched));

@@ -69,3 +69,24 @@ test('a meal outdates only its own date', async () => {
   const renewed = (await store.summaries(ALL)).filter(({ computedAt }) => computedAt === now);
   expect(renewed).toMatchObject([{ date: '2026-03-10', kcalIn: 600 }]);
 });
+
+test('a record that moves far outside the cached dates outdates its previous date', async () => {
+  const store = await openStore(connectSqlite(), { deviceId: 'phone', now: () => LOGGED_AT });
+  const day = { from: '2026-03-10', to: '2026-03-10' };
+  await store.save({ meals: [loggedMeal()] });
+  expect(await store.summaries(day)).toMatchObject([{ kcalIn: 600 }]);
+
+  await store.save({ meals: [loggedMeal({ date: '2024-03-10' })] });
+
+  expect(await store.summaries(day)).toMatchObject([{ kcalIn: null }]);
+});
+
+test('a record before the cached dates outdates the summary whose baseline includes it', async () => {
+  const store = await openStore(connectSqlite(), { deviceId: 'phone', now: () => LOGGED_AT });
+  const day = { from: '2026-03-10', to: '2026-03-10' };
+  expect(await store.summaries(day)).toMatchObject([{ baselineNights: 0 }]);
+
+  await store.save({ vitals: [dailyVital('hrv_rmssd_ms', addDays(day.from, -30), 60)] });
+
+  expect(await store.summaries(day)).toMatchObject([{ baselineNights: 1 }]);
+});

@@ -49,7 +49,17 @@ export async function summariesIn(
   ];
 }
 
+/** The dates of all records that a cached summary can depend on. Null if the cache is empty. */
+export async function readCachedInputRange(sql: Sql): Promise<DateRange | null> {
+  const [cached] = await sql.all<DateRange>(
+    `select (select min(date) from summaries) as "from", (select max(date) from summaries) as "to"
+     where "from" is not null`,
+  );
+  return cached ? inputRange(cached) : null;
+}
+
 export async function dropSummaries(sql: Sql, ranges: readonly DateRange[]): Promise<void> {
+  if (ranges.length === 0) return;
   await sql.run(
     `delete from summaries where date in (
        select date from json_each(?) cross join summaries
