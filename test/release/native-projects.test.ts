@@ -88,6 +88,12 @@ describe('the Xcode project', () => {
     );
   });
 
+  test('starts the React host on a background launch that connects no scene', async () => {
+    expect(await read('ios/Dawnline/AppDelegate.swift')).toMatch(
+      /let factory = .*initializeReactHost\(.*return super\.application\(application, didFinishLaunching/s,
+    );
+  });
+
   test('keeps the app’s documents out of backups', async () => {
     expect(await read('ios/Dawnline/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
   });
