@@ -52,6 +52,11 @@ export function healthConnectSource(library: HealthConnect, links: SystemLinks):
     return SDK_STATUSES[await library.getSdkStatus()] ?? 'missing';
   }
 
+  async function getChangesToken(stream: SampleStream): Promise<string> {
+    const recordTypes = [queriesFor(stream).recordType];
+    return (await library.getChanges({ recordTypes })).nextChangesToken;
+  }
+
   return {
     store: 'healthConnect',
 
@@ -76,14 +81,17 @@ export function healthConnectSource(library: HealthConnect, links: SystemLinks):
       return Object.fromEntries(readable.map((stream) => [stream, 0]));
     },
 
-    read: (stream, span) => queriesFor(stream).all(span).catch(nullIfRefused),
+    async read(stream, span) {
+      const batch = await queriesFor(stream).all(span).catch(nullIfRefused);
+      // For a background app without background access, readRecords returns an empty page and
+      // getChanges rejects. The rejection keeps `span` from being marked as imported.
+      await getChangesToken(stream);
+      return batch;
+    },
 
     readEnergy: (span, sliceMin) => energyTotals(library, span, sliceMin).catch(nullIfRefused),
 
-    async currentCursor(stream) {
-      const recordTypes = [queriesFor(stream).recordType];
-      return (await library.getChanges({ recordTypes })).nextChangesToken;
-    },
+    currentCursor: getChangesToken,
 
     readChanges: (stream, cursor, since) => queriesFor(stream).changes(cursor, since),
 
