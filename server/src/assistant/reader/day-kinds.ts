@@ -39,7 +39,7 @@ function withDayAfter(tokens: Token[]): Token[] {
 
 /** The night before a workout has the workout's own date. */
 function resolveNightBeforeWorkout(tokens: Token[]): Token[] {
-  const index = tokens.findIndex((token) => is(token, 'before', 'same', 'day'));
+  const index = tokens.findIndex((token) => is(token, 'before', 'same', 'night'));
   const governed = tokens.slice(index + 1).find((token) => !is(token, 'order', 'last'));
   const isOfNights = tokens.some((token) => is(token, 'metric') && isNightMetric(token.value));
   return index >= 0 && isOfNights && is(governed, 'activity')

@@ -1,12 +1,12 @@
 const FUNCTION_WORDS = `a, an, the, my, me, myself, i, im, ive, id, mine, own, you, youre, youve, your, u, ya, we, our, us,
   it, its, they, them, their, there, theres, here, this, these, those, ones, any, all, some,
   is, are, was, were, be, been, being, am, do, does, did, done, doing, have, has, had, having, can, could, would,
-  of, in, into, on, at, for, to, from, by, as, during, within, across, throughout, over, along, among, amongst, out of,
+  of, in, into, on, at, for, to, from, by, as, during, within, across, throughout, through, via, over, along, among, amongst, out of,
   about, around, like, much, whether, or not, also, too, as well, then, again, yet, already, still, even, just, only`;
 
 const INTERJECTIONS = `hey, heya, hi, hiya, hello, howdy, greetings, yo, sup, whats up, good morning/afternoon/evening,
   so, um, umm, uh, uhh, uhm, er, erm, hm, hmm, ah, oh, eh, ugh, oof, wow, lol, lmao, haha, omg, yeah, yep, yes,
-  mate, dude, bro, buddy, man, friend, dear, sir, dawnline, coach, assistant, btw, fyi, by the way, anyway, anyways,
+  mate, dude, bro, buddy, man, dear, sir, dawnline, coach, assistant, btw, fyi, by the way, anyway, anyways,
   actually, basically, honestly, literally, seriously, really, simply, tbh, ngl, i mean, you know, question mark`;
 
 const COURTESIES = `please, pls, plz, kindly, thanks, thx, ty, tia, cheers, many thanks, thanks a lot, thanks so much,
@@ -22,11 +22,11 @@ const REQUEST_VERBS = `tell, telling, show, showing, give, giving, gimme, say, s
   want, wants, wanted, wanna, need to know/see/check, needs, love, wish to know, hoping, trying, meant to ask, ask, asking, asked,
   let, lets, lemme, letting, remind, remember, recall, think, reckon, guess, check, checking, double check, verify, confirm,
   look, looks, looked, looking, find, find/figure out, pull, pull/pulling/bring/look/dig up, fetch, grab, retrieve, extract,
-  run/walk/talk/take me through, fill me in, display, plot, chart, graph, present, output, return, provide, express, expressed,
+  run/walk/talk/take me through, fill me in, display, present, output, return, provide, express, expressed,
   convert, converted, calculate, calculating, compute, computed, determine, derive, obtain, identify, evaluate, quantify,
   assess, analyse, analyze, examine, estimate, measure, indicate, specify`;
 
-const LIGHT_VERBS = `get, gets, got, gotten, getting, go, goes, going, gone, went, get/got/gotten/go/gone/went/been/head out,
+const LIGHT_VERBS = `get, gets, got, gotten, getting, go, goes, going, gone, went, get/got/gotten/go/gone/went/been/head out on/for,
   spend, spent, spending, take, takes, took, taken, taking, make, made, make/makes/made up, come, comes, came, come/comes/came out,
   log, logged, logging, record, recorded, recording, track, tracked, tracking, tick, ticked, ticked/checked off, marked, entered,
   measured, observed, register, registered, reported, captured, posted, seen, shown, shows, gives, provides, contributes,
@@ -39,14 +39,15 @@ const LIGHT_VERBS = `get, gets, got, gotten, getting, go, goes, going, gone, wen
   stay, stayed, staying, remained, keep, kept, keeping, keep/kept/keeping up with, stick/stuck/sticking to/with, hold/held/holding up?,
   include, included, includes, contain, contained, contains, containing, feature, featured, consist, consisted, comprised,
   represent, represents, represented, account/accounts/accounted for, attributable, occur, occurred, happen, happened,
-  sit/sits/sitting at, sitting, stand, stands, land, landed, seem, seems, appear, appears, tend, tends, shaping up, works out`;
+  sit/sits/sitting at, sitting, stand, stands, land, landed, seem, seems, appear, appears, tend, tends, shaping up, works out,
+  hover, hovers, hovering, hovered, elapsed`;
 
 const DATA_NOUNS = `value, values, level, levels, readings, data, dataset, data set/point/points, stats, statistics, number, numbers,
   figure, figures, metric, metrics, measurement, measurements, result, results, info, information, details, status, situation,
-  history, records, logs, diary, entries, entry, app, watch, tracker, stage, phase, period, window, timeframe, span,
+  records, logs, diary, entries, entry, app, watch, tracker, stage, phase, period, window, timeframe, span,
   time frame/period/window/span/range, date range, quantity, worth, ground, cup, cups, glass, glasses, mug, mugs, servings, units`;
 
-const QUALIFIERS = `overall, so far, thus far, till/until now, up to/until now, to date, inclusive, entire, whole, available, on file,
+const QUALIFIERS = `overall, so far, thus far, till/until now, up to/until now/today, to date, inclusive, entire, whole, available, on file,
   roughly, approximately, approximate, approx, ballpark, rough idea, ish, or so, give or take, kinda, sorta, sort of,
   exact, precise, precisely, actual, specifically, in particular, very, quite, pretty, super, a bit/little, slightly, noticeably,
   generally, in general, general, single, individual, distinct, separate, calendar, arithmetic, sample, pearson, coefficient,

@@ -24,6 +24,7 @@ const WORKOUTS = 'workouts/sessions/runs/rides/swims/walks/hikes';
 const NUTRIENT = 'calories/cals/kcal/protein/carbs/fat';
 const DRINK = 'drink/drinking/drank/drunk';
 const SOFT_DRINK = 'coffee/coffees/caffeine/espresso/espressos/water/tea/teas';
+const MORNING_METRIC = 'hrv/variability/rhr/resting/recovery/readiness/score/wake/woke/up';
 const INTERJECTION = 'ok/okay/alright/right/well/cool/nice/wait/now/so/hey/hi/um/thanks/comma';
 
 /** Interjections and requests made of words that are data words anywhere else. */
@@ -80,6 +81,14 @@ const REDUNDANT_WORDS: Idiom[] = [
 ];
 
 const LEARNER_FORMS: Idiom[] = [
+  {
+    after: '^',
+    words: 'from/since how many days i am/have/do/did? not/dont/didnt/havent',
+    as: 'how many days since',
+  },
+  { after: '^', words: 'from/since how many days', as: 'current streak' },
+  { words: 'what was/is the hour', as: 'what time' },
+  { words: 'for', before: 'day/week $', as: 'per' },
   { after: COMPARATIVE, words: 'then', as: 'than' },
   { after: COMPARATIVE, words: 'that/of', before: '#', as: 'than' },
   { after: 'most, the/my more', words: 'high/low/long/short/hard/fast', as: '$&est' },
@@ -130,6 +139,11 @@ const HABITS_AND_FOOD: Idiom[] = [
 
 const TRAINING: Idiom[] = [
   {
+    after: `my ${WORKOUTS} been? getting/gotten/got`,
+    words: 'longer/shorter',
+    as: '$& on average',
+  },
+  {
     words: 'work/worked out twice, train/trained/exercise/exercised twice',
     before: 'in? a day',
     as: 'at least 2 workouts',
@@ -171,6 +185,17 @@ const STREAKS: Idiom[] = [
 
 const STATISTICS: Idiom[] = [
   {
+    words: 'how many, number of',
+    before: '_? _? _? readings/entries/measurements/records/values, _? _? _? data points',
+    notBefore: 'days/nights',
+    as: 'how many days of data',
+  },
+  {
+    words: 'beat/crack/cracked/break/broke/clear/cleared/pass/passed',
+    before: '#, my average/baseline/target/goal',
+    as: 'exceed',
+  },
+  {
     words:
       'difference/gap/spread/range between my/the? longest/shortest and my/the? longest/shortest night/nights',
     as: 'range of sleep',
@@ -198,6 +223,15 @@ const STATISTICS: Idiom[] = [
 ];
 
 const DATES: Idiom[] = [
+  // A morning stands for its date only for the metrics that are read by morning.
+  { after: `${MORNING_METRIC} ... ${WEEKDAY}/yesterday`, words: 'morning', as: '' },
+  { after: `${MORNING_METRIC} ... the`, words: 'morning of', as: 'day of' },
+  ...['week', 'month'].map((span) => ({
+    after: `this ${span}/${span}s ... to/than/with/vs/versus/against/and/or`,
+    words: 'last',
+    before: '$, comma/for/in/on',
+    as: `last ${span}`,
+  })),
   { words: 'week over/on/to week', as: 'this week vs last week' },
   { after: 'on a, every/each', words: WEEKDAY, notBefore: 'night', as: '$&s' },
   { words: 'every/each', before: WEEKDAY_PLURAL, as: '' },
@@ -214,8 +248,9 @@ const DATES: Idiom[] = [
   { after: `${MONTH} the?`, words: 'first', notBefore: 'week/half', as: '1st' },
   { words: 'first', before: `of ${MONTH}`, as: '1st' },
   {
-    after: '^ hows ..., ^ how has/have ...',
-    words: 'been like/looking/doing/going?',
+    after: '^ hows/whats ..., ^ how/what has/have ...',
+    notAfter: `${EXTREME}/average/avg/median/mean/typical/longest/shortest/most/last/past/this/since ...`,
+    words: 'been like/looking/doing/going/hovering? around/at?',
     before: '$',
     as: 'been lately',
   },
@@ -229,8 +264,10 @@ const DATES: Idiom[] = [
 ];
 
 const SLEEP: Idiom[] = [
+  { words: 'which/what/each/per/by sleep? stage/phase', as: 'stages' },
+  { after: 'what time did/do i, when did/do i', words: 'crash', as: 'go to bed' },
   {
-    after: 'go/went/get/got to bed/sleep on/last?, fall asleep on/last?',
+    after: 'go/went/get/got to the? bed/sleep on/last?, fall asleep on/last?',
     words: `${WEEKDAY}/yesterday`,
     before: '$',
     as: '$& night',

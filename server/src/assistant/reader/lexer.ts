@@ -1,4 +1,5 @@
 import type { LocalDate } from '@dawnline/core/time/days';
+import xor from 'lodash/xor.js';
 import { matchClockLimit } from './clock-limits';
 import { buildHabitPhrases, removeHabitQualifiers } from './habit-phrases';
 import { wordsOf } from './normalise';
@@ -33,6 +34,15 @@ const KNOWN_WORDS = new Set([...listWords(PHRASES), ...PERIOD_WORDS]);
 function getMeaning(word: string): string {
   const tokens = PHRASES.get(word);
   return tokens?.length ? JSON.stringify(tokens) : word;
+}
+
+/** A word becomes filler only if it has the same letters, or "cold" would be dropped as "could". */
+function correctSpelling(word: string, isKnown: (word: string) => boolean): string {
+  if (REWRITE_WORDS.has(word)) return word;
+  const isCandidate = (candidate: string): boolean =>
+    isKnown(candidate) &&
+    (PHRASES.get(candidate)?.length !== 0 || xor([...word], [...candidate]).length === 0);
+  return corrected(word, isCandidate, getMeaning);
 }
 
 /** Numbers, and words whose meaning depends on an adjacent number. */
@@ -89,9 +99,7 @@ export function tokenise(
   const habitPhrases = buildHabitPhrases(habits);
   const habitWords = new Set(listWords(habitPhrases));
   const isKnown = (word: string): boolean => KNOWN_WORDS.has(word) || habitWords.has(word);
-  const words = rewriteWords(
-    typed.map((word) => (REWRITE_WORDS.has(word) ? word : corrected(word, isKnown, getMeaning))),
-  );
+  const words = rewriteWords(typed.map((word) => correctSpelling(word, isKnown)));
   if (isUnreadable(words)) return null;
 
   const tokens: Token[] = [];

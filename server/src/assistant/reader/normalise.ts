@@ -83,7 +83,6 @@ export function wordsOf(text: string): string[] {
     .replace(/(?<=\d) and a half/g, '.5')
     .replace(/\bhalf an hour/g, '30 minutes')
     .replace(/\b(?:in|on|for|over) (?:1|a single) (day|night|week|month)\b/g, 'a $1')
-    .replace(/\bthis (week|month) (?:\w+ ){1,2}last$/, '$& $1')
     .replace(/\ban hour/g, '1 hour')
     .replace(
       HOURS_AND_MINUTES,

@@ -12,6 +12,7 @@ import { withNightsDated } from './nights';
 import { extractExtreme, selectsNightBySleep } from './ranks';
 import { RULES } from './rules';
 import { isOneDay, periodOf } from './scope';
+import { fitsOneWorkout } from './statistic-rule';
 import { Unread, is, type Token } from './tokens';
 import { readUntracked } from './untracked';
 
@@ -20,7 +21,7 @@ export interface ReaderContext extends LexerContext {
 }
 
 const RECORD_WORDS =
-  /\b(?:data|stats|numbers|readings?|record(?:ed)?|track(?:ed)?|log(?:ged)?|missing)\b/i;
+  /\b(?:data|stats|numbers|readings?|entries|measurements|values|record(?:s|ed)?|track(?:ed)?|log(?:ged)?|missing)\b/i;
 
 /** "Did I sleep over 7 hours last night?" is answered by that night's value. */
 function toValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
@@ -88,11 +89,8 @@ function applyRulesWithExtreme(
     condition && rest && applyRules(question, rest, [condition], { ...context, previous: null });
   if (plan?.kind !== 'statistic' && plan?.kind !== 'listWorkouts') return null;
   const isOfOneRecord = [null, 'workoutDays', 'afterWorkouts'].includes(plan.days);
-  return isOfOneRecord &&
-    (plan.stat !== 'max' || plan.metric === 'workoutMaxHr') &&
-    [null, 'mean', 'sum', 'max'].includes(plan.stat)
-    ? plan
-    : null;
+  const isPlainValue = !plan.metric || !plan.stat || fitsOneWorkout(plan.stat, plan.metric);
+  return isOfOneRecord && isPlainValue ? plan : null;
 }
 
 /** The plan of `tokens`, which are all or part of `question`. Null unless one rule reads every token. */

@@ -55,7 +55,7 @@ function parsePartOfMonth([end, count, span, name = '']: string[], today: LocalD
   const month = wholeMonth([name], today);
   const length = daysIn(span, count);
   if (!month || length < 1 || length > ANSWER_DAYS) return null;
-  return lastDays(length, end === 'last' ? month.to : addDays(month.from, length - 1));
+  return lastDays(length, end === 'first' ? addDays(month.from, length - 1) : month.to);
 }
 
 /** "the week of 21 December" starts on that date. */
@@ -132,7 +132,10 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
   ],
   [`(?:first|1st) (?:half|15 days)${WHOLE_RANGE}`, () => recent(ANSWER_DAYS / 2, ANSWER_DAYS / 2)],
   [`(?:2nd|latter) half${WHOLE_RANGE}`, () => recent(ANSWER_DAYS / 2)],
-  [String.raw`(?:the )?(first|last) (?:(\d{1,2}) )?${SPAN} (?:of|in) (${MONTH})`, parsePartOfMonth],
+  [
+    String.raw`(?:the )?(first|last|final) (?:(\d{1,2}) )?${SPAN} (?:of|in) (${MONTH})`,
+    parsePartOfMonth,
+  ],
   [`(?:the )?week (?:of|starting|beginning|commencing) (${DATE})`, parseWeekFrom],
   [String.raw`(?:the )?(?:([1-9]\d?) )?${SPAN} ending (?:on )?(${DAY})`, parseSpanEnding],
   [
@@ -143,6 +146,7 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
     '(?:week to date|this calendar week|since the (?:start|beginning) of (?:the|this) week)',
     () => ({ from: 'monday', to: 'today' }),
   ],
+  ['(?:all|the whole) (week|month)', ([span]) => recent(daysIn(span))],
   ['monthly', () => recent(ANSWER_DAYS)],
   [
     '(?:lately|recently|of late|these days|(?:in )?recent (?:days|nights)|since last week)',
@@ -183,7 +187,7 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
   ['(?:this past|past|last) weekend', (_, today) => getPastWeekend(today)],
   ['(?:the )?weekend before last', (_, today) => getPastWeekend(today, 1)],
   ['((?:christmas|xmas|new years?) eve|nye)', nightOf],
-  [`(?:morning of )?(${DAY})(?: morning)?(?! nights)`, parseDayRange],
+  [`(${DAY})(?! nights)`, parseDayRange],
   [`(${DAY}) night`, nightOf],
   [`night of (${DAY})`, nightOf],
   [

@@ -1,7 +1,7 @@
 import { METRICS, TARGETS } from '../data/metrics';
 import { recent, resolvePeriod } from '../period';
 import { isNightMetric, planOf } from '../plan';
-import { comparison } from './comparison-rule';
+import { readComparison } from './comparison-rule';
 import { count, lastDay, readCoverage, streak } from './day-rules';
 import { readConditionEffect, readHabitEffect, readRatio, readRelation } from './effect-rules';
 import { followUp } from './follow-up-rule';
@@ -76,7 +76,7 @@ const breakdown: Rule = ({ unread }) => {
   const subject = unread.took('cue', 'parts') && takeSubject(unread, false);
   const period = takePeriod(unread) ?? (unread.has('stat', 'mean') ? null : recent(1));
   unread.take('stat', 'mean');
-  unread.take('ask', 'how');
+  unread.take('ask', 'how', 'amount');
   return subject ? planOf('breakdown', { ...subject, period }) : null;
 };
 
@@ -148,5 +148,5 @@ export const RULES: Rule[] = [
   breakdown,
   usual,
   baseline,
-  comparison,
+  readComparison,
 ];

@@ -36,7 +36,7 @@ function isWeeksAverage(unread: Unread, metric: Metric): boolean {
 }
 
 /** One workout has a total, an average and a peak heart rate, but no low, median or spread. */
-function fitsOneWorkout(stat: Stat, metric: Metric): boolean {
+export function fitsOneWorkout(stat: Stat, metric: Metric): boolean {
   return stat === 'sum' || stat === 'mean' || (stat === 'max' && metric === 'workoutMaxHr');
 }
 
@@ -103,6 +103,7 @@ export const statistic: Rule = (reading) => {
     plan.conditions.length > 0 ||
     (plan.habit !== null && metric !== 'habitAmount');
   if (stat === 'sd' || isFiltered) unread.take('ask', 'how');
+  if (isClock && stat === 'sd') unread.take('unit', 'min');
   if (!isClock || stat === 'sd') unread.take('ask', 'amount', 'count');
   return plan;
 };

@@ -70,7 +70,7 @@ export interface Meanings {
     | 'effort';
   band: RecoveryBand;
   /** The span before the one in hand. */
-  before: 'same' | 'day' | 'week';
+  before: 'same' | 'day' | 'night' | 'week';
   joint: 'and' | 'or' | 'pause' | 'where' | 'onDays' | 'about';
   /** A metric that the product does not keep. One of the `body` may be named in a complaint. */
   untracked: 'fitness' | 'body';

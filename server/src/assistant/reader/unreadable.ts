@@ -2,6 +2,12 @@
 const UNREADABLE = [
   // A general question, not one about the user's data.
   /^(whats|what is|what are)(?!.* (my|i|me|the|today\w*|yesterday\w*|last|past|this)\b)/,
+  /^how (much|many|long) (?!.*\b(i|ive|im|my|me)\b).*\b(is|are) (normal|enough|good|ok|okay|too)\b/,
+  // Another person.
+  /\b(a|my|the|average) (man|mate|buddy|dude|bro)\b/,
+  // Filler words in another sense.
+  /^(?!.*\b(far|distance|kms?|kilomet\w+|miles|meters|metres)\b).*\btravel/,
+  /\b(sleep|eating) window\b/,
   // An interval between events.
   /\bbetween\b(?! meals$|.* (and|to|vs) )/,
   // A limit that is approximate, or that could be an upper one.

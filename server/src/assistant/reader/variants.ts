@@ -2,7 +2,8 @@ import { expand } from './expand';
 
 /** Abbreviations, phonetic spellings and learners' verb forms, by the standard words that replace them. */
 const VARIANTS = {
-  how: 'hw',
+  how: 'hw, hwo',
+  ever: 'evr',
   'how did': 'howd',
   many: 'mny, meny',
   much: 'mch, mutch',
@@ -15,7 +16,13 @@ const VARIANTS = {
   the: 'da',
   was: 'wuz, ws',
   have: 'hav, hv',
-  please: 'plse, pleez',
+  could: 'coud, cud',
+  would: 'woud, wud',
+  looking: 'lookin',
+  getting: 'gettin',
+  going: 'goin',
+  doing: 'doin',
+  please: 'plse, pleez, plese, pleas',
   protein: 'protine, prot',
   calories: 'calorys, calz',
   exercise: 'excersize, exersize, excersise, exercize',
@@ -23,7 +30,7 @@ const VARIANTS = {
   total: 'tot, ttl',
   distance: 'dist',
   difference: 'diff',
-  number: 'num',
+  number: 'num, numbr',
   between: 'btwn',
   recovery: 'recov',
   morning: 'morn',

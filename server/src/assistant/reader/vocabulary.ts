@@ -15,16 +15,17 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     rhr: 'rhr, resting/rest heart rate/rates, resting/rest hr/pulse/heartrate/bpm/heartbeat, resting pulse rate, resting heart, heart rate at/in rest, pulse/hr at/in rest',
     recovery:
       'recovery/readiness score/scores?, score, scores, recover, recovered, recovering, recoveries, recuperation, scored',
-    sleep: 'sleep, slept, sleeping, asleep, shut eye, shuteye, nighttime sleep, kip, zzz, sleeps',
+    sleep:
+      'sleep, slept, sleeping, asleep, shut eye, shuteye, nighttime sleep, kip, snooze, snoozed, zzz, sleeps',
     deep: 'deep/sws sleep?, sleep/slept? deeply, slow wave sleep?',
     rem: 'rem sleep?, rapid eye movement sleep?',
     light: 'light sleep?, sleep/slept? lightly, core sleep',
     awake: 'awake, wakefulness, waso, awake in bed',
     efficiency: 'sleep? efficiency, efficient, efficiently',
     bedtime:
-      'bedtime, bedtimes, bed time, go/went/going/get/got/gone to bed/sleep, fall/fell/falling asleep, going to bed late, stay/stayed/staying up, sleep onset, lights out, hit the hay/sack, turn/turned in',
+      'bedtime, bedtimes, bed time, go/went/going/get/got/getting/gone to the? bed/sleep, fall/fell/falling asleep, going to bed late, stay/stayed/staying up, sleep onset, lights out, hit the hay/sack, turn/turned in',
     wakeTime:
-      'wake/waking/wakeup up? time/times, wake/woke/waking/get/got up, wake, woke, woken up, wakeup, get/got out of bed',
+      'wake/waking/wakeup up? time/times, wake/woke/waking/get/got/getting up, wake, woke, woken up, wakeup, get/got out of bed',
     timeInBed: 'in bed',
     naps: 'nap, naps, napped, napping',
     load: 'training? load/loads, workload, strain, acute vs/and/to chronic load?',
@@ -37,7 +38,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     activeEnergy: 'active energy/calories',
   },
   aspect: {
-    time: 'elapsed/moving? time, duration, durations, length, long',
+    time: 'moving? time, duration, durations, length, long',
     distance: 'distance, distances, far, mileage',
     pulse: 'heart rate/rates, heartrate, hr, pulse',
     meanPulse: 'average/avg/mean heart rate/rates, average/avg/mean hr/heartrate/pulse',
@@ -49,7 +50,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   unit: {
     hours: 'hours, hour, hrs, h, hs',
     min: 'minutes, minute, mins, in min',
-    km: 'km, kms, k, kilometers, kilometres, kilometer, kilometre',
+    km: 'km, kms, k, ks, kilometers, kilometres, kilometer, kilometre',
     miles: 'miles, mile, mi',
     metres: 'meters, metres',
     '%': '%, percent, per cent, percentage, percentages, pct, share, proportion, fraction',
@@ -68,7 +69,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     hike: 'hike, hikes, hiked, hiking',
     ride: 'outdoor? ride/rides/rode/ridden/riding/bike/bikes/biked/biking/cycle/cycled/cycling/bicycle/saddle',
     indoorRide: 'indoor/stationary/exercise ride/rides/bike/cycling, spin class/classes?, spinning',
-    swim: 'swim, swims, swam, swum, swimming, pool',
+    swim: 'swim, swims, swam, swum, swimming, pool, hit the pool',
     row: 'rowed, rowing machine?, rower, i row',
     paddle: 'paddle, paddled, paddling, kayak, kayaking',
     strength: `strength, weights, weightlifting, weight/resistance lifting/training, lift, lifted,
@@ -138,7 +139,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   },
   order: {
     first: 'first',
-    last: 'last, latest, newest, most recent/recently, current, currently, right? now, at the moment, atm, rn',
+    last: 'last, final, latest, newest, most recent/recently, current, currently, right? now, at the moment, atm, rn',
   },
   op: {
     '>': `>, more/greater/higher/longer/further/farther/bigger/larger than, above, beyond, in excess of,
@@ -186,7 +187,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
       am i recovered/rested/fresh enough to/for, good day to/for, ok/okay to, good idea to`,
     advice: `am i so/too/getting? fat, how to, how do/can/could/should i, how do you,
       a good/normal/bad hrv/rhr/resting/recovery/amount`,
-    overview: `summary, summarize, summarise, overview, recap, rundown, review, briefing, report, insights, update,
+    overview: `summary, summarize, summarise, overview, recap, rundown, review, briefing, report, insights, update, history, plot, chart, graph,
       how am/was i doing?, how did i do, how have i been doing?, how? am i well/fully? ready/recovered/rested,
       how well? recovered/ready/rested am i, what should i do, anything i should know,
       hows everything/things, how is/are everything/things`,
@@ -209,7 +210,7 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
       above/over or below/under`,
     usual: 'baseline, usual/normal range?, norm, on track, unusual',
     target: 'daily? target/targets/goal/goals/budget/limit/allowance',
-    judged: `too? high/low, too much/little, good, great, decent, solid, alright, bad, poor, ok, okay, fine, rough, enough, sufficient,
+    judged: `too? high/low, good/high/normal or bad/low, too much/little, good, great, decent, solid, alright, bad, poor, ok, okay, fine, rough, enough, sufficient,
       well, badly, poorly, terrible, awful, rubbish, trash, crap, elevated, unusually`,
     link: `affect, affects, affected, affecting, effect, effects, impact, impacts, impacted,
       impacting, influence, influences, influenced, positively/negatively/inversely/strongly? related/associated,
@@ -226,7 +227,8 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
     ratio: 'ratio',
     relative: 'by what percent/percentage/%, in percentage terms, percentage wise',
     both: 'both',
-    after: 'after, following, morning/mornings after, next day/days/morning/mornings/night',
+    after:
+      'after, following morning/mornings?, subsequent, morning/mornings after, next day/days/morning/mornings/night',
     not: `not, no, non, never, didnt, dont, havent, hasnt, hadnt, doesnt, wasnt, werent, isnt, without, skip, skipped, skipping, miss, missed, missing,
       except, forget/forgot/fail/failed to, excluding, exclude, ignoring, other than, apart from, otherwise, other days/nights`,
     free: 'free',
@@ -242,7 +244,9 @@ export const VOCABULARY: { [T in WordClass]: Partial<Record<Meanings[T], string>
   band: { red: 'red', amber: 'amber, yellow', green: 'green' },
   before: {
     same: 'month? before that?, preceding, prior to, previous/prior/preceding period/month',
-    day: 'day/night before that?, nights before/preceding, night preceding, previous/prior/preceding day/night',
+    day: 'day before that?, previous/prior/preceding day',
+    night:
+      'night before that?, nights before/preceding, night preceding, previous/prior/preceding night',
     week: 'week before that?, previous/prior/preceding week, week prior/earlier',
   },
   joint: {
