@@ -33,6 +33,6 @@ test('no statement reads through all the records or summaries', async () => {
 
   for (const [source, params] of spies.flatMap((spy) => spy.mock.calls)) {
     const plan = await connection.getAllAsync(`explain query plan ${source}`, params);
-    expect(JSON.stringify(plan), source).not.toMatch(/SCAN (records|summaries)/);
+    expect(JSON.stringify(plan), source).not.toMatch(/SCAN (records|summaries|columns)/);
   }
 });
