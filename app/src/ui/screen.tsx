@@ -99,7 +99,7 @@ export function Screen({
             >
               <View style={[column, styles.footer, isShort && styles.tight]}>
                 <Stack style={hasColumns && styles.underEndColumn}>{footer}</Stack>
-              </View>{' '}
+              </View>
             </View>
           ) : null}
         </View>

@@ -44,7 +44,6 @@ export function DisclaimerScreen({ navigation }: ScreenProps<'Disclaimer'>): Rea
       aside={<DawnPanel />}
       footer={
         <>
-          {' '}
           <StepProblem error={accepting.error ?? leaving.error} />
           <Button
             label={t('welcome.disclaimer.accept')}
