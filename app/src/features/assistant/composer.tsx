@@ -23,7 +23,7 @@ interface Props {
 
 export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
   const { t } = useTranslation();
-  const { isWide, isShort } = useLayout();
+  const { isWide, isShort, isCramped } = useLayout();
   const isOnline = useOnline();
   const suggestions = difference(useSuggestions(), justAsked);
   const [draft, setDraft] = useState('');
@@ -66,7 +66,7 @@ export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
       </Text>
       <OutlinedInput
         aria-label={t('assistant.input')}
-        placeholder={t('assistant.input')}
+        placeholder={t(isCramped ? 'assistant.shortPlaceholder' : 'assistant.input')}
         enterKeyHint="send"
         borderRadius={RADIUS.pill}
         value={draft}

@@ -25,6 +25,7 @@ export const assistant = {
     message: 'Ask about your sleep, HRV, recovery, workouts, food or habits.',
   },
   input: 'Ask about your data',
+  shortPlaceholder: 'Ask here',
   send: 'Send',
   tooLong: 'A question can have at most {{limit, number}} characters.',
   dailyLimit: 'You can ask {{limit, number}} questions a day. Try again later.',
