@@ -6,8 +6,8 @@ import { importProgress } from '@/health/import/state';
 import { format } from '@/i18n/format';
 import { Skeleton } from '@/ui/skeleton';
 import { SourceRow } from './source-row';
-import { useConnectedElsewhere } from './use-connected-elsewhere';
 import { useHealthStore, type HealthStoreView } from './use-health-store';
+import { useOtherDeviceSubtitle } from './use-other-device-subtitle';
 import { useSourceHistory } from './use-source-history';
 import { useStoreNote } from './use-store-note';
 
@@ -20,7 +20,7 @@ function StoreRow({ health }: Props): ReactNode {
   const today = useToday();
   const note = useStoreNote(health);
   const history = useSourceHistory('healthStore').data;
-  const isConnectedElsewhere = useConnectedElsewhere('healthStore');
+  const otherDeviceSubtitle = useOtherDeviceSubtitle('healthStore');
   const lastReadAt = health.state?.lastReadAt;
   const subtitle =
     lastReadAt && history
@@ -28,7 +28,7 @@ function StoreRow({ health }: Props): ReactNode {
           nights: t('sources.nights', { count: history.sleep?.days ?? 0 }),
           when: format.moment(lastReadAt, today),
         })
-      : t(isConnectedElsewhere ? 'sources.onAnotherDevice' : 'sources.store.offers');
+      : (otherDeviceSubtitle ?? t('sources.store.offers'));
   return (
     <SourceRow
       provider="healthStore"
@@ -46,22 +46,12 @@ function StoreRow({ health }: Props): ReactNode {
 function WatchRow({ health: { name, watchName, watchStatus, state } }: Props): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const isConnectedElsewhere = useConnectedElsewhere('watch');
-  if (watchStatus === 'notConnected' && isConnectedElsewhere) {
-    return (
-      <SourceRow
-        provider="watch"
-        name={watchName}
-        subtitle={t('sources.onAnotherDevice')}
-        status={watchStatus}
-        trailing={false}
-      />
-    );
-  }
+  const otherDeviceSubtitle = useOtherDeviceSubtitle('watch');
   const isAllRead = state?.status === 'connected' && importProgress(state) === null;
-  const subtitle = state?.lastWatchReadingAt
+  const localSubtitle = state?.lastWatchReadingAt
     ? t('sources.watch.lastReading', { name, when: format.moment(state.lastWatchReadingAt, today) })
     : t(isAllRead ? 'sources.watch.waiting' : 'sources.watch.through', { name });
+  const subtitle = !state && otherDeviceSubtitle ? otherDeviceSubtitle : localSubtitle;
   return <SourceRow provider="watch" name={watchName} subtitle={subtitle} status={watchStatus} />;
 }
 

@@ -43,7 +43,7 @@ export const sources = {
     unshared: 'Not shared',
   },
 
-  onAnotherDevice: 'Connected on another device',
+  onAnotherDevice: 'Last synced {{when}} on another device',
 
   store: {
     offers: 'Sleep stages, HRV, workouts',
