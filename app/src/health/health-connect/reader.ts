@@ -33,7 +33,7 @@ const PASSING_CODES: unknown[] = [
 const PLAY_PAGE =
   'https://play.google.com/store/apps/details?id=com.google.android.apps.healthdata';
 
-/** The history permission is never reported, so a refused read is the only sign that it is off. */
+/** Treats a rejected range as a history limit. Android 14 truncates the range without an error. */
 function nullIfRefused(error: unknown): null {
   if (errorCodeOf(error) === 'PERMISSION_ERROR') return null;
   throw error;
