@@ -11,10 +11,10 @@ test('a small write stays in one part', () => {
 });
 
 test('a large write is split into growing parts that hold each record once, in order', () => {
-  const meals = range(1500).map((index) => loggedMeal({ id: `meal-${index}` }));
+  const meals = range(3999).map((index) => loggedMeal({ id: `meal-${index}` }));
   expect(splitForPipelining({ meals, habits })).toEqual([
-    { meals: meals.slice(0, 200) },
-    { meals: meals.slice(200, 1000) },
+    { meals: meals.slice(0, 250) },
+    { meals: meals.slice(250, 1000) },
     { meals: meals.slice(1000), habits },
   ]);
 });

@@ -1,7 +1,8 @@
 import type { Changes } from '@dawnline/core/records/collections';
 import { addChange, listChanges } from '@dawnline/core/sync/changes';
 
-const FIRST_PART_RECORD_COUNT = 200;
+/** Serializing this many records takes about as long as another round trip. */
+const MAX_FIRST_PART_RECORD_COUNT = 400;
 
 /** PostgreSQL takes about four times as long to insert a record as Node takes to serialize it. */
 const GROWTH_FACTOR = 4;
@@ -14,12 +15,11 @@ export function splitForPipelining(changes: Changes): Changes[] {
   const entries = listChanges(changes).flatMap(([collection, records]) =>
     records.map((record) => ({ collection, record })),
   );
-  const parts: Changes[] = [];
-  for (let size = FIRST_PART_RECORD_COUNT; entries.length > 0; size *= GROWTH_FACTOR) {
-    const part: Changes = {};
-    for (const { collection, record } of entries.splice(0, size))
-      addChange(part, collection, record);
-    parts.push(part);
+  if (entries.length <= MAX_FIRST_PART_RECORD_COUNT) return [changes];
+  const head: Changes = {};
+  const tail: Changes = {};
+  for (const [index, { collection, record }] of entries.entries()) {
+    addChange(index < entries.length / GROWTH_FACTOR ? head : tail, collection, record);
   }
-  return parts;
+  return [...splitForPipelining(head), tail];
 }
