@@ -1,16 +1,16 @@
 import { wearableRoutes, type HistoryChoice } from '@dawnline/core/api/wearables';
 import { addDays, type LocalDate } from '@dawnline/core/time/days';
-import { and, eq, gt } from 'drizzle-orm';
+import { and, desc, eq, gt, not } from 'drizzle-orm';
 import max from 'lodash/max.js';
 import { ApiError } from '../../http/api-error';
 import { implement } from '../../http/endpoint';
 import { hashToken } from '../../secrets';
 import { readRecordsById } from '../../sync/read-records';
 import type { RecordWriter } from '../../sync/record-writer';
+import { sleepSessions, vitalSamples, workouts } from '../../sync/tables/health-tables';
 import { updateGrant, withGrant, type GrantKey, type Locked } from '../engine/grants';
 import { NO_LEASE } from '../engine/lease';
 import { planGap, withAccess } from '../engine/planning';
-import { storedFrom } from '../engine/stored-records';
 import { NEW_STATE, restingState, type SyncState } from '../engine/sync-state';
 import { readNow } from '../engine/transitions';
 import { wearableGrants, wearableInbox, wearableLinks, type Grant } from '../tables';
@@ -46,9 +46,23 @@ async function findConsent(
   throw new ApiError(400, 'wearableLinkExpired', 'This link has expired, or was begun elsewhere.');
 }
 
-async function lastStoredDate({ tx }: RecordWriter, grant: Grant): Promise<LocalDate | undefined> {
-  const { sleep, vitals, workouts } = await storedFrom(tx, grant);
-  return max([...sleep, ...vitals, ...workouts].map(({ date }) => date));
+async function readLastStoredDate(
+  { tx }: RecordWriter,
+  grant: Grant,
+): Promise<LocalDate | undefined> {
+  const dates: LocalDate[] = [];
+  for (const table of [sleepSessions, vitalSamples, workouts]) {
+    const [latest] = await tx
+      .select({ date: table.date })
+      .from(table)
+      .where(
+        and(eq(table.userId, grant.userId), eq(table.source, grant.provider), not(table.deleted)),
+      )
+      .orderBy(desc(table.date))
+      .limit(1);
+    if (latest) dates.push(latest.date);
+  }
+  return max(dates);
 }
 
 /** Null until the user has said what becomes of the earlier account's history. */
@@ -57,7 +71,7 @@ async function stateForOtherAccount(
   earlier: Grant,
   history: HistoryChoice | undefined,
 ): Promise<SyncState | null> {
-  const lastDate = await lastStoredDate(writer, earlier);
+  const lastDate = await readLastStoredDate(writer, earlier);
   if (!lastDate) return NEW_STATE;
   if (!history) return null;
   if (history === 'keep') return { ...NEW_STATE, firstDate: addDays(lastDate, 1) };
