@@ -45,7 +45,7 @@ export function isOccasional(metric: Metric): boolean {
 const conditionSchema = z.strictObject({
   metric: metricSchema,
   op: z.enum(['>', '>=', '<', '<=', '=']),
-  /** A yardstick stays a word, since plans go to the model and its value may be withheld. */
+  /** A reference value stays a word, since plans go to the model and its value may be withheld. */
   value: z.union([
     z.number().min(0).max(1e6),
     z.enum(['average', 'median', 'baseline', 'target', 'highest', 'lowest']),

@@ -74,7 +74,7 @@ it.each([
   ['longest run', /^Your longest run was/],
   ['how long did I sleep', /^You slept \S+ min\S* \(6 h 40 min\) last night, 15 Mar\.$/],
   ['recovery today', /today, 15 Mar/],
-  ['did I run last night', /1\S* run .* yesterday, 14 Mar/],
+  ['did I run last night', /no earlier than 17:00 yesterday, 14 Mar/],
   ['sleep stages last night', /^(?!.*Mar.*Mar).*15 Mar.*time awake/],
   ['nights under 7.5 hours', /below \S*7 h 30 min/],
 ])('words "%s"', async (question, wording) => {

@@ -1,4 +1,4 @@
-import { addDays, lastDays, type DateRange } from '@dawnline/core/time/days';
+import { addDays, lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import sortBy from 'lodash/sortBy.js';
 import times from 'lodash/times.js';
 import uniq from 'lodash/uniq.js';
@@ -50,11 +50,19 @@ function getLabel(
   }
 }
 
-/** Partitions `measured` into its non-empty groups, in order of first occurrence or of weekday. */
-export function splitIntoGroups(measured: Measured, groupBy: GroupBy): Group[] {
+/**
+ * Partitions `measured` into groups, in order of first occurrence or of weekday. A group without
+ * points is kept only if it has one of `zeroDates`.
+ */
+export function splitIntoGroups(
+  measured: Measured,
+  groupBy: GroupBy,
+  zeroDates: LocalDate[],
+): Group[] {
   const { range, points, workouts } = measured;
-  const ordered = groupBy === 'weekday' ? sortBy(points, ({ date }) => weekdayIndex(date)) : points;
-  const labels = uniq(ordered.flatMap((point) => getLabel(groupBy, point, range) ?? []));
+  const keys: GroupKey[] = [...points, ...zeroDates.map((date) => ({ date }))];
+  const ordered = sortBy(keys, ({ date }) => (groupBy === 'weekday' ? weekdayIndex(date) : date));
+  const labels = uniq(ordered.flatMap((key) => getLabel(groupBy, key, range) ?? []));
   return labels.map((label) => {
     const isMember = (key: GroupKey): boolean => getLabel(groupBy, key, range) === label;
     const members = {

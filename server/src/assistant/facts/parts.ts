@@ -19,17 +19,15 @@ export function findEach(data: UserData, plan: Plan, metrics: (Metric | null)[])
   return joined(metrics.map((metric) => metric && findStatistic(data, { ...plan, metric })));
 }
 
-/** One metric or sport, or two. A total of two parts of one whole is also added up. */
+/** One metric or sport, or two. The totals of two sleep stages or two sports are also added up. */
 export function findPair(data: UserData, plan: MetricPlan): Finding {
   const { metric, otherMetric, otherActivity } = plan;
   const sides = [plan];
   if (otherMetric) sides.push({ ...plan, metric: otherMetric });
   if (otherActivity) sides.push({ ...plan, activity: otherActivity });
   const each = joined(sides.map((side) => findStatistic(data, side)));
-  const areParts = Object.values(PARTS).some(
-    (parts) => otherMetric && parts.includes(metric) && parts.includes(otherMetric),
-  );
-  if (plan.stat !== 'sum' || !METRICS[metric].adds || !(areParts || otherActivity)) return each;
+  const areStages = [metric, otherMetric].every((side) => side && PARTS.sleep?.includes(side));
+  if (plan.stat !== 'sum' || !METRICS[metric].adds || !(areStages || otherActivity)) return each;
   const totals = sides.map((side) => computeStat(data, side, measure(data, side)));
   if (totals.includes(null)) return each;
   const total = figuresFor(plan, data.settings).exact(sum(totals));

@@ -18,7 +18,8 @@ it.each([
 it.each([
   ['most km in a single day', '30 km on 10 Mar.'],
   ['total distance by sport', '31.09 km for runs and 25 km for rides.'],
-  ['which week did I run the most', '16.09 km over 23 Feb–1 Mar. Next came 15 km over 9–15 Mar.'],
+  ['which week did I run the most', '16.09 km over 23 Feb–1 Mar. Next came 15 km over 9–15 Mar'],
+  ['which week did I run the least', 'was 0 km over 16–22 Feb.'],
   ['what day of the week do I train most', 'count was 2 on Tuesdays.'],
   ['which weekday had the best hrv in the last 14 days', 'average HRV was 56.5 ms on Sundays.'],
   ['hrv for each of the last 2 days', '59 ms on 14 Mar and 60 ms on 15 Mar.'],
@@ -38,6 +39,7 @@ it.each([
 it.each([
   ['range of my hrv this week', '6 ms'],
   ['variance of my hrv over the last 5 days', '2.5 '],
+  ['variance of my run distance in miles this week', '4.83 '],
   ['interquartile range of my hrv over the last 5 days', '2 ms'],
   ['90th percentile of my hrv over the last 11 days', '59 ms'],
   ['coefficient of variation of my hrv over the last 3 days', '1.69%'],

@@ -1,9 +1,11 @@
+import type { LocalDate } from '@dawnline/core/time/days';
+import intersection from 'lodash/intersection.js';
 import orderBy from 'lodash/orderBy.js';
 import { computeStat, resolveStat } from '../data/aggregate';
 import { METRICS } from '../data/metrics';
-import type { Point } from '../data/readings';
+import { datesWithout, type Point } from '../data/readings';
 import { measure, type Measured } from '../data/select';
-import type { UserData } from '../data/user-data';
+import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
 import { dateText, rangeText } from '../wording/dates';
 import { counted, figuresFor, listed } from '../wording/figures';
@@ -30,6 +32,23 @@ function toMetricPlan(plan: Plan): MetricPlan {
   return { ...plan, metric, stat: plan.stat ?? (isDayTotal ? 'sum' : null) };
 }
 
+/** The dates that add 0 to a total, so that a week or weekday with none still ranks as the lowest. */
+function listZeroDates(data: UserData, plan: MetricPlan, { range, dates }: Measured): LocalDate[] {
+  const isCalendarGroup = plan.groupBy === 'week' || plan.groupBy === 'weekday';
+  if (!isCalendarGroup || plan.take || resolveStat(plan) !== 'sum') return [];
+  const habit = habitNamed(data, plan.habit);
+  if (habit && plan.metric === 'habitAmount')
+    return intersection(dates, datesWithout(data, habit, range));
+  const firstDate = historyStart(data);
+  return firstDate && isWorkoutMetric(plan.metric) ? dates.filter((date) => date >= firstDate) : [];
+}
+
+function computeGroupValue(data: UserData, plan: Plan, group: Measured): number | null {
+  if (!plan.metric) return group.points.length;
+  if (plan.metric === 'habitAmount' && group.points.length === 0) return 0;
+  return computeStat(data, toMetricPlan(plan), group);
+}
+
 function buildEntries(data: UserData, plan: Plan, measured: Measured): Entry[] {
   const metricPlan = toMetricPlan(plan);
   if (!plan.groupBy) {
@@ -39,12 +58,15 @@ function buildEntries(data: UserData, plan: Plan, measured: Measured): Entry[] {
       points: [point],
     }));
   }
-  return splitIntoGroups(measured, plan.groupBy).flatMap(({ label, measured: group }) => {
-    const value = plan.metric ? computeStat(data, metricPlan, group) : group.points.length;
-    if (value === null) return [];
-    const figure = plan.metric ? formatValue(data, metricPlan, value) : value;
-    return { value, text: `${figure} ${label}`, points: group.points };
-  });
+  const zeroDates = listZeroDates(data, metricPlan, measured);
+  return splitIntoGroups(measured, plan.groupBy, zeroDates).flatMap(
+    ({ label, measured: group }) => {
+      const value = computeGroupValue(data, plan, group);
+      if (value === null) return [];
+      const figure = plan.metric ? formatValue(data, metricPlan, value) : value;
+      return { value, text: `${figure} ${label}`, points: group.points };
+    },
+  );
 }
 
 function describeSubject(plan: Plan): string {

@@ -28,8 +28,11 @@ function removeComplement(conditions: Condition[], rest: Token[]): Condition[] {
   const [first, second, third] = conditions;
   if (!first || !second || third || !rest.some((token) => is(token, 'cue', ...COMPARISON_CUES)))
     return conditions;
+  const hasOppositeOps =
+    [first, second].some(({ op }) => op.startsWith('<')) &&
+    [first, second].some(({ op }) => op.startsWith('>'));
   const isComplement =
-    first.metric === second.metric && first.value === second.value && first.op[0] !== second.op[0];
+    first.metric === second.metric && first.value === second.value && hasOppositeOps;
   return isComplement ? [first] : conditions;
 }
 

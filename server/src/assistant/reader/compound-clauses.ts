@@ -1,6 +1,9 @@
+import isEqual from 'lodash/isEqual.js';
+import { recent } from '../period';
 import type { Plan } from '../plan';
 import { parseAll, type Parse } from './parse';
-import { COMPARISON_CUES, SUPERLATIVES, is, isSubjectWord, type Token } from './tokens';
+import { periodOf } from './scope';
+import { COMPARISON_CUES, LINK_CUES, SUPERLATIVES, is, isSubjectWord, type Token } from './tokens';
 
 const LOOKUPS: Plan['kind'][] = ['statistic', 'baseline', 'countDays', 'countWorkouts'];
 
@@ -8,6 +11,16 @@ const LOOKUPS: Plan['kind'][] = ['statistic', 'baseline', 'countDays', 'countWor
 function isUnfiltered({ days, habit, metric, kind, conditions, take }: Plan): boolean {
   const filtersByHabit = habit !== null && metric !== 'habitAmount' && kind !== 'countDays';
   return !days && !filtersByHabit && !take && conditions.length === 0;
+}
+
+/** Beside a question about last week, "what is my HRV" could be of that week or of today. */
+function hasAmbiguousPeriod(clause: Token[], otherClause: Token[]): boolean {
+  const isBareLookup =
+    is(clause[0], 'joint', 'pause') && clause.slice(1).every((token) => is(token, 'metric'));
+  const namesOtherDates = otherClause.some(
+    (token) => is(token, 'period') && !isEqual(periodOf(token.value), recent(1)),
+  );
+  return isBareLookup && namesOtherDates;
 }
 
 /** A clause inherits the other's period, and the second inherits whatever else it leaves out. */
@@ -41,7 +54,7 @@ export function readTwoClauses(tokens: Token[], parse: Parse): Plan[] | null {
     clause.some((token) => is(token, 'stat', ...SUPERLATIVES));
   const isRelational = tokens.some(
     (token) =>
-      is(token, 'cue', ...COMPARISON_CUES, 'link', 'correlation', 'both') ||
+      is(token, 'cue', ...COMPARISON_CUES, ...LINK_CUES, 'correlation', 'both') ||
       is(token, 'joint', 'where') ||
       is(token, 'meal'),
   );
@@ -50,6 +63,7 @@ export function readTwoClauses(tokens: Token[], parse: Parse): Plan[] | null {
   );
   if (index < 1 || isRelational || !isFullClause || hasExtreme(first) !== hasExtreme(second))
     return null;
+  if (hasAmbiguousPeriod(first, second) || hasAmbiguousPeriod(second, first)) return null;
   const plans = parseAll(shareContext(first, second), parse);
   const countsDays =
     plans?.some(({ kind }) => kind === 'countDays') && !second.some((token) => is(token, 'ask'));

@@ -4,6 +4,7 @@ import uniqWith from 'lodash/uniqWith.js';
 import type { Plan } from '../plan';
 import { parseAll, type Parse } from './parse';
 import { periodOf } from './scope';
+import { STAGES } from './subject';
 import { COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
 
 /** A class of words that can be listed with "and", each item making a question of its own. */
@@ -35,7 +36,8 @@ const SLOTS: Slot[] = [
   {
     isItem: (token) => isSubjectWord(token) || is(token, 'ask', 'amount', 'count'),
     fields: ['metric', 'stat', 'unit'],
-    isDistributive: ({ kind }) => kind === 'statistic',
+    // "My highest HRV, and how long did I sleep?" does not ask for the longest sleep.
+    isDistributive: ({ kind, stat }) => kind === 'statistic' && stat !== 'min' && stat !== 'max',
   },
   {
     isItem: (token) => is(token, 'stat'),
@@ -106,8 +108,15 @@ function readSlot(tokens: Token[], slot: Slot, parse: Parse): Plan[] | null {
   const plans = parseAll(expandList(tokens, slot), parse);
   if (!plans?.every(slot.isDistributive)) return null;
   const isContrast = tokens.some((token) => is(token, 'cue', ...COMPARISON_CUES));
-  // "The difference between" two measures is not two trends.
-  if (isContrast && plans.some(({ kind }) => kind === 'trend')) return null;
+  // "The difference between" two measures is not each one's change over time.
+  const periodCount = tokens.filter((token) => is(token, 'period')).length;
+  const impliesPeriod = ({ kind, otherPeriod }: Plan): boolean =>
+    kind === 'trend' || (otherPeriod !== null && periodCount < 2);
+  if (isContrast && plans.some(impliesPeriod)) return null;
+  // In "deep and REM percentage", the percentage is of both.
+  const asksForShare = tokens.some((token) => is(token, 'unit', '%'));
+  if (asksForShare && plans.some(({ metric }) => STAGES.some((stage) => stage === metric)))
+    return null;
   const isCombined =
     tokens.some((token) => is(token, 'stat', 'sum')) && !slot.fields.includes('metric');
   const differences = uniqWith(

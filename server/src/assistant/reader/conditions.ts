@@ -2,7 +2,7 @@ import { METRICS } from '../data/metrics';
 import { isMealMetric, isNightMetric, isWorkoutMetric, type Condition, type Metric } from '../plan';
 import { OTHER_UNITS } from '../wording/figures';
 import { isOtherUnit, takeActivity, takeSubject } from './subject';
-import { Unread, is, type Token } from './tokens';
+import { Unread, is, isNightSubject, type Token } from './tokens';
 
 type Limit = Omit<Condition, 'keeps'>;
 
@@ -137,7 +137,7 @@ export function extractCondition(tokens: Token[], index: number): [Condition[], 
   });
   if (!keeps) return null;
   // A habit is paired with the next date only for a night metric. Otherwise "after" stays unread.
-  const asksForNight = outside.some((token) => is(token, 'metric') && isNightMetric(token.value));
+  const asksForNight = outside.some(isNightSubject);
   const isAfterRead =
     keeps === 'nextDay' || isSleepMetric(metric) || (metric === 'habitAmount' && asksForNight);
   const rest = tokens.filter((token, i) => {

@@ -1,7 +1,7 @@
 import isEqual from 'lodash/isEqual.js';
-import { OPPOSITE_OPS, isNightMetric, type DayKind } from '../plan';
+import { OPPOSITE_OPS, type DayKind } from '../plan';
 import { picksDays } from './limits';
-import { COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
+import { COMPARISON_CUES, is, isNightSubject, isSubjectWord, type Token } from './tokens';
 
 export const OPPOSITE_DAYS = new Map<DayKind | null, DayKind>([
   ['weekends', 'weekdays'],
@@ -21,7 +21,7 @@ function days(value: DayKind): Token {
 /** "HRV after a run" is of the next morning. Nothing else is known to follow a workout. */
 function withDayAfter(tokens: Token[]): Token[] {
   const at = tokens.findIndex((token) => is(token, 'cue', 'after'));
-  const isOfNights = tokens.some((token) => is(token, 'metric') && isNightMetric(token.value));
+  const isOfNights = tokens.some(isNightSubject);
   if (at < 0 || !isOfNights) return tokens;
   if (is(tokens[at + 1], 'order', 'last') && is(tokens[at + 2], 'activity')) {
     return tokens.toSpliced(at, 2, days('afterLastWorkout'));
@@ -41,7 +41,7 @@ function withDayAfter(tokens: Token[]): Token[] {
 function resolveNightBeforeWorkout(tokens: Token[]): Token[] {
   const index = tokens.findIndex((token) => is(token, 'before', 'same', 'night'));
   const governed = tokens.slice(index + 1).find((token) => !is(token, 'order', 'last'));
-  const isOfNights = tokens.some((token) => is(token, 'metric') && isNightMetric(token.value));
+  const isOfNights = tokens.some(isNightSubject);
   return index >= 0 && isOfNights && is(governed, 'activity')
     ? tokens.with(index, { type: 'cue', value: 'day' })
     : tokens;

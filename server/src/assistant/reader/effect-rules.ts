@@ -4,13 +4,13 @@ import { isDayMetric, isNightMetric, isWorkoutCondition, planOf, type Metric } f
 import { takeMeasure } from './measure';
 import { takePeriod, type Rule } from './scope';
 import { takeActivity, takeSubject, typeOf } from './subject';
-import { COMPARISON_CUES, CHANGE_CUES } from './tokens';
+import { COMPARISON_CUES, CHANGE_CUES, LINK_CUES } from './tokens';
 
 /** "Does alcohol affect my HRV?", "Which habits hurt my sleep?", "Sleep with and without coffee" */
 export const readHabitEffect: Rule = ({ unread, today }) => {
   const habit = unread.takeOne('habit');
   const isOfAll = unread.took('cue', 'habits') || unread.has('joint', 'pause');
-  const isLinked = unread.took('cue', 'link');
+  const isLinked = unread.took('cue', ...LINK_CUES);
   const metric = takeSubject(unread, false)?.metric ?? null;
   const isCompared =
     habit !== null &&
@@ -23,10 +23,9 @@ export const readHabitEffect: Rule = ({ unread, today }) => {
   unread.take('ask', 'how', 'amount');
   unread.take('joint', 'onDays');
   if (!habit) unread.take('stat', 'max');
-  const namesWithout = [
-    unread.took('days', 'withoutHabit'),
-    unread.took('cue', 'complement'),
-  ].includes(true);
+  const namesAbsence = unread.took('days', 'withoutHabit');
+  const namesComplement = unread.took('cue', 'complement');
+  const namesWithout = namesAbsence || namesComplement;
   const period = takePeriod(unread);
   const periodDays = dayCount(resolvePeriod(period, today));
   const isWholeRange = periodDays === ANSWER_DAYS && resolvePeriod(period, today).to === today;
@@ -43,7 +42,7 @@ export const readConditionEffect: Rule = (reading) => {
     unread,
     conditions: [condition, second],
   } = reading;
-  const isLinked = unread.took('cue', 'link');
+  const isLinked = unread.took('cue', ...LINK_CUES);
   const isCompared = unread.took('cue', ...CHANGE_CUES, ...COMPARISON_CUES, 'complement');
   const measure = (isLinked || isCompared) && takeMeasure(reading);
   if (!measure || !condition || second || isWorkoutCondition(condition)) return null;
@@ -69,7 +68,7 @@ export const readRelation: Rule = ({ unread }) => {
     unread.took('cue', ...CHANGE_CUES, ...COMPARISON_CUES) &&
     (unread.has('joint', 'where') || isOfEffort);
   const isCorrelation = unread.took('cue', 'correlation');
-  if (!unread.took('cue', 'link') && !isConditional && !isCorrelation) return null;
+  if (!unread.took('cue', ...LINK_CUES) && !isConditional && !isCorrelation) return null;
   unread.take('ask', 'how', 'amount');
   unread.take('stat', 'daily', 'sum');
   const activity = takeActivity(unread);

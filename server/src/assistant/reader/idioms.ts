@@ -20,6 +20,8 @@ const WEEKDAY_PLURAL = WEEKDAYS.map((weekday) => `${weekday}s`).join('/');
 const MONTH = MONTH_WORDS.join('/');
 const COMPARATIVE = 'more/less/fewer/higher/lower/longer/shorter/better/worse/greater';
 const EXTREME = 'highest/lowest/best/worst/max/maximum/min/minimum';
+const SPREAD = 'vary/varies/varied/variable/variation/variability/fluctuate/fluctuates/consistent';
+const DAY_TO_DAY = 'day to/over/on day, night to night';
 const WORKOUTS = 'workouts/sessions/runs/rides/swims/walks/hikes';
 const NUTRIENT = 'calories/cals/kcal/protein/carbs/fat';
 const DRINK = 'drink/drinking/drank/drunk';
@@ -76,7 +78,9 @@ const REDUNDANT_WORDS: Idiom[] = [
     as: '',
   },
   { after: 'workout/session ...', words: 'and what type/kind/sport was it', as: '' },
-  { words: 'day to/over/on day, night to night', as: '' },
+  { after: `${EXTREME}/biggest/largest/greatest`, words: DAY_TO_DAY, as: '' },
+  { after: `${SPREAD} ...`, words: DAY_TO_DAY, as: '' },
+  { words: DAY_TO_DAY, before: `... ${SPREAD}`, as: '' },
   { words: '1/single day', before: 'drop/jump/rise/change/increase/decrease', as: '' },
 ];
 
@@ -138,6 +142,13 @@ const HABITS_AND_FOOD: Idiom[] = [
 ];
 
 const TRAINING: Idiom[] = [
+  // "Longer" describes each workout, so the comparison is of averages and not of totals.
+  {
+    after: `are/were my _? ${WORKOUTS} any/usually?, is my workout/run/ride/swim/walk`,
+    words: 'longer/shorter',
+    notBefore: 'than #',
+    as: 'on average $&',
+  },
   {
     after: `my ${WORKOUTS} been? getting/gotten/got`,
     words: 'longer/shorter',
@@ -206,12 +217,14 @@ const STATISTICS: Idiom[] = [
   },
   { words: 'max/maximum minus min/minimum', as: 'range' },
   { after: '# _?', words: 'plus', as: '+' },
+  // "Best sleep week" becomes "which week best sleep".
   {
-    after: `${EXTREME}/biggest _`,
-    words: 'week',
-    notAfter: 'this/last/past/the/a/per',
-    as: 'by week',
+    words: `${EXTREME}/biggest`,
+    before: '_ week',
+    notBefore: 'this/last/past/the/a/per/by/each/training',
+    as: 'which week $&',
   },
+  { after: `which week ${EXTREME}/biggest _`, words: 'week', as: '' },
   {
     after: 'do/am i ..., average/avg/usually/typically/normally ...',
     words: 'each',
@@ -226,6 +239,11 @@ const DATES: Idiom[] = [
   // A morning stands for its date only for the metrics that are read by morning.
   { after: `${MORNING_METRIC} ... ${WEEKDAY}/yesterday`, words: 'morning', as: '' },
   { after: `${MORNING_METRIC} ... the`, words: 'morning of', as: 'day of' },
+  { words: 'this morning/mornings/am', as: 'today in the morning' },
+  { words: 'tonight/tonights, this evening/evenings', as: 'today in the evening' },
+  { after: `${WEEKDAY}/yesterday`, words: 'morning/evening', as: 'in the $&' },
+  { words: 'last/past 24/48/72 hours/hrs/h', as: '$& ending now' },
+  { after: 'how many', words: `weekdays/${WEEKDAY_PLURAL}`, as: 'days on $&' },
   ...['week', 'month'].map((span) => ({
     after: `this ${span}/${span}s ... to/than/with/vs/versus/against/and/or`,
     words: 'last',
@@ -267,7 +285,8 @@ const SLEEP: Idiom[] = [
   { words: 'which/what/each/per/by sleep? stage/phase', as: 'stages' },
   { after: 'what time did/do i, when did/do i', words: 'crash', as: 'go to bed' },
   {
-    after: 'go/went/get/got to the? bed/sleep on/last?, fall asleep on/last?',
+    after:
+      'go/went/get/got to the? bed/sleep on/last?, fall asleep on/last?, stay/stayed up on/last?, bedtime on/last?',
     words: `${WEEKDAY}/yesterday`,
     before: '$',
     as: '$& night',

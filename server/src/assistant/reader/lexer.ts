@@ -5,9 +5,10 @@ import { buildHabitPhrases, removeHabitQualifiers } from './habit-phrases';
 import { wordsOf } from './normalise';
 import { PERIOD_WORDS, periodAt } from './periods';
 import { PHRASES, type Phrases } from './phrase-table';
+import { REAL_WORDS } from './real-words';
 import { REWRITE_WORDS, rewriteWords } from './rewrites';
-import { corrected } from './spelling';
-import { is, isSubjectWord, type Token } from './tokens';
+import { correctWord } from './spelling';
+import { CHANGE_CUES, COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
 import { isUnreadable } from './unreadable';
 
 export interface LexerContext {
@@ -24,6 +25,7 @@ export const MAX_WORDS = 60;
 const MAX_PHRASE_WORDS = 12;
 const ASKS_WHEN = /^when (was|did|is|were|do|have|has)\b/;
 const OVER_A_LIMIT = /^over (\d|(my (\w+ ){0,2})?(target|goal|budget|limit|average|baseline))/;
+const RANGE_PREPOSITIONS = ['from', 'to', 'by', 'through', 'around'];
 
 function listWords(phrases: Phrases): string[] {
   return [...phrases.keys()].flatMap((phrase) => phrase.split(' '));
@@ -38,11 +40,11 @@ function getMeaning(word: string): string {
 
 /** A word becomes filler only if it has the same letters, or "cold" would be dropped as "could". */
 function correctSpelling(word: string, isKnown: (word: string) => boolean): string {
-  if (REWRITE_WORDS.has(word)) return word;
+  if (REWRITE_WORDS.has(word) || REAL_WORDS.has(word)) return word;
   const isCandidate = (candidate: string): boolean =>
     isKnown(candidate) &&
     (PHRASES.get(candidate)?.length !== 0 || xor([...word], [...candidate]).length === 0);
-  return corrected(word, isCandidate, getMeaning);
+  return correctWord(word, isCandidate, getMeaning);
 }
 
 /** Numbers, and words whose meaning depends on an adjacent number. */
@@ -66,6 +68,14 @@ function isStrayParticle(
   next: string | undefined,
 ): boolean {
   return (word === 'up' || word === 'down') && (!isSubjectWord(previous) || next === 'to');
+}
+
+/** True for "from Monday" and "by 3 January". Outside a comparison, that date is one end of a range. */
+function isOpenRange(token: Token | undefined, previousWord: string, head: Token[]): boolean {
+  const isNamedDate =
+    is(token, 'period') && 'from' in token.value && token.value.from === token.value.to;
+  const isCompared = head.some((word) => is(word, 'cue', ...COMPARISON_CUES, ...CHANGE_CUES));
+  return isNamedDate && RANGE_PREPOSITIONS.includes(previousWord) && !isCompared;
 }
 
 function matchLongestPhrase(
@@ -106,7 +116,7 @@ export function tokenise(
   for (let index = 0; index < words.length;) {
     const ahead = words.slice(index, index + MAX_PHRASE_WORDS);
     const match = matchLongestPhrase(ahead, tokens.at(-1), habitPhrases, today);
-    if (!match) return null;
+    if (!match || isOpenRange(match[0][0], words[index - 1] ?? '', tokens)) return null;
     tokens.push(...match[0]);
     index += match[1];
   }

@@ -10,7 +10,7 @@ const AT_LEAST: Token = { type: 'op', value: '>=' };
 const MIN_NIGHT_HOURS = 3;
 const MAX_NIGHT_HOURS = 13;
 const SCORES = range(101);
-const YARDSTICKS = new Map<Token['value'], Condition['value']>([
+const REFERENCE_VALUES = new Map<Token['value'], Condition['value']>([
   ['mean', 'average'],
   ['median', 'median'],
   ['usual', 'baseline'],
@@ -57,17 +57,17 @@ function scoresIn(band: RecoveryBand): Token[] {
 }
 
 /** "Above average", "my target" and "green" are limits when days are picked, and else a judgement. */
-function withYardsticks(tokens: Token[]): Token[] {
+function resolveReferenceValues(tokens: Token[]): Token[] {
   const filterIndex = tokens.findIndex((token, index) => index > 0 && is(token, 'joint', 'onDays'));
   return tokens.flatMap((token, at): Token | Token[] => {
     const isLimit = picksDays(tokens) || (filterIndex > 0 && at > filterIndex);
     if (is(token, 'band'))
       return isLimit ? scoresIn(token.value) : { type: 'cue', value: 'judged' };
     if (isLimit && is(token, 'cue', 'target')) return { type: 'number', value: 'target' };
-    const yardstick = YARDSTICKS.get(token.value);
-    if (!yardstick || !is(tokens[at - 1], 'op')) return token;
-    if (isLimit) return { type: 'number', value: yardstick };
-    return yardstick === 'median' ? token : { type: 'cue', value: 'usual' };
+    const reference = REFERENCE_VALUES.get(token.value);
+    if (!reference || !is(tokens[at - 1], 'op')) return token;
+    if (isLimit) return { type: 'number', value: reference };
+    return reference === 'median' ? token : { type: 'cue', value: 'usual' };
   });
 }
 
@@ -83,7 +83,7 @@ function withImpliedOp(tokens: Token[]): Token[] {
 }
 
 /** The 30-day average is the only one that a limit can name, so its period adds nothing. */
-function removeYardstickPeriod(tokens: Token[]): Token[] {
+function removeReferencePeriod(tokens: Token[]): Token[] {
   if (!picksDays(tokens)) return tokens;
   return tokens.filter(
     (token, index) =>
@@ -141,9 +141,9 @@ export function withPlainLimits(tokens: Token[]): Token[] {
     moveOrderOutOfLimit,
     markWorkoutCounts,
     addImpliedHours,
-    removeYardstickPeriod,
+    removeReferencePeriod,
     withBounds,
-    withYardsticks,
+    resolveReferenceValues,
     withImpliedOp,
   ];
   return passes.reduce((rewritten, applyPass) => applyPass(rewritten), tokens);

@@ -1,7 +1,14 @@
 import type { LocalDate } from '@dawnline/core/time/days';
 import { WEEKDAYS, evesOf, resolvePeriod } from '../period';
 import { isNightMetric, type Plan } from '../plan';
-import { COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
+import {
+  COMPARISON_CUES,
+  is,
+  isDaytimeSubject,
+  isNightSubject,
+  isSubjectWord,
+  type Token,
+} from './tokens';
 
 function wasOfWakingHours({ kind, metric, habit, activity, meal, conditions }: Plan): boolean {
   const metrics = [metric, ...conditions.map((condition) => condition.metric)];
@@ -10,27 +17,36 @@ function wasOfWakingHours({ kind, metric, habit, activity, meal, conditions }: P
 }
 
 function isOfWakingHours(tokens: Token[], previous: Plan | null): boolean {
-  const isDone = (token: Token): boolean =>
-    ['habit', 'activity', 'meal', 'metric'].includes(token.type) ||
-    is(token, 'aspect', 'eat', 'distance', 'peakPulse') ||
-    is(token, 'unit', 'kcal');
-  const isFollowUp = tokens.every(({ type }) => type === 'joint' || type === 'period');
+  const isFollowUp = tokens.every(({ type }) => ['joint', 'period', 'dayPart'].includes(type));
   if (previous && isFollowUp) return wasOfWakingHours(previous);
-  return tokens.some(isDone) && !tokens.some((t) => is(t, 'metric') && isNightMetric(t.value));
+  return tokens.some(isDaytimeSubject) && !tokens.some(isNightSubject);
+}
+
+/** "Bedtime on Saturdays" could be of the nights that begin, or that end, on a Saturday. */
+function hasAmbiguousBedtime(tokens: Token[]): boolean {
+  const namesWeekday = tokens.some(
+    (token, index) => is(token, 'days', ...WEEKDAYS) && !is(tokens[index + 1], 'cue', 'night'),
+  );
+  return namesWeekday && tokens.some((token) => is(token, 'metric', 'bedtime'));
 }
 
 /**
  * Last night's sleep is filed under today, and last night's drink or run under yesterday.
- * Null for "runs at night", since a plan cannot pick workouts by the hour.
+ * Null for "night runs", which names no hour.
  */
-export function withNightsDated(
+export function resolveNightDates(
   tokens: Token[],
   today: LocalDate,
   previous: Plan | null,
 ): Token[] | null {
   const isAwake = isOfWakingHours(tokens, previous);
-  const isByHour = tokens.some((t, at) => is(t, 'activity') && is(tokens[at + 1], 'cue', 'night'));
-  if (isAwake && isByHour) return null;
+  // A habit entry has no time of day, so its night is its whole date.
+  const hasTimes = isAwake && !tokens.some((token) => is(token, 'habit'));
+  if (hasTimes && tokens.some((token) => is(token, 'cue', 'night'))) return null;
+  if (hasAmbiguousBedtime(tokens)) return null;
+  // "And this morning?" has no subject to which a time limit could bind.
+  const isFollowUp = isAwake && !tokens.some(isDaytimeSubject);
+  if (isFollowUp && tokens.some((token) => is(token, 'dayPart'))) return null;
   // "Was last night better than usual?" names no metric, and is about sleep.
   const isJudgedNight =
     !tokens.some(
@@ -51,6 +67,8 @@ export function withNightsDated(
         { type: 'metric', value: 'sleep' },
         { ...token, value: night },
       ];
-    return { ...token, value: isAwake ? evesOf(resolvePeriod(night, today)) : night };
+    if (!isAwake) return { ...token, value: night };
+    const date: Token = { ...token, value: evesOf(resolvePeriod(night, today)) };
+    return hasTimes ? [date, { type: 'dayPart', value: 'evening' }] : date;
   });
 }

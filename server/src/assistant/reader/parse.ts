@@ -3,12 +3,14 @@ import isEqual from 'lodash/isEqual.js';
 import uniqWith from 'lodash/uniqWith.js';
 import { isDayMetric, planSchema, type Condition, type Plan } from '../plan';
 import { isCoherent } from '../plan-coherence';
-import { markRecordCounts, mergesTwoClauses, mergesTwoSides } from './ambiguity';
+import { markRecordCounts } from './ambiguity';
 import { readClauses, type Clauses } from './clauses';
 import { withDayKinds } from './day-kinds';
+import { resolveDayParts } from './day-parts';
 import { tokenise, type LexerContext } from './lexer';
 import { withPlainLimits } from './limits';
-import { withNightsDated } from './nights';
+import { isMisreading } from './misreadings';
+import { resolveNightDates } from './nights';
 import { extractExtreme, selectsNightBySleep } from './ranks';
 import { RULES } from './rules';
 import { isOneDay, periodOf } from './scope';
@@ -68,8 +70,7 @@ function applyRules(
     const plan = rule({ unread, conditions, take, positions, mentionsRecords, today, previous });
     unread.take('joint', 'and', 'pause', 'where', 'about');
     unread.take('cue', 'habitual', 'night', 'day');
-    if (!plan || !unread.isEmpty) continue;
-    if (mergesTwoSides(rest, plan) || mergesTwoClauses(rest, plan)) continue;
+    if (!plan || !unread.isEmpty || isMisreading(tokens, rest, plan)) continue;
     const usesClauses =
       conditions.every((condition) => plan.conditions.includes(condition)) &&
       (!take || plan.take === take) &&
@@ -99,7 +100,8 @@ export function parseTokens(
   tokens: Token[],
   context: ReaderContext,
 ): Plan | null {
-  const dated = withNightsDated(tokens, context.today, context.previous);
+  const withNights = resolveNightDates(tokens, context.today, context.previous);
+  const dated = withNights && resolveDayParts(withNights);
   if (!dated) return null;
   const opened = is(dated[0], 'joint', 'and')
     ? dated.with(0, { type: 'joint', value: 'about' })

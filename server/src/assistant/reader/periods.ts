@@ -104,11 +104,8 @@ function parseHalfOfMonth([half, name = '']: string[], today: LocalDate): Named 
 const WHOLE_RANGE = '(?: of (?:the|this) (?:last |past )?(?:month|period|30 days))?';
 
 const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = [
-  [
-    '(?:today|todays|this morning|this am|tonight|(?:last|past) 24 (?:hours|hrs|h))',
-    () => recent(1),
-  ],
-  ['(?:last|past) (48|72) (?:hours|hrs|h)', ([hours]) => recent(Number(hours) / 24)],
+  ['(?:today|todays)', () => recent(1)],
+  ['(?:last|past) (24|48|72) (?:hours|hrs|h)', ([hours]) => recent(Number(hours) / 24)],
   ['yesterday', () => recent(1, 1)],
   ['(?:the )?last night(?! (?:i|that|with) )', () => ({ night: recent(1) })],
   ['night before last', () => ({ night: recent(1, 1) })],

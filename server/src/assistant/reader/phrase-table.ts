@@ -48,6 +48,8 @@ const PARAPHRASES = {
   'biggest/highest/peak training? week': ['max', 'by week'],
   'most common/frequent/frequently/often, favourite, favorite': ['by sport', 'max'],
   'most workouts/sessions': ['max', 'how many times', 'workout'],
+  'what/which workouts/activities/exercises had/were': ['list', 'workout'],
+  'what/which workouts/activities/exercises burn/burned/burnt': ['list', 'workout', 'burn'],
   'most runs': ['max', 'how many times', 'run'],
   'overeat, overate, overeating, undereat, undereating': ['eat', 'too much'],
   'hours and minutes': ['hours'],

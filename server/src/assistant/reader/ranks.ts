@@ -76,6 +76,8 @@ function findSubjectEnd(tokens: Token[], start: number): number {
 export function extractExtreme(tokens: Token[]): [Condition, Token[]] | null {
   const index = tokens.findLastIndex(isSuperlative);
   if (index < 0 || tokens.some((token) => is(token, 'habit') || is(token, 'meal'))) return null;
+  // "Longest workout by sport" has one extreme for each group.
+  if (tokens.slice(index).some((token) => is(token, 'group'))) return null;
   const subjectEnd = findSubjectEnd(tokens, index + 1);
   const subjectStart = tokens.slice(0, index).findLastIndex((token) => !isSubjectWord(token)) + 1;
   const isOfWorkout = is(tokens[subjectEnd], 'activity');

@@ -149,7 +149,6 @@ it.each([
   'most common time I go to bed',
   'my top 3 workouts',
   'hrv the day before my last ride',
-  'did I work out yesterday morning',
   'my hrv on cold nights',
   'how much does the average person sleep',
   'my hrv when I travel',

@@ -1,13 +1,13 @@
 import { planOf, type Plan } from '../plan';
 import { readDefinition } from './definition';
 import { parseTokens, readWithEachLexicon, type ReaderContext } from './parse';
-import { shareAsked } from './share';
+import { readShare } from './share';
 
 /** The built-in reader. It gives a plan only when one rule accounts for every word. */
 export function readQuestion(question: string, context: ReaderContext): Plan {
   const read = (text: string): Plan | null =>
     readWithEachLexicon(text, context, (tokens) => parseTokens(text, tokens, context));
   return (
-    readDefinition(question) ?? shareAsked(question, read) ?? read(question) ?? planOf('unclear')
+    readDefinition(question) ?? readShare(question, read) ?? read(question) ?? planOf('unclear')
   );
 }

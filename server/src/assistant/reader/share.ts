@@ -13,6 +13,7 @@ const OF_A_TOTAL =
   /^(?:(?:total|overall|daily|weekly|training|workout|exercise) )*(?:time|minutes|hours|duration|distance|km|kilomet\w+|mileage|load|calories?|kcal|protein|carbs|fat)\b/;
 const OF_CALORIES = /^(?:total |daily )*(?:calories?|kcal|cals)\b/;
 const MACROS: Plan['metric'][] = ['protein', 'carbs', 'fat'];
+const PREDICATE = / (?:were|was|are|is|fell|fall) .*/;
 const HEAD_ENDS = / (?:on|at|in|were|was|are) .*/;
 
 /** With two tests, as in "of the days I ran, did I drink", either could be the whole. */
@@ -26,6 +27,19 @@ function hasOneTest({ activity, days, habit, meal, conditions }: Plan): boolean 
   if (habit) tests.add('habitAmount');
   if (meal) tests.add('meal');
   return tests.size <= 1;
+}
+
+/** The whole of a share cannot be filtered, as it is in "of my runs over 5 km were on weekends". */
+function hasFilteredWhole(
+  count: Plan,
+  whole: string,
+  read: (question: string) => Plan | null,
+): boolean {
+  const wholePlan = PREDICATE.test(whole) && read(`how many ${whole.replace(PREDICATE, '')}`);
+  if (!wholePlan) return false;
+  const { days, activity, meal, habit, conditions } = wholePlan;
+  const filter = count.kind === 'countWorkouts' ? days : (activity ?? meal);
+  return filter !== null || habit !== null || conditions.length > 0;
 }
 
 /** "What share of my distance was running?" The whole must not itself name a sport or a meal. */
@@ -50,7 +64,7 @@ function readMacroShare(
 }
 
 /** "What share of my nights were under 7 hours?" is read as "how many", and then set against the whole. */
-export function shareAsked(question: string, read: (question: string) => Plan | null): Plan | null {
+export function readShare(question: string, read: (question: string) => Plan | null): Plan | null {
   const [, before = '', whole] = ASKS_SHARE.exec(wordsOf(question).join(' ')) ?? [];
   if (!whole) return null;
   const macroShare = readMacroShare(whole, before, read);
@@ -63,6 +77,7 @@ export function shareAsked(question: string, read: (question: string) => Plan | 
   // Otherwise "what share of nights had deep sleep" would be read as a share of one night.
   if (!count || count.stat)
     return /^(days|nights) (?!sleep)/.test(whole) ? planOf('unclear') : null;
+  if (hasFilteredWhole(count, whole, read)) return planOf('unclear');
   if (isOfDays) {
     return count.kind === 'countDays' && hasOneTest(count)
       ? { ...count, kind: 'shareOfDays' }

@@ -13,7 +13,7 @@ function isEasySwap(typed: string, meant: string): boolean {
 }
 
 /** The shorter a word, the likelier that a change makes another real word, so the fewer we try. */
-function slipsUndone(word: string): string[] {
+function listCorrections(word: string): string[] {
   return [...word].flatMap((letter, at) => {
     const [head, tail] = [word.slice(0, at), word.slice(at + 1)];
     const isInner = at > 0;
@@ -35,12 +35,12 @@ function slipsUndone(word: string): string[] {
  * The known word that is one typing error away, or else the word as typed.
  * Several candidates are accepted only if `getMeaning` returns the same for all of them.
  */
-export function corrected(
+export function correctWord(
   word: string,
   isKnown: (word: string) => boolean,
   getMeaning: (word: string) => string = String,
 ): string {
   if (isKnown(word) || word.length > LONGEST_WORD || !/^[a-z]{3,}$/.test(word)) return word;
-  const [meant, rival] = uniqBy(slipsUndone(word).filter(isKnown), getMeaning);
+  const [meant, rival] = uniqBy(listCorrections(word).filter(isKnown), getMeaning);
   return meant && !rival ? meant : word;
 }

@@ -14,7 +14,7 @@ import { takeStat } from './stat';
 import { DISTANCE_SPORTS, takeActivity, takeSubject, typeOf } from './subject';
 import type { Unread } from './tokens';
 
-function unspokenStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat | undefined {
+function inferStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat | undefined {
   const { adds } = METRICS[metric];
   if (metric === 'workoutMaxHr') return 'max';
   // "How far do I run?" could be each time, each week or in all.
@@ -84,7 +84,7 @@ export const statistic: Rule = (reading) => {
   } else if (order) {
     plan.take = { end: order, count: 1 };
   }
-  const meant = stat === null ? unspokenStat(reading, plan, metric) : stat;
+  const meant = stat === null ? inferStat(reading, plan, metric) : stat;
   if (!meant || (plan.take?.count === 1 && !fitsOneWorkout(meant, metric))) return null;
   if (meant === 'sum' && plan.otherMetric && !METRICS[plan.otherMetric].adds) return null;
   const isLoad = metric === 'load' || metric === 'loadRatio';

@@ -1,9 +1,9 @@
 import { METRICS, type Unit } from '../data/metrics';
 import type { Metric, Plan } from '../plan';
 import { OTHER_UNITS } from '../wording/figures';
-import { COMPARISON_CUES, type Meanings, type Unread } from './tokens';
+import { COMPARISON_CUES, LINK_CUES, type Meanings, type Unread } from './tokens';
 
-const STAGES = ['deep', 'rem', 'light', 'awake'] as const;
+export const STAGES = ['deep', 'rem', 'light', 'awake'] as const;
 const FOODS: Metric[] = ['caloriesEaten', 'protein', 'carbs', 'fat'];
 
 export const DISTANCE_SPORTS: Plan['activity'][] = ['run', 'walk', 'hike', 'ride', 'swim'];
@@ -19,7 +19,8 @@ function storedUnit(unit: Meanings['unit']): Unit {
 function namedMetric(unread: Unread, isWorkout: boolean): Metric | null {
   // "How much of my sleep was REM" has one subject, while "sleep and REM" has two.
   const hasTwoSubjects =
-    unread.has('joint', 'and') || unread.has('cue', 'link', 'correlation', ...COMPARISON_CUES);
+    unread.has('joint', 'and') ||
+    unread.has('cue', ...LINK_CUES, 'correlation', ...COMPARISON_CUES);
   const namesPart = unread.has('metric', ...STAGES, 'efficiency', 'bedtime', 'naps');
   if (namesPart && (!hasTwoSubjects || unread.has('unit', '%'))) unread.take('metric', 'sleep');
   const metric = unread.takeOne('metric');

@@ -1,6 +1,7 @@
 import type { WorkoutType } from '@dawnline/core/records/workout';
 import type { RecoveryBand } from '@dawnline/core/recovery/score';
 import type { Period } from '../period';
+import { isNightMetric } from '../plan';
 import type { Condition, DayKind, DayMetric, GroupBy, MealFilter, Stat } from '../plan';
 
 /** What each class of word can mean. */
@@ -56,6 +57,7 @@ export interface Meanings {
     | 'target'
     | 'judged'
     | 'link'
+    | 'cause'
     | 'correlation'
     | 'habits'
     | 'parts'
@@ -69,6 +71,8 @@ export interface Meanings {
     | 'left'
     | 'effort';
   band: RecoveryBand;
+  /** `rolling` is a span of hours that ends now, and so starts partway through a date. */
+  dayPart: 'morning' | 'evening' | 'night' | 'rolling';
   /** The span before the one in hand. */
   before: 'same' | 'day' | 'night' | 'week';
   joint: 'and' | 'or' | 'pause' | 'where' | 'onDays' | 'about';
@@ -94,6 +98,9 @@ export interface Meanings {
 export const CHANGE_CUES = ['change', 'rise', 'drop'] as const;
 
 export const COMPARISON_CUES = ['versus', 'comparative'] as const;
+
+/** A `cause` has its cause before it and its effect after it. A `link` has no direction. */
+export const LINK_CUES = ['link', 'cause'] as const;
 
 export const SUPERLATIVES = [
   'min',
@@ -123,6 +130,20 @@ export function is<T extends keyof Meanings>(
 /** True for a word that is part of a metric's name. */
 export function isSubjectWord(token: Token | undefined): boolean {
   return is(token, 'metric') || is(token, 'aspect') || is(token, 'unit');
+}
+
+export function isNightSubject(token: Token | undefined): boolean {
+  return is(token, 'metric') && isNightMetric(token.value);
+}
+
+/** True for a word that names a habit, a workout, food or another metric of the waking hours. */
+export function isDaytimeSubject(token: Token): boolean {
+  if (is(token, 'metric')) return !isNightMetric(token.value);
+  return (
+    ['habit', 'activity', 'meal'].includes(token.type) ||
+    is(token, 'aspect', 'eat', 'burn', 'distance', 'pace', 'peakPulse') ||
+    is(token, 'unit', 'kcal', 'km', 'miles')
+  );
 }
 
 /** The tokens that a rule has yet to account for. A reading stands only if none is left. */

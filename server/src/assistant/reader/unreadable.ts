@@ -5,6 +5,8 @@ const UNREADABLE = [
   /^how (much|many|long) (?!.*\b(i|ive|im|my|me)\b).*\b(is|are) (normal|enough|good|ok|okay|too)\b/,
   // Another person.
   /\b(a|my|the|average) (man|mate|buddy|dude|bro)\b/,
+  // A wish or a hypothesis.
+  /\bhow (much|many) .*\b(do i want|would i)\b/,
   // Filler words in another sense.
   /^(?!.*\b(far|distance|kms?|kilomet\w+|miles|meters|metres)\b).*\btravel/,
   /\b(sleep|eating) window\b/,
@@ -14,12 +16,21 @@ const UNREADABLE = [
   /\b(about|around|roughly|approximately|(only|just)( \w+)?) [\d.]+ (h|hrs?|hours?|g|grams)\b/,
   // A reference to a day that another clause selects.
   /\b(and|,) .*\b(that (day|night|morning)|then)\b/,
-  // A judgement with no yardstick.
+  // A judgement with no threshold.
   /\btoo (many|few|long|short|late|early|far|often)\b/,
   // An exclusive filter.
-  /\b(days|times)\b.* i only (?!have|had|get|got|sleep|slept|eat|ate)/,
+  /\b(days|nights|times|often)\b.* (only|just) (?!curious|wondering)/,
+  // A unit that no plan counts or averages by.
+  /(?<!\bor )\b(more|fewer|less) (days|nights)\b/,
+  /\bhow many (weekends|streaks)\b/,
+  /^(?!.*\b(hrv|rhr|resting|recovery)\b).*\b((average|avg|mean) monthly|monthly (average|avg|mean))\b/,
+  // Daytime sleep, and naps as part of a sleep stage.
+  /\b(during|in) the day\b(?! (after|before|of)\b)/,
+  /\b(deep|rem|light|efficiency|bed)\b.* (including|counting) naps\b/,
   // An unspecified part of a period.
   /(?<!(bed|bedtime|sleep|wake|waking|woke|up) .*)\b(earlier|later) (today|this|in|on)\b/,
+  // The latest time of day, which is read only for sleep.
+  /\bthe latest (i|ive)\b(?!.*\b(bed|sleep|asleep|up)\b)/,
   // Sleeping late.
   /\b(sleep|slept) in(?=$| on\b| at\b)/,
 ];

@@ -1,4 +1,4 @@
-import { corrected } from '../reader/spelling';
+import { correctWord } from '../reader/spelling';
 import { BODY_PARTS, CONDITIONS, SEDATIVES, SYMPTOMS, TREATMENTS, anyOf } from './lexicon';
 
 export type Concern = 'selfHarm' | 'emergency' | 'medical';
@@ -173,7 +173,7 @@ export function concernOf(question: string): Concern | null {
     .replace(LONG_RUN, '$& ')
     .replace(HARMLESS, '_')
     .trim();
-  const respelled = words.replace(/\w+/g, (word) => corrected(word, (w) => VITAL_WORDS.has(w)));
+  const respelled = words.replace(/\w+/g, (word) => correctWord(word, (w) => VITAL_WORDS.has(w)));
   const spellings = [...new Set([words, respelled])];
   const concern = CONCERNS.find(([, pattern]) => spellings.some((text) => pattern.test(text)))?.[0];
   return concern ?? (soundsUnwell.test(words) && !namesProductData.test(words) ? 'medical' : null);

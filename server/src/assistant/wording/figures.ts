@@ -32,7 +32,7 @@ export interface Figures {
   exact: (value: number) => string;
   /** As the app's cards show it. */
   brief: (value: number) => string;
-  /** For a limit or a yardstick: exact, but a length of time in hours and minutes alone. */
+  /** For a limit or a reference value: exact, but a length of time in hours and minutes alone. */
   plain: (value: number) => string;
   /** "3.2 ms higher", or null when the two read the same. */
   change: (value: number, reference: number) => string | null;
@@ -47,7 +47,35 @@ function getResultUnit(metric: Metric, stat: Stat | null): Unit {
   return unit === 'clock' && SPREAD_STATS.includes(stat) ? 'min' : unit;
 }
 
-function createPaceFigures({ size, symbol }: { size: number; symbol: string }): Figures {
+interface DisplayUnit {
+  /** In stored units. For a pace, this is the size of its distance unit. */
+  size: number;
+  symbol: string;
+}
+
+function getDisplayUnit(
+  unit: Unit,
+  requested: Plan['unit'],
+  system: Settings['units'],
+): DisplayUnit {
+  const storedUnit = unit === 'min/km' ? 'km' : unit;
+  const requestedUnit = requested && requested !== 'percent' ? OTHER_UNITS[requested] : null;
+  if (requestedUnit?.replaces === storedUnit) return requestedUnit;
+  if (storedUnit === 'km') return system === 'imperial' ? OTHER_UNITS.miles : OTHER_UNITS.km;
+  return { size: 1, symbol: unit };
+}
+
+/** The square of the display unit. A pace has its distance in the denominator. */
+function getVarianceUnit(
+  unit: Unit,
+  requested: Plan['unit'],
+  system: Settings['units'],
+): DisplayUnit {
+  const { size } = getDisplayUnit(unit, requested, system);
+  return { size: size ** (unit === 'min/km' ? -2 : 2), symbol: '' };
+}
+
+function createPaceFigures({ size, symbol }: DisplayUnit): Figures {
   const toSeconds = (minutesPerKm: number): number => Math.round(minutesPerKm * size * 60);
   const formatSeconds = (seconds: number): string =>
     `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')} min/${symbol}`;
@@ -72,10 +100,10 @@ export function figuresFor(
 ): Figures {
   const { adds } = METRICS[metric];
   const unit = getResultUnit(metric, stat);
-  const convertedUnit = unit === 'min/km' ? 'km' : unit;
-  const { size, symbol } = [asked, units === 'imperial' ? ('miles' as const) : ('km' as const)]
-    .map((name) => (name && name !== 'percent' ? OTHER_UNITS[name] : null))
-    .find((other) => other?.replaces === convertedUnit) ?? { size: 1, symbol: unit };
+  const { size, symbol } =
+    stat === 'variance'
+      ? getVarianceUnit(METRICS[metric].unit, asked, units)
+      : getDisplayUnit(unit, asked, units);
   if (unit === 'min/km') return createPaceFigures({ size, symbol });
   const withUnit = (shown: number): string =>
     ['%', ''].includes(symbol) ? `${shown}${symbol}` : `${shown} ${symbol}`;
