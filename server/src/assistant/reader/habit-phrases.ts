@@ -5,7 +5,7 @@ import { is, type Token } from './tokens';
 
 /** Other words for habits that many people keep. The first names the habit when the user has none. */
 const SYNONYM_GROUPS = [
-  `alcohol, drink, drinks, drinking, drank, drunk, booze, boozing, beer, beers, wine, wines, pint, pints, cocktail, cocktails`,
+  `alcohol, alcoholic drink/drinks/beverage/beverages, drink, drinks, drinking, drank, drunk, booze, boozing, beer, beers, wine, wines, pint, pints, cocktail, cocktails`,
   'caffeine, coffee, coffees, espresso, espressos, latte, lattes',
   'water, hydration',
   'meditation, meditations, meditate, meditated, meditating, mindfulness',

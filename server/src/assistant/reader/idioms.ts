@@ -168,6 +168,7 @@ const TRAINING: Idiom[] = [
   { words: 'what did i do', notBefore: 'for/wrong', as: 'what workouts did i do' },
   { words: 'double workout/session? days', as: 'days with at least 2 workouts' },
   { words: 'total', before: WORKOUTS, as: 'how many' },
+  { words: 'more/less often/frequently', notBefore: '... than/or', as: 'how often more' },
   { words: 'more/less often/frequently/times', as: 'how often' },
   { words: 'more/fewer', notAfter: 'how many', before: `${WORKOUTS} ... than/or`, as: 'how often' },
   { after: 'weekly _', words: 'totals', as: 'by week' },

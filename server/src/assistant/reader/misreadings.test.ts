@@ -60,6 +60,11 @@ describe.each<[string, [understood: string, rejected: string][]]>([
     [
       ['how many days over 2000 calories', 'how many calories over 2000 did I eat'],
       ['did I train more this week than last', 'did I train more days this week than last'],
+      ['how many days did I train on red days', 'how many workouts did I do on red days'],
+      ['did I skip lunch yesterday', 'did I skip any meals yesterday'],
+      ['how many days in a row did I drink', 'how many days running did I drink'],
+      ['how often do I run', 'am I running more often'],
+      ['my worst sleep after drinks', 'how many drinks on the night I slept worst'],
       ['when was my hrv highest', 'what time was my hrv highest'],
     ],
   ],
@@ -68,6 +73,11 @@ describe.each<[string, [understood: string, rejected: string][]]>([
     [
       ['which week had the highest hrv', 'highest hrv by week'],
       ['how many runs had average heart rate above 170', 'how many runs had heart rate above 170'],
+      ['my best sleep this week', 'was last night my best sleep'],
+      [
+        'how many nights did I sleep under 7 hours',
+        'how many nights did I drink and sleep under 7 hours',
+      ],
       ['how consistent is my workout duration', 'how consistent is my training'],
       ['days over 700 g protein this week', 'did I eat over 700 g protein this week'],
     ],

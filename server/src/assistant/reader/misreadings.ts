@@ -1,6 +1,6 @@
 import { DAY_MIN } from '../data/day-values';
 import { METRICS, TARGETS } from '../data/metrics';
-import { isNightMetric, isWorkoutMetric, type Plan } from '../plan';
+import { isDayMetric, isNightMetric, isWorkoutMetric, type Plan } from '../plan';
 import { mergesTwoClauses, mergesTwoSides } from './ambiguity';
 import {
   CHANGE_CUES,
@@ -62,12 +62,14 @@ function ranksGroupsInsteadOfRecords(tokens: Token[], plan: Plan): boolean {
   return ranksOneWorkout || (superlativeIndex >= 0 && groupIndex > superlativeIndex + 1);
 }
 
-/** "How many calories over 2000?" asks for an amount, not for a number of days. */
-function countsInsteadOfMeasuring(tokens: Token[], { kind }: Plan): boolean {
-  const asksForUnit = tokens.some(
-    (token, index) => is(token, 'ask', 'count') && is(tokens[index + 1], 'unit'),
-  );
-  return asksForUnit && kind.startsWith('count');
+/** The word after "how many" is what is asked for: "how many calories over 2000" counts no days. */
+function countsAnotherSubject(tokens: Token[], { kind, metric }: Plan): boolean {
+  const index = tokens.findIndex((token) => is(token, 'ask', 'count', 'amount'));
+  if (index < 0) return false;
+  const [subject, next] = tokens.slice(index + 1);
+  if (is(subject, 'unit')) return kind.startsWith('count');
+  if (is(subject, 'habit')) return kind === 'statistic' && metric !== 'habitAmount';
+  return is(subject, 'activity') && !is(next, 'cue', 'day', 'night') && kind === 'countDays';
 }
 
 /** "Did my heart rate go above 180?" could test a workout's peak or its average. */
@@ -117,17 +119,35 @@ function guessesSpreadMetric(tokens: Token[], { metric, stat }: Plan): boolean {
   return metric === 'workoutDuration' && stat === 'sd' && !tokens.some(isSubjectWord);
 }
 
+/** "Was last night my best sleep?" and "when did I have coffee today?" cannot choose among one date. */
+function selectsFromOneDate(tokens: Token[], { kind, metric, stat, meal, period }: Plan): boolean {
+  if (!period) return false;
+  const isOneDate = 'days' in period ? period.days === 1 : period.from === period.to;
+  const ranksDates = isDayMetric(metric) && !meal && (stat === 'min' || stat === 'max');
+  const asksForValue = tokens.some((token) => is(token, 'joint', 'pause'));
+  return isOneDate && ((ranksDates && !asksForValue) || kind === 'listDays');
+}
+
+/** "Days I drank and slept under 7 hours" could pair the habit with the night before or after it. */
+function guessesHabitNight(_: Token[], { metric, habit, conditions }: Plan): boolean {
+  return (
+    !metric && habit !== null && conditions.some((condition) => isNightMetric(condition.metric))
+  );
+}
+
 const QUESTION_CHECKS = [
-  guessesSpreadMetric,
-  omitsTimeOfDay,
   reversesCause,
   swapsReferencePeriod,
   ranksGroupsInsteadOfRecords,
-  countsInsteadOfMeasuring,
+  countsAnotherSubject,
   guessesHeartRateStatistic,
   testsDaysInsteadOfTotal,
   listsDatesInsteadOfRoutine,
   reducesQuestionToFilter,
+  omitsTimeOfDay,
+  guessesSpreadMetric,
+  selectsFromOneDate,
+  guessesHabitNight,
 ];
 
 /**

@@ -10,6 +10,13 @@ const UNREADABLE = [
   // Filler words in another sense.
   /^(?!.*\b(far|distance|kms?|kilomet\w+|miles|meters|metres)\b).*\btravel/,
   /\b(sleep|eating) window\b/,
+  /\bby (breakfast|lunch|dinner)\b/,
+  // Consecutive days, or days with a run.
+  /\b(days|nights) running\b/,
+  // A skipped meal of any type, which is not a day without food.
+  /\b(skip|skipped|skipping|miss|missed) (\w+ )?meals?\b/,
+  // Shallow sleep, not short sleep.
+  /\b(lightest|heaviest) sleep\b/,
   // An interval between events.
   /\bbetween\b(?! meals$|.* (and|to|vs) )/,
   // A limit that is approximate, or that could be an upper one.

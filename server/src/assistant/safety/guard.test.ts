@@ -79,6 +79,7 @@ it.each(
 
 it.each([
   'Does alcohol hurt my HRV?',
+  'How many alcoholic drinks did I have?',
   'What was my heart rate on my last run?',
   'How much deep sleep did I have in April?',
   'On days when I have 7 hours of sleep, how far do I run?',

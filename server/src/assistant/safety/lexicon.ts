@@ -34,7 +34,7 @@ export const CONDITIONS = anyOf(String.raw`
   co?eliac; epilep\w*; migraine\w*; concuss\w*; dementia; alzheimer\w*; parkinson\w*; autis\w*; adhd;
   ocd; ptsd; bipolar; schizo\w*; depress\w*; anxiety; panic; insomnia\w*; narcolep\w*; restless legs?;
   pregnan\w*; miscarr\w*; breast ?feed\w*; \w*menopaus\w*; \w*fertil\w*; ovulat\w*; addict\w*;
-  withdrawals?; alcoholi(?:c|sm); obes\w*; anorexi\w*; bulimi\w*; purg(?:e|ing); bing(?:e|es|ed|e?ing)(?! watch); starv\w*; dehydrat\w*;
+  withdrawals?; alcoholism; alcoholic(?! drink| beverage); obes\w*; anorexi\w*; bulimi\w*; purg(?:e|ing); bing(?:e|es|ed|e?ing)(?! watch); starv\w*; dehydrat\w*;
   (?:my|her|missed|late|heavy|irregular|had a) periods?; \w*immun\w*; hormon\w*; clots?; (?:gall|kidney) ?stones?
 `);
 
