@@ -66,7 +66,7 @@ export const log = {
   editor: {
     editTitle: 'Edit meal',
     name: 'Name',
-    namePlaceholder: 'What did you eat?',
+    namePlaceholder: 'What you ate',
     nameMissing: 'Give the meal a name.',
     type: 'Meal type',
     date: 'Day',
