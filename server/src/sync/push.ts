@@ -14,7 +14,7 @@ export const push = implement(syncRoutes.push, async ({ services, user, body }) 
   const screened = screenPush(body.changes);
   const outcome = await writeRecords(services, user.id, async (writer) => {
     const hadMissedNothing = body.cursor === writer.version;
-    const stored = await writer.storedFor(screened.candidates);
+    const stored = await writer.readStoredRecords(screened.candidates);
     const settled = settlePush(screened, stored, writer.now);
     const { writes, corrections, refused } = await withHabitsMerged(settled, {
       habits: () => readRecordsWhere(writer.tx, user.id, 'habits', sql`true`),
@@ -23,7 +23,7 @@ export const push = implement(syncRoutes.push, async ({ services, user, body }) 
     });
     // A merge also rewrites rows that were not pushed.
     const mayHaveMerged = corrections.habits ?? corrections.habitEntries;
-    await writer.put(writes, mayHaveMerged ? await writer.storedFor(writes) : stored);
+    await writer.put(writes, mayHaveMerged ? await writer.readStoredRecords(writes) : stored);
     return { corrections, refused, cursor: hadMissedNothing ? writer.version : body.cursor };
   });
   return { ...outcome, serverTime: services.now() };

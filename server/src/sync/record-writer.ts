@@ -36,7 +36,7 @@ class RecordWriter {
 
   /** Stamps and stores the drafts that differ from what is stored. An invalid one throws. */
   async save(drafts: Drafts): Promise<void> {
-    const stored = await this.storedFor(drafts);
+    const stored = await this.readStoredRecords(drafts);
     const changes: Changes = {};
     const replaced: Changes = {};
     for (const collection of COLLECTIONS) {
@@ -62,7 +62,7 @@ class RecordWriter {
   }
 
   /** The stored rows, tombstones too, that have the ids of these records. */
-  storedFor(records: Drafts): Promise<Changes> {
+  readStoredRecords(records: Drafts): Promise<Changes> {
     const filters: RecordFilters = {};
     for (const collection of COLLECTIONS) {
       const ids = records[collection]?.map(({ id }) => id);

@@ -19,7 +19,7 @@ function getInputDates(collection: keyof SummaryRecords, range: DateRange): Date
   return collection === 'meals' ? range : inputRange(range);
 }
 
-function liveAfter<T extends Envelope>(stored: T[] = [], changed: T[] = []): T[] {
+function mergeLiveRecords<T extends Envelope>(stored: T[] = [], changed: T[] = []): T[] {
   return [...indexById([...stored, ...changed]).values()].filter(({ deleted }) => !deleted);
 }
 
@@ -42,10 +42,13 @@ export async function summaryInputsAfter(
     const records: SummaryRecords = {};
     for (const collection of SUMMARY_COLLECTIONS) {
       const dates = getInputDates(collection, range);
-      const live = liveAfter<RecordOf<typeof collection>>(stored[collection], changes[collection]);
+      const live = mergeLiveRecords<RecordOf<typeof collection>>(
+        stored[collection],
+        changes[collection],
+      );
       Object.assign(records, { [collection]: live.filter(({ date }) => isInRange(date, dates)) });
     }
-    const settings = settingsFrom(liveAfter(stored.settings, changes.settings));
+    const settings = settingsFrom(mergeLiveRecords(stored.settings, changes.settings));
     inputs.push({ range, settings, records });
   }
   return inputs;
