@@ -69,6 +69,11 @@ export function rangeBefore(range: DateRange): DateRange {
   return lastDays(dayCount(range), addDays(range.from, -1));
 }
 
+/** The later half of `range`, rounded down to whole dates and at least one date long. */
+export function getSecondHalf(range: DateRange): DateRange {
+  return lastDays(Math.max(1, Math.floor(dayCount(range) / 2)), range.to);
+}
+
 /** The days that led into the nights of these dates. */
 export function evesOf({ from, to }: DateRange): DateRange {
   return { from: addDays(from, -1), to: addDays(to, -1) };

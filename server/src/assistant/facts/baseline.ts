@@ -1,5 +1,6 @@
 import { ACUTE_DAYS, CHRONIC_DAYS, loadStatus } from '@dawnline/core/load/training-load';
 import type { LoadStatus } from '@dawnline/core/load/training-load';
+import { REFERENCE_SLEEP_MIN } from '@dawnline/core/recovery/score';
 import { addDays, lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/days';
 import { BASELINE_DAYS, MIN_BASELINE_VALUES, baselineOf } from '@dawnline/core/vitals/baseline';
 import { mean } from 'simple-statistics';
@@ -23,6 +24,8 @@ const LOAD_VERDICTS: Record<LoadStatus, string> = {
   rising: 'so your training is rising',
   spiking: 'so your training is rising sharply',
 };
+
+const BASELINE_NOTE = 'Your baseline is your own average, not a recommended amount.';
 
 export function findLoad(data: UserData, date: LocalDate): Finding {
   const summary = summaryOn(data, date);
@@ -99,17 +102,27 @@ export function findAgainstBaseline(data: UserData, plan: MetricPlan): Finding {
   const asShown = METRICS[metric].unit === 'min' ? Math.round : Number;
   const against = (reference: number, name: string): string => {
     const change = figures.change(asShown(value), asShown(reference));
-    return `That is ${change ? `${change} than` : 'the same as'} your ${name} of ${figures.plain(reference)}`;
+    return `${change ? `${change} than` : 'the same as'} your ${name} of ${figures.plain(reference)}`;
   };
   if (targetSetting) {
-    const facts = [`${against(data.settings[targetSetting], 'daily target')}.`];
+    const facts = [`That is ${against(data.settings[targetSetting], 'daily target')}.`];
     return joined([current, answered({ facts })]);
   }
 
+  // A baseline cannot say whether sleep is enough, since it may itself be too short.
+  const referenceFacts =
+    metric === 'sleep'
+      ? [`Your sleep was ${against(REFERENCE_SLEEP_MIN, 'recovery score’s mark')}.`]
+      : [];
   const prior = readDays(data, metric, baselineRange(range.from), range);
   const baseline = baselineOf(valuesOf(prior.points));
-  if (!baseline) return joined([current, answered({ notes: [stillBuilding(prior)] })]);
+  if (!baseline)
+    return joined([current, answered({ facts: referenceFacts, notes: [stillBuilding(prior)] })]);
   const place = Math.abs(value - baseline.mean) <= baseline.sd ? 'inside' : 'outside';
-  const facts = [`${against(baseline.mean, 'baseline')}, ${place} your usual range.`];
-  return joined([current, answered({ facts, sources: [prior.source] })]);
+  const facts = [
+    `That is ${against(baseline.mean, 'baseline')}, ${place} your usual range.`,
+    ...referenceFacts,
+  ];
+  const notes = METRICS[metric].unit === 'min' ? [BASELINE_NOTE] : [];
+  return joined([current, answered({ facts, notes, sources: [prior.source] })]);
 }

@@ -7,6 +7,7 @@ import type { Measured } from '../data/select';
 import type { UserData } from '../data/user-data';
 import { isOccasional, isWorkoutMetric, type MetricPlan } from '../plan';
 import { dateText } from '../wording/dates';
+import { activityName } from '../wording/phrases';
 import { formatValue } from '../wording/values';
 
 /** "Longest run" may mean duration or distance, so the extreme by distance is stated too. */
@@ -48,6 +49,8 @@ export function getSupportingFacts(data: UserData, plan: MetricPlan, measured: M
   const values = valuesOf(measured.points);
   const format = (value: number): string => formatValue(data, { ...plan, stat: null }, value);
   if (stat === 'range') return [`It ranged from ${format(min(values))} to ${format(max(values))}.`];
+  if (isWorkoutMetric(metric) && measured.workouts.length === 0)
+    return [`No matching ${activityName(plan.activity)} was recorded.`];
   if (isWorkoutMetric(metric)) return describeDistanceExtreme(data, plan, measured);
   if (plan.meal || values.length === 0) return [];
   if (stat === 'min' && metric in TARGETS) return describeLowestCompleteDay(data, plan, measured);

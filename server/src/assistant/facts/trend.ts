@@ -1,11 +1,11 @@
-import { addDays, lastDays } from '@dawnline/core/time/days';
+import { addDays } from '@dawnline/core/time/days';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import { METRICS } from '../data/metrics';
 import { habitSource, readHabit } from '../data/readings';
 import { measure, type Measured } from '../data/select';
 import { onlyDay, type UserData } from '../data/user-data';
-import { dayCount, isAnswerable, rangeBefore, resolvePeriod } from '../period';
+import { getSecondHalf, isAnswerable, rangeBefore, resolvePeriod } from '../period';
 import type { MetricPlan } from '../plan';
 import { dateText } from '../wording/dates';
 import { figuresFor, listed } from '../wording/figures';
@@ -40,9 +40,7 @@ function findWorstNight(data: UserData, plan: MetricPlan, measured: Measured): F
 /** The period against the one before, or where that is out of reach, its two halves. */
 export function findTrend(data: UserData, plan: MetricPlan): Finding {
   const range = resolvePeriod(plan.period, data.today);
-  const period = isAnswerable(rangeBefore(range), data.today)
-    ? range
-    : lastDays(Math.max(1, Math.floor(dayCount(range) / 2)), range.to);
+  const period = isAnswerable(rangeBefore(range), data.today) ? range : getSecondHalf(range);
   const comparison = findComparison(data, { ...plan, period });
   if (comparison.outcome !== 'answered') return comparison;
   const worst = findWorstNight(data, plan, measure(data, plan, period));

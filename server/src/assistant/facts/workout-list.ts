@@ -13,6 +13,7 @@ import { countWorkouts } from './counts';
 import type { Finding } from './finding';
 
 const MAX_WORKOUTS_ITEMISED = 10;
+const ITEM_LIMIT_NOTE = 'To see each workout, ask about fewer days.';
 
 function formatTotals(data: UserData, workouts: MergedWorkout[]): string[] {
   const km = sumBy(workouts, ({ distanceKm }) => distanceKm ?? 0);
@@ -21,7 +22,7 @@ function formatTotals(data: UserData, workouts: MergedWorkout[]): string[] {
   return km > 0 ? [time, distance] : [time];
 }
 
-/** Totals by sport, most frequent first. A few workouts of one sport are also itemised. */
+/** Totals by sport, most frequent first. Up to `MAX_WORKOUTS_ITEMISED` are also itemised. */
 export function listWorkouts(data: UserData, plan: Plan): Finding {
   const { range, workouts } = select(data, plan);
   const [first] = workouts;
@@ -32,13 +33,16 @@ export function listWorkouts(data: UserData, plan: Plan): Finding {
   });
   const filters = filterPhrase({ ...plan, take: null }, data.settings);
   const span = plan.take ? { from: first.date, to: workouts.at(-1)?.date ?? range.to } : range;
-  const items = workouts.map(
-    (workout) => `${formatTotals(data, [workout]).join(' for ')} on ${dateText(workout.date)}`,
-  );
-  const isItemised =
-    sports.length === 1 && items.length > 1 && items.length <= MAX_WORKOUTS_ITEMISED;
+  const items = workouts.map((workout) => {
+    const sport = sports.length > 1 ? ` (${activityName(workout.type)})` : '';
+    return `${formatTotals(data, [workout]).join(' for ')}${sport} on ${dateText(workout.date)}`;
+  });
+  const exceedsLimit = items.length > MAX_WORKOUTS_ITEMISED;
+  const isItemised = items.length > 1 && !exceedsLimit;
+  const countFinding = countWorkouts(data, plan);
   return {
-    ...countWorkouts(data, plan),
+    ...countFinding,
+    notes: [...(exceedsLimit ? [ITEM_LIMIT_NOTE] : []), ...countFinding.notes],
     facts: [
       `You recorded ${listed(sports)}${filters} ${whenText(span, data.today)}.`,
       ...(isItemised ? [`They were ${listed(items)}.`] : []),

@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { filledFields, type Plan } from '../plan';
-import { COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
+import { COMPARATIVES, COMPARISON_CUES, is, isSubjectWord, type Token } from './tokens';
 
 /** "How many runs" and "how many recovery days" are counts, unlike the amount of "how many km". */
 export function markRecordCounts(tokens: Token[]): Token[] {
@@ -8,7 +8,7 @@ export function markRecordCounts(tokens: Token[]): Token[] {
     if (!is(token, 'ask', 'count')) return token;
     const [next, afterNext] = tokens
       .slice(index + 1)
-      .filter((word) => !is(word, 'cue', 'comparative') && !is(word, 'stat', 'sum'));
+      .filter((word) => !is(word, 'cue', ...COMPARATIVES) && !is(word, 'stat', 'sum'));
     const precedesDays = is(afterNext, 'cue', 'day', 'night');
     if (is(next, 'metric') && precedesDays) return { type: 'ask', value: 'days' };
     const countsRecords =

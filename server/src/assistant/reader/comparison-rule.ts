@@ -57,12 +57,13 @@ function takeOtherSubject(
 function takeCues(unread: Unread): ComparisonCues {
   const namesReference = unread.has('cue', 'versus') || unread.has('op');
   const asksForValue = unread.has('ask', 'amount', 'count') || unread.has('joint', 'pause');
+  const isTrend = unread.has('cue', 'trend');
   const isChange = unread.took('cue', ...CHANGE_CUES);
   const hasOp = unread.took('op', '>', '<');
   const isVersus = unread.took('cue', ...COMPARISON_CUES) || hasOp;
   if (isChange || isVersus) unread.take('ask', 'amount', 'count');
   const isOpen = unread.took('ask', 'how', 'overview');
-  return { isChange, isVersus, isOpen, namesReference, asksForValue };
+  return { isChange, isTrend, isVersus, isOpen, namesReference, asksForValue };
 }
 
 /** "weekends or weekdays", "after workouts" */

@@ -4,7 +4,7 @@ import { isDayMetric, isNightMetric, isWorkoutCondition, planOf, type Metric } f
 import { takeMeasure } from './measure';
 import { takePeriod, type Rule } from './scope';
 import { takeActivity, takeSubject, typeOf } from './subject';
-import { COMPARISON_CUES, CHANGE_CUES, LINK_CUES } from './tokens';
+import { COMPARISON_CUES, CHANGE_CUES, LINK_CUES, is, type Token } from './tokens';
 
 /** "Does alcohol affect my HRV?", "Which habits hurt my sleep?", "Sleep with and without coffee" */
 export const readHabitEffect: Rule = ({ unread, today }) => {
@@ -58,8 +58,17 @@ export const readConditionEffect: Rule = (reading) => {
     : { ...measure, kind: 'conditionEffect', stat: 'mean' };
 };
 
+function isDurationWord(token: Token | undefined): boolean {
+  return (
+    is(token, 'aspect', 'time') ||
+    is(token, 'unit', 'hours', 'min') ||
+    is(token, 'cue', 'lengthComparative')
+  );
+}
+
 /** "Is my sleep related to my HRV?", "Does running affect my sleep?" */
 export const readRelation: Rule = ({ unread }) => {
+  const namesWorkoutDuration = unread.hasAdjacent('activity', isDurationWord);
   // "Hard training" has no limit, so it is read as more load.
   const isOfEffort = unread.took('cue', 'effort');
   if (isOfEffort && unread.took('days', 'workoutDays', 'afterWorkouts'))
@@ -74,7 +83,8 @@ export const readRelation: Rule = ({ unread }) => {
   const activity = takeActivity(unread);
   const habit = isCorrelation ? unread.takeOne('habit') : null;
   const metric = takeSubject(unread, false)?.metric;
-  const implied: Metric | null = activity && (activity === 'any' ? 'load' : 'workoutDuration');
+  const impliesLoad = activity === 'any' && !namesWorkoutDuration;
+  const implied: Metric | null = activity && (impliesLoad ? 'load' : 'workoutDuration');
   const otherMetric = habit
     ? 'habitAmount'
     : (takeSubject(unread, activity !== null)?.metric ?? implied);

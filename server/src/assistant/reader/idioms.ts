@@ -61,6 +61,9 @@ const REDUNDANT_WORDS: Idiom[] = [
   { after: 'last/past', words: 'comma? like/um/uh/er comma?', before: '#, few/couple', as: '' },
   { after: 'which/the/my/longest/shortest/last', words: '1', before: 'was/is/had, $', as: '' },
   { after: 'rate/rhr/hr/pulse/variability', words: 'reading', as: '' },
+  { after: `${NUTRIENT}/calorie/carb`, words: 'content', as: '' },
+  { words: 'overnight', before: 'hrv/rhr/resting/respiratory/breathing', as: '' },
+  { words: 'measurable/noticeable/real', before: 'effect/impact/difference/link', as: '' },
   { after: 'best/worst/longest/shortest night', words: 'of sleep', as: '' },
   { after: 'after', words: 'a few/couple of?', before: 'drinks/beers/coffees/glasses', as: '' },
   { after: 'what time ...', words: 'start/started/begin', notBefore: 'of', as: '' },
@@ -184,7 +187,7 @@ const TRAINING: Idiom[] = [
 const STREAKS: Idiom[] = [
   {
     after: 'longest',
-    words: 'consecutive/unbroken? run/stretch/sequence/string/spell',
+    words: 'consecutive/unbroken? run/stretch/sequence/string/spell/period',
     before: 'of consecutive/rest? days/nights, without, with no',
     as: 'streak',
   },
@@ -237,6 +240,12 @@ const STATISTICS: Idiom[] = [
 ];
 
 const DATES: Idiom[] = [
+  // Otherwise "my month" or "this week" would match as a rolling period, and "to date" as filler.
+  ...['week', 'month'].map((span) => ({
+    words: `current? ${span} to date`,
+    notAfter: 'last/past',
+    as: `this calendar ${span}`,
+  })),
   // A morning stands for its date only for the metrics that are read by morning.
   { after: `${MORNING_METRIC} ... ${WEEKDAY}/yesterday`, words: 'morning', as: '' },
   { after: `${MORNING_METRIC} ... the`, words: 'morning of', as: 'day of' },
@@ -283,6 +292,7 @@ const DATES: Idiom[] = [
 ];
 
 const SLEEP: Idiom[] = [
+  { after: 'how much of my sleep/night', words: 'is', as: 'is usually' },
   { words: 'which/what/each/per/by sleep? stage/phase', as: 'stages' },
   { after: 'what time did/do i, when did/do i', words: 'crash', as: 'go to bed' },
   {

@@ -9,13 +9,21 @@ import {
   type Stat,
 } from '../plan';
 import { takeMeasure } from './measure';
-import { takePeriod, type Rule } from './scope';
+import { takePeriod, type Reading, type Rule } from './scope';
+import { getSeriesInterval } from './series';
 import { takeStat } from './stat';
 import { DISTANCE_SPORTS, takeSubject } from './subject';
 import { SUPERLATIVES, type Unread } from './tokens';
 
 /** "Most km in a day" and "highest weekly mileage" rank totals, not single workouts. */
-function takeImpliedGroup(unread: Unread, { metric, meal }: MetricPlan): GroupBy | null {
+function takeImpliedGroup(reading: Reading, measure: MetricPlan): GroupBy | null {
+  const { unread } = reading;
+  const { metric, meal } = measure;
+  const interval = getSeriesInterval(reading, measure);
+  if (interval) {
+    unread.take('stat', 'daily', 'weekly');
+    return interval;
+  }
   if (!unread.has('stat', ...SUPERLATIVES)) return null;
   if (unread.took('stat', 'weekly')) return 'week';
   const hasManyPerDay = (isWorkoutMetric(metric) || meal === 'snack') && METRICS[metric].adds;
@@ -46,7 +54,7 @@ export const readValueList: Rule = (reading) => {
   const ranksMealTypes =
     measure.meal === 'any' && isHabitual && !positions && unread.has('stat', ...SUPERLATIVES);
   const groupBy =
-    unread.takeOne('group') ?? (ranksMealTypes ? 'meal' : takeImpliedGroup(unread, measure));
+    unread.takeOne('group') ?? (ranksMealTypes ? 'meal' : takeImpliedGroup(reading, measure));
   const isListed = unread.took('ask', 'list') && (namesMeasure || positions !== null);
   if (!(groupBy ?? positions) && !isListed) return null;
 

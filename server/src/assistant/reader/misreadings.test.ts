@@ -24,6 +24,14 @@ describe.each<[string, [understood: string, rejected: string][]]>([
     ],
   ],
   [
+    'a comparison of times of day',
+    [
+      ['does eating more affect my sleep', 'does eating later affect my sleep'],
+      ['do harder workouts affect my hrv', 'do earlier workouts affect my hrv'],
+      ['am I going to bed later than last week', 'am I sleeping later than last week'],
+    ],
+  ],
+  [
     'a real word near a known one',
     [
       ['am I overeatting', 'am I overheating'],

@@ -114,6 +114,15 @@ function omitsTimeOfDay(tokens: Token[], { metric }: Plan): boolean {
   return asksForTime && metric !== null && METRICS[metric].unit !== 'clock';
 }
 
+/** "Does eating later affect my sleep?" compares times of day, so `plan` needs a clock metric. */
+function omitsClockComparison(tokens: Token[], plan: Plan): boolean {
+  const metrics = [plan.metric, plan.otherMetric, ...plan.conditions.map(({ metric }) => metric)];
+  return (
+    tokens.some((token) => is(token, 'cue', 'clockComparative')) &&
+    !metrics.some((metric) => metric && METRICS[metric].unit === 'clock')
+  );
+}
+
 /** "How consistent is my training?" may be about its frequency, not its duration. */
 function guessesSpreadMetric(tokens: Token[], { metric, stat }: Plan): boolean {
   return metric === 'workoutDuration' && stat === 'sd' && !tokens.some(isSubjectWord);
@@ -145,6 +154,7 @@ const QUESTION_CHECKS = [
   listsDatesInsteadOfRoutine,
   reducesQuestionToFilter,
   omitsTimeOfDay,
+  omitsClockComparison,
   guessesSpreadMetric,
   selectsFromOneDate,
   guessesHabitNight,

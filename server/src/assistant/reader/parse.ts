@@ -25,6 +25,8 @@ export interface ReaderContext extends LexerContext {
 const RECORD_WORDS =
   /\b(?:data|stats|numbers|readings?|entries|measurements|values|record(?:s|ed)?|track(?:ed)?|log(?:ged)?|missing)\b/i;
 
+const LIST_REQUEST_WORDS = /\b(?:show|list|display|give|see|what were)\b/i;
+
 /** "Did I sleep over 7 hours last night?" is answered by that night's value. */
 function toValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
   const [condition, secondCondition] = clauses.conditions;
@@ -65,9 +67,19 @@ function applyRules(
   if (extremes.length > 0 && (limits.length > 0 || take)) return null;
   const conditions = [...extremes, ...limits];
   const mentionsRecords = RECORD_WORDS.test(question);
+  const requestsList = LIST_REQUEST_WORDS.test(question);
   for (const rule of RULES) {
     const unread = new Unread(rest);
-    const plan = rule({ unread, conditions, take, positions, mentionsRecords, today, previous });
+    const plan = rule({
+      unread,
+      conditions,
+      take,
+      positions,
+      mentionsRecords,
+      requestsList,
+      today,
+      previous,
+    });
     unread.take('joint', 'and', 'pause', 'where', 'about');
     unread.take('cue', 'habitual', 'night', 'day');
     if (!plan || !unread.isEmpty || isMisreading(tokens, rest, plan)) continue;

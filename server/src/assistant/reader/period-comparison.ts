@@ -1,7 +1,16 @@
 import type { LocalDate } from '@dawnline/core/time/days';
 import isEqual from 'lodash/isEqual.js';
 import { onlyDay } from '../data/user-data';
-import { dayCount, isAnswerable, rangeBefore, recent, resolvePeriod, type Period } from '../period';
+import {
+  WEEKDAYS,
+  dayCount,
+  getSecondHalf,
+  isAnswerable,
+  rangeBefore,
+  recent,
+  resolvePeriod,
+  type Period,
+} from '../period';
 import type { Plan } from '../plan';
 import { periodOf, type Reading } from './scope';
 import type { Meanings } from './tokens';
@@ -9,6 +18,8 @@ import type { Meanings } from './tokens';
 export interface ComparisonCues {
   /** "changed", "going up" */
   isChange: boolean;
+  /** "trend", "over time" */
+  isTrend: boolean;
   /** "higher", "versus" */
   isVersus: boolean;
   /** "How was…" */
@@ -46,11 +57,16 @@ function compareWithPreceding({ unread, today }: Reading, plan: Plan, named: Nam
 function toTrend(plan: Plan, cues: ComparisonCues, today: LocalDate): Plan | null {
   // "The biggest drop" is not a trend of the highest values.
   if (plan.stat === 'min' || plan.stat === 'max') return null;
+  const range = resolvePeriod(plan.period, today);
+  const isComparable = isAnswerable(rangeBefore(range), today);
+  // "Trend" compares the halves of `range`. A day or a week is compared with the preceding one.
+  const isDayOrWeek = [1, WEEKDAYS.length].includes(dayCount(range));
+  if (cues.isTrend && isComparable && !isDayOrWeek)
+    return { ...plan, kind: 'compare', period: getSecondHalf(range) };
   if (cues.isChange) return { ...plan, kind: 'trend' };
   // In a request for a value, a comparative with no second side has some other sense.
   if (cues.isVersus) return cues.asksForValue ? null : { ...plan, kind: 'trend' };
   if (!cues.isOpen || plan.habit || plan.unit === 'percent') return null;
-  const isComparable = isAnswerable(rangeBefore(resolvePeriod(plan.period, today)), today);
   return { ...plan, kind: isComparable ? 'trend' : 'statistic' };
 }
 

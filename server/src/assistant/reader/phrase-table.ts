@@ -57,7 +57,7 @@ const PARAPHRASES = {
   'been sleeping': ['do i', 'sleep'],
   'been eating': ['do i', 'eat'],
   'how active': ['how much', 'workout'],
-  '%/percent of my? total sleep time?': ['%'],
+  '%/percent/percentage/pct/share/proportion/fraction of my/the? total sleep time?': ['%'],
   'whats the deal/story with, whats up with, whats going on with': ['how'],
   'what/which type/kind of exercise/workout/training/activity/sport': ['by sport'],
   'what/which day/days do i usually/normally/typically?': ['by weekday', 'do i'],

@@ -11,6 +11,8 @@ export interface Reading extends Pick<Plan, 'conditions' | 'take'> {
   positions: Positions | null;
   /** Whether the question speaks of data or logging. Those words leave no token. */
   mentionsRecords: boolean;
+  /** Whether the question has a verb such as "show", which leaves no token. */
+  requestsList: boolean;
   today: LocalDate;
   previous: Plan | null;
 }

@@ -1,17 +1,11 @@
-import { METRICS, TARGETS } from '../data/metrics';
+import { METRICS } from '../data/metrics';
 import { recent } from '../period';
-import {
-  isNightMetric,
-  isWorkoutMetric,
-  type Metric,
-  type MetricPlan,
-  type Plan,
-  type Stat,
-} from '../plan';
+import { isWorkoutMetric, type Metric, type MetricPlan, type Plan, type Stat } from '../plan';
 import { takeMeasure } from './measure';
 import { isOneDay, type Reading, type Rule } from './scope';
+import { getSeriesInterval, isMeanWithinWeek } from './series';
 import { takeStat } from './stat';
-import { DISTANCE_SPORTS, takeActivity, takeSubject, typeOf } from './subject';
+import { DISTANCE_SPORTS, isStageShare, takeActivity, takeSubject, typeOf } from './subject';
 import type { Unread } from './tokens';
 
 function inferStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat | undefined {
@@ -23,16 +17,10 @@ function inferStat({ unread, today }: Reading, plan: Plan, metric: Metric): Stat
   if (plan.meal && adds && isOneDay(plan.period, today)) return 'sum';
   const isFiltered = (plan.days ?? plan.habit ?? plan.take ?? plan.conditions[0]) !== undefined;
   if (isFiltered || isOneDay(plan.period, today)) return 'mean';
-  if (!plan.period) return 'latest';
+  if (!plan.period) return isStageShare(metric) ? 'mean' : 'latest';
   return adds && (unread.has('ask', 'amount', 'count') || metric === 'load' || metric === 'naps')
     ? 'sum'
     : 'mean';
-}
-
-/** "Weekly average sleep" is a night's, while a weekly average distance is a whole week's. */
-function isWeeksAverage(unread: Unread, metric: Metric): boolean {
-  const isDaily = isNightMetric(metric) || metric in TARGETS;
-  return isDaily && unread.has('stat', 'mean');
 }
 
 /** One workout has a total, an average and a peak heart rate, but no low, median or spread. */
@@ -55,7 +43,7 @@ export const statistic: Rule = (reading) => {
   const namesMeasure =
     unread.has('aspect') || unread.has('unit') || unread.has('stat', 'longest', 'shortest');
   const measure = takeMeasure(reading);
-  if (!measure) return null;
+  if (!measure || getSeriesInterval(reading, measure)) return null;
   const plan: MetricPlan = {
     ...measure,
     ...takeSecondSubject(unread, measure),
@@ -71,7 +59,7 @@ export const statistic: Rule = (reading) => {
   )
     return null;
 
-  if (isWeeksAverage(unread, metric) && unread.took('stat', 'weekly')) plan.period ??= recent(7);
+  if (isMeanWithinWeek(unread, metric) && unread.took('stat', 'weekly')) plan.period ??= recent(7);
   const isPerDay = plan.meal !== null && METRICS[metric].adds && unread.has('stat', 'daily');
   let stat = takeStat(unread, metric);
   if (isPerDay) stat = stat === 'mean' ? 'daily' : undefined;

@@ -12,6 +12,10 @@ export function isOtherUnit(unit: Meanings['unit']): unit is keyof typeof OTHER_
   return unit in OTHER_UNITS;
 }
 
+export function isStageShare(metric: Metric): boolean {
+  return STAGES.some((stage) => metric === `${stage}Share`);
+}
+
 function storedUnit(unit: Meanings['unit']): Unit {
   return isOtherUnit(unit) ? OTHER_UNITS[unit].replaces : unit;
 }

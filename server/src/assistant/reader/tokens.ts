@@ -45,6 +45,7 @@ export interface Meanings {
     | 'since';
   cue:
     | 'change'
+    | 'trend'
     | 'rise'
     | 'drop'
     | 'ratio'
@@ -53,6 +54,8 @@ export interface Meanings {
     | 'complement'
     | 'versus'
     | 'comparative'
+    | 'lengthComparative'
+    | 'clockComparative'
     | 'usual'
     | 'target'
     | 'judged'
@@ -95,9 +98,11 @@ export interface Meanings {
     Period | { night: Period } | { previous: number } | { ends: { from: string; to: string } };
 }
 
-export const CHANGE_CUES = ['change', 'rise', 'drop'] as const;
+export const CHANGE_CUES = ['change', 'trend', 'rise', 'drop'] as const;
 
-export const COMPARISON_CUES = ['versus', 'comparative'] as const;
+export const COMPARATIVES = ['comparative', 'lengthComparative', 'clockComparative'] as const;
+
+export const COMPARISON_CUES = ['versus', ...COMPARATIVES] as const;
 
 /** A `cause` has its cause before it and its effect after it. A `link` has no direction. */
 export const LINK_CUES = ['link', 'cause'] as const;
@@ -161,6 +166,18 @@ export class Unread {
 
   has<T extends keyof Meanings>(type: T, ...values: Meanings[T][]): boolean {
     return this.tokens.some((token) => is(token, type, ...values));
+  }
+
+  countTokens(type: keyof Meanings): number {
+    return this.tokens.filter((token) => is(token, type)).length;
+  }
+
+  /** True if a token of `type` is directly before or after one that satisfies `predicate`. */
+  hasAdjacent(type: keyof Meanings, predicate: (token: Token | undefined) => boolean): boolean {
+    return this.tokens.some(
+      (token, index) =>
+        is(token, type) && [this.tokens[index - 1], this.tokens[index + 1]].some(predicate),
+    );
   }
 
   /** Removes the matching tokens and gives their distinct meanings, in order. */
