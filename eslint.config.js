@@ -66,6 +66,15 @@ export default defineConfig(
         'error',
         { name: 'fetch', message: 'Screens read the device database.' },
       ],
+      // Prettier can insert {' '} between elements. React Native rejects it outside a text component.
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            ":matches(JSXFragment, JSXElement[openingElement.name.name!='Text']) > JSXExpressionContainer > Literal[value=' ']",
+          message: 'String children must be rendered inside <Text>.',
+        },
+      ],
     },
   },
   {

@@ -1,12 +1,13 @@
 import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, screen, within } from '@testing-library/react-native';
+import { act, render, screen, waitFor, within } from '@testing-library/react-native';
 import type { ComponentType } from 'react';
 import { connectionsOf } from '@/health/import/connections';
-import { healthState, initialState, type HealthState } from '@/health/import/state';
+import { HEALTH_TOPIC, healthState, initialState, type HealthState } from '@/health/import/state';
 import type { HealthSource } from '@/health/source';
 import { signedInApp } from '../../../../test/support/app-under-test';
 import { DataRows } from '../settings/data-rows';
+import { ConnectStoreBanner } from './connect-store-banner';
 import { DeviceRows } from './device-rows';
 
 // Local times, because the rows format instants in the process's time zone.
@@ -48,6 +49,7 @@ async function renderRows(
   const { store, deviceId } = account;
   if (uploaded) await store.save({ connections: connectionsOf(uploaded, deviceId) });
   if (local) await store.transaction((transaction) => healthState.write(transaction, local));
+  await account.sync.run();
   render(
     <NavigationContainer>
       <Stack.Navigator>
@@ -56,6 +58,7 @@ async function renderRows(
     </NavigationContainer>,
     { wrapper },
   );
+  return account;
 }
 
 describe('the sources row in Settings', () => {
@@ -95,5 +98,26 @@ describe('the device rows in Connect Sources', () => {
     const local = { ...CONNECTED_STATE, lastWatchReadingAt: null };
     await renderRows(DeviceRows, { local, otherDevices: [CONNECTED_STATE] });
     expect(await screen.findByText('No readings in Apple Health yet')).toBeOnTheScreen();
+  });
+});
+
+describe('the health store banner on Today', () => {
+  const BANNER_TITLE = 'Apple Health has stopped syncing';
+
+  test('appears after a sign-out', async () => {
+    await renderRows(ConnectStoreBanner, { uploaded: CONNECTED_STATE });
+    expect(await screen.findByText(BANNER_TITLE)).toBeOnTheScreen();
+  });
+
+  test('disappears when this device connects', async () => {
+    const { store } = await renderRows(ConnectStoreBanner, { uploaded: CONNECTED_STATE });
+    await screen.findByText(BANNER_TITLE);
+    await act(() =>
+      store.transaction(async (transaction) => {
+        await healthState.write(transaction, CONNECTED_STATE);
+        transaction.touch(HEALTH_TOPIC);
+      }),
+    );
+    await waitFor(() => expect(screen.queryByText(BANNER_TITLE)).toBeNull());
   });
 });

@@ -5,6 +5,7 @@ import { useAccount, useSyncStatus } from '@/data/hooks/use-session';
 import { Loaded } from '@/ui/loaded';
 import { Screen } from '@/ui/screen';
 import { ScreenSkeleton } from '@/ui/skeleton';
+import { ConnectStoreBanner } from '../sources/connect-store-banner';
 import { RefusedChanges } from '../sync/refused-changes';
 import { ReconnectBanner } from '../wearables/reconnect-banner';
 import { ConnectionNotice } from './connection-notice';
@@ -29,6 +30,7 @@ export function TodayScreen(): ReactNode {
       <ConnectionNotice />
       <RefusedChanges />
       <ReconnectBanner />
+      <ConnectStoreBanner />
       <Loaded query={morning}>
         {(data) => (data ? <MorningFigures {...data} /> : withoutData)}
       </Loaded>

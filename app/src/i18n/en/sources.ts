@@ -44,6 +44,11 @@ export const sources = {
   },
 
   onAnotherDevice: 'Last synced {{when}} on another device',
+  banner: {
+    title: '{{name}} has stopped syncing',
+    message: 'Connect it on this device to bring in new nights.',
+    action: 'Connect',
+  },
 
   store: {
     offers: 'Sleep stages, HRV, workouts',
