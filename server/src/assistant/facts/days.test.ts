@@ -118,3 +118,8 @@ it('says when an average includes today’s unfinished meals', async () => {
   expect((await askWithoutModel('average calories', { meals })).text).toContain('so far');
   expect((await askWithoutModel('average calories', RECORDS)).text).not.toContain('so far');
 });
+
+it('states the denominator of a stage share', async () => {
+  const { text } = await askWithoutModel('what percent of my sleep is deep');
+  expect(text).toContain('time awake included');
+});

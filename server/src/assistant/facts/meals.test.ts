@@ -61,3 +61,9 @@ it.each(['calories at lunch yesterday', 'how many meals today'])(
     expect([outcome, text]).toEqual(['unavailable', expect.stringMatching(/^You logged no /)]);
   },
 );
+
+it('gives each macro as a share of calories in a macro split', async () => {
+  const meal = loggedMeal({ date: '2026-03-14', kcal: 800, proteinG: 40, carbsG: 70, fatG: 40 });
+  const { text } = await askWithoutModel('my macro split yesterday', { meals: [meal] });
+  expect(text.replaceAll('**', '')).toContain('20% protein, 35% carbs and 45% fat');
+});

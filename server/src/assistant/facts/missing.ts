@@ -84,6 +84,8 @@ const WITHOUT_MEAL = 'This counts the days before today on which you logged anot
 
 const NIGHT_DATE = 'A night is dated by the morning on which it ends.';
 
+const STAGE_SHARE = 'A share is of the whole night, time awake included.';
+
 /** What a reader could wrongly assume to be counted. */
 export function scopeNotes(data: UserData, plan: Plan): string[] {
   const countsZeros = plan.conditions.some(
@@ -104,5 +106,6 @@ export function scopeNotes(data: UserData, plan: Plan): string[] {
     ...withoutNotes,
     ...mealNotes,
     ...dateNotes,
+    ...(plan.metric?.endsWith('Share') ? [STAGE_SHARE] : []),
   ];
 }

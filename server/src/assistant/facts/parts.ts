@@ -8,6 +8,7 @@ import type { Metric, MetricPlan, Plan } from '../plan';
 import { figuresFor } from '../wording/figures';
 import { joined, type Finding } from './finding';
 import { noData } from './missing';
+import { describeMacroSplit } from './ratios';
 import { findStatistic } from './statistic';
 
 const PARTS: Partial<Record<Metric, Metric[]>> = {
@@ -37,10 +38,15 @@ export function findPair(data: UserData, plan: MetricPlan): Finding {
 export function findBreakdown(data: UserData, plan: MetricPlan): Finding {
   const isOneDay = dayCount(resolvePeriod(plan.period, data.today)) === 1;
   const stat = plan.meal && isOneDay ? 'sum' : null;
-  const each = findEach(data, { ...plan, stat }, [plan.metric, ...(PARTS[plan.metric] ?? [])]);
+  const parts = PARTS[plan.metric] ?? [];
+  const each = findEach(data, { ...plan, stat }, [plan.metric, ...parts]);
   if (plan.meal && each.outcome !== 'answered') return noData(data, plan);
   const hasMeals = plan.metric === 'caloriesEaten' && each.outcome === 'answered';
   return hasMeals
-    ? { ...each, notes: [...each.notes, 'I see only the totals. The meals are listed in Log.'] }
+    ? {
+        ...each,
+        facts: [...each.facts, ...describeMacroSplit(data, plan, parts)],
+        notes: [...each.notes, 'I see only the totals. The meals are listed in Log.'],
+      }
     : each;
 }

@@ -6,6 +6,7 @@ import { measure } from '../data/select';
 import type { UserData } from '../data/user-data';
 import type { Metric, MetricPlan } from '../plan';
 import { whenText } from '../wording/dates';
+import { listed } from '../wording/figures';
 import { subjectName } from '../wording/phrases';
 import { formatValue } from '../wording/values';
 import { answered, type Finding } from './finding';
@@ -39,6 +40,20 @@ export function findShareOfTotal(data: UserData, plan: MetricPlan): Finding {
     notes: [...(isFiltered ? [] : [`A gram counts as ${factor} kcal.`]), ...scopeNotes(data, plan)],
     sources: [...part.sources, ...whole.sources],
   });
+}
+
+/** Each of `macros` as a share of the calories that `plan` selects. Empty if no macro was logged. */
+export function describeMacroSplit(data: UserData, plan: MetricPlan, macros: Metric[]): string[] {
+  const computeTotal = (metric: Metric): number =>
+    sumBy(measure(data, { ...plan, metric }).points, 'value');
+  const totalKcal = computeTotal('caloriesEaten');
+  const parts = macros.map((macro) => ({
+    macro,
+    kcal: (KCAL_PER_GRAM[macro] ?? 0) * computeTotal(macro),
+  }));
+  if (totalKcal === 0 || sumBy(parts, 'kcal') === 0) return [];
+  const shares = parts.map(({ macro, kcal }) => `${round((100 * kcal) / totalKcal, 2)}% ${macro}`);
+  return [`By calories, that is ${listed(shares)}.`];
 }
 
 /** The total of `plan.metric` over that of `plan.otherMetric`, on the dates that have both. */

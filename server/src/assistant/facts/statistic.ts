@@ -18,6 +18,7 @@ import { formatValue } from '../wording/values';
 import { answered, chartOf, unavailable, type Finding } from './finding';
 import { coverageNotes, noData, scopeNotes } from './missing';
 import { getSupportingFacts } from './supporting-facts';
+import { describeTies } from './ties';
 
 const EXTREME_NAMES: Partial<Record<Unit, Partial<typeof STAT_NAMES>>> = {
   clock: { min: 'earliest', max: 'latest' },
@@ -101,9 +102,11 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
   const point = isOneMatch || plan.take?.count === 1 ? points[0] : picked;
   const when = whenText(point ? onlyDay(point.date) : range, data.today, plan.metric);
   const recordType = point ? describeRecordType(plan, point) : '';
+  const tiedPoints = points.filter((other) => other.value === value);
   return answered({
     facts: [
       `${statement(data, plan, value, isPlainValue)}${recordType} ${when}.`,
+      ...(isExtreme && stat !== 'latest' ? describeTies(tiedPoints, [picked]) : []),
       ...(isExtreme ? [`I looked at ${rangeText(range)}.`] : []),
       ...getSupportingFacts(data, plan, measured),
     ],

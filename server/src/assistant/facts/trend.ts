@@ -2,7 +2,7 @@ import { addDays } from '@dawnline/core/time/days';
 import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import { METRICS } from '../data/metrics';
-import { habitSource, readHabit } from '../data/readings';
+import { datesWith, habitSource } from '../data/readings';
 import { measure, type Measured } from '../data/select';
 import { onlyDay, type UserData } from '../data/user-data';
 import { getSecondHalf, isAnswerable, rangeBefore, resolvePeriod } from '../period';
@@ -13,8 +13,6 @@ import { quoted } from '../wording/phrases';
 import { findComparison } from './compare';
 import { answered, chartOf, joined, type Finding } from './finding';
 
-const MAX_HABITS_NAMED = 3;
-
 /** The worst night of the period, and what was logged the day before it. */
 function findWorstNight(data: UserData, plan: MetricPlan, measured: Measured): Finding | null {
   const { during: part, unit } = METRICS[plan.metric];
@@ -22,17 +20,15 @@ function findWorstNight(data: UserData, plan: MetricPlan, measured: Measured): F
   const worst = (isHighWorse ? maxBy : minBy)(measured.points, 'value');
   const isFlat = measured.points.every(({ value }) => value === worst?.value);
   if (!worst || isFlat || part !== 'night' || unit === 'clock') return null;
-  const eve = onlyDay(addDays(worst.date, -1));
-  const logged = data.habits
-    .filter((habit) => habit.kind === 'boolean' && readHabit(data, habit, eve).points[0]?.value)
-    .slice(0, MAX_HABITS_NAMED);
+  const previousDay = onlyDay(addDays(worst.date, -1));
+  const logged = data.habits.filter((habit) => datesWith(data, habit, previousDay).length > 0);
   const names = listed(logged.map(({ name }) => quoted(name)));
   const figures = figuresFor(plan, data.settings);
   return answered({
     facts: [
       `The ${isHighWorse ? 'highest' : 'lowest'} was ${figures.brief(worst.value)} on ${dateText(worst.date)}${names && `, the night after you logged ${names}`}.`,
     ],
-    sources: logged.map((habit) => habitSource(habit, eve)),
+    sources: logged.map((habit) => habitSource(habit, previousDay)),
     chart: chartOf(measured, figures, (point) => point === worst),
   });
 }

@@ -17,6 +17,7 @@ import { answered, chartOf, unavailable, type Finding } from './finding';
 import { splitIntoGroups } from './groups';
 import { coverageNotes, noData, scopeNotes } from './missing';
 import { statName } from './statistic';
+import { describeTies } from './ties';
 
 interface Entry {
   value: number;
@@ -117,9 +118,14 @@ export function listValues(data: UserData, plan: Plan): Finding {
   const facts = rank
     ? describeRanking(data, plan, rank, texts)
     : [`Your ${describeSubject(plan)} was ${listed(texts)}${filters && `,${filters}`}.`];
-  const marked = shown.length < entries.length ? shown.flatMap(({ points }) => points) : [];
+  const ranksDates = rank !== null && (plan.groupBy === null || plan.groupBy === 'day');
+  const tiedPoints = entries
+    .filter(({ value }) => value === shown.at(-1)?.value)
+    .flatMap(({ points }) => points);
+  const shownPoints = shown.flatMap(({ points }) => points);
+  const marked = shown.length < entries.length ? shownPoints : [];
   return answered({
-    facts: [...facts, scope],
+    facts: [...facts, ...(ranksDates ? describeTies(tiedPoints, shownPoints) : []), scope],
     notes: [...coverageNotes(metricPlan, measured), ...scopeNotes(data, plan)],
     sources: measured.sources,
     chart: chartOf(measured, figuresFor(metricPlan, data.settings), (point) =>

@@ -26,6 +26,9 @@ const MAX_PHRASE_WORDS = 12;
 const ASKS_WHEN = /^when (was|did|is|were|do|have|has)\b/;
 const OVER_A_LIMIT = /^over (\d|(my (\w+ ){0,2})?(target|goal|budget|limit|average|baseline))/;
 const RANGE_PREPOSITIONS = ['from', 'to', 'by', 'through', 'around'];
+const STATEMENT_OPENERS = ['i', 'ive', 'im', 'just'];
+const QUESTION_WORDS = ['how', 'hows', 'what', 'whats'];
+const AUXILIARY_VERBS = ['did', 'do', 'is', 'was', 'am', 'have', 'has'];
 
 function listWords(phrases: Phrases): string[] {
   return [...phrases.keys()].flatMap((phrase) => phrase.split(' '));
@@ -78,6 +81,21 @@ function isOpenRange(token: Token | undefined, previousWord: string, head: Token
   return isNamedDate && RANGE_PREPOSITIONS.includes(previousWord) && !isCompared;
 }
 
+/**
+ * True if a question starts at `index`, after a statement with data words: "just woke up, how much
+ * REM?". The rules would read that statement's tokens, `head`, as a second subject or a filter.
+ */
+function followsStatement(words: string[], index: number, head: Token[]): boolean {
+  const [firstWord = '', previousWord, word = ''] = [words[0], words[index - 1], words[index]];
+  const startsQuestion =
+    (QUESTION_WORDS.includes(word) && previousWord !== 'and') ||
+    (AUXILIARY_VERBS.includes(word) && previousWord === ',');
+  const hasDataWord = head.some(
+    (token) => isSubjectWord(token) || ['activity', 'habit', 'meal'].includes(token.type),
+  );
+  return STATEMENT_OPENERS.includes(firstWord) && startsQuestion && hasDataWord;
+}
+
 function matchLongestPhrase(
   ahead: string[],
   previous: Token | undefined,
@@ -114,6 +132,7 @@ export function tokenise(
 
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
+    if (followsStatement(words, index, tokens)) return null;
     const ahead = words.slice(index, index + MAX_PHRASE_WORDS);
     const match = matchLongestPhrase(ahead, tokens.at(-1), habitPhrases, today);
     if (!match || isOpenRange(match[0][0], words[index - 1] ?? '', tokens)) return null;

@@ -113,6 +113,37 @@ describe.each<[string, [understood: string, rejected: string][]]>([
       ['the pace of my longest run', 'my longest run and what was the pace'],
     ],
   ],
+  [
+    'a statement before the question',
+    [
+      ['just curious, how much rem did I get', 'just woke up, how much rem did I get'],
+      ['I want to know what my hrv is', 'I just woke up whats my hrv'],
+      ['I wonder, is my hrv low', 'I just got up, is my hrv low'],
+    ],
+  ],
+  [
+    'a holiday season',
+    [
+      ['how much did I sleep on christmas', 'how much did I sleep over christmas'],
+      ['calories during christmas day', 'calories in the christmas period'],
+    ],
+  ],
+  [
+    'a breakdown with no categories',
+    [
+      ['distribution of my sleep stages', 'distribution of my sleep duration'],
+      ['distribution of my workouts by sport', 'distribution of my recovery scores'],
+      ['breakdown of my sleep', 'breakdown of my hrv'],
+    ],
+  ],
+  [
+    'the denominator of a stage share',
+    [
+      ['my average rem share', 'my average rem as a share of total sleep'],
+      ['what percent of my sleep is deep', 'what percent of my time asleep is deep'],
+    ],
+  ],
+  ['a series of months', [['my weekly hrv averages', 'my monthly hrv averages']]],
 ])('%s', (_, pairs) => {
   it.each(pairs)('reads "%s" but asks back for "%s"', (understood, rejected) => {
     expect([understood, rejected].map(isUnderstood)).toEqual([true, false]);

@@ -12,6 +12,8 @@ describe.each<[string, [question: string, expected: Partial<Plan>][]]>([
       ['show my daily calories for the last 5 days', { kind: 'listValues', groupBy: 'day' }],
       ['nightly hrv last week', { kind: 'listValues', groupBy: 'day' }],
       ['show my weekly mileage', { kind: 'listValues', groupBy: 'week' }],
+      ['weekly averages of my resting heart rate', { groupBy: 'week', stat: 'mean' }],
+      ['my weekly deep sleep averages', { groupBy: 'week', stat: 'mean' }],
       ['weekly average sleep this month', { groupBy: 'week', stat: 'mean' }],
     ],
   ],
@@ -54,7 +56,7 @@ describe.each<[string, [question: string, expected: Partial<Plan>][]]>([
     [
       ['what percent of my sleep is deep', { metric: 'deepShare', stat: 'mean', period: null }],
       ['how much of my sleep is rem', { metric: 'rem', stat: 'mean', period: null }],
-      ['what share of my total sleep was rem last week', { metric: 'remShare', stat: 'mean' }],
+      ['what share of my sleep was rem last week', { metric: 'remShare', stat: 'mean' }],
     ],
   ],
   [

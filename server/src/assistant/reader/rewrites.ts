@@ -1,6 +1,28 @@
-import { IDIOMS, type Idiom } from './idioms';
+import { DATES } from './idioms/dates';
+import { HABITS_AND_FOOD } from './idioms/habits-and-food';
+import type { Idiom } from './idioms/idiom';
+import { LEARNER_FORMS } from './idioms/learner-forms';
+import { OPENINGS } from './idioms/openings';
+import { REDUNDANT_WORDS } from './idioms/redundant-words';
+import { SLEEP } from './idioms/sleep';
+import { STATISTICS } from './idioms/statistics';
+import { STREAKS } from './idioms/streaks';
+import { TRAINING } from './idioms/training';
 import { STANDARD_FORMS } from './variants';
 import { rewriteYesNoQuestion } from './yes-no';
+
+/** Applied in this order. */
+const IDIOMS: Idiom[] = [
+  OPENINGS,
+  REDUNDANT_WORDS,
+  LEARNER_FORMS,
+  HABITS_AND_FOOD,
+  TRAINING,
+  STREAKS,
+  STATISTICS,
+  DATES,
+  SLEEP,
+].flat();
 
 /** Every word of the text and of a pattern is preceded by a space. */
 const WILDCARDS = new Map([

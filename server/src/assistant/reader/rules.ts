@@ -77,7 +77,8 @@ const breakdown: Rule = ({ unread }) => {
   const period = takePeriod(unread) ?? (unread.has('stat', 'mean') ? null : recent(1));
   unread.take('stat', 'mean');
   unread.take('ask', 'how', 'amount');
-  return subject ? planOf('breakdown', { ...subject, period }) : null;
+  const hasParts = subject && (subject.metric === 'sleep' || subject.metric === 'caloriesEaten');
+  return hasParts ? planOf('breakdown', { ...subject, period }) : null;
 };
 
 /** "What did I have for lunch?" is answered with its totals, since meal names are never read. */

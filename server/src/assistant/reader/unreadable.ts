@@ -31,6 +31,14 @@ const UNREADABLE = [
   /(?<!\bor )\b(more|fewer|less) (days|nights)\b/,
   /\bhow many (weekends|streaks)\b/,
   /^(?!.*\b(hrv|rhr|resting|recovery)\b).*\b((average|avg|mean) monthly|monthly (average|avg|mean))\b/,
+  /\bmonthly (\w+ ){0,3}averages\b/,
+  // A frequency distribution of values, as opposed to a breakdown by category.
+  /^(?!.*\b(stages?|macro\w*|sports?|types?|workouts|meals?|by)\b).*\bdistribution\b/,
+  // A stage's share of time asleep. The stage share metrics divide by a total that includes time awake.
+  /^(?=.*\b(deep|rem|light|awake)\b).*(%|\b(per ?cent\w*|pct|share|proportion|fraction)) of (my |the )?(total sleep|(total )?time asleep|sleep (time|duration))\b/,
+  // A holiday season, which has no fixed dates.
+  /\b(over|during|across|throughout) (the )?(christmas|xmas|new years?)\b(?! (day|eve)\b)/,
+  /\b(christmas|xmas|new years?) (period|time|window)\b/,
   // Daytime sleep, and naps as part of a sleep stage.
   /\b(during|in) the day\b(?! (after|before|of)\b)/,
   /\b(deep|rem|light|efficiency|bed)\b.* (including|counting) naps\b/,
