@@ -43,10 +43,11 @@ export class SampleLog<Item> {
     return this.entries.get(entry.id) === entry;
   }
 
-  startingIn({ start, end }: Span): Entry<Item>[] {
+  startingIn({ start, end }: Span, limit = Infinity): Entry<Item>[] {
     const indexOf = (at: number): number =>
       sortedIndexBy<{ start: number }>(this.byStart, { start: at }, 'start');
-    return this.byStart.slice(indexOf(start), indexOf(end));
+    const startIndex = indexOf(start);
+    return this.byStart.slice(startIndex, Math.min(indexOf(end), startIndex + limit));
   }
 
   overlapping({ start, end }: Span): Entry<Item>[] {

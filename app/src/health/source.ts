@@ -49,6 +49,11 @@ export interface HealthSource {
   /** Shows the system's permission sheet, if the system is still willing to. */
   requestAccess(): Promise<void>;
   access(): Promise<Access>;
+  /**
+   * The start of the oldest readable sample in `streams`, or null if there is none. Implemented
+   * only by a store that truncates reads without reporting the cutoff in `access`.
+   */
+  getOldestSampleStart?(streams: Stream[], now: Instant): Promise<Instant | null>;
   /** Every sample that starts in the span. Null when the store refuses history that old. */
   read(stream: SampleStream, span: Span): Promise<Batch | null>;
   /** Each writer's active energy in equal slices of the span. Null as for `read`. */

@@ -6,6 +6,7 @@ import type { Permission, ReadRecordsOptions } from 'react-native-health-connect
 import type { HealthConnect } from '@/health/health-connect/library';
 import type { Contents } from '../contents';
 import { HISTORY_PERMISSION, askOwner, historyBound, natively, type Phone } from '../phone';
+import type { Entry } from '../sample-log';
 import { aggregateOf } from './aggregates';
 import { isFrom, type RecordJson } from './file';
 
@@ -34,19 +35,46 @@ export function healthConnectLibrary(phone: Phone, contents: Contents<RecordJson
     if (!state().granted.includes(type)) throw rejection('PERMISSION_ERROR');
   }
 
+  /** Reads, aggregates and upserted changes omit the records that start before this instant. */
+  function getHistoryCutoff(): number {
+    return historyBound(phone) ?? -Infinity;
+  }
+
+  function isAfterCutoff({ start }: Span): boolean {
+    return start >= getHistoryCutoff();
+  }
+
   function readableSpan(type: string, filter: ReadRecordsOptions['timeRangeFilter']): Span {
     checkReadable(type);
     const start = 'startTime' in filter ? Date.parse(filter.startTime) : -Infinity;
     const end = 'endTime' in filter ? Date.parse(filter.endTime) : Infinity;
     if (!(start < end)) throw rejection('ARGUMENT_VALIDATION_ERROR');
-    if (start < (historyBound(phone) ?? -Infinity)) throw rejection('PERMISSION_ERROR');
+    // Google's guide documents an error. Android 14's source raises none; older systems may.
+    if (state().isOlderSystem && start < getHistoryCutoff()) throw rejection('PERMISSION_ERROR');
     return { start, end };
+  }
+
+  /** The first `limit` readable records that start in `span`, in ascending order. */
+  function findRecords(
+    type: string,
+    span: Span,
+    limit: number,
+    origins: string[] = [],
+  ): Entry<RecordJson>[] {
+    const log = contents.of(type);
+    const truncatedSpan = { ...span, start: Math.max(span.start, getHistoryCutoff()) };
+    if (origins.length === 0) return log.startingIn(truncatedSpan, limit);
+    return log
+      .startingIn(truncatedSpan)
+      .filter(({ item }) => isFrom(origins, item))
+      .slice(0, limit);
   }
 
   function aggregate(type: string, span: Span, origins?: string[]): { dataOrigins: string[] } {
     const entries = contents
       .of(type)
       .overlapping(span)
+      .filter(isAfterCutoff)
       .filter(({ item }) => isFrom(origins, item));
     return aggregateOf(type, entries, span);
   }
@@ -79,11 +107,9 @@ export function healthConnectLibrary(phone: Phone, contents: Contents<RecordJson
 
     readRecords: (type, { timeRangeFilter, dataOriginFilter, pageToken, pageSize = PAGE_SIZE }) =>
       withClient(() => {
-        const found = contents
-          .of(type)
-          .startingIn(readableSpan(type, timeRangeFilter))
-          .filter(({ item }) => isFrom(dataOriginFilter, item));
+        const span = readableSpan(type, timeRangeFilter);
         const next = Number(pageToken ?? 0) + pageSize;
+        const found = findRecords(type, span, next + 1, dataOriginFilter);
         const lastToken = state().isOlderSystem ? '' : null;
         return {
           records: found.slice(next - pageSize, next).map(({ item }) => item),
@@ -130,7 +156,7 @@ export function healthConnectLibrary(phone: Phone, contents: Contents<RecordJson
         }
         const { type: recordType, position } = cursor;
         checkReadable(recordType);
-        const page = contents.of(recordType).changesFrom(position, PAGE_SIZE, () => true);
+        const page = contents.of(recordType).changesFrom(position, PAGE_SIZE, isAfterCutoff);
         return {
           upsertionChanges: page.written.map(({ item }) => ({ record: { ...item, recordType } })),
           deletionChanges: page.deletedIds.map((recordId) => ({ recordId })),

@@ -59,6 +59,21 @@ export function queriesOf(library: HealthConnect): Partial<Record<SampleStream, 
   };
 }
 
+/** The start of the oldest readable record before `end`, from one single-record page. */
+export async function getOldestRecordStart(
+  library: HealthConnect,
+  recordType: RecordType,
+  end: Instant,
+): Promise<Instant | null> {
+  const { records } = await library.readRecords(recordType, {
+    timeRangeFilter: between({ start: 0, end }),
+    ascendingOrder: true,
+    pageSize: 1,
+  });
+  const [oldest] = records as RecordOfType<RecordType>[];
+  return oldest ? spanOf(oldest).start : null;
+}
+
 export async function energyTotals(
   library: HealthConnect,
   span: Span,

@@ -1,3 +1,5 @@
+import min from 'lodash/min.js';
+import type { RecordType } from 'react-native-health-connect';
 import {
   STREAMS,
   type Availability,
@@ -6,7 +8,7 @@ import {
   type SystemLinks,
 } from '../source';
 import { errorCodeOf, grantedTypes, type HealthConnect } from './library';
-import { energyTotals, queriesOf, type StreamQueries } from './queries';
+import { energyTotals, getOldestRecordStart, queriesOf, type StreamQueries } from './queries';
 
 /** Each needs its line under `android.permissions` in app.json. */
 const PERMISSIONS = [
@@ -22,6 +24,7 @@ const PERMISSIONS = [
   'BackgroundAccessPermission',
 ] as const;
 
+const ENERGY_TYPE: RecordType = 'ActiveCaloriesBurned';
 const SDK_STATUSES: Record<number, Availability> = { 2: 'outdated', 3: 'ready' };
 /** A spent quota, a store that is being updated, or a background read that was not allowed. */
 const PASSING_CODES: unknown[] = [
@@ -74,11 +77,17 @@ export function healthConnectSource(library: HealthConnect, links: SystemLinks):
       await library.initialize();
       const granted = await grantedTypes(library);
       const readable = STREAMS.filter((stream) =>
-        granted.has(
-          stream === 'energy' ? 'ActiveCaloriesBurned' : (queries[stream]?.recordType ?? ''),
-        ),
+        granted.has(stream === 'energy' ? ENERGY_TYPE : (queries[stream]?.recordType ?? '')),
       );
       return Object.fromEntries(readable.map((stream) => [stream, 0]));
+    },
+
+    async getOldestSampleStart(streams, now) {
+      const starts = streams.map((stream) => {
+        const recordType = stream === 'energy' ? ENERGY_TYPE : queriesFor(stream).recordType;
+        return getOldestRecordStart(library, recordType, now).catch(nullIfRefused);
+      });
+      return min(await Promise.all(starts)) ?? null;
     },
 
     async read(stream, span) {

@@ -1,4 +1,4 @@
-import { DAY_MS, addDays } from '@dawnline/core/time/days';
+import { DAY_MS, MINUTE_MS, addDays } from '@dawnline/core/time/days';
 import { describe, expect, test, vi } from 'vitest';
 import { HISTORY_PERMISSION } from '../../../../dev/health/phone';
 import {
@@ -55,7 +55,14 @@ describe.each(STORES)('%s', (kind) => {
   });
 
   test('limited history gives the recent weeks, and the rest once it is allowed', async () => {
-    const phone = await phoneWith(kind, [night(200), night(40), night(26), night(0)]);
+    const sampleAtCutoff = watch.restingHr(NOW - 30 * DAY_MS + MINUTE_MS, 50);
+    const phone = await phoneWith(kind, [
+      night(200),
+      night(40),
+      sampleAtCutoff,
+      night(26),
+      night(0),
+    ]);
     phone.phone.state.setState({ firstGrantAt: NOW + 1000 });
     phone.phone.showSheet = async (types) => types.filter((type) => type !== HISTORY_PERMISSION);
     await phone.connect();

@@ -101,7 +101,9 @@ export async function applyWindow(
 ): Promise<boolean> {
   const { samples, skippedIds, covered } = read;
   if (samples.length + skippedIds.length === 0) return false;
-  const start = Math.max(covered.start, minBy(samples, ({ start }) => start)?.start ?? covered.end);
+  const firstSampleStart = minBy(samples, ({ start }) => start)?.start ?? covered.end;
+  // An energy total starts at midnight, which can precede the history cutoff.
+  const start = Math.max(covered.start, firstSampleStart, reader.completeFrom);
   const held = await samplesStartingIn(tx, stream, { start, end: covered.end });
   const absent = new Set(idsOf(held));
   for (const id of idsOf(samples).concat(skippedIds)) absent.delete(id);

@@ -3,6 +3,7 @@ import type { Stream } from '../source';
 import { samplesFrom } from '../windows';
 import { commit, type StreamRead } from './commit';
 import { readAsStored, type ImportContext } from './context';
+import { updateHistoryCutoff } from './history-cutoff';
 import { readableStreams, type HealthState, type Place } from './state';
 
 /** A watch whose clock runs ahead writes into the future. */
@@ -55,6 +56,7 @@ export async function catchUp(context: ImportContext, state: HealthState): Promi
   }
   state.access = await context.source.access();
   const streams = readableStreams(state);
+  if (streams.length > 0) await updateHistoryCutoff(context, state);
   const allReads: StreamRead[] = [];
   for (const stream of streams) {
     const { place, reads } = await follow(context, state, stream);

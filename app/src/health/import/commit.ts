@@ -15,14 +15,17 @@ export function commit(
   { isHistory = false } = {},
 ): Promise<void> {
   const { source, deviceId, timeZone, now } = context;
-  const reader = { store: source.store, deviceId, timeZone: timeZone() };
+  const { completeFrom } = state;
+  const reader = { store: source.store, deviceId, timeZone: timeZone(), completeFrom };
+  // A reported edit or deletion is not a result of truncation, so it applies at any age.
+  const changesReader = { ...reader, completeFrom: 0 };
   return context.store.transaction(async (tx) => {
     for (const [stream, read] of reads) {
       if (isHistory && 'covered' in read) await restoreRecords(tx, reader, stream, read);
       const isNew =
         'covered' in read
           ? await applyWindow(tx, reader, stream, read)
-          : await applyChanges(tx, reader, stream, read);
+          : await applyChanges(tx, changesReader, stream, read);
       if (isNew) state.lastChangeAt = now();
       noteMetrics(state, stream, read.samples, now());
     }

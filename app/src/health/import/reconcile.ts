@@ -1,12 +1,13 @@
 import type { RecordOf } from '@dawnline/core/records/collections';
 import type { Draft } from '@dawnline/core/records/fields';
 import { indexById } from '@dawnline/core/sync/changes';
-import { offsetInZone } from '@dawnline/core/time/zones';
+import { dateInZone, offsetInZone, type Instant } from '@dawnline/core/time/zones';
 import isEqual from 'lodash/isEqual.js';
 import { recordsFrom, type KnownZones, type RecordContext } from '../records';
 import type { Sample } from '../samples';
 import type { HealthStore } from '../source';
 import { figureCount } from '../workout-figures';
+import { CUTOFF_MARGIN_MS } from './history-cutoff';
 
 export type Stored = RecordOf<Sample['kind']>;
 type Built = Draft<Stored>;
@@ -22,6 +23,8 @@ export interface Reader {
   store: HealthStore;
   deviceId: string;
   timeZone: string;
+  /** Samples that start before this instant may be missing from the read. */
+  completeFrom: Instant;
 }
 
 interface Revision {
@@ -70,6 +73,10 @@ function fullness(record: Built): number {
   return figureCount(record);
 }
 
+function isSingleReading(record: Built): boolean {
+  return 'recordedAt' in record && record.recordedAt !== null;
+}
+
 function contextOf(
   storedVersions: (of: Identity) => Stored[],
   { store, timeZone }: Reader,
@@ -105,13 +112,20 @@ export function reconcile(
     rival.updatedBy !== reader.deviceId &&
     [record, ...earlierVersions(rival)].every((own) => fullness(own) < fullness(rival));
 
+  // A record at the history cutoff may be partial, so it replaces only a less full version.
+  const lastPartialDate = dateInZone(reader.completeFrom + CUTOFF_MARGIN_MS, reader.timeZone);
+  const mayTruncate = (rival: Stored, record: Built): boolean =>
+    record.date <= lastPartialDate &&
+    !isSingleReading(record) &&
+    fullness(record) <= fullness(rival);
+
   const saves: Built[] = [];
   const removed = new Set(earlier.keys());
   const standing = new Set(current.keys());
   for (const record of current.values()) {
     if (isEqual(record, earlier.get(record.id))) continue;
     const rivals = storedVersions(record);
-    const yields = rivals.some((rival) => knowsMore(rival, record));
+    const yields = rivals.some((rival) => knowsMore(rival, record) || mayTruncate(rival, record));
     if (!yields) saves.push(record);
     for (const { id } of rivals) (yields ? standing : removed).add(id);
   }

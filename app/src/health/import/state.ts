@@ -30,6 +30,10 @@ const stateSchema = z.object({
   access: z.partialRecord(streamSchema, z.number()),
   places: z.partialRecord(streamSchema, placeSchema),
   historyStart: z.number(),
+  /** When a read first found access, after Connect or a denial. 0 if unknown. */
+  grantedAt: z.number().default(0),
+  /** The store withholds no sample that starts at or after this instant. */
+  completeFrom: z.number().default(0),
   lastReadAt: z.number().nullable(),
   /** When a read last found something. Only this syncs, so an idle read sends nothing. */
   lastChangeAt: z.number().nullable(),
@@ -51,6 +55,8 @@ export function initialState(now: Instant): HealthState {
     access: {},
     places: {},
     historyStart: now - HISTORY_MS,
+    grantedAt: 0,
+    completeFrom: 0,
     lastReadAt: null,
     lastChangeAt: null,
     storeMetrics: [],
