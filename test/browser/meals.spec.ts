@@ -26,6 +26,16 @@ async function addOatsWithPhoto(page: Page) {
   await dayTotal(page, OATS.Calories).waitFor();
 }
 
+async function logOatsAgain(page: Page) {
+  await press(page, 'Recent meals');
+  await press(page, /^Log Oats again/);
+}
+
+async function deleteOats(page: Page) {
+  await press(page, /Oats/);
+  await press(page, 'Delete meal');
+}
+
 async function saveOatsCalories(page: Page, calories: string) {
   await press(page, /Oats/);
   await fillIn(page, { Calories: calories });
@@ -127,16 +137,24 @@ test('"Keep editing" preserves unsaved input', async ({ page }) => {
   await expect(dayTotal(page, '400')).toBeVisible();
 });
 
-test('copying a past day adds its meals and photos to today', async ({ page }) => {
-  await openSignedIn(page, { path: '/log' });
-  await press(page, 'Previous week');
-  await addOatsWithPhoto(page);
+test.describe('copying a past day', () => {
+  test.beforeEach(async ({ page }) => {
+    await openSignedIn(page, { path: '/log' });
+    await press(page, 'Previous week');
+    await addOatsWithPhoto(page);
+    await press(page, 'Copy a day');
+    await press(page, 'Copy 1 meal');
+  });
 
-  await press(page, 'Copy a day');
-  await press(page, 'Copy 1 meal');
-  await expect(page.getByRole('button', { name: 'Next week' })).toBeDisabled();
-  await expect(dayTotal(page, '400')).toBeVisible();
-  await expect(getMealPhoto(page, 'Oats')).toBeVisible();
+  test('navigates to the current week', async ({ page }) => {
+    await expect(page.getByRole('button', { name: 'Next week' })).toBeDisabled();
+  });
+
+  test('adds its meals and photos to today', async ({ page }) => {
+    await page.getByRole('button', { name: 'Next week', disabled: true }).waitFor();
+    await expect(dayTotal(page, '400')).toBeVisible();
+    await expect(getMealPhoto(page, 'Oats')).toBeVisible();
+  });
 });
 
 test.describe('a saved meal', () => {
@@ -145,10 +163,14 @@ test.describe('a saved meal', () => {
     await addOatsWithPhoto(page);
   });
 
-  test('is logged again from Recent meals, with Undo', async ({ page }) => {
-    await press(page, 'Recent meals');
-    await press(page, /^Log Oats again/);
+  test('is logged again from Recent meals', async ({ page }) => {
+    await logOatsAgain(page);
     await expect(dayTotal(page, '800')).toBeVisible();
+  });
+
+  test('has its repeated entry removed by Undo', async ({ page }) => {
+    await logOatsAgain(page);
+    await dayTotal(page, '800').waitFor();
     await press(page, 'Undo');
     await expect(dayTotal(page, '400')).toBeVisible();
   });
@@ -174,10 +196,14 @@ test.describe('a saved meal', () => {
     await expect(page.getByRole('textbox', { name: 'Calories' })).toHaveValue('400');
   });
 
-  test('is restored with its photo by Undo after deletion', async ({ page }) => {
-    await press(page, /Oats/);
-    await press(page, 'Delete meal');
+  test('is removed from the log when deleted', async ({ page }) => {
+    await deleteOats(page);
     await expect(page.getByText('Nothing logged yet')).toBeVisible();
+  });
+
+  test('is restored with its photo by Undo after deletion', async ({ page }) => {
+    await deleteOats(page);
+    await page.getByText('Nothing logged yet').waitFor();
     await press(page, 'Undo');
     await expect(dayTotal(page, '400')).toBeVisible();
     await expect(getMealPhoto(page, 'Oats')).toBeVisible();

@@ -54,7 +54,7 @@ test('the calendar starts on Sunday when the device reports `firstWeekday: 1`', 
   expect(weekdayLabels.map(({ props }) => props.children).join('')).toBe('SMTWTFS');
 });
 
-test('a dialog is cancelled by its backdrop, which has a translated label', () => {
+test('pressing the backdrop of a dialog calls onCancel', () => {
   const onCancel = jest.fn();
   show(
     <ConfirmDialog

@@ -16,10 +16,15 @@ function advanceSeconds(seconds: number) {
   for (let elapsed = 0; elapsed < seconds; elapsed++) act(() => jest.advanceTimersByTime(1000));
 }
 
-test('a message is dismissed after its duration', () => {
+test('a message is shown', () => {
   const snackbar = renderSnackbar();
   act(() => snackbar.show('Saved'));
   expect(screen.getByText('Saved')).toBeOnTheScreen();
+});
+
+test('a message is dismissed after its duration', () => {
+  const snackbar = renderSnackbar();
+  act(() => snackbar.show('Saved'));
   advanceSeconds(6);
   expect(screen.queryByText('Saved')).not.toBeOnTheScreen();
 });

@@ -27,12 +27,12 @@ async function deleteFile(path: string): Promise<void> {
 
 function openUserDirectory(userId: string): PhotoFolder {
   const pathPrefix = `${userId}/`;
-  const write: PhotoFolder['write'] = (key, jpeg) => set(pathPrefix + key, jpeg, store);
+  const writeFile: PhotoFolder['write'] = (key, jpeg) => set(pathPrefix + key, jpeg, store);
 
   return {
     read: (key) => readFile(pathPrefix + key),
-    write,
-    adopt: async (key, temporaryUri) => write(key, await (await fetch(temporaryUri)).bytes()),
+    write: writeFile,
+    adopt: async (key, temporaryUri) => writeFile(key, await (await fetch(temporaryUri)).bytes()),
     uri: (key) => getObjectUrl(pathPrefix + key),
     remove: (key) => deleteFile(pathPrefix + key),
     async erase() {

@@ -92,12 +92,20 @@ it.each([
   expect(answer.shown.at(-1)?.purpose).toBe('wording');
 });
 
-it('sends a meal’s totals, but not its name or notes', async () => {
-  const meals = [loggedMeal({ date: TODAY, kcal: 640, name: 'Quiche', notes: 'With Sam' })];
-  await ask('what did I have for lunch today', { records: { meals } });
-  const sent = JSON.stringify(server.requests);
-  expect(sent).toContain('640 kcal');
-  expect(sent).not.toMatch(/Quiche|With Sam/);
+describe('a question about a meal', () => {
+  async function getSentRequestsJson() {
+    const meals = [loggedMeal({ date: TODAY, kcal: 640, name: 'Quiche', notes: 'With Sam' })];
+    await ask('what did I have for lunch today', { records: { meals } });
+    return JSON.stringify(server.requests);
+  }
+
+  it('sends its totals to the model', async () => {
+    expect(await getSentRequestsJson()).toContain('640 kcal');
+  });
+
+  it('sends neither its name nor its notes', async () => {
+    expect(await getSentRequestsJson()).not.toMatch(/Quiche|With Sam/);
+  });
 });
 
 it('fails, for a retry, when only the absent model could have read the question', async () => {
@@ -132,7 +140,7 @@ it('drops old turns, or the whole call, to stay within 4,096 tokens', async () =
   expect((await ask('睡'.repeat(2000))).shown).toEqual([]);
 });
 
-it('has room for a question of the maximum length and twenty habits', async () => {
+it('fits a question of the maximum length and 20 habits in the context window', async () => {
   const habits = Array.from({ length: 20 }, (_, index) =>
     loggedHabit(`${index}`, `Evening habit ${index}`),
   );
@@ -190,7 +198,7 @@ describe('a withheld source', () => {
     ['inside a day’s total', 'hrv on days I trained under 30 minutes', { records: oldOuraRun }],
     ['inside a workout count', 'days with at least 2 workouts', { records: oldOuraRun }],
     [
-      'inside the whole of a share',
+      'inside the denominator of a share',
       'what share of my training time was cycling',
       { records: oldOuraRun },
     ],
@@ -203,7 +211,7 @@ describe('a withheld source', () => {
     ['inside a ratio', 'ratio of deep sleep to rem', { records: withOuraSleep }],
     ['inside a change', 'biggest drop in sleep', { records: withOuraSleep }],
     [
-      'inside a count of gaps',
+      'inside a count of missing dates',
       'how many nights are missing sleep data',
       { records: withOuraSleep },
     ],

@@ -81,10 +81,8 @@ function usesMealFilters(plan: Plan): boolean {
   const { meal, otherMeal, groupBy, conditions } = plan;
   const metrics = [plan.metric, plan.otherMetric].filter((metric) => metric !== null);
   const isSkipped = [plan.days, plan.otherDays].includes('withoutMeal');
-  if (meal)
-    return isSkipped
-      ? metrics.length === 0 && plan.kind !== 'countMeals'
-      : metrics.every(isMealMetric);
+  if (meal && isSkipped) return metrics.length === 0 && plan.kind !== 'countMeals';
+  if (meal) return metrics.every(isMealMetric);
   const needsMeal = metrics.includes('mealTime') || conditions.some(isMealCondition);
   return !(needsMeal || isSkipped || groupBy === 'meal' || otherMeal);
 }
@@ -135,7 +133,7 @@ function usesAllFields(plan: Plan): boolean {
   return !used || filledFields(plan).every((field) => ['kind', 'unit', ...used].includes(field));
 }
 
-/** False if part of the plan would be ignored, and so another question answered. */
+/** False if executing `plan` would ignore one of its fields, and so answer another question. */
 export function isCoherent(plan: Plan): boolean {
   const checks = [
     usesAllFields,

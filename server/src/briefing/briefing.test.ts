@@ -41,6 +41,10 @@ it('gives a free user the short version, with no model', async () => {
 it('reports a load spike once in the full version', async () => {
   const { text } = await briefingOf(await server.newUser());
   expect(text.match(/rising sharply|climbed fast/g)).toEqual(['rising sharply']);
+});
+
+it('advises moderate effort during a load spike in the full version', async () => {
+  const { text } = await briefingOf(await server.newUser());
   expect(text).toContain('Keep the effort moderate.');
 });
 

@@ -13,10 +13,11 @@ export async function executePipelined(
   let statement = buildFirst();
   for (const buildNext of otherBuilders) {
     // setImmediate lets the driver send `statement` before `buildNext` blocks the event loop.
-    [, statement] = await Promise.all([
+    const [, nextStatement] = await Promise.all([
       executor.execute(statement),
       setImmediate().then(buildNext),
     ]);
+    statement = nextStatement;
   }
   await executor.execute(statement);
 }

@@ -33,7 +33,7 @@ beforeEach(async () => {
 });
 afterAll(() => server.close());
 
-const runWrite = (work) => writeRecords(server.services, account.user.id, work);
+const runWrite = (callback) => writeRecords(server.services, account.user.id, callback);
 
 test('a split write gives new and replaced records consecutive versions in order', async () => {
   await runWrite((writer) => writer.save({ meals: [{ ...meals[1000], kcal: 1 }] }));

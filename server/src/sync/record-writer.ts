@@ -22,7 +22,7 @@ import { matchIds, readCollections, readRecordsById, type RecordFilters } from '
 import { upsertChanges } from './record-sql';
 import { splitForPipelining } from './split-changes';
 import { upsertSummaries } from './summaries';
-import { summaryInputsAfter } from './summary-inputs';
+import { readSummaryInputs } from './summary-inputs';
 
 /** Writes one user's records inside a transaction that holds their lock. */
 class RecordWriter {
@@ -80,7 +80,7 @@ class RecordWriter {
     if (collections.length === 0) return;
     const { tx, user, now } = this;
     const ranges = await rangesOutdatedBy(tx, user.id, [changes, pick(replaced, collections)]);
-    const inputs = await summaryInputsAfter(tx, user.id, changes, ranges);
+    const inputs = await readSummaryInputs(tx, user.id, changes, ranges);
     const builders = splitForPipelining(changes).map((part) => () => {
       const { statement, version } = upsertChanges(user.id, part, replaced, this.version);
       this.version = version;

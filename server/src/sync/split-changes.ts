@@ -19,7 +19,8 @@ export function splitForPipelining(changes: Changes): Changes[] {
   const head: Changes = {};
   const tail: Changes = {};
   for (const [index, { collection, record }] of entries.entries()) {
-    addChange(index < entries.length / GROWTH_FACTOR ? head : tail, collection, record);
+    const part = index < entries.length / GROWTH_FACTOR ? head : tail;
+    addChange(part, collection, record);
   }
   return [...splitForPipelining(head), tail];
 }

@@ -24,7 +24,7 @@ function mergeLiveRecords<T extends Envelope>(stored: T[] = [], changed: T[] = [
 }
 
 /** What each range's summaries will rest on once the changes are stored, which saves reading them back. */
-export async function summaryInputsAfter(
+export async function readSummaryInputs(
   tx: Executor,
   userId: string,
   changes: Changes,
@@ -42,11 +42,13 @@ export async function summaryInputsAfter(
     const records: SummaryRecords = {};
     for (const collection of SUMMARY_COLLECTIONS) {
       const dates = getInputDates(collection, range);
-      const live = mergeLiveRecords<RecordOf<typeof collection>>(
+      const liveRecords = mergeLiveRecords<RecordOf<typeof collection>>(
         stored[collection],
         changes[collection],
       );
-      Object.assign(records, { [collection]: live.filter(({ date }) => isInRange(date, dates)) });
+      Object.assign(records, {
+        [collection]: liveRecords.filter(({ date }) => isInRange(date, dates)),
+      });
     }
     const settings = settingsFrom(mergeLiveRecords(stored.settings, changes.settings));
     inputs.push({ range, settings, records });

@@ -15,7 +15,7 @@ function watchConsole(page: Page, complaints: string[]) {
   page.on('pageerror', (error) => complaints.push(error.stack ?? error.message));
   page.on('console', (message) => {
     const isComplaint = ['error', 'warning'].includes(message.type());
-    const isExpected = KNOWN_MESSAGES.some((known) => known.test(message.text()));
+    const isExpected = KNOWN_MESSAGES.some((pattern) => pattern.test(message.text()));
     if (isComplaint && !isExpected) complaints.push(message.text());
   });
 }

@@ -34,7 +34,7 @@ interface OutboxRow {
   follows: Instant;
 }
 
-/** Stamps and stores the edits that change their record. */
+/** Applies `envelope` to `edits`, and stores those that differ from the stored record. */
 async function storeEdits(
   writer: Writer,
   collection: Collection,
@@ -43,19 +43,19 @@ async function storeEdits(
 ): Promise<OutboxRow[]> {
   const latest = indexById(edits);
   const stored = indexById(await storedRecords(writer, collection, [...latest.keys()]));
-  const getStoredStamp = (id: string): Instant => stored.get(id)?.updatedAt ?? 0;
+  const getStoredUpdatedAt = (id: string): Instant => stored.get(id)?.updatedAt ?? 0;
   const records = [...latest.values()]
     .map((edit) =>
       compiled(recordSchemas[collection]).parse({
         ...edit,
         deleted: envelope.deleted,
-        updatedAt: Math.max(envelope.updatedAt, getStoredStamp(edit.id) + 1),
+        updatedAt: Math.max(envelope.updatedAt, getStoredUpdatedAt(edit.id) + 1),
         updatedBy: envelope.updatedBy,
       }),
     )
     .filter((record) => changes(record, stored.get(record.id)));
   await putRecords(writer, collection, records);
-  return records.map((record) => ({ collection, record, follows: getStoredStamp(record.id) }));
+  return records.map((record) => ({ collection, record, follows: getStoredUpdatedAt(record.id) }));
 }
 
 async function queueEdits(writer: Writer, rows: OutboxRow[], editedAt: Instant): Promise<void> {
@@ -78,7 +78,7 @@ async function queueEdits(writer: Writer, rows: OutboxRow[], editedAt: Instant):
   writer.touch(EDITS_TOPIC);
 }
 
-/** Stamps, stores and queues edits. One that changes nothing is dropped, so it overrides no one. */
+/** Stores `drafts` and queues them. A no-op edit is dropped, so it cannot overwrite a remote one. */
 export async function editRecords(
   writer: Writer,
   { deviceId, now }: Editor,

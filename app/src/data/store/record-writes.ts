@@ -38,7 +38,7 @@ function dateOf(record: SyncedRecord): LocalDate | null {
 }
 
 /** Call before the rows change, since a record that moves outdates its old date too. */
-async function outdateSummaries(
+async function invalidateSummaries(
   sql: Sql,
   collection: Collection,
   records: readonly SyncedRecord[],
@@ -48,8 +48,8 @@ async function outdateSummaries(
     await dropAllSummaries(sql);
   }
   if (!SUMMARY_COLLECTIONS.some((name) => name === collection)) return;
-  const cachedInput = await readCachedInputRange(sql);
-  if (!cachedInput) return;
+  const cachedInputRange = await readCachedInputRange(sql);
+  if (!cachedInputRange) return;
   // EXISTS runs once. It skips the lookup of each id until a first sync reaches the cached dates.
   const before = await sql.all<{ date: LocalDate }>(
     `select distinct date from json_each(?) cross join records
@@ -59,12 +59,12 @@ async function outdateSummaries(
     JSON.stringify(ids),
     collection,
     collection,
-    cachedInput.from,
-    cachedInput.to,
+    cachedInputRange.from,
+    cachedInputRange.to,
   );
   const dates = [...before.map(({ date }) => date), ...records.map(dateOf)]
     .filter((date) => date !== null)
-    .filter((date) => isInRange(date, cachedInput));
+    .filter((date) => isInRange(date, cachedInputRange));
   const touched =
     collection === 'meals' ? { health: [], meals: dates } : { health: dates, meals: [] };
   await dropSummaries(sql, outdatedRanges(touched));
@@ -77,7 +77,7 @@ export async function putRecords(
   records: readonly SyncedRecord[],
 ): Promise<void> {
   if (records.length === 0) return;
-  await outdateSummaries(writer, collection, records);
+  await invalidateSummaries(writer, collection, records);
   const columns = records.map((record) => [
     record.id,
     dateOf(record),
@@ -106,7 +106,7 @@ export async function forgetRecord(
   collection: Collection,
   record: SyncedRecord,
 ): Promise<void> {
-  await outdateSummaries(writer, collection, [record]);
+  await invalidateSummaries(writer, collection, [record]);
   await writer.run('delete from records where collection = ? and id = ?', collection, record.id);
   writer.touch(collection);
 }

@@ -6,17 +6,17 @@ import type { Sql } from '../database/database';
 import { OUTBOX_TOPIC } from './outbox';
 import { putRecords, type Writer } from './record-writes';
 
-type EditStamp = Omit<Envelope, 'deleted'>;
+type EditVersion = Omit<Envelope, 'deleted'>;
 
-/** The stamps of the queued edits that have the id of an incoming record. */
-async function readUnsentStamps(
+/** `updatedAt` and `updatedBy` of each queued edit whose id is in `incoming`. */
+async function readUnsentVersions(
   sql: Sql,
   collection: Collection,
   incoming: readonly SyncedRecord[],
-): Promise<EditStamp[]> {
+): Promise<EditVersion[]> {
   // The outbox is usually empty, which saves a lookup for each of a page's thousands of ids.
-  const queued = await sql.all('select 1 from outbox where collection = ? limit 1', collection);
-  if (queued.length === 0) return [];
+  const queuedRows = await sql.all('select 1 from outbox where collection = ? limit 1', collection);
+  if (queuedRows.length === 0) return [];
   return sql.all(
     `select id, body ->> 'updatedAt' as updatedAt, body ->> 'updatedBy' as updatedBy
      from outbox cross join records using (collection, id)
@@ -31,14 +31,14 @@ async function applyCollection(
   collection: Collection,
   incoming: readonly SyncedRecord[],
 ): Promise<void> {
-  const unsent = indexById(await readUnsentStamps(writer, collection, incoming));
+  const unsentById = indexById(await readUnsentVersions(writer, collection, incoming));
   const taken = incoming.filter((record) => {
-    const edit = unsent.get(record.id);
+    const edit = unsentById.get(record.id);
     return !edit || !supersedes(edit, record);
   });
   await putRecords(writer, collection, taken);
 
-  const overtaken = taken.filter(({ id }) => unsent.has(id));
+  const overtaken = taken.filter(({ id }) => unsentById.has(id));
   if (overtaken.length === 0) return;
   await writer.run(
     'delete from outbox where collection = ? and id in (select value from json_each(?))',

@@ -70,7 +70,7 @@ test('a meal outdates only its own date', async () => {
   expect(renewed).toMatchObject([{ date: '2026-03-10', kcalIn: 600 }]);
 });
 
-test('a record that moves far outside the cached dates outdates its previous date', async () => {
+test('a record that moves far outside the cached dates invalidates its previous date', async () => {
   const store = await openStore(connectSqlite(), { deviceId: 'phone', now: () => LOGGED_AT });
   const day = { from: '2026-03-10', to: '2026-03-10' };
   await store.save({ meals: [loggedMeal()] });
@@ -81,7 +81,7 @@ test('a record that moves far outside the cached dates outdates its previous dat
   expect(await store.summaries(day)).toMatchObject([{ kcalIn: null }]);
 });
 
-test('a record before the cached dates outdates the summary whose baseline includes it', async () => {
+test('a record before the cached dates invalidates the summary whose baseline includes it', async () => {
   const store = await openStore(connectSqlite(), { deviceId: 'phone', now: () => LOGGED_AT });
   const day = { from: '2026-03-10', to: '2026-03-10' };
   expect(await store.summaries(day)).toMatchObject([{ baselineNights: 0 }]);

@@ -36,7 +36,7 @@ export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
     onAsk(question);
     setDraft('');
   };
-  const hasRoomToSuggest = !isShort || (justAsked.length === 0 && !isFocused);
+  const canShowSuggestions = !isShort || (justAsked.length === 0 && !isFocused);
 
   return (
     <Stack gap={6}>
@@ -47,7 +47,7 @@ export function Composer({ justAsked, isBusy, onAsk }: Props): ReactNode {
           message={t('assistant.offline')}
         />
       )}
-      {isOnline && draft === '' && hasRoomToSuggest && (
+      {isOnline && draft === '' && canShowSuggestions && (
         <ChipRow key={suggestions.join()} wrap={isWide && !isShort}>
           {suggestions.map((text) => (
             <Chip key={text} label={text} onPress={() => !isBusy && onAsk(text)} />

@@ -21,7 +21,7 @@ interface Props {
   onOpenRequests: (requests: ModelRequest[]) => void;
 }
 
-/** On a phone it starts closed, to leave last night's rows in view. */
+/** Starts collapsed unless `isWide`, so that last night's rows stay in the viewport. */
 export function FullBriefing({ briefing, title, onOpenRequests }: Props): ReactNode {
   const [isOpen, setOpen] = useState(useLayout().isWide);
   return (

@@ -14,7 +14,7 @@ interface Props<Form extends FieldValues, Fields> {
   form: UseFormReturn<Form, unknown, Fields>;
   saveLabel: string;
   save: (fields: Fields) => Promise<void>;
-  /** Beneath the Save button, or in a short window beneath the fields. */
+  /** Rendered below the Save button, or below the fields if `isShort`. */
   otherAction?: ReactNode;
   onClose: () => void;
   children: (submit: () => void) => ReactNode;

@@ -5,7 +5,7 @@ import max from 'lodash/max.js';
 
 type Connection = Pick<SourceConnection, 'provider' | 'deviceId' | 'status' | 'lastSyncAt'>;
 
-/** A phone in use uploads at least daily, so a tablet beside it gets no prompt. */
+/** A phone in use uploads at least daily, so the account's other devices get no prompt. */
 const MIN_INACTIVE_MS = DAY_MS;
 /** The prompt expires for a user who has moved to another source. */
 const MAX_INACTIVE_MS = 30 * DAY_MS;

@@ -43,12 +43,12 @@ const AGGREGATES: Record<Exclude<Stat, 'slope'>, (values: number[]) => number | 
   p95: (values) => quantile(values, 0.95),
 };
 
-const NEEDS_TWO_VALUES: Stat[] = ['sd', 'variance', 'cv', 'range', 'iqr', 'slope'];
+const MULTI_VALUE_STATS: Stat[] = ['sd', 'variance', 'cv', 'range', 'iqr', 'slope'];
 
-/** Training and habits are added up and the rest averaged, unless `plan.stat` says otherwise. */
+/** `plan.stat`, or by default `sum` for additive training and habit metrics, and else `mean`. */
 export function resolveStat({ stat, metric }: MetricPlan): Stat {
-  const isTallied = isOccasional(metric) || metric === 'load';
-  return stat ?? (isTallied && METRICS[metric].adds ? 'sum' : 'mean');
+  const isSummedByDefault = isOccasional(metric) || metric === 'load';
+  return stat ?? (isSummedByDefault && METRICS[metric].adds ? 'sum' : 'mean');
 }
 
 /** The rate of a metric that is absent on some days. Meals count only days with food logged. */
@@ -64,20 +64,20 @@ function computeRate(data: UserData, plan: MetricPlan, measured: Measured): numb
   return (total / loggedDates.length) * (isWeekly ? WEEKDAYS.length : 1);
 }
 
-/** Null without data. No workouts or naps add up to 0, unless nothing at all has been recorded. */
+/** Null without data. A sum over no workouts or naps is 0, unless the user has no records. */
 export function computeStat(data: UserData, plan: MetricPlan, measured: Measured): number | null {
   const stat = resolveStat(plan);
   const { points, workouts } = measured;
   const isRate = stat === 'daily' || stat === 'weekly';
   if (isRate && (isOccasional(plan.metric) || plan.meal)) return computeRate(data, plan, measured);
   if (points.length === 0) {
-    const didNone =
+    const hasNoEvents =
       plan.metric === 'naps'
         ? measure(data, { ...plan, metric: 'sleep' }).points.length > 0
         : isWorkoutMetric(plan.metric) && workouts.length === 0;
-    return stat === 'sum' && didNone && historyStart(data) ? 0 : null;
+    return stat === 'sum' && hasNoEvents && historyStart(data) ? 0 : null;
   }
-  if (points.length === 1 && NEEDS_TWO_VALUES.includes(stat)) return null;
+  if (points.length === 1 && MULTI_VALUE_STATS.includes(stat)) return null;
   if (stat === 'slope') {
     const { m: slope } = linearRegression(
       points.map(({ date, value }) => [dayNumber(date), value]),

@@ -18,7 +18,7 @@ import {
   readHabit,
   sourceOf,
   valuesOf,
-  workoutPoints,
+  getWorkoutPoints,
 } from './readings';
 import type { Point, Readings, Source } from './readings';
 import { habitNamed, historyStart, onlyDay, within, type UserData } from './user-data';
@@ -27,12 +27,12 @@ interface Limit {
   /** Null when the limit differs by date. */
   limit: number | null;
   getLimit: (point: Point) => number;
-  /** The rows behind a limit that is computed from the user's data. */
+  /** The sources of a limit that is computed from the user's data. */
   limitSources: Source[];
 }
 
-interface Test extends Readings, Omit<Limit, 'getLimit'> {
-  passes: (point: Point) => boolean;
+interface ConditionTest extends Readings, Omit<Limit, 'getLimit'> {
+  meetsCondition: (point: Point) => boolean;
 }
 
 function readWorkoutValues(
@@ -44,12 +44,12 @@ function readWorkoutValues(
   const workouts = within(data.workouts, range).filter(
     ({ type }) => keeps === 'day' || (activity ?? type) === type,
   );
-  if (keeps === 'day' || keeps === 'workout') return workoutPoints(workouts, metric);
+  if (keeps === 'day' || keeps === 'workout') return getWorkoutPoints(workouts, metric);
   const firstDate = historyStart(data);
   return datesIn(range).flatMap((date) => {
-    const onDate = within(workouts, onlyDay(date));
-    const points = workoutPoints(onDate, metric);
-    const isRestDay = onDate.length === 0 && firstDate !== null && date >= firstDate;
+    const dateWorkouts = within(workouts, onlyDay(date));
+    const points = getWorkoutPoints(dateWorkouts, metric);
+    const isRestDay = dateWorkouts.length === 0 && firstDate !== null && date >= firstDate;
     return points.length > 0 || isRestDay ? { date, value: sumBy(points, 'value') } : [];
   });
 }
@@ -75,16 +75,16 @@ function readTestedValues(
   if (isDayMetric(metric)) return readDays(data, metric, range);
   const habit = habitNamed(data, plan.habit);
   if (!habit)
-    throw new Error(`A condition on ${metric} requires plan.habit to name an existing habit`);
+    throw new Error(`condition.metric "${metric}" requires plan.habit to be in data.habits`);
   const { points, source } = readHabit(data, habit, range);
-  const zeros = datesWithout(data, habit, range).map((date) => ({ date, value: 0 }));
-  return { points: sortBy(unionBy(points, zeros, 'date'), 'date'), source };
+  const zeroPoints = datesWithout(data, habit, range).map((date) => ({ date, value: 0 }));
+  return { points: sortBy(unionBy(points, zeroPoints, 'date'), 'date'), source };
 }
 
 /** Each date is tested against its own baseline. A date without one passes no test. */
 function getBaselineLimit(data: UserData, metric: DayMetric, range: DateRange): Limit {
-  const history = { from: addDays(range.from, -BASELINE_DAYS), to: range.to };
-  const { points, source } = readDays(data, metric, history, range);
+  const historyRange = { from: addDays(range.from, -BASELINE_DAYS), to: range.to };
+  const { points, source } = readDays(data, metric, historyRange, range);
   const getLimit = ({ date }: Point): number =>
     baselineOf(valuesOf(within(points, lastDays(BASELINE_DAYS, addDays(date, -1)))))?.mean ?? NaN;
   return { limit: null, getLimit, limitSources: [source] };
@@ -98,15 +98,15 @@ function resolveLimit(
   data: UserData,
   { metric, value }: Condition,
   range: DateRange,
-  tested: Point[],
+  testedPoints: Point[],
 ): Limit {
   if (typeof value === 'number') return createFixedLimit(value);
-  if (value === 'highest') return createFixedLimit(Math.max(...valuesOf(tested)));
-  if (value === 'lowest') return createFixedLimit(Math.min(...valuesOf(tested)));
+  if (value === 'highest') return createFixedLimit(Math.max(...valuesOf(testedPoints)));
+  if (value === 'lowest') return createFixedLimit(Math.min(...valuesOf(testedPoints)));
   const target = TARGETS[metric];
   if (value === 'target' && target) return createFixedLimit(data.settings[target]);
   if (value === 'target' || !isDayMetric(metric))
-    throw new Error(`Metric ${metric} has no ${value}`);
+    throw new Error(`condition.value "${value}" is invalid for condition.metric "${metric}"`);
   if (value === 'baseline') return getBaselineLimit(data, metric, range);
   const { points, source } = readDays(data, metric, resolvePeriod(null, data.today), range);
   const computeCentre = value === 'median' ? median : mean;
@@ -120,16 +120,16 @@ function toComparable(metric: Metric, value: number): number {
 }
 
 /** The values that `condition` tests within `range`, and a predicate for those that pass. */
-export function buildTest(
+export function buildConditionTest(
   data: UserData,
   plan: Plan,
   condition: Condition,
   range: DateRange,
-): Test {
+): ConditionTest {
   const { metric, op } = condition;
   const readings = readTestedValues(data, plan, condition, range);
   const { getLimit, ...limit } = resolveLimit(data, condition, range, readings.points);
-  const passes = (point: Point): boolean => {
+  const meetsCondition = (point: Point): boolean => {
     const difference = round(
       toComparable(metric, point.value) - toComparable(metric, getLimit(point)),
       6,
@@ -137,5 +137,5 @@ export function buildTest(
     if (Number.isNaN(difference)) return false;
     return difference === 0 ? op.includes('=') : op.startsWith(difference > 0 ? '>' : '<');
   };
-  return { ...readings, ...limit, passes };
+  return { ...readings, ...limit, meetsCondition };
 }

@@ -36,10 +36,12 @@ function toWorkoutFields(
 export function resolveEnergyMetric(data: UserData, plan: Plan): Plan {
   if (data.summaries.some(({ activeEnergy }) => activeEnergy)) return plan;
   if (!data.workouts.some(({ kcal }) => kcal)) return plan;
-  const resolved = {
+  const resolvedPlan = {
     ...plan,
     ...(plan.metric === 'activeEnergy' && toWorkoutFields(data, plan)),
     conditions: plan.conditions.map(toWorkoutCondition),
   };
-  return isCoherent(resolved) && (plan.kind === 'relation' || !plan.otherMetric) ? resolved : plan;
+  return isCoherent(resolvedPlan) && (plan.kind === 'relation' || !plan.otherMetric)
+    ? resolvedPlan
+    : plan;
 }

@@ -114,13 +114,14 @@ const WORKOUT_VALUES: Record<WorkoutMetric, (workout: MergedWorkout) => number |
   workoutStart: ({ start, offsetMin }) => minuteOfDayAt(start, offsetMin),
 };
 
-export function workoutPoints(workouts: readonly MergedWorkout[], metric: WorkoutMetric): Point[] {
-  return workouts.flatMap((workout) =>
-    pointsOf([workout], WORKOUT_VALUES[metric]).map((point) => ({
-      ...point,
-      activity: workout.type,
-    })),
-  );
+export function getWorkoutPoints(
+  workouts: readonly MergedWorkout[],
+  metric: WorkoutMetric,
+): Point[] {
+  return workouts.flatMap((workout) => {
+    const points = pointsOf([workout], WORKOUT_VALUES[metric]);
+    return points.map((point) => ({ ...point, activity: workout.type }));
+  });
 }
 
 export function getMealPoints(meals: readonly MealTotals[], metric: MealMetric): Point[] {

@@ -18,7 +18,7 @@ import {
   type MetricPlan,
   type Plan,
 } from '../plan';
-import { buildTest } from './conditions';
+import { buildConditionTest } from './conditions';
 import { filterMeals, type MealTotals } from './meals';
 import {
   datesWith,
@@ -28,7 +28,7 @@ import {
   readDays,
   readHabit,
   sourceOf,
-  workoutPoints,
+  getWorkoutPoints,
   type Point,
   type Source,
 } from './readings';
@@ -84,48 +84,51 @@ interface DayFilter {
 function workoutsPicked(data: UserData, plan: Plan, range: DateRange): MergedWorkout[] {
   const tests = plan.conditions
     .filter(isWorkoutCondition)
-    .map((condition) => ({ ...condition, ...buildTest(data, plan, condition, range) }));
+    .map((condition) => ({ ...condition, ...buildConditionTest(data, plan, condition, range) }));
   return within(data.workouts, range).filter(
     (workout) =>
       (plan.activity ?? workout.type) === workout.type &&
-      tests.every(({ metric, passes }) => workoutPoints([workout], metric).some(passes)),
+      tests.every(({ metric, meetsCondition }) =>
+        getWorkoutPoints([workout], metric).some(meetsCondition),
+      ),
   );
 }
 
 function kindFilter(data: UserData, plan: Plan, range: DateRange): DayFilter {
-  const eves = isDayAfter(plan.days) ? evesOf(range) : range;
+  const laggedRange = isDayAfter(plan.days) ? evesOf(range) : range;
   // The last workout may be on the period's last date, and then has no night after it yet.
-  const trained = plan.days === 'afterLastWorkout' ? { ...eves, to: range.to } : eves;
-  const workouts = workoutsPicked(data, plan, trained);
+  const workoutRange =
+    plan.days === 'afterLastWorkout' ? { ...laggedRange, to: range.to } : laggedRange;
+  const workouts = workoutsPicked(data, plan, workoutRange);
   return {
     dates: datesIn(range).filter((date) => isOfKind(date, plan.days, workouts)),
-    sources: followsWorkouts(plan.days) ? [sourceOf(data, 'workouts', trained)] : [],
+    sources: followsWorkouts(plan.days) ? [sourceOf(data, 'workouts', workoutRange)] : [],
   };
 }
 
-function conditionFilter(
+function buildConditionFilter(
   data: UserData,
   plan: Plan,
   condition: Condition,
   range: DateRange,
 ): DayFilter {
   const isLagged = isLaggedCondition(plan, condition);
-  const { points, passes, source, limitSources } = buildTest(
+  const { points, meetsCondition, source, limitSources } = buildConditionTest(
     data,
     plan,
     condition,
     isLagged ? evesOf(range) : range,
   );
-  const dates = points.filter(passes).map(({ date }) => addDays(date, isLagged ? 1 : 0));
+  const dates = points.filter(meetsCondition).map(({ date }) => addDays(date, isLagged ? 1 : 0));
   return { dates, sources: [source, ...limitSources] };
 }
 
 function selectMeals(data: UserData, plan: Plan, range: DateRange): MealTotals[] {
   const tests = plan.conditions
     .filter(isMealCondition)
-    .map((condition) => ({ ...condition, ...buildTest(data, plan, condition, range) }));
+    .map((condition) => ({ ...condition, ...buildConditionTest(data, plan, condition, range) }));
   return filterMeals(within(data.meals, range), plan.meal).filter((meal) =>
-    tests.every(({ metric, passes }) => getMealPoints([meal], metric).some(passes)),
+    tests.every(({ metric, meetsCondition }) => getMealPoints([meal], metric).some(meetsCondition)),
   );
 }
 
@@ -156,7 +159,7 @@ export function select(data: UserData, plan: Plan): Selection {
   const filters = [
     ...plan.conditions
       .filter((condition) => !isWorkoutCondition(condition) && !isMealCondition(condition))
-      .map((condition) => conditionFilter(data, plan, condition, range)),
+      .map((condition) => buildConditionFilter(data, plan, condition, range)),
     ...buildMealFilters(data, plan, range),
     ...habitFilter(data, plan, range),
   ];
@@ -180,7 +183,7 @@ export function measure(data: UserData, plan: MetricPlan, seriesRange?: DateRang
   const selection = select(data, plan);
   const { range, dates, workouts, sources } = selection;
   if (isWorkoutMetric(plan.metric)) {
-    const points = workoutPoints(workouts, plan.metric);
+    const points = getWorkoutPoints(workouts, plan.metric);
     return { ...selection, points, sources: [sourceOf(data, 'workouts', range), ...sources] };
   }
   if (plan.meal && isMealMetric(plan.metric)) {
@@ -190,10 +193,10 @@ export function measure(data: UserData, plan: MetricPlan, seriesRange?: DateRang
   }
   const span = { from: dates[0] ?? range.from, to: dates.at(-1) ?? range.to };
   const habit = habitNamed(data, plan.habit);
-  const read = isDayMetric(plan.metric)
+  const readings = isDayMetric(plan.metric)
     ? readDays(data, plan.metric, span, seriesRange)
     : habit && readHabit(data, habit, span);
-  if (!read) return { ...selection, points: [] };
-  const points = read.points.filter(({ date }) => dates.includes(date));
-  return { ...selection, points: taken(points, plan.take), sources: [read.source, ...sources] };
+  if (!readings) return { ...selection, points: [] };
+  const points = readings.points.filter(({ date }) => dates.includes(date));
+  return { ...selection, points: taken(points, plan.take), sources: [readings.source, ...sources] };
 }

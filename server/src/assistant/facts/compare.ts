@@ -9,11 +9,11 @@ import { isAnswerable, rangeBefore, resolvePeriod } from '../period';
 import { OPPOSITE_OPS, isWorkoutMetric, type MetricPlan } from '../plan';
 import { whenText } from '../wording/dates';
 import { counted, figuresFor } from '../wording/figures';
-import { filterPhrase } from '../wording/filters';
+import { describeFilters } from '../wording/filters';
 import { activityName, subjectName } from '../wording/phrases';
 import { formatValue } from '../wording/values';
 import { answered, chartOf, joined, type Finding } from './finding';
-import { coverageNotes, noData, scopeNotes } from './missing';
+import { coverageNotes, noData, getScopeNotes } from './missing';
 import { NOT_UNDERSTOOD, outOfReach } from './replies';
 import { findStatistic, statName } from './statistic';
 
@@ -76,11 +76,11 @@ export function findComparison(data: UserData, plan: MetricPlan): Finding {
 
 /** Days that pass the plan's only condition, against days that fail it. */
 export function findConditionEffect(data: UserData, plan: MetricPlan): Finding {
-  const [condition, second] = plan.conditions;
-  const op = condition && !second && OPPOSITE_OPS[condition.op];
-  return op
-    ? compareSides(data, plan, { ...plan, conditions: [{ ...condition, op }] })
-    : NOT_UNDERSTOOD;
+  const [condition] = plan.conditions;
+  if (!condition || plan.conditions.length > 1) return NOT_UNDERSTOOD;
+  const oppositeOp = OPPOSITE_OPS[condition.op];
+  if (!oppositeOp) return NOT_UNDERSTOOD;
+  return compareSides(data, plan, { ...plan, conditions: [{ ...condition, op: oppositeOp }] });
 }
 
 function compareSides(data: UserData, plan: MetricPlan, otherPlan: MetricPlan): Finding {
@@ -91,15 +91,15 @@ function compareSides(data: UserData, plan: MetricPlan, otherPlan: MetricPlan): 
 
   const other = measure(data, otherPlan, range);
   if (!isAnswerable(other.range, data.today)) return outOfReach(data.today);
-  const otherScope = `${filterPhrase(otherPlan, data.settings)} ${whenText(other.range, data.today, plan.metric)}`;
+  const otherScope = `${describeFilters(otherPlan, data.settings)} ${whenText(other.range, data.today, plan.metric)}`;
   const reference = computeStat(data, otherPlan, other);
   const isSameSubject = subjectName(plan) === subjectName(otherPlan);
   if (reference === null) {
-    const alone = findStatistic(data, plan);
-    if (!isSameSubject) return joined([alone, noData(data, otherPlan)]);
+    const singleStatistic = findStatistic(data, plan);
+    if (!isSameSubject) return joined([singleStatistic, noData(data, otherPlan)]);
     return {
-      ...alone,
-      notes: [`There is nothing to compare it with${otherScope}.`, ...alone.notes],
+      ...singleStatistic,
+      notes: [`There is nothing to compare it with${otherScope}.`, ...singleStatistic.notes],
     };
   }
 
@@ -112,11 +112,11 @@ function compareSides(data: UserData, plan: MetricPlan, otherPlan: MetricPlan): 
   return answered({
     facts: [
       ...describeRelativeChange(plan, value, reference),
-      `Your ${name} was ${formatValue(data, plan, value)}${filterPhrase(plan, data.settings)} ${whenText(range, data.today, plan.metric)}.`,
+      `Your ${name} was ${formatValue(data, plan, value)}${describeFilters(plan, data.settings)} ${whenText(range, data.today, plan.metric)}.`,
       `That is ${change ? `${change} than` : 'the same as'} ${otherName}${formatValue(data, otherPlan, reference)}${otherScope}.`,
       ...describeWorkoutTotals(data, plan, otherPlan, [measured, other]),
     ],
-    notes: [...coverageNotes(plan, measured), ...scopeNotes(data, plan)],
+    notes: [...coverageNotes(plan, measured), ...getScopeNotes(data, plan)],
     sources: [...measured.sources, ...other.sources],
     chart: chartOf(measured, figures),
   });

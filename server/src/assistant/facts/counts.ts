@@ -4,9 +4,9 @@ import { lastDays, type DateRange, type LocalDate } from '@dawnline/core/time/da
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
 import uniqBy from 'lodash/uniqBy.js';
-import { buildTest } from '../data/conditions';
+import { buildConditionTest } from '../data/conditions';
 import { METRICS } from '../data/metrics';
-import { readHabit, sourceOf, workoutPoints } from '../data/readings';
+import { readHabit, sourceOf, getWorkoutPoints } from '../data/readings';
 import { select } from '../data/select';
 import { habitNamed, historyStart, within, type UserData } from '../data/user-data';
 import { dayCount, perWeek, resolvePeriod } from '../period';
@@ -21,28 +21,29 @@ import {
 } from '../plan';
 import { dateText, whenText } from '../wording/dates';
 import { counted, figuresFor, listed } from '../wording/figures';
-import { filterPhrase } from '../wording/filters';
+import { describeFilters } from '../wording/filters';
 import { activityName, getMealName, inHabitUnit, quoted, subjectName } from '../wording/phrases';
 import { answered, chartOf, joined, unavailable, type Finding } from './finding';
-import { noData, scopeNotes } from './missing';
+import { noData, getScopeNotes } from './missing';
 
 const MAX_DATES_LISTED = 7;
 
-/** A count of 0 would be false where there is nothing to count from. */
-function nothingToCount(data: UserData, plan: Plan): Finding | null {
+/** The `unavailable` finding if `plan` has no input data, where a count of 0 would be false. */
+function reportMissingData(data: UserData, plan: Plan): Finding | null {
   const range = resolvePeriod(plan.period, data.today);
-  const blind = plan.conditions.find(
+  const conditionWithoutData = plan.conditions.find(
     (condition) =>
-      !isWorkoutMetric(condition.metric) && !buildTest(data, plan, condition, range).points.length,
+      !isWorkoutMetric(condition.metric) &&
+      buildConditionTest(data, plan, condition, range).points.length === 0,
   );
-  if (blind)
+  if (conditionWithoutData)
     return noData(data, {
       ...planOf('statistic', {
         period: range,
-        habit: blind.metric === 'habitAmount' ? plan.habit : null,
-        meal: blind.keeps === 'meal' ? plan.meal : null,
+        habit: conditionWithoutData.metric === 'habitAmount' ? plan.habit : null,
+        meal: conditionWithoutData.keeps === 'meal' ? plan.meal : null,
       }),
-      metric: blind.metric,
+      metric: conditionWithoutData.metric,
     });
   if (plan.meal && within(data.meals, range).length === 0) {
     return unavailable(`You logged no meal ${whenText(range, data.today)}.`);
@@ -59,19 +60,19 @@ function testedValues(
   plan: Plan,
   { range, dates, noun }: MatchingDays,
 ): Finding | null {
-  const tested = plan.conditions.find(({ metric, keeps }) =>
+  const testedCondition = plan.conditions.find(({ metric, keeps }) =>
     isWorkoutMetric(metric) ? keeps === 'dayTotal' : keeps === 'day',
   );
-  if (!tested) return null;
-  const { points, limit } = buildTest(data, plan, tested, range);
-  const figures = figuresFor(tested, data.settings);
+  if (!testedCondition) return null;
+  const { points, limit } = buildConditionTest(data, plan, testedCondition, range);
+  const figures = figuresFor(testedCondition, data.settings);
   const notes =
-    typeof tested.value === 'number' || limit === null
+    typeof testedCondition.value === 'number' || limit === null
       ? []
-      : [`Your ${tested.value} is ${figures.exact(limit)}.`];
-  if (points.length < dayCount(range) && !isOccasional(tested.metric)) {
+      : [`Your ${testedCondition.value} is ${figures.exact(limit)}.`];
+  if (points.length < dayCount(range) && !isOccasional(testedCondition.metric)) {
     notes.push(
-      `Your ${subjectName(tested)} was recorded on ${points.length} of ${counted(dayCount(range), noun)}.`,
+      `Your ${subjectName(testedCondition)} was recorded on ${points.length} of ${counted(dayCount(range), noun)}.`,
     );
   }
   const chart = chartOf({ points, range }, figures, ({ date }) => dates.includes(date));
@@ -107,14 +108,14 @@ export function findDays(
     noun: isOfSleep && !(needsWorkout || habit || days) ? 'night' : 'day',
     range,
     dates: needsWorkout ? [...new Set(workouts.map(({ date }) => date))] : dates,
-    which: what + filterPhrase(plan, data.settings),
+    which: what + describeFilters(plan, data.settings),
   };
   const told = answered({
     facts: tell(matching),
-    notes: scopeNotes(data, plan),
+    notes: getScopeNotes(data, plan),
     sources: needsWorkout ? [sourceOf(data, 'workouts', range), ...sources] : sources,
   });
-  return nothingToCount(data, plan) ?? joined([told, testedValues(data, plan, matching)]);
+  return reportMissingData(data, plan) ?? joined([told, testedValues(data, plan, matching)]);
 }
 
 function tally({ stat }: Plan, count: number, noun: string, range: DateRange): string {
@@ -149,14 +150,14 @@ export function countDays(data: UserData, plan: Plan): Finding {
 export function countWorkouts(data: UserData, plan: Plan): Finding {
   const { range, workouts, sources } = select(data, plan);
   const count = tally(plan, workouts.length, activityName(plan.activity), range);
-  const points = workoutPoints(workouts, 'workoutDuration');
+  const points = getWorkoutPoints(workouts, 'workoutDuration');
   return (
-    nothingToCount(data, plan) ??
+    reportMissingData(data, plan) ??
     answered({
       facts: [
-        `You recorded ${count}${filterPhrase(plan, data.settings)} ${whenText(range, data.today)}.`,
+        `You recorded ${count}${describeFilters(plan, data.settings)} ${whenText(range, data.today)}.`,
       ],
-      notes: scopeNotes(data, plan),
+      notes: getScopeNotes(data, plan),
       sources: [sourceOf(data, 'workouts', range), ...sources],
       chart: chartOf({ points, range }, figuresFor({ metric: 'workoutDuration' }, data.settings)),
     })
@@ -170,9 +171,9 @@ export function countMeals(data: UserData, plan: Plan): Finding {
   const loggedDayCount = uniqBy(within(data.meals, range), 'date').length;
   const count = tally(plan, meals.length, getMealName(meal), lastDays(loggedDayCount, range.to));
   return (
-    nothingToCount(data, { ...plan, meal }) ??
+    reportMissingData(data, { ...plan, meal }) ??
     answered({
-      facts: [`You logged ${count}${filterPhrase(plan, data.settings)} ${when}.`],
+      facts: [`You logged ${count}${describeFilters(plan, data.settings)} ${when}.`],
       notes: plan.stat ? [`Based on the ${counted(loggedDayCount, 'day')} with food logged.`] : [],
       sources: [sourceOf(data, 'caloriesEaten', range), ...sources],
     })

@@ -95,7 +95,7 @@ function fromFirstRecord(data: UserData, plan: Plan, finder: Finder): Finding {
 /** A yes/no habit has no amounts, only days. A comparison counts those of each side. */
 function countTicks(data: UserData, plan: Plan): Finding {
   const { kind, period, days, otherPeriod, otherDays } = plan;
-  const count = (side: Partial<Plan> = {}): Finding =>
+  const countHabitDays = (side: Partial<Plan> = {}): Finding =>
     fromFirstRecord(
       data,
       {
@@ -107,9 +107,12 @@ function countTicks(data: UserData, plan: Plan): Finding {
       },
       countDays,
     );
-  if (kind === 'statistic') return count();
+  if (kind === 'statistic') return countHabitDays();
   if (!(otherPeriod ?? otherDays)) return NOT_UNDERSTOOD;
-  return joined([count(), count({ period: otherPeriod ?? period, days: otherDays ?? days })]);
+  return joined([
+    countHabitDays(),
+    countHabitDays({ period: otherPeriod ?? period, days: otherDays ?? days }),
+  ]);
 }
 
 /** Carries out a plan. Every figure that a user ever sees is computed under this function. */
@@ -131,20 +134,20 @@ export function find(data: UserData, plan: Plan): Finding {
   if (plan.metric === 'habitAmount' && habit?.kind !== 'quantity') {
     return habit ? countTicks(data, plan) : NOT_UNDERSTOOD;
   }
-  const resolved = resolveEnergyMetric(data, plan);
-  const found = fromFirstRecord(data, resolved, FINDERS[resolved.kind]);
+  const resolvedPlan = resolveEnergyMetric(data, plan);
+  const found = fromFirstRecord(data, resolvedPlan, FINDERS[resolvedPlan.kind]);
   return { ...found, facts: withoutRepeatedDates(found.facts) };
 }
 
-/** Answers every part of a compound question, or none if one part cannot be carried out. */
+/** Answers every part of a compound question, or none if one has the outcome `unclear`. */
 export function findAll(data: UserData, plans: readonly Plan[]): Finding {
-  const parts = plans.map((plan) => find(data, plan));
-  if (parts.some(({ outcome }) => outcome === 'unclear')) return NOT_UNDERSTOOD;
-  const found = joined(parts);
+  const findings = plans.map((plan) => find(data, plan));
+  if (findings.some(({ outcome }) => outcome === 'unclear')) return NOT_UNDERSTOOD;
+  const combinedFinding = joined(findings);
   // A sentence that several parts share, such as the date range, is kept at its last occurrence.
   return {
-    ...found,
-    facts: uniq(found.facts.toReversed()).toReversed(),
-    advice: uniq(found.advice),
+    ...combinedFinding,
+    facts: uniq(combinedFinding.facts.toReversed()).toReversed(),
+    advice: uniq(combinedFinding.advice),
   };
 }

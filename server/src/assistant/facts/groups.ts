@@ -12,7 +12,7 @@ import { during } from '../wording/dates';
 import { activityName } from '../wording/phrases';
 
 export interface Group {
-  /** As it reads after a figure: "on Mondays", "for runs". */
+  /** The text that follows the group's value: "on Mondays", "for runs". */
   label: string;
   measured: Measured;
 }

@@ -114,10 +114,10 @@ export function findHabitEffect(data: UserData, plan: Plan): Finding {
       'Habits are compared with HRV, resting heart rate, sleep and recovery only.',
     );
   }
-  // An occasional quantity has too few entries to split into more and less, but has days without.
+  // With too few entries to split by amount, compare the dates with and without the habit.
   if (named?.kind === 'quantity' && !fullest.effect) {
-    const eves = evesOf(fullest.range);
-    const groups = [datesWith(data, named, eves), datesWithout(data, named, eves)];
+    const habitRange = evesOf(fullest.range);
+    const groups = [datesWith(data, named, habitRange), datesWithout(data, named, habitRange)];
     if (groups.every(({ length }) => length >= MIN_GROUP_NIGHTS))
       return plainAverages(data, named, fullest.metric);
   }

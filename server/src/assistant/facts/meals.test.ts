@@ -57,8 +57,10 @@ it('counts a meal as skipped only on a date with another meal logged', async () 
 it.each(['calories at lunch yesterday', 'how many meals today'])(
   'reports missing data, not zero: "%s"',
   async (question) => {
-    const { text, outcome } = await askWithoutModel(question, { meals });
-    expect([outcome, text]).toEqual(['unavailable', expect.stringMatching(/^You logged no /)]);
+    expect(await askWithoutModel(question, { meals })).toMatchObject({
+      outcome: 'unavailable',
+      text: expect.stringMatching(/^You logged no /),
+    });
   },
 );
 

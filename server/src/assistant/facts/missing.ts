@@ -8,7 +8,7 @@ import { WEEKDAYS, resolvePeriod } from '../period';
 import { isDayMetric, isNightMetric, isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
 import { whenText } from '../wording/dates';
 import { counted } from '../wording/figures';
-import { filterPhrase } from '../wording/filters';
+import { describeFilters } from '../wording/filters';
 import { activityName, getMealName, quoted, subjectName } from '../wording/phrases';
 import { unavailable, type Finding } from './finding';
 
@@ -24,7 +24,7 @@ function whyMissing(data: UserData, { metric }: MetricPlan): string[] {
 
 export function noData(data: UserData, plan: MetricPlan): Finding {
   const when = whenText(resolvePeriod(plan.period, data.today), data.today, plan.metric);
-  const filters = filterPhrase(plan, data.settings);
+  const filters = describeFilters(plan, data.settings);
   if (plan.metric === 'naps') {
     return unavailable(`No nap was recorded${filters} ${when}.`);
   }
@@ -80,32 +80,33 @@ function openDayNotes(data: UserData, { metric, conditions, period }: Plan): str
 const WITHOUT_HABIT =
   'A day counts as without it only after its first entry, and if you logged something that day.';
 
-const WITHOUT_MEAL = 'This counts the days before today on which you logged another meal.';
+const SKIPPED_MEAL_NOTE = 'This counts the days before today on which you logged another meal.';
 
 const NIGHT_DATE = 'A night is dated by the morning on which it ends.';
 
-const STAGE_SHARE = 'A share is of the whole night, time awake included.';
+const STAGE_SHARE_NOTE = 'A share is of the whole night, time awake included.';
 
 /** What a reader could wrongly assume to be counted. */
-export function scopeNotes(data: UserData, plan: Plan): string[] {
+export function getScopeNotes(data: UserData, plan: Plan): string[] {
   const countsZeros = plan.conditions.some(
     ({ metric, op }) => metric === 'habitAmount' && op.startsWith('<'),
   );
-  const withoutNotes =
+  const habitNotes =
     countsZeros || [plan.days, plan.otherDays].includes('withoutHabit') ? [WITHOUT_HABIT] : [];
-  const mealNotes = plan.days === 'withoutMeal' && plan.meal !== 'any' ? [WITHOUT_MEAL] : [];
+  const mealNotes = plan.days === 'withoutMeal' && plan.meal !== 'any' ? [SKIPPED_MEAL_NOTE] : [];
   const namesWeekday =
     plan.groupBy === 'weekday' || WEEKDAYS.some((weekday) => weekday === plan.days);
-  const isOfNights = [plan.metric, ...plan.conditions.map(({ metric }) => metric)].some(
+  const hasNightMetric = [plan.metric, ...plan.conditions.map(({ metric }) => metric)].some(
     isNightMetric,
   );
-  const dateNotes = plan.metric === 'bedtime' || (namesWeekday && isOfNights) ? [NIGHT_DATE] : [];
+  const dateNotes =
+    plan.metric === 'bedtime' || (namesWeekday && hasNightMetric) ? [NIGHT_DATE] : [];
   return [
     ...twinNotes(data, plan),
     ...openDayNotes(data, plan),
-    ...withoutNotes,
+    ...habitNotes,
     ...mealNotes,
     ...dateNotes,
-    ...(plan.metric?.endsWith('Share') ? [STAGE_SHARE] : []),
+    ...(plan.metric?.endsWith('Share') ? [STAGE_SHARE_NOTE] : []),
   ];
 }

@@ -26,27 +26,27 @@ export function findPair(data: UserData, plan: MetricPlan): Finding {
   const sides = [plan];
   if (otherMetric) sides.push({ ...plan, metric: otherMetric });
   if (otherActivity) sides.push({ ...plan, activity: otherActivity });
-  const each = joined(sides.map((side) => findStatistic(data, side)));
+  const finding = joined(sides.map((side) => findStatistic(data, side)));
   const areStages = [metric, otherMetric].every((side) => side && PARTS.sleep?.includes(side));
-  if (plan.stat !== 'sum' || !METRICS[metric].adds || !(areStages || otherActivity)) return each;
+  if (plan.stat !== 'sum' || !METRICS[metric].adds || !(areStages || otherActivity)) return finding;
   const totals = sides.map((side) => computeStat(data, side, measure(data, side)));
-  if (totals.includes(null)) return each;
+  if (totals.includes(null)) return finding;
   const total = figuresFor(plan, data.settings).exact(sum(totals));
-  return { ...each, facts: [`Together they come to ${total}.`, ...each.facts] };
+  return { ...finding, facts: [`Together they come to ${total}.`, ...finding.facts] };
 }
 
 export function findBreakdown(data: UserData, plan: MetricPlan): Finding {
   const isOneDay = dayCount(resolvePeriod(plan.period, data.today)) === 1;
   const stat = plan.meal && isOneDay ? 'sum' : null;
   const parts = PARTS[plan.metric] ?? [];
-  const each = findEach(data, { ...plan, stat }, [plan.metric, ...parts]);
-  if (plan.meal && each.outcome !== 'answered') return noData(data, plan);
-  const hasMeals = plan.metric === 'caloriesEaten' && each.outcome === 'answered';
+  const finding = findEach(data, { ...plan, stat }, [plan.metric, ...parts]);
+  if (plan.meal && finding.outcome !== 'answered') return noData(data, plan);
+  const hasMeals = plan.metric === 'caloriesEaten' && finding.outcome === 'answered';
   return hasMeals
     ? {
-        ...each,
-        facts: [...each.facts, ...describeMacroSplit(data, plan, parts)],
-        notes: [...each.notes, 'I see only the totals. The meals are listed in Log.'],
+        ...finding,
+        facts: [...finding.facts, ...describeMacroSplit(data, plan, parts)],
+        notes: [...finding.notes, 'I see only the totals. The meals are listed in Log.'],
       }
-    : each;
+    : finding;
 }

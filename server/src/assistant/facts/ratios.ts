@@ -10,7 +10,7 @@ import { listed } from '../wording/figures';
 import { subjectName } from '../wording/phrases';
 import { formatValue } from '../wording/values';
 import { answered, type Finding } from './finding';
-import { noData, scopeNotes } from './missing';
+import { noData, getScopeNotes } from './missing';
 import { NOT_UNDERSTOOD } from './replies';
 
 const KCAL_PER_GRAM: Partial<Record<Metric, number>> = { protein: 4, carbs: 4, fat: 9 };
@@ -24,21 +24,26 @@ export function findShareOfTotal(data: UserData, plan: MetricPlan): Finding {
   const isFiltered = plan.activity !== null || plan.meal !== null;
   const factor = isFiltered ? 1 : KCAL_PER_GRAM[plan.metric];
   if (!factor || !METRICS[plan.metric].adds) return NOT_UNDERSTOOD;
-  const wholePlan: MetricPlan = isFiltered
+  const denominatorPlan: MetricPlan = isFiltered
     ? { ...plan, activity: null, meal: null }
     : { ...plan, metric: 'caloriesEaten' };
-  const [part, whole] = [measure(data, plan), measure(data, wholePlan)];
-  const [partTotal, wholeTotal] = [sumBy(part.points, 'value'), sumBy(whole.points, 'value')];
-  if (wholeTotal === 0) return noData(data, wholePlan);
-  if (plan.activity && part.workouts.length > 0 && part.points.length === 0)
+  const numerator = measure(data, plan);
+  const denominator = measure(data, denominatorPlan);
+  const numeratorTotal = sumBy(numerator.points, 'value');
+  const denominatorTotal = sumBy(denominator.points, 'value');
+  if (denominatorTotal === 0) return noData(data, denominatorPlan);
+  if (plan.activity && numerator.workouts.length > 0 && numerator.points.length === 0)
     return noData(data, plan);
   return answered({
     facts: [
-      `It comes to ${round((100 * factor * partTotal) / wholeTotal, 2)}% ${whenText(whole.range, data.today)}.`,
-      `Your ${describeTotal(data, plan, partTotal)}, and your ${describeTotal(data, wholePlan, wholeTotal)}.`,
+      `It comes to ${round((100 * factor * numeratorTotal) / denominatorTotal, 2)}% ${whenText(denominator.range, data.today)}.`,
+      `Your ${describeTotal(data, plan, numeratorTotal)}, and your ${describeTotal(data, denominatorPlan, denominatorTotal)}.`,
     ],
-    notes: [...(isFiltered ? [] : [`A gram counts as ${factor} kcal.`]), ...scopeNotes(data, plan)],
-    sources: [...part.sources, ...whole.sources],
+    notes: [
+      ...(isFiltered ? [] : [`A gram counts as ${factor} kcal.`]),
+      ...getScopeNotes(data, plan),
+    ],
+    sources: [...numerator.sources, ...denominator.sources],
   });
 }
 

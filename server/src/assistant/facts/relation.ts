@@ -2,7 +2,7 @@ import { addDays, type LocalDate } from '@dawnline/core/time/days';
 import round from 'lodash/round.js';
 import { mean, sampleCorrelation, sum } from 'simple-statistics';
 import { METRICS } from '../data/metrics';
-import { datesWithout, valuesOf, workoutPoints, type Source } from '../data/readings';
+import { datesWithout, valuesOf, getWorkoutPoints, type Source } from '../data/readings';
 import { measure } from '../data/select';
 import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { resolvePeriod } from '../period';
@@ -17,12 +17,12 @@ const MIN_PAIRS = 10;
 /** Two-sided 1%. Stricter than usual, since neighbouring days are not independent. */
 const CLEAR_Z = 2.58;
 
-interface Side {
+interface DailySeries {
   byDate: Map<LocalDate, number>;
   sources: Source[];
 }
 
-function sideOf(data: UserData, plan: MetricPlan, partner: Metric): Side {
+function readDailySeries(data: UserData, plan: MetricPlan, otherMetric: Metric): DailySeries {
   const habit = plan.metric === 'habitAmount' ? habitNamed(data, plan.habit) : undefined;
   const { range, dates, points, workouts, sources } = measure(data, {
     ...plan,
@@ -30,14 +30,14 @@ function sideOf(data: UserData, plan: MetricPlan, partner: Metric): Side {
   });
   const zeroDates = habit ? datesWithout(data, habit, range) : [];
   const { adds, during: part } = METRICS[plan.metric];
-  const lag = part === 'day' && METRICS[partner].during === 'night' ? 1 : 0;
+  const lag = part === 'day' && METRICS[otherMetric].during === 'night' ? 1 : 0;
   const restCountsFrom = adds && isWorkoutMetric(plan.metric) ? historyStart(data) : null;
   const byDate = new Map<LocalDate, number>();
   for (const date of dates) {
     const values = valuesOf(points.filter((point) => point.date === date));
-    const rested =
+    const isRestDay =
       restCountsFrom && date >= restCountsFrom && !workouts.some((w) => w.date === date);
-    if (values.length > 0 || rested || zeroDates.includes(date))
+    if (values.length > 0 || isRestDay || zeroDates.includes(date))
       byDate.set(addDays(date, lag), (adds ? sum : mean)(values));
   }
   return { byDate, sources };
@@ -50,8 +50,8 @@ interface Pairs {
 }
 
 function pairByDate(data: UserData, plan: MetricPlan, otherMetric: Metric): Pairs {
-  const first = sideOf(data, plan, otherMetric);
-  const second = sideOf(data, { ...plan, metric: otherMetric }, plan.metric);
+  const first = readDailySeries(data, plan, otherMetric);
+  const second = readDailySeries(data, { ...plan, metric: otherMetric }, plan.metric);
   const values = [...first.byDate].flatMap(([date, value]): Pairs['values'] => {
     const otherValue = second.byDate.get(date);
     return otherValue === undefined ? [] : [[value, otherValue]];
@@ -62,39 +62,39 @@ function pairByDate(data: UserData, plan: MetricPlan, otherMetric: Metric): Pair
 function pairByWorkout(data: UserData, plan: MetricPlan, metrics: WorkoutMetric[]): Pairs {
   const { workouts, sources } = measure(data, plan);
   const values = workouts.flatMap((workout): Pairs['values'] => {
-    const [first, second] = metrics.flatMap((metric) => workoutPoints([workout], metric));
+    const [first, second] = metrics.flatMap((metric) => getWorkoutPoints([workout], metric));
     return first && second ? [[first.value, second.value]] : [];
   });
   return { values, noun: activityName(plan.activity), sources };
 }
 
-/** Pearson's correlation. What happens by day is paired with the night that follows. */
+/** Pearson's correlation. A daytime metric is paired with the following night. */
 export function findRelation(data: UserData, plan: MetricPlan, otherMetric: Metric): Finding {
   const { values, noun, sources } =
     isWorkoutMetric(plan.metric) && isWorkoutMetric(otherMetric)
       ? pairByWorkout(data, plan, [plan.metric, otherMetric])
       : pairByDate(data, plan, otherMetric);
-  const both = `your ${subjectName(plan)} and your ${subjectName({ ...plan, metric: otherMetric })}`;
+  const subjectNames = `your ${subjectName(plan)} and your ${subjectName({ ...plan, metric: otherMetric })}`;
   const when = during(resolvePeriod(plan.period, data.today));
-  const r =
+  const correlation =
     values.length < MIN_PAIRS
       ? NaN
       : sampleCorrelation(
           values.map(([x]) => x),
           values.map(([, y]) => y),
         );
-  if (!Number.isFinite(r)) {
+  if (!Number.isFinite(correlation)) {
     return unavailable(
-      `There is not enough data to relate ${both} ${when}.`,
+      `There is not enough data to relate ${subjectNames} ${when}.`,
       `That takes ${counted(MIN_PAIRS, noun)} with both, and some change in each.`,
     );
   }
-  const isClear = Math.abs(r) >= Math.tanh(CLEAR_Z / Math.sqrt(values.length - 3));
-  const direction = r > 0 ? 'together' : 'in opposite directions';
+  const isClear = Math.abs(correlation) >= Math.tanh(CLEAR_Z / Math.sqrt(values.length - 3));
+  const direction = correlation > 0 ? 'together' : 'in opposite directions';
   const isLagged = METRICS[plan.metric].during !== METRICS[otherMetric].during;
   return answered({
     facts: [
-      `The correlation between ${both} was ${round(r, 2)} across ${counted(values.length, noun)} ${when}.`,
+      `The correlation between ${subjectNames} was ${round(correlation, 2)} across ${counted(values.length, noun)} ${when}.`,
       isClear ? `They tended to move ${direction}.` : 'That shows no clear link.',
     ],
     notes: [

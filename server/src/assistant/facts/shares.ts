@@ -1,7 +1,7 @@
 import intersection from 'lodash/intersection.js';
 import round from 'lodash/round.js';
 import upperFirst from 'lodash/upperFirst.js';
-import { buildTest } from '../data/conditions';
+import { buildConditionTest } from '../data/conditions';
 import { select } from '../data/select';
 import type { UserData } from '../data/user-data';
 import { followsWorkouts, isOccasional, planOf, type DayKind, type Plan } from '../plan';
@@ -28,7 +28,9 @@ export function shareOfDays(data: UserData, plan: Plan): Finding {
   const { range, dates } = select(data, calendar);
   const known = conditions
     .filter(({ metric, keeps }) => !isOccasional(metric) && keeps === 'day')
-    .map((condition) => buildTest(data, plan, condition, range).points.map(({ date }) => date));
+    .map((condition) =>
+      buildConditionTest(data, plan, condition, range).points.map(({ date }) => date),
+    );
   if (days === 'withoutHabit') {
     const sides = [null, days].map((side) => ({ ...calendar, habit: plan.habit, days: side }));
     known.push(sides.flatMap((side) => select(data, side).dates));

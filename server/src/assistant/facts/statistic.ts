@@ -6,7 +6,7 @@ import { resolvePeriod } from '../period';
 import { isWorkoutMetric, type MetricPlan } from '../plan';
 import { during, rangeText, whenText } from '../wording/dates';
 import { figuresFor } from '../wording/figures';
-import { filterPhrase } from '../wording/filters';
+import { describeFilters } from '../wording/filters';
 import {
   STAT_NAMES,
   activityName,
@@ -16,7 +16,7 @@ import {
 } from '../wording/phrases';
 import { formatValue } from '../wording/values';
 import { answered, chartOf, unavailable, type Finding } from './finding';
-import { coverageNotes, noData, scopeNotes } from './missing';
+import { coverageNotes, noData, getScopeNotes } from './missing';
 import { getSupportingFacts } from './supporting-facts';
 import { describeTies } from './ties';
 
@@ -57,7 +57,7 @@ function opening(plan: MetricPlan, isPlainValue: boolean): string {
 function statement(data: UserData, plan: MetricPlan, value: number, isPlainValue: boolean): string {
   const { metric, habit, take } = plan;
   const figure = formatValue(data, plan, value);
-  const filters = filterPhrase(plan, data.settings);
+  const filters = describeFilters(plan, data.settings);
   if (metric === 'sleep' && isPlainValue) return `You slept ${figure}${filters}`;
   if (metric === 'habitAmount' && resolveStat(plan) === 'sum') {
     return `You logged ${figure} of ${quoted(habit ?? '')}${filters}`;
@@ -93,8 +93,9 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
   const isOneMatch =
     points.length === 1 &&
     plan.conditions.some(({ value }) => value === 'highest' || value === 'lowest');
-  const pinned = stat === 'latest' || plan.take?.count === 1 || dates.length === 1 || isOneMatch;
-  const date = pinned ? (picked ?? points[0])?.date : undefined;
+  const isSingleDate =
+    stat === 'latest' || plan.take?.count === 1 || dates.length === 1 || isOneMatch;
+  const date = isSingleDate ? (picked ?? points[0])?.date : undefined;
   const range = date && plan.conditions.length === 0 ? onlyDay(date) : measured.range;
   const isPlainValue =
     stat === 'latest' ? date === data.today : date !== undefined && points.length === 1;
@@ -110,7 +111,10 @@ export function findStatistic(data: UserData, plan: MetricPlan): Finding {
       ...(isExtreme ? [`I looked at ${rangeText(range)}.`] : []),
       ...getSupportingFacts(data, plan, measured),
     ],
-    notes: [...(stat === 'latest' ? [] : coverageNotes(plan, measured)), ...scopeNotes(data, plan)],
+    notes: [
+      ...(stat === 'latest' ? [] : coverageNotes(plan, measured)),
+      ...getScopeNotes(data, plan),
+    ],
     sources: sources.map((source) => (range === measured.range ? source : { ...source, ...range })),
     chart: chartOf(measured, figuresFor(plan, data.settings), (point) => point === picked),
   });

@@ -1,6 +1,6 @@
 import { addDays, daysBetween, mergeRanges, type DateRange } from '@dawnline/core/time/days';
 import maxBy from 'lodash/maxBy.js';
-import { buildTest } from '../data/conditions';
+import { buildConditionTest } from '../data/conditions';
 import { datesWith } from '../data/readings';
 import { habitNamed, onlyDay, type UserData } from '../data/user-data';
 import { dayCount } from '../period';
@@ -18,7 +18,7 @@ function isTodaySettled(data: UserData, plan: Plan): boolean {
   if (habit) return datesWith(data, habit, today).length > 0;
   return plan.conditions.some(
     (condition) =>
-      isNightMetric(condition.metric) && buildTest(data, plan, condition, today).points[0],
+      isNightMetric(condition.metric) && buildConditionTest(data, plan, condition, today).points[0],
   );
 }
 

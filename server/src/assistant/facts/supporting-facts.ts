@@ -2,7 +2,7 @@ import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import { max, mean, min, sum } from 'simple-statistics';
 import { METRICS, TARGETS } from '../data/metrics';
-import { valuesOf, workoutPoints } from '../data/readings';
+import { valuesOf, getWorkoutPoints } from '../data/readings';
 import type { Measured } from '../data/select';
 import type { UserData } from '../data/user-data';
 import { isOccasional, isWorkoutMetric, type MetricPlan } from '../plan';
@@ -18,10 +18,8 @@ function describeDistanceExtreme(
 ): string[] {
   const { metric, stat, activity } = plan;
   if (metric !== 'workoutDuration' || !activity || (stat !== 'max' && stat !== 'min')) return [];
-  const point = (stat === 'max' ? maxBy : minBy)(
-    workoutPoints(workouts, 'workoutDistance'),
-    'value',
-  );
+  const distances = getWorkoutPoints(workouts, 'workoutDistance');
+  const point = stat === 'max' ? maxBy(distances, 'value') : minBy(distances, 'value');
   if (!point?.value) return [];
   const distance = formatValue(data, { ...plan, metric: 'workoutDistance' }, point.value);
   return [`By distance, it was ${distance} on ${dateText(point.date)}.`];
@@ -47,8 +45,12 @@ function describeLowestCompleteDay(
 export function getSupportingFacts(data: UserData, plan: MetricPlan, measured: Measured): string[] {
   const { metric, stat } = plan;
   const values = valuesOf(measured.points);
-  const format = (value: number): string => formatValue(data, { ...plan, stat: null }, value);
-  if (stat === 'range') return [`It ranged from ${format(min(values))} to ${format(max(values))}.`];
+  const formatMetricValue = (value: number): string =>
+    formatValue(data, { ...plan, stat: null }, value);
+  if (stat === 'range')
+    return [
+      `It ranged from ${formatMetricValue(min(values))} to ${formatMetricValue(max(values))}.`,
+    ];
   if (isWorkoutMetric(metric) && measured.workouts.length === 0)
     return [`No matching ${activityName(plan.activity)} was recorded.`];
   if (isWorkoutMetric(metric)) return describeDistanceExtreme(data, plan, measured);
@@ -57,13 +59,13 @@ export function getSupportingFacts(data: UserData, plan: MetricPlan, measured: M
   if (!isOccasional(metric)) {
     const isTotal = stat === 'sum' && values.length > 1;
     return isTotal
-      ? [`That is an average of ${format(mean(values))} a ${METRICS[metric].during}.`]
+      ? [`That is an average of ${formatMetricValue(mean(values))} a ${METRICS[metric].during}.`]
       : [];
   }
   if (values.length === measured.dates.length) return [];
-  const emptyDays = `the days with no ${metric === 'naps' ? 'nap' : 'entry'}`;
+  const emptyDaysText = `the days with no ${metric === 'naps' ? 'nap' : 'entry'}`;
   if (stat === 'daily')
-    return [`Leaving out ${emptyDays}, the average is ${format(mean(values))}.`];
-  const perDay = format(sum(values) / measured.dates.length);
-  return stat === 'mean' ? [`Counting ${emptyDays} too, the average is ${perDay} a day.`] : [];
+    return [`Leaving out ${emptyDaysText}, the average is ${formatMetricValue(mean(values))}.`];
+  const perDay = formatMetricValue(sum(values) / measured.dates.length);
+  return stat === 'mean' ? [`Counting ${emptyDaysText} too, the average is ${perDay} a day.`] : [];
 }

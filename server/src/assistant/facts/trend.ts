@@ -17,23 +17,26 @@ import { answered, chartOf, joined, type Finding } from './finding';
 function findWorstNight(data: UserData, plan: MetricPlan, measured: Measured): Finding | null {
   const { during: part, unit } = METRICS[plan.metric];
   const isHighWorse = ['rhr', 'awake', 'awakeShare'].includes(plan.metric);
-  const worst = (isHighWorse ? maxBy : minBy)(measured.points, 'value');
+  const worst = isHighWorse ? maxBy(measured.points, 'value') : minBy(measured.points, 'value');
   const isFlat = measured.points.every(({ value }) => value === worst?.value);
   if (!worst || isFlat || part !== 'night' || unit === 'clock') return null;
   const previousDay = onlyDay(addDays(worst.date, -1));
-  const logged = data.habits.filter((habit) => datesWith(data, habit, previousDay).length > 0);
-  const names = listed(logged.map(({ name }) => quoted(name)));
+  const loggedHabits = data.habits.filter(
+    (habit) => datesWith(data, habit, previousDay).length > 0,
+  );
+  const habitNames = listed(loggedHabits.map(({ name }) => quoted(name)));
+  const habitClause = habitNames ? `, the night after you logged ${habitNames}` : '';
   const figures = figuresFor(plan, data.settings);
   return answered({
     facts: [
-      `The ${isHighWorse ? 'highest' : 'lowest'} was ${figures.brief(worst.value)} on ${dateText(worst.date)}${names && `, the night after you logged ${names}`}.`,
+      `The ${isHighWorse ? 'highest' : 'lowest'} was ${figures.brief(worst.value)} on ${dateText(worst.date)}${habitClause}.`,
     ],
-    sources: logged.map((habit) => habitSource(habit, previousDay)),
+    sources: loggedHabits.map((habit) => habitSource(habit, previousDay)),
     chart: chartOf(measured, figures, (point) => point === worst),
   });
 }
 
-/** The period against the one before, or where that is out of reach, its two halves. */
+/** Compares `plan.period` with the preceding period if that is answerable, else its two halves. */
 export function findTrend(data: UserData, plan: MetricPlan): Finding {
   const range = resolvePeriod(plan.period, data.today);
   const period = isAnswerable(rangeBefore(range), data.today) ? range : getSecondHalf(range);

@@ -9,13 +9,13 @@ import { habitNamed, historyStart, type UserData } from '../data/user-data';
 import { isWorkoutMetric, type MetricPlan, type Plan } from '../plan';
 import { dateText, rangeText } from '../wording/dates';
 import { counted, figuresFor, listed } from '../wording/figures';
-import { filterPhrase } from '../wording/filters';
+import { describeFilters } from '../wording/filters';
 import { STAT_NAMES, activityName, describeRecordType, subjectName } from '../wording/phrases';
 import { ORDINALS } from '../wording/ordinals';
 import { formatValue } from '../wording/values';
 import { answered, chartOf, unavailable, type Finding } from './finding';
 import { splitIntoGroups } from './groups';
-import { coverageNotes, noData, scopeNotes } from './missing';
+import { coverageNotes, noData, getScopeNotes } from './missing';
 import { statName } from './statistic';
 import { describeTies } from './ties';
 
@@ -89,7 +89,7 @@ function describeRanking(
   const isTotal = plan.groupBy !== null && resolveStat(toMetricPlan(plan)) === 'sum';
   const extreme =
     plan.metric && !isTotal ? statName({ ...toMetricPlan(plan), stat: order }) : STAT_NAMES[order];
-  const filters = filterPhrase(plan, data.settings);
+  const filters = describeFilters(plan, data.settings);
   return [
     `Your ${position}${extreme} ${describeSubject(plan)} was ${first}${filters && `,${filters}`}.`,
     ...(others.length > 0 ? [`Next came ${listed(others)}.`] : []),
@@ -103,33 +103,33 @@ export function listValues(data: UserData, plan: Plan): Finding {
   const measured = measure(data, metricPlan);
   const entries = buildEntries(data, plan, measured);
   if (entries.length === 0) return noData(data, metricPlan);
-  const shown = rank
+  const shownEntries = rank
     ? orderBy(entries, 'value', rank.order === 'max' ? 'desc' : 'asc').slice(rank.from - 1, rank.to)
     : entries;
   const scope = `I looked at ${rangeText(measured.range)}.`;
-  if (shown.length === 0) {
+  if (shownEntries.length === 0) {
     return unavailable(
       `There is not enough data: your ${describeSubject(plan)} has only ${counted(entries.length, 'value')}.`,
       scope,
     );
   }
-  const texts = shown.map(({ text }) => text);
-  const filters = filterPhrase(plan, data.settings);
+  const texts = shownEntries.map(({ text }) => text);
+  const filters = describeFilters(plan, data.settings);
   const facts = rank
     ? describeRanking(data, plan, rank, texts)
     : [`Your ${describeSubject(plan)} was ${listed(texts)}${filters && `,${filters}`}.`];
   const ranksDates = rank !== null && (plan.groupBy === null || plan.groupBy === 'day');
   const tiedPoints = entries
-    .filter(({ value }) => value === shown.at(-1)?.value)
+    .filter(({ value }) => value === shownEntries.at(-1)?.value)
     .flatMap(({ points }) => points);
-  const shownPoints = shown.flatMap(({ points }) => points);
-  const marked = shown.length < entries.length ? shownPoints : [];
+  const shownPoints = shownEntries.flatMap(({ points }) => points);
+  const highlightedPoints = shownEntries.length < entries.length ? shownPoints : [];
   return answered({
     facts: [...facts, ...(ranksDates ? describeTies(tiedPoints, shownPoints) : []), scope],
-    notes: [...coverageNotes(metricPlan, measured), ...scopeNotes(data, plan)],
+    notes: [...coverageNotes(metricPlan, measured), ...getScopeNotes(data, plan)],
     sources: measured.sources,
     chart: chartOf(measured, figuresFor(metricPlan, data.settings), (point) =>
-      marked.includes(point),
+      highlightedPoints.includes(point),
     ),
   });
 }

@@ -7,7 +7,7 @@ import type { UserData } from '../data/user-data';
 import type { Plan } from '../plan';
 import { dateText, whenText } from '../wording/dates';
 import { counted, figuresFor, hoursAndMinutes, listed } from '../wording/figures';
-import { filterPhrase } from '../wording/filters';
+import { describeFilters } from '../wording/filters';
 import { activityName } from '../wording/phrases';
 import { countWorkouts } from './counts';
 import type { Finding } from './finding';
@@ -31,7 +31,7 @@ export function listWorkouts(data: UserData, plan: Plan): Finding {
     const count = counted(group.length, activityName(group[0]?.type ?? null));
     return `${count} (${formatTotals(data, group).join(', ')})`;
   });
-  const filters = filterPhrase({ ...plan, take: null }, data.settings);
+  const filters = describeFilters({ ...plan, take: null }, data.settings);
   const span = plan.take ? { from: first.date, to: workouts.at(-1)?.date ?? range.to } : range;
   const items = workouts.map((workout) => {
     const sport = sports.length > 1 ? ` (${activityName(workout.type)})` : '';

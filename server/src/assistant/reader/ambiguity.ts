@@ -18,7 +18,7 @@ export function markRecordCounts(tokens: Token[]): Token[] {
 }
 
 /** "… and when was it?" and "… and how long was it?" add nothing to a statistic's answer. */
-function isAnsweredAnyway(token: Token): boolean {
+function isRedundantRequest(token: Token): boolean {
   return (
     is(token, 'ask', 'when', 'amount') ||
     is(token, 'cue', 'day', 'night') ||
@@ -39,10 +39,10 @@ export function mergesTwoClauses(tokens: Token[], plan: Plan): boolean {
       plan.habit !== null &&
       plan.days !== null &&
       (is(tail[0], 'habit') || is(tail[0], 'activity'));
-    const addsNothing = tail.every(
-      (word) => isAnsweredAnyway(word) || head.some((earlier) => isEqual(earlier, word)),
+    const isRedundant = tail.every(
+      (word) => isRedundantRequest(word) || head.some((earlier) => isEqual(earlier, word)),
     );
-    return !(joinsPair || joinsFilters || addsNothing);
+    return !(joinsPair || joinsFilters || isRedundant);
   });
 }
 

@@ -10,7 +10,7 @@ export interface Clauses extends Pick<Plan, 'conditions' | 'take'> {
   rest: Token[];
 }
 
-/** "my last 3", "my 2 most recent" */
+/** Parses the number at `index` as `Plan.take`: "my last 3", "my 2 most recent". */
 function extractTake(tokens: Token[], index: number): [Plan['take'], Token[]] | null {
   const orderIndex = is(tokens[index + 1], 'order') ? index + 1 : index - 1;
   const [order, number] = [tokens[orderIndex], tokens[index]];
@@ -49,12 +49,12 @@ export function readClauses(tokens: Token[]): Clauses | null {
       [clauses.take, clauses.rest] = taken;
       continue;
     }
-    const extracted = (is(rest[index], 'number') ? extractCondition : extractClockLimit)(
-      rest,
-      index,
-    );
+    const extracted = is(rest[index], 'number')
+      ? extractCondition(rest, index)
+      : extractClockLimit(rest, index);
     if (!extracted) return null;
-    conditions.push(...extracted[0]);
-    clauses.rest = extracted[1];
+    const [newConditions, remainingTokens] = extracted;
+    conditions.push(...newConditions);
+    clauses.rest = remainingTokens;
   }
 }

@@ -8,7 +8,7 @@ const NOON = DAY_MIN / 2;
 const EARLIEST_BEDTIME = 19 * 60;
 const LATEST_BEDTIME = 4 * 60;
 
-const OPS: Record<string, Condition['op']> = {
+const OPS_BY_PHRASE: Record<string, Condition['op']> = {
   after: '>',
   past: '>',
   'later than': '>',
@@ -18,7 +18,7 @@ const OPS: Record<string, Condition['op']> = {
 };
 
 const CLOCK_LIMIT = new RegExp(
-  String.raw`^(${Object.keys(OPS).join('|')}) (?:(midnight|noon)|(\d{1,2})(?:(?: : |[. ])([0-5]\d))?(?: (a ?m|p ?m|o ?clock))?)(?= |$)`,
+  String.raw`^(${Object.keys(OPS_BY_PHRASE).join('|')}) (?:(midnight|noon)|(\d{1,2})(?:(?: : |[. ])([0-5]\d))?(?: (a ?m|p ?m|o ?clock))?)(?= |$)`,
 );
 
 /** A bare number is an hour only before one of these. "After 2 coffees" is not a time. */
@@ -26,18 +26,21 @@ const FOLLOWS_BARE_HOUR = /^(?:$|,|(?:last|this|in|on|over|during|since|yesterda
 
 /** The limit on a time of day that `words` start with, and its word count. */
 export function matchClockLimit(words: string[]): [Token[], number] | null {
-  const [phrase, opName = '', named, hour = '', minutes, suffix] =
+  const [phrase, opName = '', namedTime, hour = '', minutes, suffix] =
     CLOCK_LIMIT.exec(words.join(' ')) ?? [];
-  const op = OPS[opName];
+  const op = OPS_BY_PHRASE[opName];
   if (!phrase || !op || Number(hour) > 24) return null;
   const wordCount = phrase.split(' ').length;
-  if (!(named ?? minutes ?? suffix) && !FOLLOWS_BARE_HOUR.test(words[wordCount] ?? '')) return null;
+  if (!(namedTime ?? minutes ?? suffix) && !FOLLOWS_BARE_HOUR.test(words[wordCount] ?? ''))
+    return null;
 
-  const typed = Number(hour) * 60 + Number(minutes ?? 0);
-  const hasHalfDay = named !== undefined || suffix?.endsWith('m') === true;
-  const isAfternoon = named === 'noon' || suffix?.startsWith('p');
-  const minute = hasHalfDay ? (typed % NOON) + (isAfternoon ? NOON : 0) : typed % DAY_MIN;
-  const isAmbiguous = !hasHalfDay && !hour.startsWith('0') && Number(hour) <= 12;
+  const parsedMinute = Number(hour) * 60 + Number(minutes ?? 0);
+  const hasMeridiem = namedTime !== undefined || suffix?.endsWith('m') === true;
+  const isAfternoon = namedTime === 'noon' || suffix?.startsWith('p');
+  const minute = hasMeridiem
+    ? (parsedMinute % NOON) + (isAfternoon ? NOON : 0)
+    : parsedMinute % DAY_MIN;
+  const isAmbiguous = !hasMeridiem && !hour.startsWith('0') && Number(hour) <= 12;
   return [[{ type: 'clockLimit', value: { op, minute, isAmbiguous } }], wordCount];
 }
 
@@ -77,8 +80,7 @@ export function extractClockLimit(tokens: Token[], index: number): [Condition[],
   if (!condition) return null;
   const rest = tokens.toSpliced(index, 1);
   if (is(subject, 'metric')) return [[condition], rest.toSpliced(subjectIndex, 1)];
-  return [
-    [condition],
-    is(subject, 'aspect') ? rest.with(subjectIndex, { type: 'meal', value: 'any' }) : rest,
-  ];
+  if (is(subject, 'aspect'))
+    return [[condition], rest.with(subjectIndex, { type: 'meal', value: 'any' })];
+  return [[condition], rest];
 }

@@ -26,12 +26,12 @@ function takeComparedMeasure({ unread, conditions }: Reading): MetricPlan | null
   const meal = takeMeal(unread);
   const subject = takeSubject(unread, activity !== null && !unread.has('days', 'restDays'));
   const habit = (subject ?? activity ?? meal) ? null : unread.takeOne('habit');
-  const implied: (Metric | null)[] = [
+  const impliedMetrics: (Metric | null)[] = [
     activity && 'workoutDuration',
     meal && 'caloriesEaten',
     habit ? 'habitAmount' : null,
   ];
-  const metric = subject?.metric ?? implied.find(Boolean);
+  const metric = subject?.metric ?? impliedMetrics.find(Boolean);
   const stat = metric && takeStat(unread, metric);
   if (!metric || stat === undefined) return null;
   const sport = typeOf(activity) ?? (metric === 'workoutPace' ? 'run' : null);
@@ -62,11 +62,11 @@ function takeCues(unread: Unread): ComparisonCues {
   const hasOp = unread.took('op', '>', '<');
   const isVersus = unread.took('cue', ...COMPARISON_CUES) || hasOp;
   if (isChange || isVersus) unread.take('ask', 'amount', 'count');
-  const isOpen = unread.took('ask', 'how', 'overview');
-  return { isChange, isTrend, isVersus, isOpen, namesReference, asksForValue };
+  const isOpenEnded = unread.took('ask', 'how', 'overview');
+  return { isChange, isTrend, isVersus, isOpenEnded, namesReference, asksForValue };
 }
 
-/** "weekends or weekdays", "after workouts" */
+/** Sets `days` and `otherDays` of `plan`: "weekends or weekdays", "after workouts". */
 function compareDayKinds(
   unread: Unread,
   plan: MetricPlan,

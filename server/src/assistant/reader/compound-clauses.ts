@@ -5,7 +5,7 @@ import { parseAll, type Parse } from './parse';
 import { periodOf } from './scope';
 import { COMPARISON_CUES, LINK_CUES, SUPERLATIVES, is, isSubjectWord, type Token } from './tokens';
 
-const LOOKUPS: Plan['kind'][] = ['statistic', 'baseline', 'countDays', 'countWorkouts'];
+const LOOKUP_KINDS: Plan['kind'][] = ['statistic', 'baseline', 'countDays', 'countWorkouts'];
 
 /** A filter or an extreme may be meant for both clauses: "my worst night, and my HRV then". */
 function isUnfiltered({ days, habit, metric, kind, conditions, take }: Plan): boolean {
@@ -13,7 +13,7 @@ function isUnfiltered({ days, habit, metric, kind, conditions, take }: Plan): bo
   return !days && !filtersByHabit && !take && conditions.length === 0;
 }
 
-/** Beside a question about last week, "what is my HRV" could be of that week or of today. */
+/** If `otherClause` names last week, "what is my HRV" could refer to that week or to today. */
 function hasAmbiguousPeriod(clause: Token[], otherClause: Token[]): boolean {
   const isBareLookup =
     is(clause[0], 'joint', 'pause') && clause.slice(1).every((token) => is(token, 'metric'));
@@ -25,7 +25,7 @@ function hasAmbiguousPeriod(clause: Token[], otherClause: Token[]): boolean {
 
 /** A clause inherits the other's period, and the second inherits whatever else it leaves out. */
 function shareContext(first: Token[], second: Token[]): Token[][] {
-  const inherit = (clause: Token[], source: Token[], type: Token['type']): Token[] =>
+  const inheritTokens = (clause: Token[], source: Token[], type: Token['type']): Token[] =>
     clause.some((token) => token.type === type)
       ? []
       : source.filter((token) => token.type === type);
@@ -35,13 +35,13 @@ function shareContext(first: Token[], second: Token[]): Token[][] {
   const isBareStatistic = second.every((token) => is(token, 'stat') || is(token, 'joint'));
   const hasOwnAsk = second.some((token) => is(token, 'ask'));
   return [
-    [...first, ...inherit(first, second, 'period')],
+    [...first, ...inheritTokens(first, second, 'period')],
     [
       ...second,
-      ...(hasOwnSubject ? [] : inherit(second, first, 'activity')),
+      ...(hasOwnSubject ? [] : inheritTokens(second, first, 'activity')),
       ...(isBareStatistic ? first.filter(isSubjectWord) : []),
-      ...(hasOwnAsk ? [] : inherit(second, first, 'stat')),
-      ...inherit(second, first, 'period'),
+      ...(hasOwnAsk ? [] : inheritTokens(second, first, 'stat')),
+      ...inheritTokens(second, first, 'period'),
     ],
   ];
 }
@@ -67,6 +67,6 @@ export function readTwoClauses(tokens: Token[], parse: Parse): Plan[] | null {
   const plans = parseAll(shareContext(first, second), parse);
   const countsDays =
     plans?.some(({ kind }) => kind === 'countDays') && !second.some((token) => is(token, 'ask'));
-  const isLookup = (plan: Plan): boolean => LOOKUPS.includes(plan.kind) && isUnfiltered(plan);
+  const isLookup = (plan: Plan): boolean => LOOKUP_KINDS.includes(plan.kind) && isUnfiltered(plan);
   return plans?.every(isLookup) && !countsDays ? plans : null;
 }

@@ -16,7 +16,7 @@ interface Slot {
   isDistributive: (plan: Plan) => boolean;
 }
 
-const MEASURES: Plan['kind'][] = [
+const MEASURE_KINDS: Plan['kind'][] = [
   'statistic',
   'trend',
   'compare',
@@ -25,13 +25,13 @@ const MEASURES: Plan['kind'][] = [
   'habitEffect',
   'listValues',
 ];
-const COUNTS: Plan['kind'][] = ['statistic', 'countDays', 'countWorkouts', 'countMeals'];
+const COUNT_KINDS: Plan['kind'][] = ['statistic', 'countDays', 'countWorkouts', 'countMeals'];
 
 const SLOTS: Slot[] = [
   {
     isItem: isSubjectWord,
     fields: ['metric', 'stat', 'unit'],
-    isDistributive: ({ kind }) => MEASURES.includes(kind),
+    isDistributive: ({ kind }) => MEASURE_KINDS.includes(kind),
   },
   {
     isItem: (token) => isSubjectWord(token) || is(token, 'ask', 'amount', 'count'),
@@ -62,12 +62,12 @@ const SLOTS: Slot[] = [
   {
     isItem: (token) => is(token, 'period'),
     fields: ['period', 'stat'],
-    isDistributive: ({ kind }) => COUNTS.includes(kind),
+    isDistributive: ({ kind }) => COUNT_KINDS.includes(kind),
   },
   {
     isItem: (token) => is(token, 'days'),
     fields: ['days'],
-    isDistributive: ({ kind }) => COUNTS.includes(kind),
+    isDistributive: ({ kind }) => COUNT_KINDS.includes(kind),
   },
 ];
 
@@ -94,10 +94,10 @@ function toContrastedPeriod(token: Token): Token {
 function expandList(tokens: Token[], { isItem }: Slot): Token[][] {
   const start = tokens.findIndex(isItem);
   if (start < 0) return [];
-  const stop = tokens.findIndex(
+  const stopIndex = tokens.findIndex(
     (token, index) => index > start && !isItem(token) && !isSeparator(token),
   );
-  const end = tokens.slice(0, stop < 0 ? undefined : stop).findLastIndex(isItem) + 1;
+  const end = tokens.slice(0, stopIndex < 0 ? undefined : stopIndex).findLastIndex(isItem) + 1;
   const items = splitAtSeparators(tokens.slice(start, end));
   return items.length > 1
     ? items.map((item) => tokens.toSpliced(start, end - start, ...item.map(toContrastedPeriod)))
@@ -113,17 +113,17 @@ function readSlot(tokens: Token[], slot: Slot, parse: Parse): Plan[] | null {
   const impliesPeriod = ({ kind, otherPeriod }: Plan): boolean =>
     kind === 'trend' || (otherPeriod !== null && periodCount < 2);
   if (isContrast && plans.some(impliesPeriod)) return null;
-  // In "deep and REM percentage", the percentage is of both.
+  // In "deep and REM percentage", "percentage" applies to both stages.
   const asksForShare = tokens.some((token) => is(token, 'unit', '%'));
   if (asksForShare && plans.some(({ metric }) => STAGES.some((stage) => stage === metric)))
     return null;
   const isCombined =
     tokens.some((token) => is(token, 'stat', 'sum')) && !slot.fields.includes('metric');
-  const differences = uniqWith(
+  const distinctSharedFields = uniqWith(
     plans.map((plan) => omit(plan, slot.fields)),
     isEqual,
   );
-  return !isCombined && differences.length === 1 ? plans : null;
+  return !isCombined && distinctSharedFields.length === 1 ? plans : null;
 }
 
 /** "Minimum and maximum HRV", "HRV, sleep and recovery today", "runs this week vs last week" */

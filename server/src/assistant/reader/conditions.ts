@@ -18,10 +18,10 @@ const CLAUSE_BOUNDARIES = [
   'days',
 ];
 
-/** Bare, these could be hours or minutes, and kilometres or miles. */
-const NEEDS_UNIT = ['min', 'km', 'min/km', 'clock'];
+/** A number needs an explicit unit for these: it could be hours or minutes, km or miles. */
+const AMBIGUOUS_UNITS = ['min', 'km', 'min/km', 'clock'];
 
-/** "6 h 30 min" arrives as minutes. From this many on, an unnamed duration is a night's sleep. */
+/** "6 h 30 min" is normalised to minutes. A duration this long with no metric implies `sleep`. */
 const MIN_NIGHT_MINUTES = 240;
 
 function opensClause(token: Token): boolean {
@@ -36,7 +36,7 @@ function takeLimitedMetric(unread: Unread, isWorkout: boolean, isLong: boolean):
   const metric = takeSubject(unread, isWorkout)?.metric;
   if (metric) return metric;
   if (unread.takeOne('habit')) return 'habitAmount';
-  // Hours of nothing named, as in "nights under 7 hours", are of sleep.
+  // A duration with no metric, as in "nights under 7 hours", implies `sleep`.
   const isNightLength = unread.took('unit', 'hours') || (isLong && unread.took('unit', 'min'));
   return isNightLength ? 'sleep' : null;
 }
@@ -47,15 +47,17 @@ function readLimits(clause: Token[], isWorkout: boolean): Limit[] | null {
   const unit = clause.slice(numberIndex).find((token) => is(token, 'unit'))?.value;
   const unread = new Unread(clause);
   const op = unread.takeOne('op') ?? unread.takeOne('opAfter');
-  const [number, upTo] = [unread.takeOne('number'), unread.takeOne('upTo')];
+  const [number, upperBound] = [unread.takeOne('number'), unread.takeOne('upTo')];
   const metric = takeLimitedMetric(unread, isWorkout, Number(number) >= MIN_NIGHT_MINUTES);
   unread.take('stat', 'sum');
   if (!op || number === null || !metric || !unread.isEmpty) return null;
   if (typeof number !== 'number') return [{ metric, op, value: number }];
-  if (!unit && NEEDS_UNIT.includes(METRICS[metric].unit)) return null;
-  const size = unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1;
-  const limit: Limit = { metric, op, value: number * size };
-  return upTo === null ? [limit] : [limit, { metric, op: '<=', value: upTo * size }];
+  if (!unit && AMBIGUOUS_UNITS.includes(METRICS[metric].unit)) return null;
+  const unitSize = unit && isOtherUnit(unit) ? OTHER_UNITS[unit].size : 1;
+  const limit: Limit = { metric, op, value: number * unitSize };
+  return upperBound === null
+    ? [limit]
+    : [limit, { metric, op: '<=', value: upperBound * unitSize }];
 }
 
 function isSleepMetric(metric: Metric): boolean {
@@ -63,15 +65,15 @@ function isSleepMetric(metric: Metric): boolean {
 }
 
 interface ClauseContext {
-  /** The clause, from the joint that opens it to the word that follows it. */
+  /** The clause, from its opening `joint` token to the token that follows it. */
   phrase: Unread;
   /** Every token outside the clause. */
   outside: Unread;
   followsAfter: boolean;
 }
 
-/** Null when the plan's one `activity` cannot express which sport the limit is of. */
-function getWorkoutKeeps(
+/** Null when the plan's one `activity` cannot express which sport the limit applies to. */
+function getWorkoutConditionScope(
   metric: Metric,
   { phrase, outside, followsAfter }: ClauseContext,
 ): Condition['keeps'] | null {
@@ -90,8 +92,8 @@ function getWorkoutKeeps(
   return outside.has('metric') && isOnlySport ? 'workout' : null;
 }
 
-function getKeeps(metric: Metric, context: ClauseContext): Condition['keeps'] | null {
-  if (isWorkoutMetric(metric)) return getWorkoutKeeps(metric, context);
+function getConditionScope(metric: Metric, context: ClauseContext): Condition['keeps'] | null {
+  if (isWorkoutMetric(metric)) return getWorkoutConditionScope(metric, context);
   const { phrase, outside, followsAfter } = context;
   if (isMealMetric(metric) && outside.has('meal')) {
     return phrase.has('meal') && !outside.has('days', 'withoutMeal') && !outside.has('joint', 'and')
@@ -116,8 +118,8 @@ function findAfterIndex(tokens: Token[], start: number): number {
 export function extractCondition(tokens: Token[], index: number): [Condition[], Token[]] | null {
   const before = tokens.slice(0, index);
   const start = before.findLastIndex(opensClause) + 1;
-  const closerIndex = tokens.findIndex((token, i) => i > index && closesClause(token));
-  const end = closerIndex < 0 ? tokens.length : closerIndex;
+  const boundaryIndex = tokens.findIndex((token, i) => i > index && closesClause(token));
+  const end = boundaryIndex < 0 ? tokens.length : boundaryIndex;
   const limits = readLimits(
     tokens.slice(start, end),
     tokens.some((token) => is(token, 'activity')),
@@ -128,10 +130,10 @@ export function extractCondition(tokens: Token[], index: number): [Condition[], 
   const jointIndex = before.findLastIndex((token) => is(token, 'joint', 'onDays', 'pause'));
   const afterIndex = findAfterIndex(tokens, start);
   const outside = tokens.toSpliced(start, end - start);
-  const keeps = getKeeps(metric, {
-    phrase: new Unread(
-      tokens.slice(Math.max(jointIndex, 0), end + (is(tokens[end + 1], 'stat', 'sum') ? 2 : 1)),
-    ),
+  const phraseStart = Math.max(jointIndex, 0);
+  const phraseEnd = is(tokens[end + 1], 'stat', 'sum') ? end + 2 : end + 1;
+  const keeps = getConditionScope(metric, {
+    phrase: new Unread(tokens.slice(phraseStart, phraseEnd)),
     outside: new Unread(outside),
     followsAfter: afterIndex >= 0,
   });
@@ -142,9 +144,8 @@ export function extractCondition(tokens: Token[], index: number): [Condition[], 
     keeps === 'nextDay' || isSleepMetric(metric) || (metric === 'habitAmount' && asksForNight);
   const rest = tokens.filter((token, i) => {
     if (i >= start && i < end) return is(token, 'habit');
-    return (
-      !(i === afterIndex && isAfterRead) && !(i === jointIndex && is(token, 'joint', 'onDays'))
-    );
+    if (i === afterIndex && isAfterRead) return false;
+    return !(i === jointIndex && is(token, 'joint', 'onDays'));
   });
   return [limits.map((limit) => ({ ...limit, keeps })), rest];
 }

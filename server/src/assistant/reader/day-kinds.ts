@@ -1,6 +1,6 @@
 import isEqual from 'lodash/isEqual.js';
 import { OPPOSITE_OPS, type DayKind } from '../plan';
-import { picksDays } from './limits';
+import { selectsDays } from './limits';
 import { COMPARISON_CUES, is, isNightSubject, isSubjectWord, type Token } from './tokens';
 
 export const OPPOSITE_DAYS = new Map<DayKind | null, DayKind>([
@@ -18,31 +18,31 @@ function days(value: DayKind): Token {
   return { type: 'days', value };
 }
 
-/** "HRV after a run" is of the next morning. Nothing else is known to follow a workout. */
-function withDayAfter(tokens: Token[]): Token[] {
-  const at = tokens.findIndex((token) => is(token, 'cue', 'after'));
-  const isOfNights = tokens.some(isNightSubject);
-  if (at < 0 || !isOfNights) return tokens;
-  if (is(tokens[at + 1], 'order', 'last') && is(tokens[at + 2], 'activity')) {
-    return tokens.toSpliced(at, 2, days('afterLastWorkout'));
+/** Rewrites the "after" of "HRV after a run" as a `days` token. Applies only to night metrics. */
+function resolveDayAfter(tokens: Token[]): Token[] {
+  const index = tokens.findIndex((token) => is(token, 'cue', 'after'));
+  const hasNightSubject = tokens.some(isNightSubject);
+  if (index < 0 || !hasNightSubject) return tokens;
+  if (is(tokens[index + 1], 'order', 'last') && is(tokens[index + 2], 'activity')) {
+    return tokens.toSpliced(index, 2, days('afterLastWorkout'));
   }
-  const governed = tokens
-    .slice(at + 1)
+  const objectToken = tokens
+    .slice(index + 1)
     .find((token) => !is(token, 'cue', 'day') && !is(token, 'joint', 'where'));
-  if (is(governed, 'activity')) return tokens.with(at, days('afterWorkouts'));
-  if (is(tokens[at + 1], 'days', 'workoutDays'))
-    return tokens.toSpliced(at, 2, days('afterWorkouts'));
-  return is(tokens[at + 1], 'days', 'restDays')
-    ? tokens.toSpliced(at, 2, days('afterRest'))
+  if (is(objectToken, 'activity')) return tokens.with(index, days('afterWorkouts'));
+  if (is(tokens[index + 1], 'days', 'workoutDays'))
+    return tokens.toSpliced(index, 2, days('afterWorkouts'));
+  return is(tokens[index + 1], 'days', 'restDays')
+    ? tokens.toSpliced(index, 2, days('afterRest'))
     : tokens;
 }
 
 /** The night before a workout has the workout's own date. */
 function resolveNightBeforeWorkout(tokens: Token[]): Token[] {
   const index = tokens.findIndex((token) => is(token, 'before', 'same', 'night'));
-  const governed = tokens.slice(index + 1).find((token) => !is(token, 'order', 'last'));
-  const isOfNights = tokens.some(isNightSubject);
-  return index >= 0 && isOfNights && is(governed, 'activity')
+  const objectToken = tokens.slice(index + 1).find((token) => !is(token, 'order', 'last'));
+  const hasNightSubject = tokens.some(isNightSubject);
+  return index >= 0 && hasNightSubject && is(objectToken, 'activity')
     ? tokens.with(index, { type: 'cue', value: 'day' })
     : tokens;
 }
@@ -72,7 +72,7 @@ function withoutNegation(tokens: Token[]): Token[] {
     // "Workouts other than runs" is not about days with no run.
     const before = tokens.slice(0, at);
     const isOfDays =
-      picksDays(tokens) ||
+      selectsDays(tokens) ||
       is(before.at(-1), 'joint', 'onDays', 'where') ||
       is(tokens[at + 2], 'cue', 'day');
     const isPlain = isOfDays && !before.some((token) => is(token, 'activity'));
@@ -85,7 +85,7 @@ function withoutNegation(tokens: Token[]): Token[] {
 /** "How many naps" and "when did I last nap" are about the days with any nap time. */
 function withNapDays(tokens: Token[]): Token[] {
   const at = tokens.findIndex((token) => is(token, 'metric', 'naps'));
-  const isCounted = picksDays(tokens) || tokens.some((token) => is(token, 'ask', 'count'));
+  const isCounted = selectsDays(tokens) || tokens.some((token) => is(token, 'ask', 'count'));
   const isMeasured = tokens.some(
     (token) => is(token, 'unit') || is(token, 'stat', 'min', 'max', 'longest', 'shortest'),
   );
@@ -130,13 +130,13 @@ function removeTrailingComplement(tokens: Token[]): Token[] {
     : tokens;
 }
 
-/** Turns "after", negations and naps into the kinds of day, or the limits, that they stand for. */
-export function withDayKinds(tokens: Token[]): Token[] {
+/** Rewrites "after", negations and naps as `days` tokens or as limits. */
+export function resolveDayKinds(tokens: Token[]): Token[] {
   const passes = [
     removeEatingVerbs,
     removeTrailingComplement,
     resolveNightBeforeWorkout,
-    withDayAfter,
+    resolveDayAfter,
     withoutNegation,
     withNapDays,
   ];

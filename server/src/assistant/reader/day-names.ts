@@ -28,14 +28,14 @@ export const FIXED_DAY = `(?:${DATE}|${HOLIDAY})`;
 export const DAY = `(?:(?:${WEEKDAY} (?:, )?)?(?:${DATE}|${ORDINAL_DAY})|${HOLIDAY}|(?:last |this past |this )?${WEEKDAY}|yesterday|today)`;
 
 /** A date with no year is its latest occurrence. */
-function dateOf(parts: ParsedComponents, today: LocalDate): LocalDate {
-  const inYear = (year: number): LocalDate =>
+function resolveDate(parts: ParsedComponents, today: LocalDate): LocalDate {
+  const getDateInYear = (year: number): LocalDate =>
     new Date(Date.UTC(year, (parts.get('month') ?? 1) - 1, parts.get('day') ?? 1))
       .toISOString()
       .slice(0, 10);
-  if (parts.isCertain('year')) return inYear(parts.get('year') ?? 0);
+  if (parts.isCertain('year')) return getDateInYear(parts.get('year') ?? 0);
   const year = Number(today.slice(0, 4));
-  return inYear(inYear(year) > today ? year - 1 : year);
+  return getDateInYear(getDateInYear(year) > today ? year - 1 : year);
 }
 
 export function parseCalendarDates(
@@ -43,9 +43,12 @@ export function parseCalendarDates(
   today: LocalDate,
 ): { from: string; to: string } | null {
   const phrase = text.replace(/the /g, '').replace(/ ,/g, ',');
-  const [found] = casual.parse(phrase, new Date(`${today}T12:00`));
-  if (found?.text !== phrase) return null;
-  return { from: dateOf(found.start, today), to: dateOf(found.end ?? found.start, today) };
+  const [parsedResult] = casual.parse(phrase, new Date(`${today}T12:00`));
+  if (parsedResult?.text !== phrase) return null;
+  return {
+    from: resolveDate(parsedResult.start, today),
+    to: resolveDate(parsedResult.end ?? parsedResult.start, today),
+  };
 }
 
 function findWeekday(name: string): (typeof WEEKDAYS)[number] | undefined {

@@ -37,7 +37,7 @@ function resolveDayPart(
 }
 
 /**
- * A part of the day limits the time of a workout or meal. A night metric has one value a date, so
+ * A part of the day limits the time of a workout or meal. A night metric has one value per date, so
  * its "this morning" is only that date. Null if a part can be neither applied nor dropped.
  */
 export function resolveDayParts(tokens: Token[]): Token[] | null {

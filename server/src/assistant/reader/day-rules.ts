@@ -4,13 +4,13 @@ import { takeSubject } from './subject';
 
 type Days = ReturnType<typeof takeScope> & Pick<Plan, 'habit'>;
 
-/** Null unless something tells one day from another: a sport, a meal, a habit, rest or a limit. */
+/** Null unless the question filters days by sport, meal, habit, rest or a condition. */
 function takeDays(reading: Reading): Days | null {
   const scope = takeScope(reading);
   const habit = reading.unread.takeOne('habit');
-  const isPicked =
+  const hasDayFilter =
     scope.isWorkout || scope.meal || habit || followsWorkouts(scope.days) || scope.conditions[0];
-  return isPicked ? { ...scope, habit } : null;
+  return hasDayFilter ? { ...scope, habit } : null;
 }
 
 /** Beside another filter, "work out" names no sport, and would otherwise leave no trace in the plan. */
@@ -29,7 +29,7 @@ function planOfDays(
 }
 
 /** "How many nights did I sleep under 7 hours?", "Runs per week", "Did I meditate yesterday?" */
-export const count: Rule = (reading) => {
+export const readCount: Rule = (reading) => {
   const { unread, today } = reading;
   const days = takeDays(reading);
   const [ask, second] = unread.take('ask', 'days', 'times', 'count', 'when');
@@ -43,14 +43,14 @@ export const count: Rule = (reading) => {
   // "Did I meditate every day?" is answered by the number of days.
   const isEveryDay = stat === 'daily' && !ask && !isAverage && unread.has('cue', 'day');
   const hasCondition = days.conditions.length > 0;
-  const isOfSpan = days.period !== null && !isOneDay(days.period, today);
+  const isMultiDay = days.period !== null && !isOneDay(days.period, today);
   // "Nights under 7 hours" and "rest days this week" need no "how many".
-  const isBare = hasCondition
-    ? namesDay || (isOfSpan && !isWorkout && !isTotal)
+  const isImplicitCount = hasCondition
+    ? namesDay || (isMultiDay && !isWorkout && !isTotal)
     : days.days !== null && (!isWorkout || namesDay) && (namesDay || days.period !== null);
   const isLogged =
-    (days.habit !== null && days.period !== null) || (days.meal !== null && isOfSpan);
-  if (!(ask || stat || isListed || isBare || isLogged)) return null;
+    (days.habit !== null && days.period !== null) || (days.meal !== null && isMultiDay);
+  if (!(ask || stat || isListed || isImplicitCount || isLogged)) return null;
 
   unread.take('cue', 'both');
   if (isEveryDay) return planOfDays('countDays', days);
@@ -94,14 +94,16 @@ export const streak: Rule = (reading) => {
 };
 
 /** "When did I last drink?", "How many days since my last rest day?" */
-export const lastDay: Rule = (reading) => {
+export const readLastDay: Rule = (reading) => {
   const { unread } = reading;
   const isLast = unread.took('order', 'last');
-  const days =
-    (unread.took('ask', 'since') ||
-      (isLast && (unread.took('ask', 'when') || unread.has('cue', 'day', 'night')))) &&
-    takeDays(reading);
+  const asksForLastDay =
+    unread.took('ask', 'since') ||
+    (isLast && (unread.took('ask', 'when') || unread.has('cue', 'day', 'night')));
+  if (!asksForLastDay) return null;
+  const days = takeDays(reading);
+  if (!days || days.period) return null;
   // "When was my last meal?" asks for a time of day.
-  const asksForTime = days && days.meal === 'any' && !days.days && days.conditions.length === 0;
-  return days && !days.period && !asksForTime ? planOfDays('lastDay', days) : null;
+  const asksForTime = days.meal === 'any' && !days.days && days.conditions.length === 0;
+  return asksForTime ? null : planOfDays('lastDay', days);
 };

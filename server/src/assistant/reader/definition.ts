@@ -1,6 +1,6 @@
 import { planOf, type Plan } from '../plan';
 import { MAX_WORDS } from './lexer';
-import { wordsOf } from './normalise';
+import { normaliseWords } from './normalise';
 import { PHRASES } from './phrase-table';
 import { rewriteWords } from './rewrites';
 import { is } from './tokens';
@@ -12,13 +12,13 @@ const ASKS_DEFINITION =
 
 /** "What is HRV?", "What does REM mean?". Null if the question asks for no definition. */
 export function readDefinition(question: string): Plan | null {
-  const words = wordsOf(question);
+  const words = normaliseWords(question);
   if (words.length > MAX_WORDS) return null;
   const text = rewriteWords(words).join(' ');
-  const meaningOf = ASKS_MEANING.exec(text)?.[1];
-  const [, leading, embedded] = ASKS_DEFINITION.exec(text) ?? [];
-  const [token, extra] = PHRASES.get(meaningOf ?? leading ?? embedded ?? '') ?? [];
-  if (is(token, 'metric') && !extra) return planOf('define', { metric: token.value });
-  // This "mean" is no average.
-  return meaningOf ? planOf('unclear') : null;
+  const meaningTerm = ASKS_MEANING.exec(text)?.[1];
+  const [, leadingTerm, embeddedTerm] = ASKS_DEFINITION.exec(text) ?? [];
+  const [token, extraToken] = PHRASES.get(meaningTerm ?? leadingTerm ?? embeddedTerm ?? '') ?? [];
+  if (is(token, 'metric') && !extraToken) return planOf('define', { metric: token.value });
+  // `unclear` keeps later rules from parsing the verb "mean" as the statistic.
+  return meaningTerm ? planOf('unclear') : null;
 }

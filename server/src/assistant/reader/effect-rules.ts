@@ -9,7 +9,7 @@ import { COMPARISON_CUES, CHANGE_CUES, LINK_CUES, is, type Token } from './token
 /** "Does alcohol affect my HRV?", "Which habits hurt my sleep?", "Sleep with and without coffee" */
 export const readHabitEffect: Rule = ({ unread, today }) => {
   const habit = unread.takeOne('habit');
-  const isOfAll = unread.took('cue', 'habits') || unread.has('joint', 'pause');
+  const coversAllHabits = unread.took('cue', 'habits') || unread.has('joint', 'pause');
   const isLinked = unread.took('cue', ...LINK_CUES);
   const metric = takeSubject(unread, false)?.metric ?? null;
   const isCompared =
@@ -18,7 +18,7 @@ export const readHabitEffect: Rule = ({ unread, today }) => {
     unread.took('cue', ...CHANGE_CUES, ...COMPARISON_CUES, 'judged');
   const isAverage = (isLinked || isCompared) && unread.took('stat', 'mean');
   const isAfter = unread.took('cue', 'after');
-  if (!(habit ? isLinked || isCompared || isAfter : isOfAll && isLinked)) return null;
+  if (!(habit ? isLinked || isCompared || isAfter : coversAllHabits && isLinked)) return null;
   if (isAfter && metric && !isNightMetric(metric)) return null;
   unread.take('ask', 'how', 'amount');
   unread.take('joint', 'onDays');
@@ -29,7 +29,7 @@ export const readHabitEffect: Rule = ({ unread, today }) => {
   const period = takePeriod(unread);
   const periodDays = dayCount(resolvePeriod(period, today));
   const isWholeRange = periodDays === ANSWER_DAYS && resolvePeriod(period, today).to === today;
-  // A pattern covers all 30 days, and splits a quantity into more and less, not with and without.
+  // `habitEffect` always covers ANSWER_DAYS, and splits a quantity by amount, not by presence.
   if (habit && metric && periodDays > 1 && (namesWithout || isAverage || !isWholeRange)) {
     return planOf('compare', { habit, metric, period, stat: 'mean', otherDays: 'withoutHabit' });
   }
@@ -38,14 +38,12 @@ export const readHabitEffect: Rule = ({ unread, today }) => {
 
 /** "Is my HRV higher when I sleep over 7 hours?", "Do more than 2 coffees affect my sleep?" */
 export const readConditionEffect: Rule = (reading) => {
-  const {
-    unread,
-    conditions: [condition, second],
-  } = reading;
+  const { unread, conditions } = reading;
+  const [condition] = conditions;
   const isLinked = unread.took('cue', ...LINK_CUES);
   const isCompared = unread.took('cue', ...CHANGE_CUES, ...COMPARISON_CUES, 'complement');
   const measure = (isLinked || isCompared) && takeMeasure(reading);
-  if (!measure || !condition || second || isWorkoutCondition(condition)) return null;
+  if (!measure || !condition || conditions.length > 1 || isWorkoutCondition(condition)) return null;
   // A daytime metric affects the following night, which a same-date condition would not select.
   const isDaytime = isDayMetric(condition.metric) && METRICS[condition.metric].during === 'day';
   const actsOnNextNight =
@@ -70,12 +68,12 @@ function isDurationWord(token: Token | undefined): boolean {
 export const readRelation: Rule = ({ unread }) => {
   const namesWorkoutDuration = unread.hasAdjacent('activity', isDurationWord);
   // "Hard training" has no limit, so it is read as more load.
-  const isOfEffort = unread.took('cue', 'effort');
-  if (isOfEffort && unread.took('days', 'workoutDays', 'afterWorkouts'))
+  const hasEffortCue = unread.took('cue', 'effort');
+  if (hasEffortCue && unread.took('days', 'workoutDays', 'afterWorkouts'))
     unread.add({ type: 'activity', value: 'any' });
   const isConditional =
     unread.took('cue', ...CHANGE_CUES, ...COMPARISON_CUES) &&
-    (unread.has('joint', 'where') || isOfEffort);
+    (unread.has('joint', 'where') || hasEffortCue);
   const isCorrelation = unread.took('cue', 'correlation');
   if (!unread.took('cue', ...LINK_CUES) && !isConditional && !isCorrelation) return null;
   unread.take('ask', 'how', 'amount');
@@ -84,11 +82,11 @@ export const readRelation: Rule = ({ unread }) => {
   const habit = isCorrelation ? unread.takeOne('habit') : null;
   const metric = takeSubject(unread, false)?.metric;
   const impliesLoad = activity === 'any' && !namesWorkoutDuration;
-  const implied: Metric | null = activity && (impliesLoad ? 'load' : 'workoutDuration');
+  const impliedMetric: Metric | null = activity && (impliesLoad ? 'load' : 'workoutDuration');
   const otherMetric = habit
     ? 'habitAmount'
-    : (takeSubject(unread, activity !== null)?.metric ?? implied);
-  if (!metric || !otherMetric || (isOfEffort && otherMetric !== 'load')) return null;
+    : (takeSubject(unread, activity !== null)?.metric ?? impliedMetric);
+  if (!metric || !otherMetric || (hasEffortCue && otherMetric !== 'load')) return null;
   unread.take('cue', 'judged');
   // A daytime metric is paired with the next night, and sleep with the morning that follows it.
   const morningMetrics = [metric, otherMetric].filter((side) =>

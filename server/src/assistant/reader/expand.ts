@@ -1,12 +1,14 @@
-/** Every wording that a list of phrases stands for. */
-export function expand(phrases: string): string[] {
-  return phrases.split(/,\s+/).flatMap((phrase) =>
-    phrase.split(/\s+/).reduce(
-      (starts, slot) => {
-        const choices = slot.replace(/\?$/, '/').split('/');
-        return starts.flatMap((start) => choices.map((word) => `${start} ${word}`.trim()));
-      },
-      [''],
-    ),
-  );
+function expandPattern(pattern: string): string[] {
+  let phrases = [''];
+  for (const slot of pattern.split(/\s+/)) {
+    // An optional slot has the empty string as its last alternative.
+    const alternatives = slot.replace(/\?$/, '/').split('/');
+    phrases = phrases.flatMap((prefix) => alternatives.map((word) => `${prefix} ${word}`.trim()));
+  }
+  return phrases;
+}
+
+/** Every phrase that matches the comma-separated `patterns`. `a/b` is either word, `a?` optional. */
+export function expandPhrases(patterns: string): string[] {
+  return patterns.split(/,\s+/).flatMap(expandPattern);
 }

@@ -56,7 +56,7 @@ const QUALIFIERS = `overall, so far, thus far, till/until now, up to/until now/t
   to what extent/degree, including/counting naps/today, ignoring/excluding missing days/nights/data/values, rounded? to 1/2 decimal/decimals place/places?,
   rounded? to the nearest minute/integer, rounded? to the nearest whole number`;
 
-/** Words that never change what is asked. Negations and the like are left out on purpose. */
+/** Stop words, which produce no token. Negations and other meaningful words are excluded. */
 export const FILLER = [
   FUNCTION_WORDS,
   INTERJECTIONS,

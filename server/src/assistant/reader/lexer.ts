@@ -2,7 +2,7 @@ import type { LocalDate } from '@dawnline/core/time/days';
 import xor from 'lodash/xor.js';
 import { matchClockLimit } from './clock-limits';
 import { buildHabitPhrases, removeHabitQualifiers } from './habit-phrases';
-import { wordsOf } from './normalise';
+import { normaliseWords } from './normalise';
 import { PERIOD_WORDS, periodAt } from './periods';
 import { PHRASES, type Phrases } from './phrase-table';
 import { REAL_WORDS } from './real-words';
@@ -54,18 +54,18 @@ function correctSpelling(word: string, isKnown: (word: string) => boolean): stri
 function readNumericWord(
   word: string,
   previous: Token | undefined,
-  ahead: string[],
+  lookahead: string[],
 ): Token[] | undefined {
   if (/^\d*\.?\d+$/.test(word)) return [{ type: 'number', value: Number(word) }];
   if (/^\d+(st|nd|rd|th)$/.test(word)) return [{ type: 'position', value: parseInt(word, 10) }];
-  if (word === 'over' && OVER_A_LIMIT.test(ahead.join(' '))) return PHRASES.get('above');
+  if (word === 'over' && OVER_A_LIMIT.test(lookahead.join(' '))) return PHRASES.get('above');
   if (!is(previous, 'number')) return undefined;
   if (word === 'min') return PHRASES.get('minutes');
   return word === 'hr' ? PHRASES.get('hours') : undefined;
 }
 
 /** A bare "up" or "down" is a direction only after a metric: "is my HRV up", not "HRV up to Friday". */
-function isStrayParticle(
+function isVerbParticle(
   word: string,
   previous: Token | undefined,
   next: string | undefined,
@@ -97,21 +97,23 @@ function followsStatement(words: string[], index: number, head: Token[]): boolea
 }
 
 function matchLongestPhrase(
-  ahead: string[],
+  lookahead: string[],
   previous: Token | undefined,
   habitPhrases: Phrases,
   today: LocalDate,
 ): Match | null {
-  if (ASKS_WHEN.test(ahead.join(' '))) return [[{ type: 'ask', value: 'when' }], 1];
-  const clockLimit = matchClockLimit(ahead);
+  if (ASKS_WHEN.test(lookahead.join(' '))) return [[{ type: 'ask', value: 'when' }], 1];
+  const clockLimit = matchClockLimit(lookahead);
   if (clockLimit) return clockLimit;
-  const period = periodAt(ahead, today);
-  for (let length = ahead.length; length > 0; length--) {
-    if (period?.[1] === length) return [[{ type: 'period', value: period[0] }], length];
-    const phrase = ahead.slice(0, length).join(' ');
-    if (isStrayParticle(phrase, previous, ahead[1])) return null;
+  const [period, periodLength] = periodAt(lookahead, today) ?? [];
+  for (let length = lookahead.length; length > 0; length--) {
+    if (period && periodLength === length) return [[{ type: 'period', value: period }], length];
+    const phrase = lookahead.slice(0, length).join(' ');
+    if (isVerbParticle(phrase, previous, lookahead[1])) return null;
     const tokens =
-      readNumericWord(phrase, previous, ahead) ?? habitPhrases.get(phrase) ?? PHRASES.get(phrase);
+      readNumericWord(phrase, previous, lookahead) ??
+      habitPhrases.get(phrase) ??
+      PHRASES.get(phrase);
     if (tokens) return [tokens, length];
   }
   return null;
@@ -122,22 +124,24 @@ export function tokenise(
   question: string,
   { today, habits, habitUnits = new Map() }: LexerContext,
 ): Token[] | null {
-  const typed = wordsOf(question);
-  if (typed.length > MAX_WORDS) return null;
+  const inputWords = normaliseWords(question);
+  if (inputWords.length > MAX_WORDS) return null;
   const habitPhrases = buildHabitPhrases(habits);
   const habitWords = new Set(listWords(habitPhrases));
   const isKnown = (word: string): boolean => KNOWN_WORDS.has(word) || habitWords.has(word);
-  const words = rewriteWords(typed.map((word) => correctSpelling(word, isKnown)));
+  const words = rewriteWords(inputWords.map((word) => correctSpelling(word, isKnown)));
   if (isUnreadable(words)) return null;
 
   const tokens: Token[] = [];
   for (let index = 0; index < words.length;) {
     if (followsStatement(words, index, tokens)) return null;
-    const ahead = words.slice(index, index + MAX_PHRASE_WORDS);
-    const match = matchLongestPhrase(ahead, tokens.at(-1), habitPhrases, today);
-    if (!match || isOpenRange(match[0][0], words[index - 1] ?? '', tokens)) return null;
-    tokens.push(...match[0]);
-    index += match[1];
+    const lookahead = words.slice(index, index + MAX_PHRASE_WORDS);
+    const match = matchLongestPhrase(lookahead, tokens.at(-1), habitPhrases, today);
+    if (!match) return null;
+    const [phraseTokens, wordCount] = match;
+    if (isOpenRange(phraseTokens[0], words[index - 1] ?? '', tokens)) return null;
+    tokens.push(...phraseTokens);
+    index += wordCount;
   }
   return removeHabitQualifiers(tokens, habitUnits);
 }

@@ -16,20 +16,17 @@ const REFERENCE_VALUES = new Map<Token['value'], Condition['value']>([
   ['usual', 'baseline'],
 ]);
 
-/** Whether the question picks out days, to count them or to find the last or a run of them. */
-export function picksDays(tokens: Token[]): boolean {
+/** True if the question selects days for a count, a streak or the last occurrence. */
+export function selectsDays(tokens: Token[]): boolean {
   const namesDays = tokens.some((token) => is(token, 'cue', 'day', 'night'));
-  return (
-    tokens.some(
-      (token) =>
-        is(token, 'ask', 'days', 'times', 'when', 'since') ||
-        is(token, 'cue', 'streak') ||
-        (namesDays &&
-          (is(token, 'ask', 'count', 'list') ||
-            is(token, 'order', 'last') ||
-            is(token, 'stat', 'daily'))),
-    ) || is(tokens[0], 'cue', 'day', 'night')
+  const asksForDays = tokens.some(
+    (token) => is(token, 'ask', 'days', 'times', 'when', 'since') || is(token, 'cue', 'streak'),
   );
+  const hasSelector = tokens.some(
+    (token) =>
+      is(token, 'ask', 'count', 'list') || is(token, 'order', 'last') || is(token, 'stat', 'daily'),
+  );
+  return asksForDays || (namesDays && hasSelector) || is(tokens[0], 'cue', 'day', 'night');
 }
 
 /** "between 7 and 8 hours" */
@@ -59,13 +56,13 @@ function scoresIn(band: RecoveryBand): Token[] {
 /** "Above average", "my target" and "green" are limits when days are picked, and else a judgement. */
 function resolveReferenceValues(tokens: Token[]): Token[] {
   const filterIndex = tokens.findIndex((token, index) => index > 0 && is(token, 'joint', 'onDays'));
-  return tokens.flatMap((token, at): Token | Token[] => {
-    const isLimit = picksDays(tokens) || (filterIndex > 0 && at > filterIndex);
+  return tokens.flatMap((token, index): Token | Token[] => {
+    const isLimit = selectsDays(tokens) || (filterIndex > 0 && index > filterIndex);
     if (is(token, 'band'))
       return isLimit ? scoresIn(token.value) : { type: 'cue', value: 'judged' };
     if (isLimit && is(token, 'cue', 'target')) return { type: 'number', value: 'target' };
     const reference = REFERENCE_VALUES.get(token.value);
-    if (!reference || !is(tokens[at - 1], 'op')) return token;
+    if (!reference || !is(tokens[index - 1], 'op')) return token;
     if (isLimit) return { type: 'number', value: reference };
     return reference === 'median' ? token : { type: 'cue', value: 'usual' };
   });
@@ -78,13 +75,13 @@ function withImpliedOp(tokens: Token[]): Token[] {
       is(token, 'number') && (token.value === 'target' || is(tokens[i + 1], 'unit', 'hours', 'g')),
   );
   const isOpen = !tokens.some(({ type }) => ['op', 'opAfter', 'activity'].includes(type));
-  const isAsked = picksDays(tokens) || (at === 0 && is(tokens.at(-1), 'period'));
+  const isAsked = selectsDays(tokens) || (at === 0 && is(tokens.at(-1), 'period'));
   return at >= 0 && isOpen && isAsked ? tokens.toSpliced(at, 0, AT_LEAST) : tokens;
 }
 
 /** The 30-day average is the only one that a limit can name, so its period adds nothing. */
 function removeReferencePeriod(tokens: Token[]): Token[] {
-  if (!picksDays(tokens)) return tokens;
+  if (!selectsDays(tokens)) return tokens;
   return tokens.filter(
     (token, index) =>
       !(
@@ -103,7 +100,7 @@ function moveOrderOutOfLimit(tokens: Token[]): Token[] {
 
 /** In "days with more than 1 workout", the number limits the day's count of workouts. */
 function markWorkoutCounts(tokens: Token[]): Token[] {
-  if (!picksDays(tokens)) return tokens;
+  if (!selectsDays(tokens)) return tokens;
   return tokens.map((token, index) => {
     const [beforePrevious, previous] = [tokens[index - 2], tokens[index - 1]];
     const isCounted =
@@ -135,8 +132,8 @@ function addImpliedHours(tokens: Token[]): Token[] {
   });
 }
 
-/** Spells out every way of naming a limit as a sign and a number. */
-export function withPlainLimits(tokens: Token[]): Token[] {
+/** Rewrites every form of a limit as an `op` token and a `number` token. */
+export function normaliseLimits(tokens: Token[]): Token[] {
   const passes = [
     moveOrderOutOfLimit,
     markWorkoutCounts,

@@ -38,7 +38,7 @@ function takeAggregate(unread: Unread): Stat | null {
 /** "My three best nights", "Which weekday do I sleep most?", "Protein each day this week" */
 export const readValueList: Rule = (reading) => {
   const { unread, positions } = reading;
-  const isOfWorkouts = unread.has('activity') || unread.has('group', 'sport');
+  const hasWorkoutSubject = unread.has('activity') || unread.has('group', 'sport');
   const namesMeasure =
     unread.has('metric') ||
     unread.has('aspect') ||
@@ -47,7 +47,7 @@ export const readValueList: Rule = (reading) => {
     unread.has('stat', 'longest', 'shortest', 'hardest', 'easiest', 'fastest', 'slowest');
   if (unread.has('group', 'sport')) unread.add({ type: 'activity', value: 'any' });
   if (unread.has('group', 'meal')) unread.add({ type: 'meal', value: 'any' });
-  const measure = takeMeasure(reading, isOfWorkouts ? 'workoutDuration' : null);
+  const measure = takeMeasure(reading, hasWorkoutSubject ? 'workoutDuration' : null);
   if (!measure) return null;
 
   const isHabitual = unread.has('cue', 'habitual') || unread.has('stat', 'mean');
@@ -60,7 +60,8 @@ export const readValueList: Rule = (reading) => {
 
   const stat = groupBy && takeAggregate(unread);
   const order = takeStat(unread, measure.metric);
-  if (order !== 'min' && order !== 'max' && (order !== null || positions)) return null;
+  if (order !== 'min' && order !== 'max' && order !== null) return null;
+  if (positions && !order) return null;
   const rank = order && {
     order,
     ...(positions ?? { from: 1, to: groupBy === 'day' ? 1 : MAX_RANK }),
@@ -69,8 +70,8 @@ export const readValueList: Rule = (reading) => {
   unread.take('ask', 'when', 'amount');
   unread.take('cue', 'parts');
   const plan: Plan = { ...measure, kind: 'listValues', stat, groupBy, rank };
-  if (!isOfWorkouts || namesMeasure) return plan;
-  // "My top 3 workouts" does not say by what.
+  if (!hasWorkoutSubject || namesMeasure) return plan;
+  // "My top 3 workouts" names no metric to rank by.
   if (!groupBy) return null;
   if (asksCount || groupBy === 'weekday' || groupBy === 'sport') return { ...plan, metric: null };
   return DISTANCE_SPORTS.includes(plan.activity) ? { ...plan, metric: 'workoutDistance' } : plan;
@@ -86,5 +87,6 @@ export const readLargestChange: Rule = ({ unread }) => {
   unread.take('stat', 'daily');
   unread.take('ask', 'when');
   const plan = planOf('largestChange', { ...subject, period: takePeriod(unread) });
-  return isRise || isDrop ? { ...plan, stat: isRise ? 'max' : 'min' } : plan;
+  if (isRise) return { ...plan, stat: 'max' };
+  return isDrop ? { ...plan, stat: 'min' } : plan;
 };

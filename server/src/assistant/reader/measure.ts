@@ -27,9 +27,10 @@ function takeTimeOfDay(unread: Unread, isWorkout: boolean, meal: Plan['meal']): 
 function inferMetric(unread: Unread, isWorkout: boolean, meal: Plan['meal']): Metric | null {
   const asksAmount = unread.has('ask', 'amount');
   if (meal) return asksAmount || unread.has('stat') || unread.has('group') ? 'caloriesEaten' : null;
-  const ranked = inferRankedMetric(unread, isWorkout);
-  if (ranked || isWorkout)
-    return ranked ?? (asksAmount || unread.has('stat', 'sum', 'weekly') ? 'workoutDuration' : null);
+  const rankedMetric = inferRankedMetric(unread, isWorkout);
+  if (rankedMetric) return rankedMetric;
+  if (isWorkout)
+    return asksAmount || unread.has('stat', 'sum', 'weekly') ? 'workoutDuration' : null;
   const asksQuantity =
     asksAmount || unread.has('ask', 'count') || unread.has('stat') || unread.has('group');
   return unread.has('habit') && asksQuantity ? 'habitAmount' : null;
@@ -44,7 +45,7 @@ function takeHabit(unread: Unread, plan: MetricPlan): string | null {
   return isFilter || plan.metric === 'habitAmount' ? unread.takeOne('habit') : null;
 }
 
-/** A day's metric beside a sport is asked of that sport's days: "my HRV on the day I last ran". */
+/** A sport filters a day metric to its workout days: "my HRV on the day I last ran". */
 function takeWorkoutDays(unread: Unread, { days, take, conditions }: Plan): Plan['days'] {
   if (days || take) return null;
   if (unread.has('cue', 'day', 'night') && unread.took('order', 'last')) return 'lastWorkoutDay';
@@ -59,11 +60,11 @@ export function takeMeasure(reading: Reading, fallback: Metric | null = null): M
   const testsDayTotal = scope.conditions.some(
     ({ metric, keeps }) => isWorkoutMetric(metric) && (keeps === 'dayTotal' || keeps === 'nextDay'),
   );
-  const isOfWorkouts = isWorkout && !followsWorkouts(scope.days) && !testsDayTotal;
-  const timeOfDay = takeTimeOfDay(unread, isOfWorkouts, scope.meal);
-  const subject = timeOfDay ? null : takeSubject(unread, isOfWorkouts);
+  const hasWorkoutSubject = isWorkout && !followsWorkouts(scope.days) && !testsDayTotal;
+  const timeOfDay = takeTimeOfDay(unread, hasWorkoutSubject, scope.meal);
+  const subject = timeOfDay ? null : takeSubject(unread, hasWorkoutSubject);
   const metric =
-    timeOfDay ?? subject?.metric ?? inferMetric(unread, isOfWorkouts, scope.meal) ?? fallback;
+    timeOfDay ?? subject?.metric ?? inferMetric(unread, hasWorkoutSubject, scope.meal) ?? fallback;
   if (!metric || (scope.take && !isWorkoutMetric(metric) && !scope.meal)) return null;
 
   const plan: MetricPlan = { ...planOf('statistic', { ...scope, ...subject }), metric };
@@ -74,7 +75,7 @@ export function takeMeasure(reading: Reading, fallback: Metric | null = null): M
   const filtersDays = plan.conditions.some(
     (condition) => isWorkoutMetric(condition.metric) && !isWorkoutCondition(condition),
   );
-  if (!isOfWorkouts || isWorkoutMetric(metric) || filtersDays) return plan;
+  if (!hasWorkoutSubject || isWorkoutMetric(metric) || filtersDays) return plan;
   const days = takeWorkoutDays(unread, plan);
   return days && { ...plan, days };
 }

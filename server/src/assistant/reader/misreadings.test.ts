@@ -91,7 +91,7 @@ describe.each<[string, [understood: string, rejected: string][]]>([
     ],
   ],
   [
-    'the whole of a share',
+    'the denominator of a share',
     [
       [
         'what percent of my runs were on weekends',
@@ -145,8 +145,12 @@ describe.each<[string, [understood: string, rejected: string][]]>([
   ],
   ['a series of months', [['my weekly hrv averages', 'my monthly hrv averages']]],
 ])('%s', (_, pairs) => {
-  it.each(pairs)('reads "%s" but asks back for "%s"', (understood, rejected) => {
-    expect([understood, rejected].map(isUnderstood)).toEqual([true, false]);
+  it.each(pairs.map(([understood]) => understood))('accepts "%s"', (question) => {
+    expect(isUnderstood(question)).toBe(true);
+  });
+
+  it.each(pairs.map(([, rejected]) => rejected))('rejects "%s"', (question) => {
+    expect(isUnderstood(question)).toBe(false);
   });
 });
 

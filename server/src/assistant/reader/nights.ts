@@ -10,15 +10,15 @@ import {
   type Token,
 } from './tokens';
 
-function wasOfWakingHours({ kind, metric, habit, activity, meal, conditions }: Plan): boolean {
+function isDaytimePlan({ kind, metric, habit, activity, meal, conditions }: Plan): boolean {
   const metrics = [metric, ...conditions.map((condition) => condition.metric)];
-  const isDone = kind.endsWith('Workouts') || [...metrics, habit, activity, meal].some(Boolean);
-  return isDone && !metrics.some(isNightMetric);
+  const hasSubject = kind.endsWith('Workouts') || [...metrics, habit, activity, meal].some(Boolean);
+  return hasSubject && !metrics.some(isNightMetric);
 }
 
-function isOfWakingHours(tokens: Token[], previous: Plan | null): boolean {
+function isDaytimeQuestion(tokens: Token[], previous: Plan | null): boolean {
   const isFollowUp = tokens.every(({ type }) => ['joint', 'period', 'dayPart'].includes(type));
-  if (previous && isFollowUp) return wasOfWakingHours(previous);
+  if (previous && isFollowUp) return isDaytimePlan(previous);
   return tokens.some(isDaytimeSubject) && !tokens.some(isNightSubject);
 }
 
@@ -39,13 +39,13 @@ export function resolveNightDates(
   today: LocalDate,
   previous: Plan | null,
 ): Token[] | null {
-  const isAwake = isOfWakingHours(tokens, previous);
+  const isDaytime = isDaytimeQuestion(tokens, previous);
   // A habit entry has no time of day, so its night is its whole date.
-  const hasTimes = isAwake && !tokens.some((token) => is(token, 'habit'));
+  const hasTimes = isDaytime && !tokens.some((token) => is(token, 'habit'));
   if (hasTimes && tokens.some((token) => is(token, 'cue', 'night'))) return null;
   if (hasAmbiguousBedtime(tokens)) return null;
   // "And this morning?" has no subject to which a time limit could bind.
-  const isFollowUp = isAwake && !tokens.some(isDaytimeSubject);
+  const isFollowUp = isDaytime && !tokens.some(isDaytimeSubject);
   if (isFollowUp && tokens.some((token) => is(token, 'dayPart'))) return null;
   // "Was last night better than usual?" names no metric, and is about sleep.
   const isJudgedNight =
@@ -56,9 +56,9 @@ export function resolveNightDates(
       (token) => is(token, 'cue', ...COMPARISON_CUES, 'judged', 'usual') || is(token, 'ask', 'how'),
     );
   return tokens.flatMap((token, index): Token | Token[] => {
-    const weekday = WEEKDAYS.findIndex((name) => is(token, 'days', name));
-    const nextWeekday = weekday >= 0 && WEEKDAYS[(weekday + 1) % WEEKDAYS.length];
-    if (nextWeekday && !isAwake && is(tokens[index + 1], 'cue', 'night'))
+    const weekdayIndex = WEEKDAYS.findIndex((name) => is(token, 'days', name));
+    const nextWeekday = weekdayIndex < 0 ? null : WEEKDAYS[(weekdayIndex + 1) % WEEKDAYS.length];
+    if (nextWeekday && !isDaytime && is(tokens[index + 1], 'cue', 'night'))
       return { type: 'days', value: nextWeekday };
     if (!is(token, 'period') || !('night' in token.value)) return token;
     const { night } = token.value;
@@ -67,7 +67,7 @@ export function resolveNightDates(
         { type: 'metric', value: 'sleep' },
         { ...token, value: night },
       ];
-    if (!isAwake) return { ...token, value: night };
+    if (!isDaytime) return { ...token, value: night };
     const date: Token = { ...token, value: evesOf(resolvePeriod(night, today)) };
     return hasTimes ? [date, { type: 'dayPart', value: 'evening' }] : date;
   });

@@ -33,7 +33,7 @@ function formatOrdinal(match: string, tens: string | undefined, ordinal: string)
 }
 
 /** Lower-case words with numbers as digits, and no punctuation but commas. */
-export function wordsOf(text: string): string[] {
+export function normaliseWords(text: string): string[] {
   const plain = text
     .replace(/≥/g, '>=')
     .replace(/≤/g, '<=')

@@ -5,10 +5,10 @@ import { isDayMetric, planSchema, type Condition, type Plan } from '../plan';
 import { isCoherent } from '../plan-coherence';
 import { markRecordCounts } from './ambiguity';
 import { readClauses, type Clauses } from './clauses';
-import { withDayKinds } from './day-kinds';
+import { resolveDayKinds } from './day-kinds';
 import { resolveDayParts } from './day-parts';
 import { tokenise, type LexerContext } from './lexer';
-import { withPlainLimits } from './limits';
+import { normaliseLimits } from './limits';
 import { isMisreading } from './misreadings';
 import { resolveNightDates } from './nights';
 import { extractExtreme, selectsNightBySleep } from './ranks';
@@ -30,11 +30,11 @@ const LIST_REQUEST_WORDS = /\b(?:show|list|display|give|see|what were)\b/i;
 /** "Did I sleep over 7 hours last night?" is answered by that night's value. */
 function toValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
   const [condition, secondCondition] = clauses.conditions;
-  const [when, extra] = clauses.rest.filter(
+  const [periodToken, extraToken] = clauses.rest.filter(
     (token) => !is(token, 'joint', 'where', 'pause') && !is(token, 'habit'),
   );
-  const isOfOneDay = is(when, 'period') && isOneDay(periodOf(when.value), today);
-  if (!condition || secondCondition || extra || !isOfOneDay) return clauses;
+  const isSingleDay = is(periodToken, 'period') && isOneDay(periodOf(periodToken.value), today);
+  if (!condition || secondCondition || extraToken || !isSingleDay) return clauses;
   if (condition.metric === 'habitAmount') return { ...clauses, conditions: [] };
   if (!isDayMetric(condition.metric)) return clauses;
   return {
@@ -44,7 +44,7 @@ function toValueQuestion(clauses: Clauses, today: LocalDate): Clauses {
   };
 }
 
-/** The number in "Why is my score 62?" only repeats the card. */
+/** The number in "Why is my score 62?" quotes the displayed value, and is not a limit. */
 function removeQuotedScore(tokens: Token[]): Token[] {
   const [ask, metric, number] = tokens;
   const isQuoted =
@@ -59,7 +59,7 @@ function applyRules(
   { today, previous }: ReaderContext,
 ): Plan | null {
   const clauses = readClauses(
-    withDayKinds(withPlainLimits(markRecordCounts(removeQuotedScore(tokens)))),
+    resolveDayKinds(normaliseLimits(markRecordCounts(removeQuotedScore(tokens)))),
   );
   if (!clauses) return null;
   const { rest, take, positions, conditions: limits } = toValueQuestion(clauses, today);
@@ -97,13 +97,14 @@ function applyRulesWithExtreme(
   tokens: Token[],
   context: ReaderContext,
 ): Plan | null {
-  const [condition, rest] = extractExtreme(tokens) ?? [];
-  const plan =
-    condition && rest && applyRules(question, rest, [condition], { ...context, previous: null });
+  const extreme = extractExtreme(tokens);
+  if (!extreme) return null;
+  const [condition, remainingTokens] = extreme;
+  const plan = applyRules(question, remainingTokens, [condition], { ...context, previous: null });
   if (plan?.kind !== 'statistic' && plan?.kind !== 'listWorkouts') return null;
-  const isOfOneRecord = [null, 'workoutDays', 'afterWorkouts'].includes(plan.days);
+  const isSingleRecord = [null, 'workoutDays', 'afterWorkouts'].includes(plan.days);
   const isPlainValue = !plan.metric || !plan.stat || fitsOneWorkout(plan.stat, plan.metric);
-  return isOfOneRecord && isPlainValue ? plan : null;
+  return isSingleRecord && isPlainValue ? plan : null;
 }
 
 /** The plan of `tokens`, which are all or part of `question`. Null unless one rule reads every token. */
@@ -112,27 +113,29 @@ export function parseTokens(
   tokens: Token[],
   context: ReaderContext,
 ): Plan | null {
-  const withNights = resolveNightDates(tokens, context.today, context.previous);
-  const dated = withNights && resolveDayParts(withNights);
-  if (!dated) return null;
-  const opened = is(dated[0], 'joint', 'and')
-    ? dated.with(0, { type: 'joint', value: 'about' })
-    : dated;
-  const untracked = readUntracked(opened);
-  if (untracked) return untracked;
-  const plan = selectsNightBySleep(opened) ? null : applyRules(question, opened, [], context);
-  return plan ?? applyRulesWithExtreme(question, opened, context);
+  const nightTokens = resolveNightDates(tokens, context.today, context.previous);
+  const datedTokens = nightTokens && resolveDayParts(nightTokens);
+  if (!datedTokens) return null;
+  const resolvedTokens = is(datedTokens[0], 'joint', 'and')
+    ? datedTokens.with(0, { type: 'joint', value: 'about' })
+    : datedTokens;
+  const untrackedPlan = readUntracked(resolvedTokens);
+  if (untrackedPlan) return untrackedPlan;
+  const plan = selectsNightBySleep(resolvedTokens)
+    ? null
+    : applyRules(question, resolvedTokens, [], context);
+  return plan ?? applyRulesWithExtreme(question, resolvedTokens, context);
 }
 
-/** The first result of `read`. A habit called "Yoga" hides the sport, so the second try has no habits. */
+/** Retries `readTokens` without `context.habits`, since a habit named "Yoga" shadows the sport. */
 export function readWithEachLexicon<T>(
   question: string,
   context: ReaderContext,
-  read: (tokens: Token[]) => T | null,
+  readTokens: (tokens: Token[]) => T | null,
 ): T | null {
   for (const habits of [context.habits, []]) {
     const tokens = tokenise(question, { ...context, habits });
-    const result = tokens && read(tokens);
+    const result = tokens && readTokens(tokens);
     if (result) return result;
   }
   return null;

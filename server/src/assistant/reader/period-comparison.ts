@@ -23,7 +23,7 @@ export interface ComparisonCues {
   /** "higher", "versus" */
   isVersus: boolean;
   /** "How was…" */
-  isOpen: boolean;
+  isOpenEnded: boolean;
   /** "than", "compared to" */
   namesReference: boolean;
   /** "what", "how much" */
@@ -45,12 +45,16 @@ function orderPeriods(
 }
 
 /** "… than the week before". A span of another length than `period` stays unread. */
-function compareWithPreceding({ unread, today }: Reading, plan: Plan, named: NamedPeriod): Plan {
-  const period = periodOf(named) ?? recent(unread.has('before', 'day', 'night') ? 1 : 7);
-  const days = dayCount(resolvePeriod(period, today));
+function compareWithPreceding(
+  { unread, today }: Reading,
+  plan: Plan,
+  namedPeriod: NamedPeriod,
+): Plan {
+  const period = periodOf(namedPeriod) ?? recent(unread.has('before', 'day', 'night') ? 1 : 7);
+  const periodDayCount = dayCount(resolvePeriod(period, today));
   unread.take('before', 'same');
-  if (days === 1) unread.take('before', 'day', 'night');
-  if (days === 7) unread.take('before', 'week');
+  if (periodDayCount === 1) unread.take('before', 'day', 'night');
+  if (periodDayCount === 7) unread.take('before', 'week');
   return { ...plan, period };
 }
 
@@ -66,7 +70,7 @@ function toTrend(plan: Plan, cues: ComparisonCues, today: LocalDate): Plan | nul
   if (cues.isChange) return { ...plan, kind: 'trend' };
   // In a request for a value, a comparative with no second side has some other sense.
   if (cues.isVersus) return cues.asksForValue ? null : { ...plan, kind: 'trend' };
-  if (!cues.isOpen || plan.habit || plan.unit === 'percent') return null;
+  if (!cues.isOpenEnded || plan.habit || plan.unit === 'percent') return null;
   return { ...plan, kind: isComparable ? 'trend' : 'statistic' };
 }
 
@@ -92,7 +96,7 @@ export function comparePeriods(
   }
   const period = periodOf(first, cues.namesReference);
   const range = resolvePeriod(period, today);
-  // "Higher than yesterday" sets the present against it.
+  // In "higher than yesterday", `period` is the reference for an equal span that ends today.
   if (cues.namesReference && range.to < today)
     return { ...plan, period: recent(dayCount(range)), otherPeriod: period };
   return toTrend({ ...plan, period }, cues, today);

@@ -33,26 +33,26 @@ function spanAgo([count, span]: string[]): Named | null {
   return daysIn(span) > 1 && days > 7 && days < ANSWER_DAYS ? null : recent(1, days);
 }
 
-function twoEnds(days: string[], today: LocalDate): Named | null {
+function parseEndpoints(days: string[], today: LocalDate): Named | null {
   const ends = parseDayRange(days, today);
   return ends && { ends };
 }
 
-/** A night is filed under the date on which it ends. */
-function nightOf(day: string[], today: LocalDate): Named | null {
+/** A night has the date on which it ends. */
+function parseNight(day: string[], today: LocalDate): Named | null {
   const evening = parseDayRange(day, today);
   const date = evening && addDays(resolvePeriod(evening, addDays(today, -1)).to, 1);
   return date ? { night: { from: date, to: date } } : null;
 }
 
-function wholeMonth([name = '']: string[], today: LocalDate): DateRange | null {
+function parseMonth([name = '']: string[], today: LocalDate): DateRange | null {
   const from = parseCalendarDates(`1 ${name}`, today)?.from;
   return from ? { from, to: addDays(`${addDays(from, 31).slice(0, 7)}-01`, -1) } : null;
 }
 
 /** "the first week of January", "the last 10 days of December" */
 function parsePartOfMonth([end, count, span, name = '']: string[], today: LocalDate): Named | null {
-  const month = wholeMonth([name], today);
+  const month = parseMonth([name], today);
   const length = daysIn(span, count);
   if (!month || length < 1 || length > ANSWER_DAYS) return null;
   return lastDays(length, end === 'first' ? addDays(month.from, length - 1) : month.to);
@@ -75,7 +75,7 @@ function getPastWeekend(today: LocalDate, weeksEarlier = 0): DateRange {
   return lastDays(2, addDays(today, -weekdayIndex(today) - 1 - 7 * weeksEarlier));
 }
 
-/** "before 25 December" and "until 25 December" start on the first date in reach. */
+/** "before 25 December" and "until 25 December" start on the first answerable date. */
 function parseOpenRange([bound, day = '']: string[], today: LocalDate): Named | null {
   const date = parseDayRange([day], today)?.from;
   if (!date) return null;
@@ -92,13 +92,11 @@ function parseDayAfter(day: string[], today: LocalDate): Named | null {
 }
 
 function parseHalfOfMonth([half, name = '']: string[], today: LocalDate): Named | null {
-  const month = wholeMonth([name], today);
-  return (
-    month &&
-    (half === '2nd'
-      ? { ...month, from: addDays(month.from, 15) }
-      : { ...month, to: addDays(month.from, 14) })
-  );
+  const month = parseMonth([name], today);
+  if (!month) return null;
+  return half === '2nd'
+    ? { ...month, from: addDays(month.from, 15) }
+    : { ...month, to: addDays(month.from, 14) };
 }
 
 const WHOLE_RANGE = '(?: of (?:the|this) (?:last |past )?(?:month|period|30 days))?';
@@ -183,10 +181,10 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
   ],
   ['(?:this past|past|last) weekend', (_, today) => getPastWeekend(today)],
   ['(?:the )?weekend before last', (_, today) => getPastWeekend(today, 1)],
-  ['((?:christmas|xmas|new years?) eve|nye)', nightOf],
+  ['((?:christmas|xmas|new years?) eve|nye)', parseNight],
   [`(${DAY})(?! nights)`, parseDayRange],
-  [`(${DAY}) night`, nightOf],
-  [`night of (${DAY})`, nightOf],
+  [`(${DAY}) night`, parseNight],
+  [`night of (${DAY})`, parseNight],
   [
     `since the (?:start|beginning) of (${MONTH})`,
     ([name], today) => parseDayRange([`1 ${name}`, 'today'], today),
@@ -199,8 +197,8 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
     ([first = ''], today) => parseDayRange([first, 'today'], today),
   ],
   [`since (${DAY})`, ([first = ''], today) => parseDayRange([first, 'today'], today)],
-  [`(${DAY}) ${UNTIL} (${DAY})`, twoEnds],
-  [`between (${DAY}) and (${DAY})`, twoEnds],
+  [`(${DAY}) ${UNTIL} (${DAY})`, parseEndpoints],
+  [`between (${DAY}) and (${DAY})`, parseEndpoints],
   [
     `between (${DAY_OF_MONTH} and ${DATE}|${DATE} and ${DAY_OF_MONTH})`,
     ([text = ''], today) => parseCalendarDates(text.replace(' and ', ' to '), today),
@@ -211,7 +209,7 @@ const RULES: [string, (groups: string[], today: LocalDate) => Named | null][] = 
   ],
   [
     String.raw`(?:in|during|for|of|over|throughout|this|last) (?:the month of )?(${MONTH}(?: \d{4})?)(?! \d)`,
-    wholeMonth,
+    parseMonth,
   ],
   [String.raw`in (20\d\d)`, ([year]) => ({ from: `${year}-01-01`, to: `${year}-12-31` })],
 ];

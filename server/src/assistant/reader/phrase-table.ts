@@ -1,4 +1,4 @@
-import { expand } from './expand';
+import { expandPhrases } from './expand';
 import { FILLER } from './filler';
 import type { Token } from './tokens';
 import { VOCABULARY } from './vocabulary';
@@ -74,10 +74,13 @@ const PARAPHRASES = {
 };
 
 const BASE_PHRASES: Phrases = new Map([
-  ...expand(FILLER).map((phrase): [string, Token[]] => [phrase, []]),
+  ...expandPhrases(FILLER).map((phrase): [string, Token[]] => [phrase, []]),
   ...Object.entries(VOCABULARY).flatMap(([type, meanings]) =>
     Object.entries(meanings).flatMap(([value, phrases]) =>
-      expand(phrases).map((phrase): [string, Token[]] => [phrase, [{ type, value } as Token]]),
+      expandPhrases(phrases).map((phrase): [string, Token[]] => [
+        phrase,
+        [{ type, value } as Token],
+      ]),
     ),
   ),
 ]);
@@ -92,6 +95,9 @@ function getBaseTokens(phrase: string): Token[] {
 export const PHRASES: Phrases = new Map([
   ...BASE_PHRASES,
   ...Object.entries(PARAPHRASES).flatMap(([wordings, parts]) =>
-    expand(wordings).map((phrase): [string, Token[]] => [phrase, parts.flatMap(getBaseTokens)]),
+    expandPhrases(wordings).map((phrase): [string, Token[]] => [
+      phrase,
+      parts.flatMap(getBaseTokens),
+    ]),
   ),
 ]);

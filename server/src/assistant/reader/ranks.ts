@@ -80,15 +80,16 @@ export function extractExtreme(tokens: Token[]): [Condition, Token[]] | null {
   if (tokens.slice(index).some((token) => is(token, 'group'))) return null;
   const subjectEnd = findSubjectEnd(tokens, index + 1);
   const subjectStart = tokens.slice(0, index).findLastIndex((token) => !isSubjectWord(token)) + 1;
-  const isOfWorkout = is(tokens[subjectEnd], 'activity');
+  const precedesActivity = is(tokens[subjectEnd], 'activity');
   const precedesDay = is(tokens[subjectEnd], 'cue', 'day', 'night');
   const opener = tokens[subjectStart - 1];
   const followsDay = is(opener, 'joint', 'where', 'onDays') || is(opener, 'cue', 'day', 'night');
-  if (!(isOfWorkout || precedesDay || followsDay)) return null;
+  if (!(precedesActivity || precedesDay || followsDay)) return null;
 
-  const start = isOfWorkout || precedesDay ? index : subjectStart;
+  const start = precedesActivity || precedesDay ? index : subjectStart;
   const unread = new Unread(tokens.slice(start, subjectEnd + (precedesDay ? 1 : 0)));
-  const metric = takeSubject(unread, isOfWorkout)?.metric ?? inferRankedMetric(unread, isOfWorkout);
-  const condition = buildExtreme(unread, metric, isOfWorkout ? 'workout' : 'day');
+  const metric =
+    takeSubject(unread, precedesActivity)?.metric ?? inferRankedMetric(unread, precedesActivity);
+  const condition = buildExtreme(unread, metric, precedesActivity ? 'workout' : 'day');
   return condition && [condition, tokens.toSpliced(start, subjectEnd - start)];
 }

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { recent, resolvePeriod } from '../period';
 import { planOf, planSchema, type Plan } from '../plan';
-import { expand } from './expand';
+import { expandPhrases } from './expand';
 import { FILLER } from './filler';
 import { readQuestion } from './read-question';
 import { VOCABULARY } from './vocabulary';
@@ -12,7 +12,9 @@ const today = '2026-03-15';
 const habits = ['Alcohol', 'Yoga', 'Cold shower'];
 const read = (question: string, previous: Plan | null = null) =>
   readQuestion(question, { today, habits, previous });
-const PHRASES = [FILLER, ...Object.values(VOCABULARY).flatMap(Object.values)].flatMap(expand);
+const PHRASES = [FILLER, ...Object.values(VOCABULARY).flatMap(Object.values)].flatMap(
+  expandPhrases,
+);
 
 it.each<[string, Plan['kind'], Partial<Plan>]>([
   ['AVG RHR past two weeks??', 'statistic', { metric: 'rhr', stat: 'mean', period: recent(14) }],

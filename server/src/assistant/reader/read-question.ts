@@ -5,9 +5,12 @@ import { readShare } from './share';
 
 /** The built-in reader. It gives a plan only when one rule accounts for every word. */
 export function readQuestion(question: string, context: ReaderContext): Plan {
-  const read = (text: string): Plan | null =>
+  const readPlan = (text: string): Plan | null =>
     readWithEachLexicon(text, context, (tokens) => parseTokens(text, tokens, context));
   return (
-    readDefinition(question) ?? readShare(question, read) ?? read(question) ?? planOf('unclear')
+    readDefinition(question) ??
+    readShare(question, readPlan) ??
+    readPlan(question) ??
+    planOf('unclear')
   );
 }

@@ -44,22 +44,23 @@ function compilePattern(pattern: string): string {
   return `(?:${phrases.join('|')})${WORD_END}`;
 }
 
-function compileIdiom({ after, notAfter, words, before, notBefore }: Idiom): RegExp {
+function compileIdiom(idiom: Idiom): RegExp {
+  const { precededBy, notPrecededBy, words, followedBy, notFollowedBy } = idiom;
   const parts = [
     // Keeps the lookbehinds from running at every character of a long word.
     WORD_END,
-    after && `(?<=${compilePattern(after)})`,
-    notAfter && `(?<!${compilePattern(notAfter)})`,
+    precededBy && `(?<=${compilePattern(precededBy)})`,
+    notPrecededBy && `(?<!${compilePattern(notPrecededBy)})`,
     compilePattern(words),
-    before && `(?=${compilePattern(before)})`,
-    notBefore && `(?!${compilePattern(notBefore)})`,
+    followedBy && `(?=${compilePattern(followedBy)})`,
+    notFollowedBy && `(?!${compilePattern(notFollowedBy)})`,
   ];
   return new RegExp(parts.filter(Boolean).join(''), 'g');
 }
 
 const COMPILED_IDIOMS = IDIOMS.map((idiom) => ({
   pattern: compileIdiom(idiom),
-  replacement: ` ${idiom.as}`,
+  replacement: ` ${idiom.replacement}`,
 }));
 
 /** Exempt from spelling correction, since the patterns must see them as typed. */

@@ -2,17 +2,17 @@ import { METRICS, TARGETS } from '../data/metrics';
 import { recent, resolvePeriod } from '../period';
 import { isNightMetric, planOf } from '../plan';
 import { readComparison } from './comparison-rule';
-import { count, lastDay, readCoverage, streak } from './day-rules';
+import { readCount, readLastDay, readCoverage, streak } from './day-rules';
 import { readConditionEffect, readHabitEffect, readRatio, readRelation } from './effect-rules';
 import { followUp } from './follow-up-rule';
 import { readLargestChange, readValueList } from './list-rules';
 import { isOneDay, takePeriod, takeScope, type Rule } from './scope';
-import { statistic } from './statistic-rule';
+import { readStatistic } from './statistic-rule';
 import { takeMeal, takeSubject } from './subject';
 import { COMPARISON_CUES, CHANGE_CUES } from './tokens';
 
 /** "Am I recovered?", "How was my week?" */
-const overview: Rule = ({ unread, mentionsRecords }) => {
+const readOverview: Rule = ({ unread, mentionsRecords }) => {
   const period = takePeriod(unread) ?? (unread.took('stat', 'weekly') ? recent(7) : null);
   const subject =
     unread.has('ask', 'overview') && unread.has('metric') ? takeSubject(unread, false) : null;
@@ -72,7 +72,7 @@ const workoutList: Rule = (reading) => {
 };
 
 /** "My sleep stages last night", "Macros this week" */
-const breakdown: Rule = ({ unread }) => {
+const readBreakdown: Rule = ({ unread }) => {
   const subject = unread.took('cue', 'parts') && takeSubject(unread, false);
   const period = takePeriod(unread) ?? (unread.has('stat', 'mean') ? null : recent(1));
   unread.take('stat', 'mean');
@@ -103,7 +103,7 @@ const usual: Rule = ({ unread }) => {
 };
 
 /** "Is my HRV above my baseline?", "Is my load too high?", "How did I sleep?" */
-const baseline: Rule = ({ unread, today }) => {
+const readBaseline: Rule = ({ unread, today }) => {
   const isRemainder = unread.has('cue', 'left');
   const namesTarget = unread.has('cue', 'target');
   const asksForGap = namesTarget && unread.has('ask', 'amount', 'count');
@@ -130,24 +130,24 @@ const baseline: Rule = ({ unread, today }) => {
 /** Tried in this order. */
 export const RULES: Rule[] = [
   followUp,
-  overview,
+  readOverview,
   readiness,
   explanation,
   readRelation,
   readHabitEffect,
   readConditionEffect,
   readRatio,
-  count,
+  readCount,
   readCoverage,
   streak,
   workoutList,
-  lastDay,
+  readLastDay,
   readValueList,
   readLargestChange,
-  statistic,
+  readStatistic,
   readMeal,
-  breakdown,
+  readBreakdown,
   usual,
-  baseline,
+  readBaseline,
   readComparison,
 ];

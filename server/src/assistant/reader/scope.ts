@@ -9,9 +9,9 @@ import type { Meanings, Unread } from './tokens';
 export interface Reading extends Pick<Plan, 'conditions' | 'take'> {
   unread: Unread;
   positions: Positions | null;
-  /** Whether the question speaks of data or logging. Those words leave no token. */
+  /** Whether the question mentions data or logging. Those words produce no token. */
   mentionsRecords: boolean;
-  /** Whether the question has a verb such as "show", which leaves no token. */
+  /** Whether the question has a verb such as "show", which produces no token. */
   requestsList: boolean;
   today: LocalDate;
   previous: Plan | null;

@@ -1,6 +1,6 @@
 import { followsWorkouts, isWorkoutMetric, planOf, type Plan } from '../plan';
 import { isCoherent } from '../plan-coherence';
-import { wordsOf } from './normalise';
+import { normaliseWords } from './normalise';
 
 const ASKS_SHARE =
   /^(.*?)(?<!\d )(?:%|\b(?:per ?cent|percentage|pct|share|fraction|proportion)) of (?:all )?(?:my |the )?(.+)$/;
@@ -9,9 +9,9 @@ const OF_DAYS =
 const OF_THE_TIME = /^time (?=(?:do|did|am|is|was|have) )(?!.*spen[dt])/;
 const OF_ALL_WORKOUTS =
   /^(?:\w+ (?:weeks|months) )?(?:workouts|(?:training )?sessions|activities)\b/;
-const OF_A_TOTAL =
+const TOTAL_DENOMINATOR =
   /^(?:(?:total|overall|daily|weekly|training|workout|exercise) )*(?:time|minutes|hours|duration|distance|km|kilomet\w+|mileage|load|calories?|kcal|protein|carbs|fat)\b/;
-const OF_CALORIES = /^(?:total |daily )*(?:calories?|kcal|cals)\b/;
+const CALORIE_DENOMINATOR = /^(?:total |daily )*(?:calories?|kcal|cals)\b/;
 const MACROS: Plan['metric'][] = ['protein', 'carbs', 'fat'];
 const PREDICATE = / (?:were|was|are|is|fell|fall) .*/;
 const HEAD_ENDS = / (?:on|at|in|were|was|are) .*/;
@@ -29,64 +29,71 @@ function hasOneTest({ activity, days, habit, meal, conditions }: Plan): boolean 
   return tests.size <= 1;
 }
 
-/** The whole of a share cannot be filtered, as it is in "of my runs over 5 km were on weekends". */
-function hasFilteredWhole(
-  count: Plan,
-  whole: string,
-  read: (question: string) => Plan | null,
+/** No plan supports a filtered denominator: "of my runs over 5 km were on weekends". */
+function hasFilteredDenominator(
+  countPlan: Plan,
+  denominatorText: string,
+  readPlan: (question: string) => Plan | null,
 ): boolean {
-  const wholePlan = PREDICATE.test(whole) && read(`how many ${whole.replace(PREDICATE, '')}`);
-  if (!wholePlan) return false;
-  const { days, activity, meal, habit, conditions } = wholePlan;
-  const filter = count.kind === 'countWorkouts' ? days : (activity ?? meal);
+  if (!PREDICATE.test(denominatorText)) return false;
+  const denominatorPlan = readPlan(`how many ${denominatorText.replace(PREDICATE, '')}`);
+  if (!denominatorPlan) return false;
+  const { days, activity, meal, habit, conditions } = denominatorPlan;
+  const filter = countPlan.kind === 'countWorkouts' ? days : (activity ?? meal);
   return filter !== null || habit !== null || conditions.length > 0;
 }
 
-/** "What share of my distance was running?" The whole must not itself name a sport or a meal. */
-function toShareOfTotal(plan: Plan, whole: string): Plan | null {
+/** "What share of my distance was running?" The denominator must not name a sport or a meal. */
+function toShareOfTotal(plan: Plan, denominatorText: string): Plan | null {
   const namesPart = plan.activity !== null || (plan.meal !== null && plan.meal !== 'any');
-  if (plan.kind !== 'statistic' || !namesPart || !OF_A_TOTAL.test(whole)) return null;
+  if (plan.kind !== 'statistic' || !namesPart || !TOTAL_DENOMINATOR.test(denominatorText))
+    return null;
   const share: Plan = { ...plan, kind: 'shareOfTotal', stat: null };
   return isCoherent(share) ? share : null;
 }
 
 /** "What share of my calories came from protein?" */
 function readMacroShare(
-  whole: string,
-  before: string,
-  read: (question: string) => Plan | null,
+  denominatorText: string,
+  prefixText: string,
+  readPlan: (question: string) => Plan | null,
 ): Plan | null {
-  const plan = OF_CALORIES.test(whole)
-    ? read(`how much ${whole.replace(OF_CALORIES, '')} , ${before}`)
+  const plan = CALORIE_DENOMINATOR.test(denominatorText)
+    ? readPlan(`how much ${denominatorText.replace(CALORIE_DENOMINATOR, '')} , ${prefixText}`)
     : null;
   const isMacro = plan?.kind === 'statistic' && !plan.meal && MACROS.includes(plan.metric);
   return isMacro ? { ...plan, kind: 'shareOfTotal', stat: null } : null;
 }
 
-/** "What share of my nights were under 7 hours?" is read as "how many", and then set against the whole. */
-export function readShare(question: string, read: (question: string) => Plan | null): Plan | null {
-  const [, before = '', whole] = ASKS_SHARE.exec(wordsOf(question).join(' ')) ?? [];
-  if (!whole) return null;
-  const macroShare = readMacroShare(whole, before, read);
+/** "What share of my nights were under 7 hours?" is parsed as a count, then converted to a share. */
+export function readShare(
+  question: string,
+  readPlan: (question: string) => Plan | null,
+): Plan | null {
+  const [, prefixText = '', denominatorText] =
+    ASKS_SHARE.exec(normaliseWords(question).join(' ')) ?? [];
+  if (!denominatorText) return null;
+  const macroShare = readMacroShare(denominatorText, prefixText, readPlan);
   if (macroShare) return macroShare;
-  const isOfDays = OF_DAYS.test(whole.replace(HEAD_ENDS, '')) || OF_THE_TIME.test(whole);
+  const isOfDays =
+    OF_DAYS.test(denominatorText.replace(HEAD_ENDS, '')) || OF_THE_TIME.test(denominatorText);
   const ask = isOfDays ? 'how many days' : 'how many';
-  const count = read(`${ask} ${whole.replace(OF_THE_TIME, '')} , ${before}`);
-  const ofTotal = !isOfDays && count && toShareOfTotal(count, whole);
-  if (ofTotal) return ofTotal;
+  const countPlan = readPlan(`${ask} ${denominatorText.replace(OF_THE_TIME, '')} , ${prefixText}`);
+  const shareOfTotal = !isOfDays && countPlan && toShareOfTotal(countPlan, denominatorText);
+  if (shareOfTotal) return shareOfTotal;
   // Otherwise "what share of nights had deep sleep" would be read as a share of one night.
-  if (!count || count.stat)
-    return /^(days|nights) (?!sleep)/.test(whole) ? planOf('unclear') : null;
-  if (hasFilteredWhole(count, whole, read)) return planOf('unclear');
+  if (!countPlan || countPlan.stat)
+    return /^(days|nights) (?!sleep)/.test(denominatorText) ? planOf('unclear') : null;
+  if (hasFilteredDenominator(countPlan, denominatorText, readPlan)) return planOf('unclear');
   if (isOfDays) {
-    return count.kind === 'countDays' && hasOneTest(count)
-      ? { ...count, kind: 'shareOfDays' }
+    return countPlan.kind === 'countDays' && hasOneTest(countPlan)
+      ? { ...countPlan, kind: 'shareOfDays' }
       : null;
   }
   // A plan names one sport, which is the whole if there is a filter and the part if there is none.
-  const isSportPart = OF_ALL_WORKOUTS.test(whole) && count.activity !== null;
-  const isFiltered = count.days !== null || count.conditions.length > 0;
-  return count.kind === 'countWorkouts' && isSportPart !== isFiltered
-    ? { ...count, kind: 'shareOfWorkouts' }
+  const isSportPart = OF_ALL_WORKOUTS.test(denominatorText) && countPlan.activity !== null;
+  const isFiltered = countPlan.days !== null || countPlan.conditions.length > 0;
+  return countPlan.kind === 'countWorkouts' && isSportPart !== isFiltered
+    ? { ...countPlan, kind: 'shareOfWorkouts' }
     : null;
 }

@@ -38,9 +38,9 @@ function listCorrections(word: string): string[] {
 export function correctWord(
   word: string,
   isKnown: (word: string) => boolean,
-  getMeaning: (word: string) => string = String,
+  getMeaning: (word: string) => string = (candidate) => candidate,
 ): string {
   if (isKnown(word) || word.length > LONGEST_WORD || !/^[a-z]{3,}$/.test(word)) return word;
-  const [meant, rival] = uniqBy(listCorrections(word).filter(isKnown), getMeaning);
-  return meant && !rival ? meant : word;
+  const [correction, otherCorrection] = uniqBy(listCorrections(word).filter(isKnown), getMeaning);
+  return correction && !otherCorrection ? correction : word;
 }

@@ -55,12 +55,12 @@ function statMeant(word: Meanings['stat'], metric: Metric): Stat | undefined {
 export function takeStat(unread: Unread, metric: Metric): Stat | null | undefined {
   if (unread.has('stat', 'weekly')) unread.take('stat', 'mean', 'sum');
   if (unread.has('stat', 'daily') && isOccasional(metric)) unread.take('stat', 'mean', 'sum');
-  const named = unread.take('stat');
+  const statWords = unread.take('stat');
   // In "top 3 worst nights", the other superlative gives the order.
-  const hasOrder = named.some(
+  const hasOrder = statWords.some(
     (word) => word !== 'top' && (SUPERLATIVES as readonly string[]).includes(word),
   );
-  const words = named.filter((word) => word !== 'top' || !hasOrder);
+  const words = statWords.filter((word) => word !== 'top' || !hasOrder);
   // In "highest total sleep" and "lowest daily protein", the second word is part of the metric.
   const isPartOfName = (word: Meanings['stat'], index: number): boolean =>
     !isWorkoutMetric(metric) &&

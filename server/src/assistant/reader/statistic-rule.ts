@@ -38,7 +38,7 @@ function takeSecondSubject(unread: Unread, { metric, activity, take }: MetricPla
     : { otherMetric: takeSubject(unread, false)?.metric ?? null };
 }
 
-export const statistic: Rule = (reading) => {
+export const readStatistic: Rule = (reading) => {
   const { unread } = reading;
   const namesMeasure =
     unread.has('aspect') || unread.has('unit') || unread.has('stat', 'longest', 'shortest');
@@ -72,12 +72,13 @@ export const statistic: Rule = (reading) => {
   } else if (order) {
     plan.take = { end: order, count: 1 };
   }
-  const meant = stat === null ? inferStat(reading, plan, metric) : stat;
-  if (!meant || (plan.take?.count === 1 && !fitsOneWorkout(meant, metric))) return null;
-  if (meant === 'sum' && plan.otherMetric && !METRICS[plan.otherMetric].adds) return null;
+  const resolvedStat = stat === null ? inferStat(reading, plan, metric) : stat;
+  if (!resolvedStat || (plan.take?.count === 1 && !fitsOneWorkout(resolvedStat, metric)))
+    return null;
+  if (resolvedStat === 'sum' && plan.otherMetric && !METRICS[plan.otherMetric].adds) return null;
   const isLoad = metric === 'load' || metric === 'loadRatio';
-  if (isLoad && meant === 'latest') return { ...plan, kind: 'baseline', stat: null };
-  plan.stat = meant;
+  if (isLoad && resolvedStat === 'latest') return { ...plan, kind: 'baseline', stat: null };
+  plan.stat = resolvedStat;
 
   // "How much did I run?" may mean duration or distance.
   const isEitherMeasure = metric === 'workoutDuration' && !namesMeasure && !plan.otherActivity;

@@ -20,7 +20,7 @@ function storedUnit(unit: Meanings['unit']): Unit {
   return isOtherUnit(unit) ? OTHER_UNITS[unit].replaces : unit;
 }
 
-function namedMetric(unread: Unread, isWorkout: boolean): Metric | null {
+function takeNamedMetric(unread: Unread, isWorkout: boolean): Metric | null {
   // "How much of my sleep was REM" has one subject, while "sleep and REM" has two.
   const hasTwoSubjects =
     unread.has('joint', 'and') ||
@@ -72,17 +72,20 @@ export function takeSubject(
   unread: Unread,
   isWorkout: boolean,
 ): { metric: Metric; unit: Plan['unit'] } | null {
-  const metric = namedMetric(unread, isWorkout) ?? impliedMetric(unread, isWorkout);
+  const metric = takeNamedMetric(unread, isWorkout) ?? impliedMetric(unread, isWorkout);
   if (!metric) return null;
   const { unit } = METRICS[metric];
   if (['min', '%', 'clock'].includes(unit)) unread.take('aspect', 'time');
   if (FOODS.includes(metric)) unread.take('aspect', 'eat');
   else if (unit === 'kcal') unread.take('aspect', 'burn');
   if (metric === 'recovery') unread.take('unit', '%');
-  const asked = UNIT_WORDS.filter((word) => storedUnit(word) === unit && unread.has('unit', word));
+  const requestedUnits = UNIT_WORDS.filter(
+    (word) => storedUnit(word) === unit && unread.has('unit', word),
+  );
   // A second unit of distance stays unread, since a plan has one unit.
-  const otherUnit = asked.find(isOtherUnit) ?? null;
-  for (const word of asked) if (word === otherUnit || !isOtherUnit(word)) unread.take('unit', word);
+  const otherUnit = requestedUnits.find(isOtherUnit) ?? null;
+  for (const word of requestedUnits)
+    if (word === otherUnit || !isOtherUnit(word)) unread.take('unit', word);
   return { metric, unit: otherUnit };
 }
 

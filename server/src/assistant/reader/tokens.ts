@@ -79,7 +79,7 @@ export interface Meanings {
   /** The span before the one in hand. */
   before: 'same' | 'day' | 'night' | 'week';
   joint: 'and' | 'or' | 'pause' | 'where' | 'onDays' | 'about';
-  /** A metric that the product does not keep. One of the `body` may be named in a complaint. */
+  /** An untracked metric. A `body` metric may be part of a symptom report. */
   untracked: 'fitness' | 'body';
   habit: string;
   number: Condition['value'];

@@ -1,4 +1,4 @@
-import { expand } from './expand';
+import { expandPhrases } from './expand';
 
 /** Abbreviations, phonetic spellings and learners' verb forms, by the standard words that replace them. */
 const VARIANTS = {
@@ -73,6 +73,6 @@ const VARIANTS = {
 
 export const STANDARD_FORMS = new Map(
   Object.entries(VARIANTS).flatMap(([standard, variants]) =>
-    expand(variants).map((variant) => [variant, standard]),
+    expandPhrases(variants).map((variant) => [variant, standard]),
   ),
 );

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { expand } from '../reader/expand';
+import { expandPhrases } from '../reader/expand';
 import { VOCABULARY } from '../reader/vocabulary';
 import { concernOf } from './guard';
 
@@ -104,7 +104,9 @@ it.each([
 
 it('refers nothing that the reader knows as a thing to measure', () => {
   const { metric, aspect, unit, activity, untracked } = VOCABULARY;
-  const names = [metric, aspect, unit, activity, untracked].flatMap(Object.values).flatMap(expand);
+  const names = [metric, aspect, unit, activity, untracked]
+    .flatMap(Object.values)
+    .flatMap(expandPhrases);
   expect(names.filter((name) => concernOf(`my ${name} this week`))).toEqual([]);
 });
 

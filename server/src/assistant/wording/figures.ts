@@ -32,7 +32,7 @@ export interface Figures {
   exact: (value: number) => string;
   /** As the app's cards show it. */
   brief: (value: number) => string;
-  /** For a limit or a reference value: exact, but a length of time in hours and minutes alone. */
+  /** For a limit or a reference value: like `exact`, but a duration only in hours and minutes. */
   plain: (value: number) => string;
   /** "3.2 ms higher", or null when the two read the same. */
   change: (value: number, reference: number) => string | null;
@@ -81,20 +81,20 @@ function createPaceFigures({ size, symbol }: DisplayUnit): Figures {
     `${Math.floor(seconds / 60)}:${String(seconds % 60).padStart(2, '0')} min/${symbol}`;
   const formatPace = (value: number): string =>
     (value < 0 ? '-' : '') + formatSeconds(toSeconds(Math.abs(value)));
-  const change: Figures['change'] = (value, reference) => {
+  const describeChange: Figures['change'] = (value, reference) => {
     const seconds = toSeconds(value) - toSeconds(reference);
     return seconds
       ? `${formatSeconds(Math.abs(seconds))} ${seconds > 0 ? 'slower' : 'faster'}`
       : null;
   };
-  return { exact: formatPace, brief: formatPace, plain: formatPace, change };
+  return { exact: formatPace, brief: formatPace, plain: formatPace, change: describeChange };
 }
 
 export function figuresFor(
   {
     metric,
     stat = null,
-    unit: asked = null,
+    unit: requestedUnit = null,
   }: { metric: Metric } & Partial<Pick<Plan, 'stat' | 'unit'>>,
   { units }: Pick<Settings, 'units'>,
 ): Figures {
@@ -102,8 +102,8 @@ export function figuresFor(
   const unit = getResultUnit(metric, stat);
   const { size, symbol } =
     stat === 'variance'
-      ? getVarianceUnit(METRICS[metric].unit, asked, units)
-      : getDisplayUnit(unit, asked, units);
+      ? getVarianceUnit(METRICS[metric].unit, requestedUnit, units)
+      : getDisplayUnit(unit, requestedUnit, units);
   if (unit === 'min/km') return createPaceFigures({ size, symbol });
   const withUnit = (shown: number): string =>
     ['%', ''].includes(symbol) ? `${shown}${symbol}` : `${shown} ${symbol}`;

@@ -30,21 +30,21 @@ const CLOCK_OP_NAMES: Record<Condition['op'], string> = {
   '=': 'of exactly',
 };
 
-function takePhrase({ take, metric, activity, meal }: Plan): string[] {
+function describeTake({ take, metric, activity, meal }: Plan): string[] {
   if (!take) return [];
   const recordName = meal ? getMealName(meal) : 'day';
   const noun = isWorkoutMetric(metric) ? activityName(activity) : recordName;
   return [`for your ${take.end} ${take.count === 1 ? noun : counted(take.count, noun)}`];
 }
 
-/** A count of days has already said "days". */
-function daysWith({ kind }: Plan): string {
+/** Omits "on days" for a `kind` whose sentence already contains "days". */
+function getDayFilterPrefix({ kind }: Plan): string {
   return ['countDays', 'listDays', 'shareOfDays', 'streak', 'lastDay'].includes(kind)
     ? 'with'
     : 'on days with';
 }
 
-function daysPhrase(plan: Plan): string[] {
+function describeDayFilter(plan: Plan): string[] {
   const { days } = plan;
   const workout = activityName(plan.activity);
   switch (days) {
@@ -56,9 +56,9 @@ function daysPhrase(plan: Plan): string[] {
     case 'weekends':
       return [`on ${days}`];
     case 'workoutDays':
-      return [`${daysWith(plan)} a recorded ${workout}`];
+      return [`${getDayFilterPrefix(plan)} a recorded ${workout}`];
     case 'restDays':
-      return [`${daysWith(plan)} no ${workout}`];
+      return [`${getDayFilterPrefix(plan)} no ${workout}`];
     case 'afterWorkouts':
       return [`after days with a recorded ${workout}`];
     case 'afterRest':
@@ -72,11 +72,11 @@ function daysPhrase(plan: Plan): string[] {
   }
 }
 
-function habitPhrase(plan: Plan): string[] {
+function describeHabitFilter(plan: Plan): string[] {
   const { habit, metric, days } = plan;
   if (!habit || metric === 'habitAmount' || hasHabitCondition(plan)) return [];
-  const when = isNightMetric(metric) ? 'after days with' : daysWith(plan);
-  return [`${when} ${days === 'withoutHabit' ? 'no ' : ''}${quoted(habit)} logged`];
+  const prefix = isNightMetric(metric) ? 'after days with' : getDayFilterPrefix(plan);
+  return [`${prefix} ${days === 'withoutHabit' ? 'no ' : ''}${quoted(habit)} logged`];
 }
 
 function describeLimit(plan: Plan, { metric, op, value }: Condition, settings: Settings): string {
@@ -86,16 +86,19 @@ function describeLimit(plan: Plan, { metric, op, value }: Condition, settings: S
 }
 
 /** The second limit of a range does not name its metric again. */
-function conditionPhrase(plan: Plan, condition: Condition, settings: Settings): string {
+function describeCondition(plan: Plan, condition: Condition, settings: Settings): string {
   const { metric, op, value, keeps } = condition;
-  if (metric === 'naps' && op === '>' && value === 0) return `${daysWith(plan)} a nap`;
+  if (metric === 'naps' && op === '>' && value === 0) return `${getDayFilterPrefix(plan)} a nap`;
   const isPerRecord = isWorkoutCondition(condition) || keeps === 'meal';
   const isTotal = isWorkoutMetric(metric) && (keeps === 'dayTotal' || keeps === 'nextDay');
   const daySubject = isTotal
     ? `total ${subjectName({ metric, activity: plan.activity })}`
     : subjectName({ metric, habit: plan.habit });
-  const dayPrefix = isLaggedCondition(plan, condition) ? 'after days with' : daysWith(plan);
-  const [prefix, subject] = isPerRecord ? ['with', METRICS[metric].name] : [dayPrefix, daySubject];
+  const dayPrefix = isLaggedCondition(plan, condition)
+    ? 'after days with'
+    : getDayFilterPrefix(plan);
+  const prefix = isPerRecord ? 'with' : dayPrefix;
+  const subject = isPerRecord ? METRICS[metric].name : daySubject;
   if (value === 'highest' || value === 'lowest') {
     const recordPrefix = isWorkoutMetric(plan.metric)
       ? `for the ${activityName(plan.activity)} with`
@@ -119,13 +122,16 @@ function describeMealFilter({ kind, metric, meal, days }: Plan): string[] {
   return [`with ${days === 'withoutMeal' ? 'no' : 'a'} logged ${getMealName(meal)}`];
 }
 
-/** Every filter of the plan in words, each after a space, so that an answer says what it counted. */
-export function filterPhrase(plan: Plan, settings: Settings): string {
-  const limits = plan.conditions.map((condition) => conditionPhrase(plan, condition, settings));
-  const tests = [...limits, ...habitPhrase(plan)].join(' and ');
+/** Describes every filter of `plan`, each with a leading space. Empty if it has none. */
+export function describeFilters(plan: Plan, settings: Settings): string {
+  const limits = plan.conditions.map((condition) => describeCondition(plan, condition, settings));
+  const conditionsText = [...limits, ...describeHabitFilter(plan)].join(' and ');
   const describesWorkout = plan.conditions.slice(0, 1).some(isWorkoutCondition);
-  const days = [...daysPhrase(plan), ...describeMealFilter(plan), tests]
+  const days = [...describeDayFilter(plan), ...describeMealFilter(plan), conditionsText]
     .filter(Boolean)
     .join(followsWorkouts(plan.days) && !describesWorkout ? ' and ' : ' ');
-  return [...takePhrase(plan), days].map((phrase) => phrase && ` ${phrase}`).join('');
+  return [...describeTake(plan), days]
+    .filter(Boolean)
+    .map((phrase) => ` ${phrase}`)
+    .join('');
 }

@@ -4,27 +4,27 @@ const INTERJECTION = 'ok/okay/alright/right/well/cool/nice/wait/now/so/hey/hi/um
 
 /** Interjections and requests made of words that are data words anywhere else. */
 export const OPENINGS: Idiom[] = [
-  { after: '^', words: 'quick 1, great thanks', as: '' },
+  { precededBy: '^', words: 'quick 1, great thanks', replacement: '' },
   {
-    after: '^',
+    precededBy: '^',
     words: 'morning/great, good day',
-    before: 'comma/i/how/hows/what/whats/can/could/did/just/quick',
-    as: '',
+    followedBy: 'comma/i/how/hows/what/whats/can/could/did/just/quick',
+    replacement: '',
   },
   {
-    after: '^',
+    precededBy: '^',
     words: `${INTERJECTION} ${INTERJECTION}? ${INTERJECTION}? ${INTERJECTION}?`,
-    notBefore: 'to/for',
-    as: '',
+    notFollowedBy: 'to/for',
+    replacement: '',
   },
-  { after: 'you/please, trying to', words: 'work out', as: 'calculate' },
+  { precededBy: 'you/please, trying to', words: 'work out', replacement: 'calculate' },
   {
-    after: '^, you/please',
+    precededBy: '^, you/please',
     words: 'report',
-    before: 'the/my/total/mean/average/median',
-    as: 'show',
+    followedBy: 'the/my/total/mean/average/median',
+    replacement: 'show',
   },
-  { words: 'rank', before: 'my/the top/bottom, my/the #', as: 'show' },
-  { after: '^', words: 'i need', as: 'show' },
-  { after: '^', words: 'times', as: 'how many times' },
+  { words: 'rank', followedBy: 'my/the top/bottom, my/the #', replacement: 'show' },
+  { precededBy: '^', words: 'i need', replacement: 'show' },
+  { precededBy: '^', words: 'times', replacement: 'how many times' },
 ];

@@ -2,14 +2,23 @@ import type { Idiom } from './idiom';
 
 export const STREAKS: Idiom[] = [
   {
-    after: 'longest',
+    precededBy: 'longest',
     words: 'consecutive/unbroken? run/stretch/sequence/string/spell/period',
-    before: 'of consecutive/rest? days/nights, without, with no',
-    as: 'streak',
+    followedBy: 'of consecutive/rest? days/nights, without, with no',
+    replacement: 'streak',
   },
-  { after: 'longest', words: 'time? i/ive have? gone/went/been', before: 'without', as: 'streak' },
-  { after: 'longest', words: 'gap/break between/from', as: 'streak without' },
-  { words: 'how long have i gone/been', before: 'without, _ free', as: 'current streak' },
-  { after: 'miss/missed/skip/skipped any/a? day/days of', words: '_', as: '$& days' },
-  { after: 'miss/missed/skip/skipped', words: 'any/a? day/days of', as: '' },
+  {
+    precededBy: 'longest',
+    words: 'time? i/ive have? gone/went/been',
+    followedBy: 'without',
+    replacement: 'streak',
+  },
+  { precededBy: 'longest', words: 'gap/break between/from', replacement: 'streak without' },
+  {
+    words: 'how long have i gone/been',
+    followedBy: 'without, _ free',
+    replacement: 'current streak',
+  },
+  { precededBy: 'miss/missed/skip/skipped any/a? day/days of', words: '_', replacement: '$& days' },
+  { precededBy: 'miss/missed/skip/skipped', words: 'any/a? day/days of', replacement: '' },
 ];
