@@ -150,6 +150,7 @@ it.each([
   'how much cardio did I do',
   'most common time I go to bed',
   'my top 3 workouts',
+  'how many long runs did I do',
   'hrv the day before my last ride',
   'my hrv on cold nights',
   'how much does the average person sleep',

@@ -25,6 +25,8 @@ const UNREADABLE = [
   /\b(and|,) .*\b(that (day|night|morning)|then)\b/,
   // A judgement with no threshold.
   /\btoo (many|few|long|short|late|early|far|often)\b/,
+  // A count with no threshold.
+  /\b(how many|number of|count of) long\b/,
   // An exclusive filter.
   /\b(days|nights|times|often)\b.* (only|just) (?!curious|wondering)/,
   // A unit that no plan counts or averages by.
